@@ -1,0 +1,67 @@
+import Joi from 'joi'
+import { amountField, idField, parsedBy, textField } from './fields.js'
+import { LIMITS } from './limits.js'
+import { toBasisPoints } from './money.js'
+import { refused } from './typedText.js'
+
+const twoDecimals = (value) => (toBasisPoints(value) / 100 === value ? { value } : refused('percent_precision'))
+const percentField = Joi.number().custom(parsedBy(twoDecimals))
+
+const countsField = (frequency) =>
+	Joi.array().items(Joi.number().integer().min(1).max(LIMITS.maxCount[frequency])).max(LIMITS.maxPlans).unique().sort()
+
+// Only the shop's own pictures, so that a buyer's phone never calls another host.
+const ownImage = (value) => (/^\/media\/[0-9a-f]{32}\.webp$/.test(value) ? { value } : refused('image_not_uploaded'))
+const imageField = Joi.string().max(2000).custom(parsedBy(ownImage))
+
+const stockField = Joi.number().integer().min(0).max(LIMITS.maxStock)
+const requiring = (schema, fields) => schema.fork(fields, (field) => field.required())
+
+/** Any part of a category. */
+export const categoryChangeSchema = Joi.object({
+	name: textField(60),
+	sortOrder: Joi.number().integer().min(0).max(10_000),
+})
+
+/** A whole category. */
+export const categorySchema = requiring(categoryChangeSchema, ['name'])
+
+/** Any part of a product. With `stockSeen`, the stock moves by `stock - stockSeen` instead of being replaced. */
+export const productChangeSchema = Joi.object({
+	categoryId: idField,
+	name: textField(200),
+	description: textField(5000).allow(''),
+	imageUrls: Joi.array().items(imageField).max(LIMITS.maxImages),
+	cashPrice: amountField(LIMITS.minCashPrice, LIMITS.maxCashPrice),
+	creditMarkupPct: percentField.min(0).max(LIMITS.maxMarkupPct),
+	minDownPct: percentField.min(0.01).max(100),
+	allowedDailyDays: countsField('daily'),
+	allowedMonthlyMonths: countsField('monthly'),
+	stock: stockField,
+	stockSeen: stockField,
+	active: Joi.boolean(),
+})
+
+/** A whole product. */
+export const productSchema = requiring(productChangeSchema, [
+	'categoryId',
+	'name',
+	'cashPrice',
+	'creditMarkupPct',
+	'minDownPct',
+	'stock',
+])
+
+/** Any part of an offer. */
+export const offerChangeSchema = Joi.object({
+	title: textField(120),
+	imageUrl: imageField.allow(null),
+	productId: idField.allow(null),
+	startsAt: Joi.date().iso().min('2000-01-01').max('9999-01-01'),
+	endsAt: Joi.date().iso().min('2000-01-01').max('9999-01-01'),
+}).custom(
+	parsedBy((value) => (value.endsAt <= value.startsAt ? refused('offer_dates', { field: 'endsAt' }) : { value })),
+)
+
+/** A whole offer. */
+export const offerSchema = requiring(offerChangeSchema, ['title', 'startsAt', 'endsAt'])

@@ -1,0 +1,61 @@
+import { LIMITS } from './limits.js'
+import { balanceOf, isConfirmed } from './orderStatus.js'
+import { arrearsOf, paidCountOf, shareOf } from './schedule.js'
+
+/** What a payment can be for. */
+export const PAYMENT_KINDS = ['cash_full', 'down_payment', 'installment']
+
+/** The payment that the order asks for next, as `{ kind, amount }`, or null when nothing is owed. */
+export const nextPaymentOf = (order) => {
+	if (balanceOf(order) === 0) return null
+	if (order.mode === 'cash') return { kind: 'cash_full', amount: order.cashTotal }
+	if (!isConfirmed(order)) return { kind: 'down_payment', amount: order.downPayment }
+	const { amount, paidAmount } = shareOf(order, paidCountOf(order) + 1)
+	return { kind: 'installment', amount: amount - paidAmount }
+}
+
+/** Why the order cannot be asked to take that payment, or null when it can. */
+export const paymentProblemOf = (order, { kind, amount }) => {
+	if (order.status === 'cancelled') return { code: 'order_cancelled' }
+	const next = nextPaymentOf(order)
+	if (!next) return { code: 'nothing_owed' }
+	if (kind !== next.kind) return { code: 'wrong_payment_kind', expected: next.kind }
+	if (amount === next.amount) return null
+	if (kind !== 'installment') return { code: 'wrong_amount', expected: next.amount }
+	const balance = balanceOf(order)
+	if (amount > balance) return { code: 'amount_above_balance', balance }
+	// The exact balance always passes, so that the minimum never strands a debt.
+	const min = Math.min(LIMITS.minPayment, balance)
+	return amount < min ? { code: 'amount_below_minimum', min } : null
+}
+
+/** The smallest accepted payment that clears the arrears, or 0 when nothing is late. */
+export const catchUpAmountOf = (order, now) => {
+	const { amount } = arrearsOf(order, now)
+	return amount && (paymentProblemOf(order, { kind: 'installment', amount })?.min ?? amount)
+}
+
+/**
+ * Splits money that an operator has taken into what the order takes and what goes back. The order may have moved
+ * on since the payment started: cancelled, confirmed by another payment, or nearly repaid.
+ */
+export const settle = (order, { kind, amount }) => {
+	const applied = nextPaymentOf(order)?.kind === kind ? Math.min(amount, balanceOf(order)) : 0
+	const status = applied > 0 && order.status === 'awaiting_payment' ? 'confirmed' : order.status
+	return { applied, surplus: amount - applied, paidTotal: order.paidTotal + applied, status }
+}
+
+/** What an installment payment would do: the run it completes, the one it leaves partial, and the new balance. */
+export const previewSettling = (order, amount) => {
+	const settled = { ...order, paidTotal: settle(order, { kind: 'installment', amount }).paidTotal }
+	const [first, last] = [paidCountOf(order) + 1, paidCountOf(settled)]
+	const following = last < order.count ? { index: last + 1, ...shareOf(settled, last + 1) } : null
+	return {
+		completed: last >= first ? { first, last } : null,
+		partial: following?.paidAmount > 0 ? following : null,
+		balance: balanceOf(settled),
+	}
+}
+
+/** Staff may forgive a balance too small for some operators to carry. */
+export const canWriteOff = (order) => isConfirmed(order) && balanceOf(order) > 0 && balanceOf(order) < LIMITS.minPayment

@@ -1,0 +1,24 @@
+const PERIODS_A_YEAR = { daily: 365, monthly: 12 }
+const HALVINGS = 100
+
+/**
+ * What a quote costs a year, in percent: the rate at which its installments repay the part of the cash price that
+ * the buyer did not put down. Null when the down payment already covers the cash price. For display only.
+ */
+export const yearlyRateOf = ({ cashTotal, downPayment, frequency, count, installment, lastInstallment, financed }) => {
+	const borrowed = cashTotal - downPayment
+	if (borrowed <= 0) return null
+	const presentValue = (rate) => {
+		let value = lastInstallment / (1 + rate)
+		for (let index = 1; index < count; index++) value = (value + installment) / (1 + rate)
+		return value
+	}
+	let [low, high] = [0, financed / borrowed]
+	for (let step = 0; step < HALVINGS; step++) {
+		const middle = (low + high) / 2
+		if (presentValue(middle) > borrowed) low = middle
+		else high = middle
+	}
+	const periods = PERIODS_A_YEAR[frequency]
+	return { nominal: low * periods * 100, compounded: ((1 + low) ** periods - 1) * 100 }
+}
