@@ -1,0 +1,42 @@
+import { createMtn, MTN_REFUND_SETTINGS, MTN_SETTINGS } from './mtn.js'
+import { createOrange, MAX_PUBLIC_URL_LENGTH, ORANGE_SETTINGS } from './orange.js'
+import { readSettings } from './settings.js'
+import { createWave, WAVE_SETTINGS } from './wave.js'
+
+const readMtn = (env) => {
+	const [payments, refunds] = [readSettings(env, MTN_SETTINGS), readSettings(env, MTN_REFUND_SETTINGS)]
+	const problems = [...payments.problems, ...refunds.problems]
+	if (refunds.settings && !payments.settings && problems.length === 0)
+		problems.push('The MTN_REFUND_ keys also need MTN_SUBSCRIPTION_KEY, MTN_API_USER and MTN_API_KEY.')
+	return { settings: payments.settings && { ...payments.settings, refunds: refunds.settings }, problems }
+}
+
+const readOrange = (env, publicUrl) => {
+	const { settings, problems } = readSettings(env, ORANGE_SETTINGS)
+	if (settings && publicUrl?.length > MAX_PUBLIC_URL_LENGTH)
+		problems.push(`Orange needs a public address of at most ${MAX_PUBLIC_URL_LENGTH} characters.`)
+	return { settings, problems }
+}
+
+const ADAPTERS = {
+	orange: { read: readOrange, create: createOrange },
+	mtn: { read: readMtn, create: createMtn },
+	wave: { read: (env) => readSettings(env, WAVE_SETTINGS), create: createWave },
+}
+
+/**
+ * The operators that the environment configures, and what is wrong with any that it half configures. `common` holds
+ * `publicUrl`, and may set `timeout`.
+ */
+export const configureOperators = (env, common) => {
+	const found = Object.entries(ADAPTERS).map(([id, { read, create }]) => ({
+		id,
+		create,
+		...read(env, common.publicUrl),
+	}))
+	const ready = found.filter(({ settings, problems }) => settings && problems.length === 0)
+	return {
+		operators: Object.fromEntries(ready.map(({ id, create, settings }) => [id, create({ ...settings, ...common })])),
+		problems: found.flatMap(({ problems }) => problems),
+	}
+}

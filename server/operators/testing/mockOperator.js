@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto'
+import { request } from 'undici'
+import { HOUR } from '#rules'
+
+/** An operator's own record of what it was asked, what it took and what it gave back. */
+export const createRecord = (now) => {
+	const charges = new Map()
+	return {
+		charges,
+		/** `state` is open, paid, failed or closed. */
+		open(key, fields) {
+			const charge = { key, state: 'open', taken: 0, refunded: 0, openedAt: now().getTime(), ...fields }
+			charges.set(key, charge)
+			return charge
+		},
+	}
+}
+
+/** Bearer tokens that last an hour. */
+export const createTokens = (now) => {
+	const ends = new Map()
+	return {
+		issue(scope) {
+			const token = randomUUID()
+			ends.set(`${scope} Bearer ${token}`, now().getTime() + HOUR)
+			return [200, { access_token: token, token_type: 'Bearer', expires_in: 3600 }]
+		},
+		accepts: (scope, { headers }) => ends.get(`${scope} ${headers.authorization}`) > now().getTime(),
+		revokeAll: () => ends.clear(),
+	}
+}
+
+/** Whether a value is an address that an operator would accept from a merchant. */
+export const isHttps = (value, maxLength = Infinity) => /^https:\/\/\S+$/.test(value) && value.length <= maxLength
+
+/**
+ * Adds the payer's side and the callbacks to a mock server. The protocol gives `chargeOf(payment)`, `isPayable(charge)`,
+ * `fail(charge, code)` and `callbackOf(charge)`, the last as `{ method, url, headers(), body }`.
+ */
+export const withPayers = (mock, { charges }, { chargeOf, isPayable, fail, callbackOf }) => {
+	let shopUrl = null
+	let transactions = 0
+
+	return Object.assign(mock, {
+		/** Every request for money, each with its `reference`, `amount`, `taken` and `refunded`. */
+		charges,
+		/** The charge behind one of the shop's payments, `{ id, actionUrl }`, as its payer would find it. */
+		chargeOf,
+		callbackOf,
+		/** Replace it to act on a new charge. The start call's reply waits for it. */
+		onStart: () => {},
+
+		/** Callbacks go to this loopback address in place of the shop's public one. */
+		sendCallbacksTo(url) {
+			if (new URL(url).hostname !== '127.0.0.1') throw new Error('A mock calls 127.0.0.1 only')
+			shopUrl = url
+		},
+
+		/** Takes the money, if it can still be taken. `late` takes it even after a failure or an expiry. */
+		approve(charge, { amount = charge.amount, late = false } = {}) {
+			if (charge.taken > 0 || !(late || isPayable(charge))) return false
+			transactions += 1
+			Object.assign(charge, { state: 'paid', taken: amount, transactionId: `T${transactions}` })
+			return true
+		},
+
+		/** Fails the payer's try with one of the operator's own codes. */
+		decline(charge, code) {
+			if (!isPayable(charge)) return false
+			fail(charge, code)
+			return true
+		},
+
+		/** Sends a callback, which may have been made long before. Gives the shop's status, or 0 if it gave none. */
+		async deliver({ method, url, headers, body }) {
+			const address = new URL(new URL(url).pathname, shopUrl)
+			try {
+				const reply = await request(address, { method, headers: headers(), body })
+				await reply.body.dump()
+				return reply.statusCode
+			} catch {
+				return 0
+			}
+		},
+
+		/** Approves one of the shop's payments and sends its callback. */
+		pay(payment, options) {
+			const charge = chargeOf(payment)
+			if (!charge || !mock.approve(charge, options)) throw new Error(`Payment ${payment.id} cannot be paid`)
+			return mock.deliver(callbackOf(charge))
+		},
+	})
+}

@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto'
+import { MINUTE } from '#rules'
+import { createRecord, createTokens, isHttps, withPayers } from './mockOperator.js'
+import { startMockServer } from './mockServer.js'
+
+const [CLIENT_ID, CLIENT_SECRET, MERCHANT_KEY] = ['orange-mock-client', 'orange-mock-secret', 'orange-mock-merchant']
+const PAGE_LIFE = 10 * MINUTE
+// An abandoned page stays INITIATED for ever.
+const STATUSES = { open: 'INITIATED', paid: 'SUCCESS', failed: 'FAILED', closed: 'EXPIRED' }
+
+const refusal = (status, code, message) => [status, { code, message, description: message }]
+const isShortText = (value) => typeof value === 'string' && value.length > 0 && value.length <= 30
+
+/** Orange Money Web Payment on loopback. */
+export const startOrangeMock = async ({ now = () => new Date(), environment = 'ci' } = {}) => {
+	const [record, tokens, byPage] = [createRecord(now), createTokens(now), new Map()]
+
+	const isValidRequest = (body) =>
+		body?.currency === (environment === 'dev' ? 'OUV' : 'XOF') &&
+		Number.isInteger(body.amount) &&
+		body.amount > 0 &&
+		['fr', 'en'].includes(body.lang) &&
+		[body.order_id, body.reference].every(isShortText) &&
+		[body.return_url, body.cancel_url, body.notif_url].every((url) => isHttps(url, 120))
+
+	const start = async ({ json }) => {
+		if (!isValidRequest(json)) return refusal(400, 23, 'Missing or invalid body field')
+		if (json.merchant_key !== MERCHANT_KEY) return refusal(403, 50, 'Access denied')
+		if (record.charges.has(json.order_id)) return refusal(403, 50, 'Order already exists')
+		const [payToken, notifToken] = [randomUUID(), randomUUID()]
+		const page = `${mock.url}/payment/pay_token/${payToken}`
+		const { amount, notif_url: callbackUrl } = json
+		const reference = callbackUrl.split('/').at(-1)
+		const charge = record.open(json.order_id, { reference, amount, callbackUrl, payToken, notifToken, page })
+		byPage.set(page, charge)
+		await mock.onStart(charge)
+		return [201, { status: 201, message: 'OK', pay_token: payToken, payment_url: page, notif_token: notifToken }]
+	}
+
+	const status = ({ json }) => {
+		const charge = record.charges.get(json?.order_id)
+		if (!charge || charge.payToken !== json.pay_token || charge.amount !== json.amount)
+			return refusal(404, 60, 'Resource not found')
+		return [201, { status: STATUSES[charge.state], order_id: charge.key, txnid: charge.transactionId ?? null }]
+	}
+
+	const guard = (call) => {
+		if (call.name === 'token') {
+			const isClient = call.headers.authorization === `Basic ${btoa(`${CLIENT_ID}:${CLIENT_SECRET}`)}`
+			return isClient && call.text === 'grant_type=client_credentials' ? null : [401, { error: 'invalid_client' }]
+		}
+		if (!tokens.accepts('webpay', call)) return refusal(401, 42, 'Expired credentials')
+		return call.headers.accept === 'application/json' ? null : refusal(406, 62, 'Not acceptable')
+	}
+
+	const routeOf = (name) => new RegExp(`^POST /orange-money-webpay/${environment}/v1/${name}$`)
+	const routes = {
+		token: [/^POST \/oauth\/v3\/token$/, () => tokens.issue('webpay')],
+		start: [routeOf('webpayment'), start],
+		status: [routeOf('transactionstatus'), status],
+	}
+
+	const mock = withPayers(await startMockServer(routes, guard), record, {
+		chargeOf: (payment) => byPage.get(payment.actionUrl),
+		isPayable: (charge) => charge.state === 'open' && now() - charge.openedAt < PAGE_LIFE,
+		fail: (charge) => Object.assign(charge, { state: 'failed' }),
+		callbackOf: ({ callbackUrl, state, notifToken, transactionId }) => ({
+			method: 'POST',
+			url: callbackUrl,
+			headers: () => ({ 'content-type': 'application/json' }),
+			body: JSON.stringify({ status: STATUSES[state], notif_token: notifToken, txnid: transactionId }),
+		}),
+	})
+
+	return Object.assign(mock, {
+		env: {
+			ORANGE_BASE_URL: mock.url,
+			ORANGE_CLIENT_ID: CLIENT_ID,
+			ORANGE_CLIENT_SECRET: CLIENT_SECRET,
+			ORANGE_MERCHANT_KEY: MERCHANT_KEY,
+		},
+		revokeTokens: tokens.revokeAll,
+	})
+}
