@@ -1,0 +1,3 @@
+<resources>
+    <color name="page">#0E0E1C</color>
+</resources>
