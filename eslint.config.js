@@ -61,7 +61,11 @@ export default [
 				'react-hooks/exhaustive-deps': 'error',
 			},
 		})),
-	{ files: ['app/**/*.{js,jsx}'], rules: { curly: 'off' } },
+	{
+		files: ['app/**/*.{js,jsx}'],
+		languageOptions: { parserOptions: { babelOptions: { cwd: `${import.meta.dirname}/app` } } },
+		rules: { curly: 'off' },
+	},
 	{
 		files: ['*.js', '{server,e2e,bench,scripts}/**', 'console/*.config.js', ...TESTS, ...PHONE_TOOLING],
 		languageOptions: { globals: globals.node },

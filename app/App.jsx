@@ -1,0 +1,44 @@
+import { useLayoutEffect } from 'react'
+import { StyleSheet } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { KeyboardProvider } from 'react-native-keyboard-controller'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { Provider, useSelector } from 'react-redux'
+import { useConnectionWatch } from './hooks/useConnectionWatch'
+import i18n from './locales'
+import RootStack from './navigation/RootStack'
+import { selectIsRestored } from './store/session'
+import { selectLanguage } from './store/settings'
+import ErrorBoundary from './ui/ErrorBoundary'
+import ThemedRoot from './ui/ThemedRoot'
+
+const Shop = () => {
+	const isRestored = useSelector(selectIsRestored)
+	const language = useSelector(selectLanguage)
+	useConnectionWatch()
+	useLayoutEffect(() => {
+		i18n.changeLanguage(language)
+	}, [language])
+	return isRestored ? <RootStack /> : null
+}
+
+/** The whole app around a store, which is handed in so that a test can restart it. */
+const App = ({ store }) => (
+	<Provider store={store}>
+		<GestureHandlerRootView style={styles.root}>
+			<SafeAreaProvider>
+				<KeyboardProvider>
+					<ThemedRoot>
+						<ErrorBoundary>
+							<Shop />
+						</ErrorBoundary>
+					</ThemedRoot>
+				</KeyboardProvider>
+			</SafeAreaProvider>
+		</GestureHandlerRootView>
+	</Provider>
+)
+
+const styles = StyleSheet.create({ root: { flex: 1 } })
+
+export default App

@@ -1,0 +1,38 @@
+import axios from 'axios'
+import config from '../config'
+
+const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT']
+
+/** Whether the server said no. After any other error, a call may or may not have taken effect. */
+export const isRefusal = (error) => error.status >= 400 && error.status < 500
+
+/**
+ * Makes the one function that talks to the server. It gives `{ data }` or `{ error }` and never throws. An error is
+ * plain data, since axios's own holds the request and so the wallet number: the server's `{ status, code, message }`,
+ * or `{ code: 'timeout' | 'unreachable' }`.
+ */
+export const createClient = ({ getToken, getLanguage, onReply, onSilence, onUnauthorized }) => {
+	const http = axios.create({ validateStatus: null })
+	const silence = (code) => {
+		onSilence()
+		return { error: { code } }
+	}
+
+	return async ({ headers, ...request }) => {
+		const token = getToken()
+		const reply = await http({
+			...request,
+			baseURL: config.shopUrl,
+			timeout: config.requestTimeout,
+			headers: { 'Accept-Language': getLanguage(), Authorization: token && `Bearer ${token}`, ...headers },
+		}).catch(({ code }) => ({ failure: TIMEOUT_CODES.includes(code) ? 'timeout' : 'unreachable' }))
+		if (reply.failure) return silence(reply.failure)
+
+		// A carrier's top-up page or a gateway's error is not the shop speaking.
+		const shopTime = reply.headers['shop-time']
+		if (!shopTime) return silence('unreachable')
+		if (reply.status < 500) onReply(shopTime)
+		if (reply.status === 401 && token && token === getToken()) onUnauthorized()
+		return reply.status < 400 ? { data: reply.data } : { error: { ...reply.data?.error, status: reply.status } }
+	}
+}

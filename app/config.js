@@ -1,0 +1,11 @@
+/** The app's settings. `SHOP_URL` is read when the bundle is made; the web build uses its own origin. */
+const config = {
+	shopUrl: (process.env.SHOP_URL || (__DEV__ ? 'http://localhost:3000' : '')).replace(/\/+$/, ''),
+	requestTimeout: 15_000,
+	pollInterval: 5000,
+	reconnectInterval: 3000,
+}
+
+if (!config.shopUrl) throw new Error('This release was bundled without SHOP_URL, the address of the shop’s server.')
+
+export default config

@@ -1,0 +1,32 @@
+import { useEffect } from 'react'
+import { AppState } from 'react-native'
+import { useDispatch } from 'react-redux'
+import { shopApi } from '../api/shopApi'
+import config from '../config'
+import { watchNetwork } from '../device/network'
+import { probeServer, wentOffline } from '../store/connection'
+import { useIsOnline } from './useIsOnline'
+
+const { onFocus, onFocusLost } = shopApi.internalActions
+
+/** Keeps the online state true to life, and refreshes what is on show when the buyer returns to the app. */
+export const useConnectionWatch = () => {
+	const dispatch = useDispatch()
+	const isOnline = useIsOnline()
+
+	useEffect(() => watchNetwork((hasNetwork) => dispatch(hasNetwork ? probeServer() : wentOffline())), [dispatch])
+
+	useEffect(() => {
+		const listener = AppState.addEventListener('change', (state) =>
+			dispatch(state === 'active' ? onFocus() : onFocusLost()),
+		)
+		return () => listener.remove()
+	}, [dispatch])
+
+	useEffect(() => {
+		if (isOnline) return undefined
+		const probe = () => AppState.currentState !== 'background' && dispatch(probeServer())
+		const timer = setInterval(probe, config.reconnectInterval)
+		return () => clearInterval(timer)
+	}, [dispatch, isOnline])
+}

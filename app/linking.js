@@ -1,0 +1,36 @@
+import { Platform } from 'react-native'
+import { ROUTES } from './routes'
+
+const PLAN_NUMBERS = { qty: Number, count: Number, downPayment: Number, creditTotal: Number }
+
+/** Deep links on a phone, and the address bar of the web build, which is served under /app/. */
+const linking = {
+	prefixes: ['installmentshopping://'],
+	config: {
+		path: Platform.select({ web: 'app' }),
+		initialRouteName: ROUTES.TABS,
+		screens: {
+			[ROUTES.TABS]: {
+				screens: {
+					[ROUTES.HOME]: 'home',
+					[ROUTES.ORDERS]: 'orders',
+					[ROUTES.CHAT]: 'chat',
+					[ROUTES.NOTIFICATIONS]: 'notifications',
+				},
+			},
+			[ROUTES.PRODUCT]: 'products/:productId',
+			[ROUTES.SIMULATOR]: { path: 'products/:productId/credit', parse: PLAN_NUMBERS },
+			[ROUTES.PLAN_SCHEDULE]: { path: 'schedule', parse: PLAN_NUMBERS },
+			[ROUTES.CHECKOUT]: { path: 'products/:productId/checkout', parse: PLAN_NUMBERS },
+			[ROUTES.PAY]: { path: 'orders/:orderId/pay', parse: { amount: Number, editable: (text) => text === 'true' } },
+			[ROUTES.PAYMENT]: 'payments/:paymentId',
+			[ROUTES.ORDER]: 'orders/:orderId',
+			[ROUTES.ORDER_SCHEDULE]: 'orders/:orderId/schedule',
+			[ROUTES.ORDER_PAYMENTS]: 'orders/:orderId/payments',
+			[ROUTES.ACCOUNT]: 'account',
+			[ROUTES.ADDRESS_FORM]: 'address',
+		},
+	},
+}
+
+export default linking

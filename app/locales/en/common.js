@@ -1,0 +1,23 @@
+export default {
+	appName: 'Petit à Petit',
+	back: 'Back',
+	close: 'Close',
+	cancel: 'Cancel',
+	continue: 'Continue',
+	save: 'Save',
+	retry: 'Try again',
+	more: 'Show more',
+	loading: 'Loading',
+	loadFailed: 'This could not be loaded',
+	offline: 'You are offline. Showing saved data.',
+	offlineMoney: 'Buying and paying need a connection.',
+	outOfStock: 'Out of stock',
+	from: { daily: 'from {{amount, money}}/day', monthly: 'from {{amount, money}}/month' },
+	tabs: { Home: 'Home', Orders: 'Orders', Chat: 'Chat', Notifications: 'Notifications' },
+	errors: {
+		timeout: 'The shop is taking too long to answer. Try again.',
+		unreachable: 'The shop cannot be reached. Check your connection and try again.',
+		unknown: 'Something went wrong. Try again.',
+	},
+	crash: { title: 'This screen stopped working', text: 'Your orders and payments are safe with the shop.' },
+}

@@ -1,0 +1,6 @@
+export { default as account } from './account'
+export { default as addresses } from './addresses'
+export { default as auth } from './auth'
+export { default as common } from './common'
+export { default as home } from './home'
+export { default as orders } from './orders'

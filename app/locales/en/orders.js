@@ -1,0 +1,1 @@
+export default { empty: 'No orders yet' }

@@ -1,0 +1,1 @@
+export default { title: 'Compte', signOut: 'Se déconnecter' }

@@ -1,0 +1,23 @@
+export default {
+	appName: 'Petit à Petit',
+	back: 'Retour',
+	close: 'Fermer',
+	cancel: 'Annuler',
+	continue: 'Continuer',
+	save: 'Enregistrer',
+	retry: 'Réessayer',
+	more: 'Voir plus',
+	loading: 'Chargement',
+	loadFailed: 'Chargement impossible',
+	offline: 'Hors ligne. Données enregistrées.',
+	offlineMoney: 'Il faut une connexion pour acheter et payer.',
+	outOfStock: 'Rupture de stock',
+	from: { daily: 'dès {{amount, money}}/jour', monthly: 'dès {{amount, money}}/mois' },
+	tabs: { Home: 'Accueil', Orders: 'Commandes', Chat: 'Chat', Notifications: 'Notifications' },
+	errors: {
+		timeout: 'La boutique met trop de temps à répondre. Réessayez.',
+		unreachable: 'La boutique est injoignable. Vérifiez votre connexion et réessayez.',
+		unknown: 'Une erreur est survenue. Réessayez.',
+	},
+	crash: { title: 'Cet écran ne répond plus', text: 'Vos commandes et vos paiements sont conservés par la boutique.' },
+}

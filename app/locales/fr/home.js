@@ -1,0 +1,1 @@
+export default { empty: 'Aucun produit pour le moment' }

@@ -1,0 +1,1 @@
+export default { empty: 'Aucune commande pour le moment' }

@@ -1,0 +1,25 @@
+/** Every screen's name, with the parameters it takes. Parameters reach the address bar, so none is secret. */
+export const ROUTES = {
+	SIGN_IN: 'SignIn',
+	CODE: 'Code', // { phone, resendIn }
+	PROFILE_SETUP: 'ProfileSetup',
+
+	TABS: 'Tabs',
+	HOME: 'Home',
+	ORDERS: 'Orders',
+	CHAT: 'Chat', // { orderRef? }
+	NOTIFICATIONS: 'Notifications',
+
+	PRODUCT: 'Product', // { productId }
+	SIMULATOR: 'Simulator', // { productId, qty?, frequency?, count?, downPayment? }
+	PLAN_SCHEDULE: 'PlanSchedule', // { creditTotal, frequency, count, downPayment }
+	CHECKOUT: 'Checkout', // { productId, mode, qty, frequency?, count?, downPayment? }
+	PAY: 'Pay', // { orderId, amount?, editable? }
+	PAYMENT: 'Payment', // { paymentId }
+	ORDER: 'Order', // { orderId }
+	ORDER_SCHEDULE: 'OrderSchedule', // { orderId }
+	ORDER_PAYMENTS: 'OrderPayments', // { orderId }
+
+	ACCOUNT: 'Account',
+	ADDRESS_FORM: 'AddressForm', // { addressId? }
+}

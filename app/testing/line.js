@@ -1,0 +1,73 @@
+import { once } from 'node:events'
+import { createServer, request } from 'node:http'
+import { connect } from 'node:net'
+import { buffer } from 'node:stream/consumers'
+
+/** The network between the app and a server on loopback, which a test can cut, and which lists the `calls` made. */
+export const openLine = async (serverUrl) => {
+	const { hostname, port } = new URL(serverUrl)
+	const sockets = new Set()
+	let isCut = false
+	let faults = []
+
+	const takeFault = (call) => {
+		const fault = faults.find((candidate) => call.startsWith(candidate.call))
+		faults = faults.filter((other) => other !== fault)
+		return fault?.lose
+	}
+
+	const proxy = createServer(async (incoming, outgoing) => {
+		const { method, url, headers } = incoming
+		const body = await buffer(incoming).catch(() => '')
+		const call = `${method} ${url}`
+		const lose = takeFault(call)
+		line.calls.push({ call, headers, body: String(body) })
+		if (lose === 'request') return outgoing.destroy()
+		request({ hostname, port, method, path: url, headers, agent: false }, (reply) => {
+			if (lose === 'reply') return reply.resume().on('end', () => outgoing.destroy())
+			reply.pipe(outgoing.writeHead(reply.statusCode, reply.headers))
+		})
+			.on('error', () => outgoing.destroy())
+			.end(body)
+	})
+
+	proxy.on('connection', (socket) => {
+		if (isCut) socket.destroy()
+		sockets.add(socket.on('close', () => sockets.delete(socket)))
+	})
+
+	proxy.on('upgrade', ({ url, headers }, socket) => {
+		const upstream = connect(port, hostname)
+		const fields = Object.entries(headers).map(([name, value]) => `${name}: ${value}\r\n`)
+		upstream.write(`GET ${url} HTTP/1.1\r\n${fields.join('')}\r\n`)
+		socket.pipe(upstream).pipe(socket)
+		const hangUp = () => [socket, upstream].forEach((end) => end.destroy())
+		for (const end of [socket, upstream]) end.on('error', hangUp).on('close', hangUp)
+	})
+
+	await once(proxy.listen(0, '127.0.0.1'), 'listening')
+
+	const line = {
+		url: `http://127.0.0.1:${proxy.address().port}`,
+		calls: [],
+		/** The calls that start with, say, 'POST /payments'. */
+		callsTo: (start) => line.calls.filter(({ call }) => call.startsWith(start)),
+		/** The next such call reaches the server, but its reply never comes back. */
+		loseReply: (call) => faults.push({ call, lose: 'reply' }),
+		/** The next such call never reaches the server. */
+		loseRequest: (call) => faults.push({ call, lose: 'request' }),
+		cut: () => {
+			isCut = true
+			sockets.forEach((socket) => socket.destroy())
+		},
+		restore: () => {
+			isCut = false
+			faults = []
+		},
+		close: () => {
+			line.cut()
+			proxy.close()
+		},
+	}
+	return line
+}

@@ -1,0 +1,90 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
+import { AppState, Linking } from 'react-native'
+import { FLUSH, PAUSE } from 'redux-persist'
+import { toast } from 'sonner-native'
+import { shopApi } from '../api/shopApi'
+import App from '../App'
+import { clearToken } from '../device/keychain'
+import { createStore } from '../store'
+import { selectIsRestored, startSession } from '../store/session'
+
+let running = null
+
+const pause = (milliseconds) => act(() => new Promise((resolve) => setTimeout(resolve, milliseconds)))
+
+/**
+ * Starts the app on whatever the device holds. With `session` (`{ token, user }`) it starts signed in, and with
+ * `link` it is opened by that deep link. Gives the `store` and every Redux action in `actions`.
+ */
+export const openApp = async ({ session, link } = {}) => {
+	const actions = []
+	const store = createStore(() => (next) => (action) => {
+		actions.push(action)
+		return next(action)
+	})
+	await waitFor(() => expect(selectIsRestored(store.getState())).toBe(true))
+	if (session) await store.dispatch(startSession(session))
+	Linking.getInitialURL.mockResolvedValue(link ? `installmentshopping://${link}` : null)
+	running = { store, actions, view: render(<App store={store} />) }
+	return running
+}
+
+/** Ends the app as the system would: the disk and the keychain keep what they hold. */
+export const closeApp = async () => {
+	if (!running) return
+	const { store, view } = running
+	running = null
+	act(() => void toast.dismiss())
+	await store.dispatch({ type: FLUSH, result: () => {} })
+	store.dispatch({ type: PAUSE })
+	view.unmount()
+	await pause(0)
+	store.dispatch(shopApi.util.resetApiState())
+}
+
+/** Closes the app and opens it again. */
+export const restartApp = async (options) => {
+	await closeApp()
+	return openApp(options)
+}
+
+/** Leaves the device as after a new install. */
+export const wipeDevice = async () => {
+	await closeApp()
+	await Promise.all([AsyncStorage.clear(), clearToken()])
+}
+
+/** Everything on the device's disk, as one text. */
+export const storedText = async () => JSON.stringify(await AsyncStorage.getMany(await AsyncStorage.getAllKeys()))
+
+/** Sends the app to the 'background', or makes it 'active' again. */
+export const setAppState = (state) =>
+	act(() => {
+		AppState.currentState = state
+		AppState.addEventListener.mock.calls.forEach(([event, listener]) => event === 'change' && listener(state))
+	})
+
+/** Waits for a control to be there and enabled. */
+export const findControl = (name, role = 'button') => screen.findByRole(role, { name, disabled: false })
+
+/** Taps a button, or a control of another role, once it is enabled. */
+export const tap = async (name, role) => fireEvent.press(await findControl(name, role))
+
+/** Taps one of the four tabs. */
+export const openTab = async (name) => fireEvent.press(await screen.findByLabelText(new RegExp(`^${name}, tab`)))
+
+/** Replaces a field's text at once, as pasting does. */
+export const fill = async (label, text) => {
+	fireEvent.changeText(await screen.findByLabelText(label), text)
+	await pause(0)
+}
+
+/** Empties a field, then types key by key, each after what the field has made of the last. */
+export const typeKeys = async (label, keys) => {
+	await fill(label, '')
+	for (const key of keys) await fill(label, screen.getByLabelText(label).props.value + key)
+}
+
+/** Waits for a text to be on show. */
+export const see = async (text) => (await screen.findAllByText(text))[0]

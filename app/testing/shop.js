@@ -1,0 +1,33 @@
+import { startDemo } from '../../server/testing/cliProcess.js'
+import { driveShop } from '../../server/testing/driver.js'
+import config from '../config'
+import { openLine } from './line'
+import { wipeDevice } from './phone'
+
+/**
+ * Gives a test file a real demo server of its own, and each test a new install of the app that talks to it. The
+ * result holds the server's driver and the `line` between the two, from the first test on.
+ */
+export const withShop = (...args) => {
+	const shop = {}
+	let demo
+
+	beforeAll(async () => {
+		demo = await startDemo({ args })
+		Object.assign(shop, driveShop(demo.url))
+	})
+
+	beforeEach(async () => {
+		shop.line = await openLine(demo.url)
+		Object.assign(config, { shopUrl: shop.line.url, pollInterval: 300, reconnectInterval: 300 })
+	})
+
+	afterEach(async () => {
+		await wipeDevice()
+		shop.line.close()
+	})
+
+	afterAll(() => demo.stop())
+
+	return shop
+}

@@ -1,0 +1,32 @@
+import { Component } from 'react'
+import { useWords } from '../hooks/useWords'
+import EmptyState from './EmptyState'
+
+const Crashed = ({ onRestart }) => {
+	const { t } = useWords()
+	return (
+		<EmptyState
+			icon="triangle-exclamation"
+			title={t('common.crash.title')}
+			text={t('common.crash.text')}
+			action={{ title: t('common.retry'), onPress: onRestart }}
+		/>
+	)
+}
+
+/** Turns a crash while drawing into a screen with a way out. React offers this only to a class. */
+class ErrorBoundary extends Component {
+	state = { hasCrashed: false }
+
+	static getDerivedStateFromError = () => ({ hasCrashed: true })
+
+	render() {
+		return this.state.hasCrashed ? (
+			<Crashed onRestart={() => this.setState({ hasCrashed: false })} />
+		) : (
+			this.props.children
+		)
+	}
+}
+
+export default ErrorBoundary

@@ -1,0 +1,58 @@
+import { FlashList } from '@shopify/flash-list'
+import { useMemo, useState } from 'react'
+import { ActivityIndicator, StyleSheet } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { itemsOf } from '../api/shopApi'
+import { useWords } from '../hooks/useWords'
+import { SPACE, useTheme } from '../theme'
+import Button from './atoms/Button'
+import QueryState from './QueryState'
+
+const idOf = ({ id }) => id
+
+// A new first row must come into sight, where FlashList would by default keep the old one in place.
+const FOLLOW_THE_TOP = { disabled: true }
+
+const NextPage = ({ query }) => {
+	const { t } = useWords()
+	const { colors } = useTheme()
+	if (query.isFetchingNextPage) return <ActivityIndicator color={colors.accent} style={styles.spinner} />
+	return query.hasNextPage ? (
+		<Button variant="link" title={t('common.more')} onPress={() => query.fetchNextPage()} />
+	) : null
+}
+
+/** The rows of a paged query, with its loading, error and `empty` states, pull to refresh and further pages. */
+const PagedList = ({ query, empty, contentContainerStyle, ...props }) => {
+	const { bottom } = useSafeAreaInsets()
+	const [isPulled, setIsPulled] = useState(false)
+	const items = useMemo(() => itemsOf(query.currentData), [query.currentData])
+	const refresh = async () => {
+		setIsPulled(true)
+		await query.refetch()
+		setIsPulled(false)
+	}
+	return (
+		<FlashList
+			data={items}
+			keyExtractor={idOf}
+			refreshing={isPulled}
+			onRefresh={refresh}
+			onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+			maintainVisibleContentPosition={FOLLOW_THE_TOP}
+			keyboardShouldPersistTaps="handled"
+			ListEmptyComponent={query.currentData ? empty : <QueryState query={query} />}
+			ListFooterComponent={<NextPage query={query} />}
+			contentContainerStyle={{
+				paddingHorizontal: SPACE.md,
+				paddingBottom: bottom + SPACE.md,
+				...contentContainerStyle,
+			}}
+			{...props}
+		/>
+	)
+}
+
+const styles = StyleSheet.create({ spinner: { margin: SPACE.md } })
+
+export default PagedList

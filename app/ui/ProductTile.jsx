@@ -1,0 +1,50 @@
+import { lowestInstallmentOf } from '@installment-shopping/rules'
+import { memo } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useWords } from '../hooks/useWords'
+import { RADIUS, SPACE, themedStyles } from '../theme'
+import Card from './atoms/Card'
+import Picture from './atoms/Picture'
+import Text from './atoms/Text'
+
+/** A product in a two-column grid, with its cash price and its smallest installment. */
+const ProductTile = ({ product, onPress }) => {
+	const styles = useStyles()
+	const { t, money } = useWords()
+	const lowest = lowestInstallmentOf(product)
+	return (
+		<Card onPress={() => onPress(product)} frameStyle={styles.cell} style={styles.tile}>
+			<View>
+				<Picture url={product.imageUrls[0]} />
+				{product.stock === 0 ? (
+					<View style={[StyleSheet.absoluteFill, styles.veil]}>
+						<Text variant="strong">{t('common.outOfStock')}</Text>
+					</View>
+				) : null}
+			</View>
+			<Text numberOfLines={2} style={styles.name}>
+				{product.name}
+			</Text>
+			<Text variant="subtitle">{money(product.cashPrice)}</Text>
+			{lowest ? (
+				<Text variant="caption" tone="accent">
+					{t(`common.from.${lowest.frequency}`, { amount: lowest.amount })}
+				</Text>
+			) : null}
+		</Card>
+	)
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+	cell: { flex: 1, margin: SPACE.xs },
+	tile: { padding: SPACE.sm, gap: 2 },
+	name: { marginTop: SPACE.xs, flexGrow: 1 },
+	veil: {
+		alignItems: 'center',
+		justifyContent: 'center',
+		borderRadius: RADIUS.sm,
+		backgroundColor: `${colors.background}CC`,
+	},
+}))
+
+export default memo(ProductTile)

@@ -1,0 +1,57 @@
+import { useState } from 'react'
+import { View } from 'react-native'
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { SPACE, themedStyles } from '../theme'
+import Fill from './atoms/Fill'
+import Header from './Header'
+import OfflineBanner from './OfflineBanner'
+
+// Keeps the error under a focused field in sight too.
+const ROOM_UNDER_FIELD = 64
+
+/**
+ * Every screen's frame: safe areas, header, offline banner, scrolling content, and a `footer` for the main action,
+ * pinned above the keyboard. A tab passes `leave={null}`. A screen that brings its own list passes `scroll={false}`.
+ */
+const Screen = ({ title, leave = 'back', onLeave, action, footer, scroll = true, refreshControl, children }) => {
+	const styles = useStyles()
+	const { top, bottom, left, right } = useSafeAreaInsets()
+	const [footerHeight, setFooterHeight] = useState(0)
+	return (
+		<View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+			<Header title={title} leave={leave} onLeave={onLeave} action={action} />
+			<OfflineBanner />
+			{scroll ? (
+				<KeyboardAwareScrollView
+					bottomOffset={footerHeight + ROOM_UNDER_FIELD}
+					keyboardShouldPersistTaps="handled"
+					refreshControl={refreshControl}
+					contentContainerStyle={[styles.content, !footer && { paddingBottom: bottom + SPACE.md }]}
+				>
+					{children}
+				</KeyboardAwareScrollView>
+			) : (
+				<Fill>{children}</Fill>
+			)}
+			{footer ? (
+				<KeyboardStickyView offset={{ opened: bottom }}>
+					<View
+						onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - bottom)}
+						style={[styles.footer, { paddingBottom: bottom + SPACE.md }]}
+					>
+						{footer}
+					</View>
+				</KeyboardStickyView>
+			) : null}
+		</View>
+	)
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+	screen: { flex: 1, backgroundColor: colors.background },
+	content: { flexGrow: 1, paddingHorizontal: SPACE.md, paddingBottom: SPACE.md, gap: 12 },
+	footer: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm, gap: SPACE.sm, backgroundColor: colors.background },
+}))
+
+export default Screen

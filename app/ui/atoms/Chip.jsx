@@ -1,0 +1,37 @@
+import { RADIUS, SIZE, SPACE, themedStyles } from '../../theme'
+import Text from './Text'
+import Touchable from './Touchable'
+
+/** One choice among a few, filled when it is the chosen one. */
+const Chip = ({ title, selected = false, disabled, style, ...props }) => {
+	const styles = useStyles()
+	const restingTone = disabled ? 'muted' : 'text'
+	return (
+		<Touchable
+			role="radio"
+			aria-checked={selected}
+			disabled={disabled}
+			frameStyle={style}
+			style={[styles.chip, selected && styles.selected]}
+			{...props}
+		>
+			<Text variant="strong" tone={selected ? 'onPrimary' : restingTone} center>
+				{title}
+			</Text>
+		</Touchable>
+	)
+}
+
+const useStyles = themedStyles(({ colors, surface }) => ({
+	chip: {
+		...surface,
+		minHeight: SIZE.touch,
+		paddingHorizontal: 12,
+		paddingVertical: SPACE.xs,
+		borderRadius: RADIUS.sm,
+		justifyContent: 'center',
+	},
+	selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+}))
+
+export default Chip

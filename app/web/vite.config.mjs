@@ -1,0 +1,38 @@
+import { transformAsync } from '@babel/core'
+import { defineConfig } from 'vite'
+
+const EXTENSIONS = ['.mjs', '.js', '.jsx', '.ts', '.tsx']
+
+// Without Babel's worklets plugin, Reanimated's animations freeze and say nothing.
+const worklets = {
+	name: 'worklets',
+	transform: {
+		filter: { id: /\.[jt]sx?$/, code: /react-native-(reanimated|worklets)|['"]worklet['"]/ },
+		handler: (code, filename) =>
+			transformAsync(code, {
+				filename,
+				babelrc: false,
+				configFile: false,
+				parserOpts: { plugins: ['jsx'] },
+				plugins: ['react-native-worklets/plugin'],
+			}),
+	},
+}
+
+/** The phone app's own source, built for a browser. */
+export default defineConfig({
+	root: import.meta.dirname,
+	base: '/app/',
+	plugins: [worklets],
+	define: { global: 'globalThis', __DEV__: 'false', 'process.env.SHOP_URL': 'location.origin' },
+	resolve: {
+		alias: { 'react-native': 'react-native-web' },
+		extensions: [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXTENSIONS, '.json'],
+	},
+	build: {
+		outDir: '../dist',
+		emptyOutDir: true,
+		chunkSizeWarningLimit: 3000,
+		rolldownOptions: { moduleTypes: { '.js': 'jsx' }, checks: { moduleLevelDirective: false, bundlerTimings: false } },
+	},
+})
