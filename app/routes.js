@@ -14,7 +14,7 @@ export const ROUTES = {
 	SIMULATOR: 'Simulator', // { productId, qty?, frequency?, count?, downPayment? }
 	PLAN_SCHEDULE: 'PlanSchedule', // { creditTotal, frequency, count, downPayment }
 	CHECKOUT: 'Checkout', // { productId, mode, qty, frequency?, count?, downPayment? }
-	PAY: 'Pay', // { orderId, amount?, editable? }
+	PAY: 'Pay', // { orderId, amount?, editable?, operator? }
 	PAYMENT: 'Payment', // { paymentId }
 	ORDER: 'Order', // { orderId }
 	ORDER_SCHEDULE: 'OrderSchedule', // { orderId }

@@ -34,11 +34,14 @@ export const ordersApi = shopApi.injectEndpoints({
 	}),
 })
 
-/** An order as the server holds it now, past the cache. Gives `{ data }` or `{ error }`. */
+/** An order as the server holds it now, past the cache. Throws the call's error. */
 export const readOrder =
 	(id) =>
-	(dispatch, getState, { send }) =>
-		send({ url: pathOf(id), params: BRIEF })
+	async (dispatch, getState, { send }) => {
+		const { data, error } = await send({ url: pathOf(id), params: BRIEF })
+		if (error) throw error
+		return data
+	}
 
 export const {
 	useOrdersInfiniteQuery,

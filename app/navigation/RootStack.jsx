@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { useMemo } from 'react'
+import { Fragment, useMemo } from 'react'
 import { useSelector } from 'react-redux'
 import Code from '../auth/Code'
 import ProfileSetup from '../auth/ProfileSetup'
@@ -9,6 +9,15 @@ import linking from '../linking'
 import { ROUTES } from '../routes'
 import Account from '../screens/account/Account'
 import AddressForm from '../screens/addresses/AddressForm'
+import Checkout from '../screens/checkout/Checkout'
+import OrderDetail from '../screens/orders/OrderDetail'
+import OrderPayments from '../screens/orders/OrderPayments'
+import OrderSchedule from '../screens/orders/OrderSchedule'
+import Pay from '../screens/payment/Pay'
+import PaymentStatus from '../screens/payment/PaymentStatus'
+import PlanSchedule from '../screens/checkout/PlanSchedule'
+import Product from '../screens/product/Product'
+import Simulator from '../screens/checkout/Simulator'
 import { selectUser } from '../store/user'
 import { useTheme } from '../theme'
 import { navigationThemeOf } from '../theme/libraryThemes'
@@ -22,6 +31,15 @@ const SCREENS = {
 	unnamed: { [ROUTES.PROFILE_SETUP]: ProfileSetup },
 	signedIn: {
 		[ROUTES.TABS]: Tabs,
+		[ROUTES.PRODUCT]: Product,
+		[ROUTES.SIMULATOR]: Simulator,
+		[ROUTES.PLAN_SCHEDULE]: PlanSchedule,
+		[ROUTES.CHECKOUT]: Checkout,
+		[ROUTES.PAY]: Pay,
+		[ROUTES.PAYMENT]: PaymentStatus,
+		[ROUTES.ORDER]: OrderDetail,
+		[ROUTES.ORDER_SCHEDULE]: OrderSchedule,
+		[ROUTES.ORDER_PAYMENTS]: OrderPayments,
 		[ROUTES.ACCOUNT]: Account,
 		[ROUTES.ADDRESS_FORM]: AddressForm,
 	},
@@ -33,8 +51,10 @@ const selectStage = (state) => {
 	return user.fullName ? 'signedIn' : 'unnamed'
 }
 
-// A link to another order or payment opens a new screen, and never reuses the state of the one on show.
-const idOf = ({ params }) => params?.paymentId ?? params?.orderId ?? params?.productId
+// A link to another order or payment may only change the parameters of the screen on show, which must then start anew.
+const freshForEachRecord = ({ route: { params }, children }) => (
+	<Fragment key={params?.paymentId ?? params?.orderId ?? params?.productId}>{children}</Fragment>
+)
 
 /** The one stack. Screens draw their own header, through `ui/Screen`. */
 const RootStack = () => {
@@ -43,9 +63,9 @@ const RootStack = () => {
 	const stage = useSelector(selectStage)
 	return (
 		<NavigationContainer theme={navigationTheme} linking={linking} documentTitle={{ enabled: false }}>
-			<Stack.Navigator screenOptions={{ headerShown: false }}>
+			<Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={freshForEachRecord}>
 				{Object.entries(SCREENS[stage]).map(([name, component]) => (
-					<Stack.Screen key={name} name={name} component={component} getId={idOf} />
+					<Stack.Screen key={name} name={name} component={component} />
 				))}
 			</Stack.Navigator>
 		</NavigationContainer>

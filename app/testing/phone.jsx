@@ -35,7 +35,9 @@ export const closeApp = async () => {
 	if (!running) return
 	const { store, view } = running
 	running = null
-	act(() => void toast.dismiss())
+	act(() => {
+		toast.dismiss()
+	})
 	await store.dispatch({ type: FLUSH, result: () => {} })
 	store.dispatch({ type: PAUSE })
 	view.unmount()

@@ -1,4 +1,5 @@
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper'
+// By path: Paper's Babel plugin does not know these two names, and would keep all of Paper in the bundle.
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes'
 import { FONT } from './tokens'
 
 /** Our tokens in the shape that Paper takes. */

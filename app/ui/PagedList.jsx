@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list'
-import { useMemo, useState } from 'react'
+import { useMemo } from 'react'
 import { ActivityIndicator, StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { itemsOf } from '../api/shopApi'
+import { usePullToRefresh } from '../hooks/usePullToRefresh'
 import { useWords } from '../hooks/useWords'
 import { SPACE, useTheme } from '../theme'
 import Button from './atoms/Button'
@@ -25,19 +26,13 @@ const NextPage = ({ query }) => {
 /** The rows of a paged query, with its loading, error and `empty` states, pull to refresh and further pages. */
 const PagedList = ({ query, empty, contentContainerStyle, ...props }) => {
 	const { bottom } = useSafeAreaInsets()
-	const [isPulled, setIsPulled] = useState(false)
+	const pull = usePullToRefresh(query)
 	const items = useMemo(() => itemsOf(query.currentData), [query.currentData])
-	const refresh = async () => {
-		setIsPulled(true)
-		await query.refetch()
-		setIsPulled(false)
-	}
 	return (
 		<FlashList
 			data={items}
 			keyExtractor={idOf}
-			refreshing={isPulled}
-			onRefresh={refresh}
+			{...pull}
 			onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
 			maintainVisibleContentPosition={FOLLOW_THE_TOP}
 			keyboardShouldPersistTaps="handled"

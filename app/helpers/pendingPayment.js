@@ -1,0 +1,10 @@
+import { APPROVAL_TIME, timeOf } from '@installment-shopping/rules'
+
+/** How long, in milliseconds, a payment is still polled and still blocks a second one on its order. */
+export const approvalTimeLeft = (payment, now) => Math.max(0, timeOf(payment.createdAt) + APPROVAL_TIME - now)
+
+/** Whether a payment is pending and within that time. */
+export const isAwaitingApproval = (payment, now) => payment?.status === 'pending' && approvalTimeLeft(payment, now) > 0
+
+/** An order's latest pending payment. An order from the offline cache has no payments. */
+export const pendingPaymentOf = (order) => order.payments?.find(({ status }) => status === 'pending')

@@ -1,0 +1,16 @@
+import { skipToken } from '@reduxjs/toolkit/query'
+import { paymentsApi, usePaymentQuery } from '../api/paymentsApi'
+import config from '../config'
+import { isAwaitingApproval } from '../helpers/pendingPayment'
+
+/**
+ * Reads a payment, again and again while it awaits approval. Its age comes from the server, so a restart or a return
+ * to the app takes up where polling was. A failed poll keeps the last answer.
+ */
+export const usePaymentPolling = (id, now) => {
+	const { currentData: payment } = paymentsApi.endpoints.payment.useQueryState(id ?? skipToken)
+	return usePaymentQuery(id ?? skipToken, {
+		pollingInterval: isAwaitingApproval(payment, now) ? config.pollInterval : 0,
+		skipPollingIfUnfocused: true,
+	})
+}

@@ -1,0 +1,63 @@
+export default {
+	title: 'Payer {{ref}}',
+	amount: 'Montant',
+	usual: { next: 'Prochain', arrears: 'Retard', balance: 'Solde' },
+	preview: {
+		range_one: 'Versement {{first}}',
+		range_other: 'Versements {{first}} à {{last}}',
+		settled_one: 'sera payé',
+		settled_other: 'seront payés',
+		partial: '{{paidAmount, amount}} sur {{amount, amount}}',
+		balance: 'Il restera à payer',
+	},
+	payWith: 'Payer avec',
+	chooseOperator: 'Choisissez un opérateur.',
+	wallet: 'Numéro du portefeuille',
+	privacy: 'Seuls les 4 derniers chiffres sont conservés. Un remboursement revient sur ce portefeuille.',
+	pay: 'Payer',
+	payAmount: 'Payer {{amount, money}}',
+	noAnswer: 'La boutique n’a pas répondu. Réessayez : vous ne paierez pas deux fois.',
+	inProgress: 'Un paiement de {{amount, money}} par {{operator}} attend sa validation.',
+	notBoth:
+		'Un paiement de {{amount, money}} par {{operator}} est toujours en attente. Si vous en lancez un autre, n’en validez qu’un seul.',
+	seePayment: 'Voir le paiement en attente',
+
+	stages: {
+		approving: 'Confirmez sur votre téléphone',
+		stillPending: 'Paiement toujours en attente',
+		failed: 'Le paiement a échoué',
+		received: 'Paiement reçu',
+		applied: 'Paiement reçu',
+		refunded: 'De l’argent vous revient',
+	},
+	instructions: {
+		orange: 'Composez #144*82# pour obtenir votre code de paiement, puis saisissez-le sur la page Orange Money.',
+		mtn: 'Saisissez votre code secret dans la demande MTN MoMo. Rien reçu ? Composez *133#, puis 1.',
+		moov: 'Saisissez votre code secret dans la demande Moov Money. Rien reçu ? Composez *155*15#.',
+		wave: 'Ouvrez Wave et validez-y le paiement.',
+	},
+	page: {
+		open: 'Ouvrir {{operator}}',
+		share: 'Envoyer le lien à qui paie',
+		message: 'Payez {{amount, money}} à Petit à Petit avec {{operator}} : {{url}}',
+		copied: 'Lien copié',
+		cannotOpen: 'Aucune application de ce téléphone ne peut ouvrir la page.',
+		cannotShare: 'Le lien n’a pas pu être partagé.',
+	},
+	mayLeave:
+		'Vous pouvez quitter cet écran : le résultat s’affichera dans vos commandes. Ne payez pas une seconde fois.',
+	stillPending:
+		'L’opérateur n’a pas encore répondu. Si vous avez validé, ne payez pas à nouveau : le résultat s’affichera dans vos commandes.',
+	orderCancelled: 'Cette commande est annulée : ne validez pas son paiement en attente. Tout débit sera remboursé.',
+	order: 'Commande',
+	reservedFor: 'Article réservé encore',
+	minutes: '{{minutes}} min',
+	seeOrder: 'Voir ma commande',
+	checkAgain: 'Vérifier à nouveau',
+	startAnother: 'Lancer un autre paiement',
+	otherOperator: 'Changer d’opérateur',
+	thanks: '{{amount, money}} reçus. Merci !',
+
+	kinds: { cash_full: 'Comptant', down_payment: 'Acompte', installment: 'Versement' },
+	status: { pending: 'En attente', success: 'Reçu', failed: 'Échoué', expired: 'Expiré' },
+}

@@ -1,0 +1,31 @@
+import { countsOf, FREQUENCIES } from '@installment-shopping/rules'
+import { memo } from 'react'
+import { useWords } from '../../hooks/useWords'
+import Choices from '../../ui/Choices'
+import { offeredPlanOf } from './purchase'
+
+/** The frequencies and durations that a product allows. */
+const PlanPicker = ({ product, frequency, count, onChange }) => {
+	const { t } = useWords()
+	const frequencies = FREQUENCIES.filter((value) => countsOf(product, value).length > 0)
+	const counts = countsOf(product, frequency)
+	return (
+		<>
+			<Choices
+				label={t('checkout.frequency')}
+				options={frequencies.map((value) => ({ value, title: t(`checkout.frequencies.${value}`) }))}
+				value={frequency}
+				onChange={(value) => value !== frequency && onChange(offeredPlanOf(product, { frequency: value }))}
+			/>
+			<Choices
+				label={t('checkout.duration')}
+				columns={counts.length === 4 ? 4 : 3}
+				options={counts.map((value) => ({ value, title: t(`checkout.durations.${frequency}`, { count: value }) }))}
+				value={count}
+				onChange={(value) => onChange({ frequency, count: value })}
+			/>
+		</>
+	)
+}
+
+export default memo(PlanPicker)

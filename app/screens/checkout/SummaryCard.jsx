@@ -1,0 +1,38 @@
+import { View } from 'react-native'
+import { useWords } from '../../hooks/useWords'
+import Card from '../../ui/atoms/Card'
+import Text from '../../ui/atoms/Text'
+import Fact from '../../ui/Fact'
+import HeroAmount from '../../ui/HeroAmount'
+import LinkRow from '../../ui/LinkRow'
+
+const CreditFacts = ({ quote: { frequency, count, installment, lastInstallment, creditTotal } }) => {
+	const { t, amount, money } = useWords()
+	const series =
+		installment === lastInstallment
+			? `${count} × ${amount(installment)}`
+			: t('checkout.series', { times: count - 1, installment, last: lastInstallment })
+	return (
+		<>
+			<Fact label={t(`checkout.later.${frequency}`)} value={series} />
+			<Fact label={t('checkout.creditTotal')} value={money(creditTotal)} />
+		</>
+	)
+}
+
+/** What is paid today and, on credit, what follows. */
+const SummaryCard = ({ price: { dueNow, quote }, onEditPlan }) => {
+	const { t } = useWords()
+	return (
+		<Card>
+			<View>
+				<Text tone="muted">{t('checkout.dueToday')}</Text>
+				<HeroAmount value={dueNow} />
+			</View>
+			{quote?.installment ? <CreditFacts quote={quote} /> : null}
+			{quote && onEditPlan ? <LinkRow title={t('checkout.editPlan')} onPress={onEditPlan} /> : null}
+		</Card>
+	)
+}
+
+export default SummaryCard

@@ -1,0 +1,48 @@
+import { canCancel } from '@installment-shopping/rules'
+import { useState } from 'react'
+import { toast } from 'sonner-native'
+import { useCancelOrderMutation } from '../../api/ordersApi'
+import { pendingPaymentOf } from '../../helpers/pendingPayment'
+import { useWords } from '../../hooks/useWords'
+import ConfirmDialog from '../../ui/ConfirmDialog'
+import MoneyButton from '../../ui/MoneyButton'
+import Notice from '../../ui/Notice'
+
+/** Cancels an order, after a question that names the refund. */
+const CancelOrder = ({ order }) => {
+	const { t, failure } = useWords()
+	const [isAsking, setIsAsking] = useState(false)
+	const [cancelOrder, { isLoading, error, reset }] = useCancelOrderMutation()
+	const close = () => {
+		setIsAsking(false)
+		reset()
+	}
+	const cancel = async () => {
+		const { data } = await cancelOrder(order.id)
+		if (!data) return
+		close()
+		toast.success(t('orders.cancel.done'))
+	}
+	return (
+		<>
+			{canCancel(order) ? (
+				<MoneyButton variant="danger" title={t('orders.cancel.action')} onPress={() => setIsAsking(true)} />
+			) : null}
+			<ConfirmDialog
+				visible={isAsking && order.status !== 'cancelled'}
+				title={t('orders.cancel.question', { ref: order.ref })}
+				text={
+					order.paidTotal > 0 ? t('orders.cancel.refund', { amount: order.paidTotal }) : t('orders.cancel.nothingPaid')
+				}
+				failure={error && failure(error)}
+				confirm={canCancel(order) && { title: t('orders.cancel.confirm'), loading: isLoading, onPress: cancel }}
+				dismissTitle={t('orders.cancel.keep')}
+				onDismiss={close}
+			>
+				<Notice tone="warning" text={pendingPaymentOf(order) && t('orders.cancel.pending')} />
+			</ConfirmDialog>
+		</>
+	)
+}
+
+export default CancelOrder

@@ -1,0 +1,46 @@
+import { arrearsOf, catchUpAmountOf } from '@installment-shopping/rules'
+import { useNavigation } from '@react-navigation/native'
+import { pendingPaymentOf } from '../../helpers/pendingPayment'
+import { minutesReserved } from '../../helpers/reservation'
+import { useIsOnline } from '../../hooks/useIsOnline'
+import { useWords } from '../../hooks/useWords'
+import { ROUTES } from '../../routes'
+import Notice from '../../ui/Notice'
+import PendingNotice from '../payment/PendingNotice'
+
+/** What asks for the buyer's attention: a cancellation, a pending payment, a reservation running out, arrears. */
+const OrderNotices = ({ order, now }) => {
+	const { t } = useWords()
+	const navigation = useNavigation()
+	const isOnline = useIsOnline()
+	const pending = pendingPaymentOf(order)
+	const arrears = arrearsOf(order, now)
+	const minutes = minutesReserved(order, now)
+	const catchUp = () =>
+		navigation.navigate(ROUTES.PAY, { orderId: order.id, amount: catchUpAmountOf(order, now), editable: true })
+
+	if (order.status === 'cancelled') {
+		return (
+			<>
+				<Notice tone="accent" text={t(`orders.cancelled.${order.cancelReason}`)} />
+				<Notice text={pending && t('payment.orderCancelled')} />
+			</>
+		)
+	}
+	return (
+		<>
+			<PendingNotice payment={pending} now={now} />
+			<Notice
+				tone="warning"
+				icon="clock"
+				text={order.status === 'awaiting_payment' && !pending && t('orders.reserved', { minutes })}
+			/>
+			<Notice
+				text={arrears.amount > 0 && t('orders.arrears', arrears)}
+				action={{ title: t('orders.payArrears'), disabled: !isOnline, onPress: catchUp }}
+			/>
+		</>
+	)
+}
+
+export default OrderNotices

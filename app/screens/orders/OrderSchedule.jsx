@@ -1,0 +1,19 @@
+import { useOrder } from '../../hooks/useRecord'
+import { useWords } from '../../hooks/useWords'
+import ScheduleList from '../../ui/ScheduleList'
+import Screen from '../../ui/Screen'
+import WaitingScreen from '../../ui/WaitingScreen'
+
+/** Every installment of an order. */
+const OrderSchedule = ({ route }) => {
+	const { t } = useWords()
+	const [order, query] = useOrder(route.params.orderId)
+	if (!order) return <WaitingScreen title={t('orders.schedule.title')} query={query} />
+	return (
+		<Screen title={t('orders.schedule.title')} scroll={false}>
+			<ScheduleList order={order} />
+		</Screen>
+	)
+}
+
+export default OrderSchedule

@@ -1,0 +1,28 @@
+import { useWords } from '../../hooks/useWords'
+import Card from '../../ui/atoms/Card'
+import Section from '../../ui/Section'
+import StatusRow from '../../ui/StatusRow'
+
+const TONES = { owed: 'warning', sent: 'success' }
+
+/** Each sum that goes back to the buyer, why, and whether it has left. */
+const RefundsSection = ({ refunds }) => {
+	const { t, money, moment } = useWords()
+	if (!refunds?.length) return null
+	return (
+		<Section title={t('orders.refund.title')}>
+			<Card>
+				{refunds.map(({ id, amount, reason, status, createdAt, sentAt }) => (
+					<StatusRow
+						key={id}
+						title={money(amount)}
+						detail={`${t(`orders.refund.why.${reason}`)}\n${moment(sentAt ?? createdAt)}`}
+						badge={{ title: t(`orders.refund.status.${status}`), tone: TONES[status] }}
+					/>
+				))}
+			</Card>
+		</Section>
+	)
+}
+
+export default RefundsSection

@@ -1,0 +1,29 @@
+import { balanceOf, catchUpAmountOf, nextPaymentOf, parseAmount } from '@installment-shopping/rules'
+import { useWords } from '../../hooks/useWords'
+import MoneyField from '../../ui/atoms/MoneyField'
+import Choices from '../../ui/Choices'
+
+/** A free amount, with the usual ones a tap away: the next installment, the arrears and the whole balance. */
+const AmountPicker = ({ order, now, field }) => {
+	const { t, amount } = useWords()
+	const usual = { next: nextPaymentOf(order)?.amount, arrears: catchUpAmountOf(order, now), balance: balanceOf(order) }
+	// Where two are the same amount, the later name says more.
+	const names = new Map(Object.entries(usual).map(([name, value]) => [value, name]))
+	const options = [...names]
+		.filter(([value]) => value > 0)
+		.map(([value, name]) => ({ value, title: `${t(`payment.usual.${name}`)}\n${amount(value)}` }))
+	return (
+		<>
+			<MoneyField label={t('payment.amount')} selectTextOnFocus {...field} />
+			<Choices
+				label={t('payment.amount')}
+				options={options}
+				value={parseAmount(field.value).value}
+				onChange={(value) => field.onChangeText(String(value))}
+				disabled={field.readOnly}
+			/>
+		</>
+	)
+}
+
+export default AmountPicker

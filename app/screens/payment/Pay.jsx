@@ -1,0 +1,20 @@
+import { useOrderQuery } from '../../api/ordersApi'
+import { useOperatorsQuery } from '../../api/paymentsApi'
+import { useWords } from '../../hooks/useWords'
+import WaitingScreen from '../../ui/WaitingScreen'
+import PayForm from './PayForm'
+
+/** Pays an order that exists. It waits for the server's copy of the order: a cached row would hide a pending payment. */
+const Pay = ({ route: { params } }) => {
+	const { t } = useWords()
+	const order = useOrderQuery(params.orderId)
+	const operators = useOperatorsQuery()
+	const missing = [order, operators].find(({ data }) => !data)
+	return missing ? (
+		<WaitingScreen title={t('checkout.title')} query={missing} />
+	) : (
+		<PayForm order={order.data} operators={operators.data} wish={params} />
+	)
+}
+
+export default Pay

@@ -1,0 +1,17 @@
+import { OPERATORS } from '@installment-shopping/rules'
+import { Linking } from 'react-native'
+import { toast } from 'sonner-native'
+import { shareText } from '../../device/share'
+import { useWords } from '../../hooks/useWords'
+
+/** Opens the operator's page outside the app, or shares its link with whoever pays. */
+export const usePaymentPage = ({ actionUrl, amount, operator }) => {
+	const { t } = useWords()
+	const open = () => Linking.openURL(actionUrl).catch(() => toast.error(t('payment.page.cannotOpen')))
+	const share = () =>
+		shareText(t('payment.page.message', { amount, operator: OPERATORS[operator].name, url: actionUrl })).then(
+			({ wasCopied }) => wasCopied && toast.success(t('payment.page.copied')),
+			() => toast.error(t('payment.page.cannotShare')),
+		)
+	return { open, share }
+}

@@ -1,0 +1,26 @@
+import { installmentAt, isConfirmed, shownDateOf } from '@installment-shopping/rules'
+import { useWords } from '../hooks/useWords'
+import StatusRow from './StatusRow'
+
+const TONES = { paid: 'success', partial: 'warning', late: 'danger', due: 'accent', upcoming: 'muted' }
+
+/** Installment `index` of an order, computed when it is drawn. Before delivery its date is an estimate. */
+const InstallmentRow = ({ order, index, now, style }) => {
+	const { t, money } = useWords()
+	const { amount, paidAmount, dueDate, status } = installmentAt(order, index, now)
+	const details = [
+		t('orders.schedule.number', { index }),
+		t(dueDate ? 'orders.schedule.on' : 'orders.schedule.around', { day: shownDateOf(order, index, now) }),
+		paidAmount > 0 && paidAmount < amount && t('orders.schedule.paidSoFar', { paidAmount }),
+	]
+	return (
+		<StatusRow
+			title={money(amount)}
+			detail={details.filter(Boolean).join(' · ')}
+			badge={isConfirmed(order) && { title: t(`orders.installment.${status}`), tone: TONES[status] }}
+			style={style}
+		/>
+	)
+}
+
+export default InstallmentRow

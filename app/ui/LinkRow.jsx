@@ -1,0 +1,27 @@
+import { memo } from 'react'
+import { StyleSheet } from 'react-native'
+import { SIZE, SPACE } from '../theme'
+import Icon from './atoms/Icon'
+import Text from './atoms/Text'
+import Touchable from './atoms/Touchable'
+
+/** The last line of a card, which leads to more. */
+const LinkRow = ({ title, onPress, disabled }) => {
+	const tone = disabled ? 'muted' : 'accent'
+	return (
+		<Touchable label={title} onPress={onPress} disabled={disabled} frameStyle={styles.frame} style={styles.row}>
+			<Text variant="strong" tone={tone} style={styles.title}>
+				{title}
+			</Text>
+			<Icon name="chevron-right" size={14} tone={tone} />
+		</Touchable>
+	)
+}
+
+const styles = StyleSheet.create({
+	frame: { marginTop: -SPACE.sm, marginBottom: -12 },
+	row: { minHeight: SIZE.touch, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+	title: { flex: 1 },
+})
+
+export default memo(LinkRow)

@@ -1,0 +1,51 @@
+import { balanceOf, paidCountOf } from '@installment-shopping/rules'
+import { FlashList } from '@shopify/flash-list'
+import { useMemo } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useNow } from '../hooks/useNow'
+import { useWords } from '../hooks/useWords'
+import { SPACE, themedStyles } from '../theme'
+import Text from './atoms/Text'
+import Fact from './Fact'
+import InstallmentRow from './InstallmentRow'
+
+/** A whole schedule, opened just above what is due next. Only the rows in sight are computed. */
+const ScheduleList = ({ order }) => {
+	const styles = useStyles()
+	const { t, money } = useWords()
+	const { bottom } = useSafeAreaInsets()
+	const now = useNow()
+	const indexes = useMemo(() => Array.from({ length: order.count }, (_, position) => position + 1), [order.count])
+	const lastPaid = balanceOf(order) > 0 ? paidCountOf(order) : 0
+	return (
+		<>
+			<View style={styles.summary}>
+				<Fact label={t('checkout.downPayment')} value={money(order.downPayment)} />
+				<Fact
+					label={t('checkout.installments', { count: order.count })}
+					value={money(order.creditTotal - order.downPayment)}
+				/>
+				{order.deliveredOn ? null : (
+					<Text variant="caption" tone="muted">
+						{t('orders.schedule.estimated')}
+					</Text>
+				)}
+			</View>
+			<FlashList
+				data={indexes}
+				keyExtractor={String}
+				initialScrollIndex={lastPaid > 1 ? lastPaid - 1 : undefined}
+				renderItem={({ item }) => <InstallmentRow order={order} index={item} now={now} style={styles.row} />}
+				contentContainerStyle={{ paddingBottom: bottom }}
+			/>
+		</>
+	)
+}
+
+const useStyles = themedStyles(({ colors, surface }) => ({
+	summary: { ...surface, marginHorizontal: SPACE.md, marginBottom: SPACE.sm, padding: SPACE.md, gap: SPACE.sm },
+	row: { marginHorizontal: SPACE.md, paddingVertical: 10, borderBottomWidth: 1, borderColor: colors.border },
+}))
+
+export default ScheduleList
