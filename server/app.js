@@ -1,0 +1,103 @@
+import accepts from '@fastify/accepts'
+import compress from '@fastify/compress'
+import helmet from '@fastify/helmet'
+import rateLimit from '@fastify/rate-limit'
+import Fastify, { LogController } from 'fastify'
+import { sql } from 'kysely'
+import { MINUTE, SECOND } from '#rules'
+import { addressRoutes } from './accounts/addressRoutes.js'
+import { profileRoutes, signInRoutes } from './accounts/routes.js'
+import { userOfToken } from './accounts/sessions.js'
+import { catalogRoutes } from './catalog/routes.js'
+import { chatRoutes } from './chat/routes.js'
+import { answerError } from './http/errors.js'
+import { readInputs } from './http/input.js'
+import { logRequest } from './http/log.js'
+import { describeApi, guardRoutes } from './http/openapi.js'
+import { singlePageSite } from './http/pages.js'
+import { found, Refusal } from './http/refusal.js'
+import { tokenOf } from './http/request.js'
+import { describe, record, text } from './http/shapes.js'
+import { notificationRoutes } from './notifications/routes.js'
+import { orderRoutes } from './orders/routes.js'
+import { operatorRoutes } from './payments/operatorRoutes.js'
+import { paymentRoutes } from './payments/routes.js'
+import { attachSockets } from './sockets.js'
+import { staffRoutes } from './staff/routes.js'
+
+const MAX_BODY_BYTES = 64 * 1024
+// Generous, because carriers put many phones behind one address.
+const CALLS_A_MINUTE = 6000
+
+const SECURITY_HEADERS = {
+	contentSecurityPolicy: {
+		directives: {
+			imgSrc: ["'self'", 'data:', 'blob:'],
+			fontSrc: ["'self'", 'data:'],
+			styleSrc: ["'self'", "'unsafe-inline'"],
+			upgradeInsecureRequests: null,
+		},
+	},
+}
+
+const buyerRoutes = async (scope, { shop }) => {
+	scope.decorateRequest('user', null)
+	guardRoutes(scope, 'buyer', async (request) => {
+		request.user = await userOfToken(shop, tokenOf(request))
+	})
+	for (const routes of [profileRoutes, addressRoutes, orderRoutes, paymentRoutes, notificationRoutes, chatRoutes]) {
+		scope.register(routes, { shop })
+	}
+}
+
+const api = async (scope, { shop }) => {
+	scope.addHook('onRequest', (request, reply, done) => {
+		reply.header('shop-time', shop.clock.now().toISOString()).header('cache-control', 'no-store')
+		done()
+	})
+	scope.get('/health', describe('Whether the database answers', record({ status: text })), async () => {
+		await sql`select 1`.execute(shop.db)
+		return { status: 'ok' }
+	})
+	for (const routes of [signInRoutes, catalogRoutes, operatorRoutes, buyerRoutes, staffRoutes]) {
+		scope.register(routes, { shop })
+	}
+}
+
+/**
+ * The whole HTTP and socket interface of a shop, not yet listening. `trustProxy` lists the proxies' addresses, and
+ * `unlimited` picks the requests that no rate limit counts.
+ */
+export const buildApp = async (shop, { trustProxy = false, unlimited } = {}) => {
+	const app = Fastify({
+		loggerInstance: shop.log,
+		logController: new LogController({ disableRequestLogging: true }),
+		trustProxy,
+		bodyLimit: MAX_BODY_BYTES,
+		requestTimeout: 2 * MINUTE,
+		frameworkErrors: (error, request, reply) =>
+			reply.code(400).send(new Refusal(400, 'unreadable_request').bodyIn('fr')),
+	})
+	readInputs(app)
+	app.setErrorHandler(answerError)
+	app.addHook('onResponse', logRequest)
+	await app.register(accepts)
+	await app.register(helmet, SECURITY_HEADERS)
+	await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false, threshold: 512 })
+	await app.register(rateLimit, {
+		max: CALLS_A_MINUTE,
+		allowList: unlimited,
+		timeWindow: MINUTE,
+		errorResponseBuilder: (request, { ttl }) =>
+			new Refusal(429, 'too_many_requests', { retryAfter: Math.ceil(ttl / SECOND) }),
+	})
+	await describeApi(app)
+	app.setNotFoundHandler(async () => found(null, 'page'))
+	app.register(api, { shop })
+	app.register(singlePageSite, { prefix: '/app', folder: new URL('../app/dist/', import.meta.url) })
+	app.register(singlePageSite, { prefix: '/console', folder: new URL('../console/dist/', import.meta.url) })
+	attachSockets(app, shop)
+	app.addHook('preClose', async () => shop.stopping.abort())
+	app.addHook('onClose', () => shop.tasks.drain())
+	return app
+}

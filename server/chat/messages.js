@@ -1,0 +1,80 @@
+import { MINUTE } from '#rules'
+import { pageOf } from '../db/paging.js'
+import { spendAllowance } from '../db/rateWindows.js'
+import { insertRow } from '../db/rows.js'
+import { transact } from '../db/transaction.js'
+import { asId } from '../db/values.js'
+import { found } from '../http/refusal.js'
+import { moment, oneOf, orNull, record, text as textShape } from '../http/shapes.js'
+
+const PAGE_SIZE = 50
+const MESSAGES_OF_A_BUYER = { code: 'too_many_messages', max: 120, window: MINUTE }
+
+export const messageShape = record({
+	id: textShape,
+	userId: textShape,
+	clientId: textShape,
+	author: oneOf(['buyer', 'agent']),
+	text: textShape,
+	orderRef: orNull(textShape),
+	createdAt: moment,
+})
+
+/** A stored message as it travels. Its id gives the order of the conversation. */
+export const messageView = ({ seq, userId, clientId, author, text, orderRef, createdAt }) => ({
+	id: String(seq),
+	userId,
+	clientId,
+	author,
+	text,
+	orderRef,
+	createdAt: createdAt.toISOString(),
+})
+
+const conversation = (db, userId) => db.selectFrom('chatMessages').selectAll().where('userId', '=', asId(userId))
+
+/** A page of a conversation, newest first. */
+export const messagesOf = (db, userId, cursor) =>
+	pageOf(conversation(db, userId), cursor, { view: messageView, size: PAGE_SIZE })
+
+// Makes a conversation's messages take turns, so that their ids commit in order.
+const lockConversation = async (db, userId) =>
+	found(
+		await db
+			.selectFrom('users')
+			.select('id')
+			.where('id', '=', asId(userId))
+			.where('erasedAt', 'is', null)
+			.forNoKeyUpdate()
+			.executeTakeFirst(),
+		'account',
+	)
+
+const requireOwnOrder = async (db, userId, ref) =>
+	found(
+		await db.selectFrom('orders').select('id').where('ref', '=', ref).where('userId', '=', userId).executeTakeFirst(),
+		'order',
+	)
+
+/** Stores a message and then announces it. A client id that is sent again gives the first message back. */
+export const addMessage = (shop, userId, author, { clientId, text, orderRef = null }) =>
+	transact(shop, async (tx) => {
+		const { db, now } = tx
+		await lockConversation(db, userId)
+		const first = await conversation(db, userId)
+			.where('author', '=', author)
+			.where('clientId', '=', clientId)
+			.executeTakeFirst()
+		if (first) return messageView(first)
+		if (author === 'buyer') await spendAllowance(tx, MESSAGES_OF_A_BUYER, userId)
+		if (orderRef) await requireOwnOrder(db, userId, orderRef)
+		const row = await insertRow(db, 'chatMessages', { userId, author, clientId, text, orderRef, createdAt: now })
+		const state = { lastMessageSeq: row.seq, unanswered: author === 'buyer' }
+		await db
+			.insertInto('conversations')
+			.values({ userId, ...state })
+			.onConflict((conflict) => conflict.column('userId').doUpdateSet(state))
+			.execute()
+		tx.announce('chatMessage', messageView(row))
+		return messageView(row)
+	})

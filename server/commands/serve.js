@@ -1,0 +1,72 @@
+import Joi from 'joi'
+import { buildApp } from '../app.js'
+import { migrate } from '../db/migrate.js'
+import { openPostgres } from '../db/postgres.js'
+import { UsageError } from '../db/usageError.js'
+import { createLog } from '../http/log.js'
+import { startJobs } from '../jobs/schedule.js'
+import { configureOperators } from '../operators/index.js'
+import { createShop, systemClock } from '../shop.js'
+import { configureKannel } from '../sms/kannel.js'
+import { listenUntilSignal } from './listen.js'
+
+const addressList = (text) => Joi.attempt(text.split(/[\s,]+/), Joi.array().items(Joi.string().ip()))
+
+// A message never repeats the value, which may hold a password.
+const SETTINGS = {
+	DATABASE_URL: [
+		Joi.string()
+			.pattern(/^postgres(ql)?:\/\//)
+			.required(),
+		'a postgres:// address',
+	],
+	PUBLIC_URL: [
+		Joi.string()
+			.uri()
+			.pattern(/^https:\/\/[^/?#@]+\/?$/)
+			.required(),
+		'the shop’s public https:// address, with no path',
+	],
+	HOST: [Joi.string().hostname().default('127.0.0.1'), 'an address to listen on'],
+	PORT: [Joi.number().port().default(3000), 'a port from 0 to 65535'],
+	TRUSTED_PROXIES: [
+		Joi.string().custom(addressList).default(false),
+		'IP addresses or CIDR ranges, with commas between',
+	],
+	LOG_LEVEL: [Joi.string().valid('error', 'warn', 'info').default('info'), 'error, warn or info'],
+}
+
+const readEnvironment = (env) => {
+	const [settings, problems] = [{}, []]
+	for (const [name, [schema, meaning]] of Object.entries(SETTINGS)) {
+		const { value, error } = schema.validate(env[name]?.trim() || undefined)
+		if (error) problems.push(`${name} ${env[name] ? 'is not valid' : 'is missing'}: it must be ${meaning}.`)
+		else settings[name] = value
+	}
+	const kannel = configureKannel(env)
+	const { operators, problems: operatorProblems } = configureOperators(env, {
+		publicUrl: settings.PUBLIC_URL?.replace(/\/$/, ''),
+	})
+	problems.push(...kannel.problems, ...operatorProblems)
+	if (!kannel.sms && kannel.problems.length === 0)
+		problems.push('The SMS gateway is missing: set KANNEL_URL, KANNEL_USERNAME and KANNEL_PASSWORD.')
+	if (Object.keys(operators).length + operatorProblems.length === 0) {
+		problems.push(
+			'An operator is missing: set the WAVE_, MTN_ or ORANGE_ settings of at least one (see docs/operators.md).',
+		)
+	}
+	if (problems.length > 0) throw new UsageError(['The shop cannot start:', ...problems].join('\n- '))
+	return { settings, operators, sms: kannel.sms }
+}
+
+/** `serve`: the live shop. It loads no stand-in, no demo route and no embedded database. */
+export const run = async () => {
+	const { settings, operators, sms } = readEnvironment(process.env)
+	const database = openPostgres(settings.DATABASE_URL)
+	await migrate(database.db, 'live')
+	const shop = createShop({ ...database, clock: systemClock, operators, sms, log: createLog(settings.LOG_LEVEL) })
+	const app = await buildApp(shop, { trustProxy: settings.TRUSTED_PROXIES })
+	const address = await listenUntilSignal(app, database, { host: settings.HOST, port: settings.PORT })
+	startJobs(shop)
+	console.log(JSON.stringify({ msg: 'The shop is open', address, operators: Object.keys(operators) }))
+}

@@ -1,0 +1,16 @@
+import { Refusal } from '../http/refusal.js'
+
+/**
+ * Makes one buyer's changes take turns, and refuses those that lost a race with the account's deletion.
+ * Locks are always taken in this order: buyer, order, product.
+ */
+export const lockBuyer = async (db, userId) => {
+	const buyer = await db
+		.selectFrom('users')
+		.select('id')
+		.where('id', '=', userId)
+		.where('deletionRequestedAt', 'is', null)
+		.forNoKeyUpdate()
+		.executeTakeFirst()
+	if (!buyer) throw new Refusal(401, 'unauthorized')
+}

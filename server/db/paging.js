@@ -1,0 +1,22 @@
+import { sql } from 'kysely'
+import { LIMITS } from '#rules'
+
+/** Narrows a query to the rows before a cursor, newest first, with one extra row that tells whether more follow. */
+export const before = (query, cursor, { column = 'seq', size = LIMITS.pageSize } = {}) =>
+	query
+		.where(column, '<', cursor ?? Number.MAX_SAFE_INTEGER)
+		.orderBy(column, 'desc')
+		.limit(sql.lit(size + 1))
+
+/** Rows fetched through `before`, as a list's `{ items, next }`. */
+export const asPage = (rows, view, size = LIMITS.pageSize) => {
+	const items = rows.slice(0, size)
+	return { items: view ? items.map(view) : items, next: rows.length > size ? String(items.at(-1).seq) : null }
+}
+
+/** One page of a query. It pages by position, so the last page costs what the first does. */
+export const pageOf = async (query, cursor, { view, ...options } = {}) =>
+	asPage(await before(query, cursor, options).execute(), view, options.size)
+
+/** A list that is always whole, in the same shape as a page. */
+export const wholeList = (items) => ({ items, next: null })

@@ -1,0 +1,26 @@
+import { Refusal } from './refusal.js'
+import { languageOf } from './request.js'
+
+const UNIQUE_VIOLATION = '23505'
+
+const asRefusal = (error, request) => {
+	if (error instanceof Refusal) return error
+	// Two different requests raced with one key, and the database let the other one win.
+	if (error.code === UNIQUE_VIOLATION && error.constraint?.endsWith('_idempotency')) {
+		return new Refusal(409, 'idempotency_mismatch')
+	}
+	if (error.statusCode === 413) return new Refusal(413, 'request_too_large', { limit: request.routeOptions.bodyLimit })
+	if (error.statusCode >= 400 && error.statusCode < 500) return new Refusal(error.statusCode, 'unreadable_request')
+	request.log.error({ err: error }, 'request failed')
+	return new Refusal(500, 'server_error')
+}
+
+/** Answers every error in the API's one shape. A library's own message never reaches the caller. */
+export const answerError = (error, request, reply) => {
+	const refusal = asRefusal(error, request)
+	if (refusal.details.retryAfter) reply.header('retry-after', refusal.details.retryAfter)
+	return reply
+		.code(refusal.status)
+		.type('application/json')
+		.send(refusal.bodyIn(languageOf(request)))
+}

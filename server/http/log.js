@@ -1,0 +1,17 @@
+import pino from 'pino'
+
+// Eight digits or more, however spaced, may be a phone or wallet number.
+const withoutNumbers = (text) => text?.replace(/\d(?:[ .-]?\d){7,}/g, '[number]')
+
+// Database and HTTP errors carry rows, requests and replies in their other fields.
+const err = (error) => ({ type: error.name, code: error.code, stack: withoutNumbers(error.stack ?? String(error)) })
+
+/** JSON lines that hold no body, query, header, token or number. */
+export const createLog = (level, destination) => pino({ level, serializers: { err } }, destination)
+
+/** One line a request, naming the route and not the address that was asked for. */
+export const logRequest = (request, reply, done) => {
+	const { method, routeOptions } = request
+	request.log.info({ method, route: routeOptions.url, status: reply.statusCode, ms: Math.round(reply.elapsedTime) })
+	done()
+}

@@ -1,0 +1,51 @@
+import { formatMoney, LIMITS } from '#rules'
+import { waitText } from './waitText.js'
+
+const money = (amount) => formatMoney(amount, 'en')
+const tryAgain = (cause) => (details) => `${cause} Try again in ${waitText(details.retryAfter)}.`
+
+export default {
+	not_found: ({ what }) => `This ${what} does not exist.`,
+	unauthorized: 'Please sign in again.',
+	unreadable_request: 'The request could not be read. Its body must be a JSON object.',
+	request_too_large: ({ limit }) => `The request is larger than ${Math.round(limit / 1024)} kB.`,
+	too_many_requests: tryAgain('Too many requests from this network.'),
+	server_error: 'Something went wrong on our side. Please try again.',
+	idempotency_mismatch: 'This Idempotency-Key was already used for a different request.',
+	forged_callback: 'The callback did not pass the operator’s check.',
+
+	code_too_soon: tryAgain('A code was just sent.'),
+	too_many_codes: tryAgain('Too many codes were sent to this number today.'),
+	too_many_network_codes: tryAgain('Too many codes were asked for from this network.'),
+	too_many_tries: tryAgain('Too many wrong tries.'),
+	wrong_code: 'This code is wrong.',
+	code_expired: 'This code has expired or was already used. Ask for a new one.',
+	sms_failed: 'We could not send the SMS. Please try again.',
+	too_many_addresses: `You can keep ${LIMITS.maxAddresses} addresses at most. Delete one first.`,
+	credit_outstanding: ({ outstanding }) =>
+		`You still owe ${money(outstanding)} on credit. Pay it off before deleting your account.`,
+	too_many_messages: tryAgain('You are sending messages too fast.'),
+
+	out_of_stock: ({ stock }) => (stock > 0 ? `Only ${stock} left in stock.` : 'This product is sold out.'),
+	price_changed: ({ total }) => `The price has changed. The total is now ${money(total)}.`,
+	too_many_unpaid_orders: `You have ${LIMITS.maxUnpaidOrders} orders awaiting payment. Pay or cancel one first.`,
+	cannot_cancel: 'This order has left for delivery and can no longer be cancelled.',
+	status_not_allowed: ({ from, to }) => `An order cannot go from ${from} to ${to}.`,
+	order_expired: 'This order was not paid within 30 minutes. Please order again.',
+	payment_pending: 'A payment for this order is still waiting for your confirmation.',
+	too_many_payments: tryAgain('Too many payments were started.'),
+	operator_not_offered: 'This shop does not take payments by that operator.',
+	operator_unreachable: 'The operator did not answer. Try again later.',
+
+	wrong_credentials: 'The user name or the password is wrong.',
+	too_many_sign_ins: tryAgain('Too many sign-in attempts from this network.'),
+	order_search: 'Search by an order’s reference, like CMD-7K4M2X, or by the buyer’s phone number.',
+	cannot_write_off: `Only a balance under ${money(LIMITS.minPayment)} on a confirmed order can be written off.`,
+	refund_not_queued: 'This refund is already sent, or the shop is sending it automatically.',
+	hold_settled: 'This money is no longer held.',
+	stock_reserved: ({ stock }) => `Orders have reserved stock meanwhile: only ${stock} can be taken out.`,
+	category_in_use: 'This category still has products. Move them first.',
+	image_unreadable: 'This file is not a readable JPEG, PNG, WebP or AVIF picture of at most 110 megapixels.',
+	date_range: 'Give two dates as YYYY-MM-DD, the first not after the second.',
+	clock_backwards: ({ now }) => `The clock only moves forward. It is now ${now}.`,
+}

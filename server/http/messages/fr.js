@@ -1,0 +1,67 @@
+import { formatMoney, LIMITS } from '#rules'
+import { waitText } from './waitText.js'
+
+const money = (amount) => formatMoney(amount, 'fr')
+const tryAgain = (cause) => (details) => `${cause} Réessayez dans ${waitText(details.retryAfter)}.`
+
+const THINGS = {
+	page: 'Cette page',
+	account: 'Ce compte',
+	address: 'Cette adresse',
+	category: 'Cette catégorie',
+	product: 'Ce produit',
+	offer: 'Cette offre',
+	picture: 'Cette image',
+	order: 'Cette commande',
+	payment: 'Ce paiement',
+	refund: 'Ce remboursement',
+	notification: 'Cette notification',
+	operator: 'Cet opérateur',
+	code: 'Ce code',
+}
+
+export default {
+	not_found: ({ what }) => `${THINGS[what]} n’existe pas.`,
+	unauthorized: 'Veuillez vous reconnecter.',
+	unreadable_request: 'La requête est illisible. Son corps doit être un objet JSON.',
+	request_too_large: ({ limit }) => `La requête dépasse ${Math.round(limit / 1024)} ko.`,
+	too_many_requests: tryAgain('Trop de requêtes depuis ce réseau.'),
+	server_error: 'Un problème est survenu de notre côté. Veuillez réessayer.',
+	idempotency_mismatch: 'Cette Idempotency-Key a déjà servi pour une autre requête.',
+	forged_callback: 'La notification n’a pas passé le contrôle de l’opérateur.',
+
+	code_too_soon: tryAgain('Un code vient d’être envoyé.'),
+	too_many_codes: tryAgain('Trop de codes ont été envoyés à ce numéro aujourd’hui.'),
+	too_many_network_codes: tryAgain('Trop de codes ont été demandés depuis ce réseau.'),
+	too_many_tries: tryAgain('Trop d’essais incorrects.'),
+	wrong_code: 'Ce code est incorrect.',
+	code_expired: 'Ce code a expiré ou a déjà servi. Demandez-en un nouveau.',
+	sms_failed: 'Nous n’avons pas pu envoyer le SMS. Veuillez réessayer.',
+	too_many_addresses: `Vous pouvez garder ${LIMITS.maxAddresses} adresses au plus. Supprimez-en une d’abord.`,
+	credit_outstanding: ({ outstanding }) =>
+		`Il vous reste ${money(outstanding)} à payer sur vos crédits. Soldez-les avant de supprimer votre compte.`,
+	too_many_messages: tryAgain('Vous envoyez des messages trop vite.'),
+
+	out_of_stock: ({ stock }) => (stock > 0 ? `Il n’en reste que ${stock} en stock.` : 'Ce produit est épuisé.'),
+	price_changed: ({ total }) => `Le prix a changé. Le total est maintenant de ${money(total)}.`,
+	too_many_unpaid_orders: `Vous avez ${LIMITS.maxUnpaidOrders} commandes en attente de paiement. Payez-en ou annulez-en une d’abord.`,
+	cannot_cancel: 'Cette commande est partie en livraison et ne peut plus être annulée.',
+	status_not_allowed: ({ from, to }) => `Une commande ne peut pas passer de ${from} à ${to}.`,
+	order_expired: 'Cette commande n’a pas été payée dans les 30 minutes. Veuillez commander à nouveau.',
+	payment_pending: 'Un paiement pour cette commande attend encore votre confirmation.',
+	too_many_payments: tryAgain('Trop de paiements ont été lancés.'),
+	operator_not_offered: 'Cette boutique n’accepte pas les paiements par cet opérateur.',
+	operator_unreachable: 'L’opérateur n’a pas répondu. Réessayez plus tard.',
+
+	wrong_credentials: 'L’identifiant ou le mot de passe est incorrect.',
+	too_many_sign_ins: tryAgain('Trop de tentatives de connexion depuis ce réseau.'),
+	order_search: 'Cherchez par référence de commande, comme CMD-7K4M2X, ou par numéro de téléphone.',
+	cannot_write_off: `Seul un reste de moins de ${money(LIMITS.minPayment)} sur une commande confirmée peut être abandonné.`,
+	refund_not_queued: 'Ce remboursement est déjà envoyé, ou la boutique l’envoie automatiquement.',
+	hold_settled: 'Cette somme n’est plus retenue.',
+	stock_reserved: ({ stock }) => `Des commandes ont réservé du stock entre-temps : on ne peut en retirer que ${stock}.`,
+	category_in_use: 'Cette catégorie contient encore des produits. Déplacez-les d’abord.',
+	image_unreadable: 'Ce fichier n’est pas une image JPEG, PNG, WebP ou AVIF lisible de 110 mégapixels au plus.',
+	date_range: 'Donnez deux dates au format AAAA-MM-JJ, la première pas après la seconde.',
+	clock_backwards: ({ now }) => `L’horloge ne fait qu’avancer. Il est ${now}.`,
+}

@@ -1,0 +1,42 @@
+import { insertRow } from '../db/rows.js'
+
+/** The shop's currency. Only held money, and its refund, can be in another. */
+export const CURRENCY = 'XOF'
+
+/** The ledger's accounts. At all times, received = applied + held + refundOwed + refundSent. */
+export const ACCOUNTS = ['received', 'applied', 'held', 'refundOwed', 'refundSent', 'writtenOff']
+
+/** What each kind of entry does to the accounts. Every row keeps the equation above. */
+export const MOVEMENTS = {
+	applied: { received: 1, applied: 1 },
+	surplus: { received: 1, refundOwed: 1 },
+	cancelled: { applied: -1, refundOwed: 1 },
+	held: { received: 1, held: 1 },
+	hold_corrected: { received: -1, held: -1 },
+	hold_refunded: { held: -1, refundOwed: 1 },
+	refund_sent: { refundOwed: -1, refundSent: 1 },
+	written_off: { writtenOff: 1 },
+}
+
+/** What a set of entries adds up to, account by account. */
+export const totalsOf = (entries) =>
+	Object.fromEntries(
+		ACCOUNTS.map((account) => [
+			account,
+			entries.reduce((sum, { kind, amount }) => sum + (MOVEMENTS[kind][account] ?? 0) * amount, 0),
+		]),
+	)
+
+/** Where money came from, as its entries and its refunds name it. */
+export const sourceOf = ({ operator, operatorRef, currency, orderId, paymentId, holdId }) => ({
+	operator: operator ?? null,
+	operatorRef: operatorRef ?? null,
+	currency: currency ?? CURRENCY,
+	orderId: orderId ?? null,
+	paymentId: paymentId ?? null,
+	holdId: holdId ?? null,
+})
+
+/** Appends an entry. The database refuses the same entry twice, and any change to one. */
+export const addEntry = ({ db, now }, kind, amount, source, refundId = null) =>
+	insertRow(db, 'ledger', { at: now, kind, amount, ...sourceOf(source), refundId })

@@ -1,0 +1,59 @@
+import { insertRow } from '../db/rows.js'
+import { moment, oneOf, orNull, record, text, whole } from '../http/shapes.js'
+import { noticeOf, notify } from '../notifications/notify.js'
+import { addEntry, sourceOf } from './entries.js'
+
+export const refundShape = record({
+	id: text,
+	paymentId: orNull(text),
+	amount: whole,
+	status: oneOf(['owed', 'sent']),
+	reason: oneOf(['cancelled', 'surplus', 'held']),
+	createdAt: moment,
+	sentAt: orNull(moment),
+})
+
+/** Books money as owed back to the wallet that paid it. The refund job sends it after the commit. */
+export const oweRefund = async (tx, reason, amount, source) => {
+	const { operatorRef, ...owner } = sourceOf(source)
+	const refund = await insertRow(tx.db, 'refunds', { ...owner, reason, amount, nextTryAt: tx.now, createdAt: tx.now })
+	await addEntry(tx, reason === 'held' ? 'hold_refunded' : reason, amount, source, refund.id)
+	tx.announce('operatorWork', refund.operator)
+	return refund
+}
+
+/** Owes back every franc applied to an order, one refund for each payment. */
+export const refundApplied = async (tx, orderId) => {
+	const entries = await tx.db
+		.selectFrom('ledger')
+		.selectAll()
+		.where('orderId', '=', orderId)
+		.where('kind', '=', 'applied')
+		.orderBy('seq')
+		.execute()
+	for (const entry of entries) await oweRefund(tx, 'cancelled', entry.amount, entry)
+}
+
+/** Books a refund as sent and tells the buyer. Gives undefined if it was not owed, or not in the queue when asked. */
+export const markRefundSent = async (tx, id, { transferId = null, onlyIfQueued = false }) => {
+	const refund = await tx.db
+		.updateTable('refunds')
+		.set({ status: 'sent', sentAt: tx.now, transferId, nextTryAt: null })
+		.where('id', '=', id)
+		.where('status', '=', 'owed')
+		.$if(onlyIfQueued, (query) => query.where('queueReason', 'is not', null))
+		.returningAll()
+		.executeTakeFirst()
+	if (!refund) return undefined
+	await addEntry(tx, 'refund_sent', refund.amount, { ...refund, operatorRef: transferId }, refund.id)
+	const orders = await tx.db
+		.selectFrom('orders')
+		.select(['id', 'userId', 'ref'])
+		.where('id', '=', refund.orderId)
+		.execute()
+	await notify(
+		tx,
+		orders.map((order) => noticeOf(order, 'refund_sent', { amount: refund.amount })),
+	)
+	return refund
+}

@@ -1,0 +1,58 @@
+import { sql } from 'kysely'
+import { after, canCancel, RESERVATION_TIME } from '#rules'
+import { releaseStock } from '../catalog/products.js'
+import { BATCH, sweep } from '../db/sweep.js'
+import { transact } from '../db/transaction.js'
+import { Refusal } from '../http/refusal.js'
+import { refundApplied } from '../ledger/refunds.js'
+import { noticeOf, notify } from '../notifications/notify.js'
+import { lockOrder, saveOrder } from './store.js'
+
+/** Has the order's pending payments asked about and closed where the operator allows. Nobody waits for that. */
+export const abandonPendingPayments = async ({ db, now, announce }, orderId) => {
+	const payments = await db
+		.updateTable('payments')
+		.set({ closeRequested: true, nextCheckAt: now })
+		.where('orderId', '=', orderId)
+		.where(sql`status = 'pending'`)
+		.returning('operator')
+		.execute()
+	for (const { operator } of payments) announce('operatorWork', operator)
+}
+
+/** Cancels a locked order that still stands: the stock returns, and all that was paid is owed back. */
+export const cancelLocked = async (tx, order, reason) => {
+	await refundApplied(tx, order.id)
+	await abandonPendingPayments(tx, order.id)
+	await notify(tx, [noticeOf(order, 'cancelled', { reason, amount: order.paidTotal })])
+	await saveOrder(tx, order, { status: 'cancelled', cancelReason: reason, paidTotal: 0 })
+	await releaseStock(tx.db, order.productId, order.qty)
+}
+
+/** Cancels for a buyer, or for staff when no buyer is given. A second time changes nothing. */
+export const cancelOrder = (shop, id, userId) =>
+	transact(shop, async (tx) => {
+		const order = await lockOrder(tx.db, id, userId)
+		if (order.status === 'cancelled') return
+		if (!canCancel(order)) throw new Refusal(409, 'cannot_cancel')
+		await cancelLocked(tx, order, userId ? 'buyer' : 'staff')
+	})
+
+const cancelOneUnpaid = (shop) =>
+	transact(shop, async (tx) => {
+		const order = await tx.db
+			.selectFrom('orders')
+			.selectAll()
+			.where(sql`status = 'awaiting_payment'`)
+			.where('createdAt', '<=', after(tx.now, -RESERVATION_TIME))
+			.orderBy('seq')
+			.limit(1)
+			.forNoKeyUpdate()
+			.skipLocked()
+			.executeTakeFirst()
+		if (order) await cancelLocked(tx, order, 'unpaid')
+		return order ? BATCH : 0
+	})
+
+/** Cancels the orders whose 30 minutes are up. Each has its own transaction, which locks a single product. */
+export const cancelUnpaidOrders = (shop) => sweep(shop, () => cancelOneUnpaid(shop))

@@ -1,0 +1,40 @@
+import { sql } from 'kysely'
+import { scheduleOf } from '#rules'
+import { found } from '../http/refusal.js'
+import { orderQuery } from './store.js'
+import { orderView, paymentView } from './views.js'
+
+const BRIEF_PAYMENTS = 5
+
+const allPayments = sql`select * from payments where order_id = orders.id`
+const briefPayments = sql`(${allPayments} order by seq desc limit ${sql.lit(BRIEF_PAYMENTS)})
+	union (${allPayments} and status = 'pending')`
+
+const newestFirst = (rows) => sql`(select coalesce(json_agg(item order by seq desc), '[]') from (${rows}) as item)`
+
+const refundView = (refund) => ({
+	...refund,
+	createdAt: new Date(refund.createdAt),
+	sentAt: refund.sentAt && new Date(refund.sentAt),
+})
+
+/** An order with its money. The brief form, for patchy data, leaves out the schedule and the older payments. */
+export const detailView = ({ payments = [], paymentCount = 0, refunds = [], ...order }, now, isBrief) => ({
+	...orderView(order, now),
+	installments: isBrief ? undefined : scheduleOf(order, now),
+	payments: payments.map(paymentView),
+	paymentCount,
+	refunds: refunds.map(refundView),
+})
+
+/** Reads an order's detail in one statement, so that its totals and its payments are of the same instant. */
+export const readDetail = async ({ db, clock }, id, { userId, isBrief = false } = {}) => {
+	const order = await orderQuery(db, id, userId)
+		.select([
+			newestFirst(isBrief ? briefPayments : allPayments).as('payments'),
+			newestFirst(sql`select * from refunds where order_id = orders.id`).as('refunds'),
+			sql`(select count(*) from payments where order_id = orders.id)`.as('paymentCount'),
+		])
+		.executeTakeFirst()
+	return detailView(found(order, 'order'), clock.now(), isBrief)
+}

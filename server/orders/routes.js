@@ -1,0 +1,69 @@
+import Joi from 'joi'
+import { orderSchema } from '#rules'
+import { pageOf } from '../db/paging.js'
+import { found } from '../http/refusal.js'
+import { cursorQuery, describe, idempotentHeaders, page } from '../http/shapes.js'
+import { cancelOrder } from './cancel.js'
+import { detailView, readDetail } from './detail.js'
+import { placeOrder } from './place.js'
+import { orderQuery } from './store.js'
+import { orderDetailShape, orderShape, orderView, paymentShape, paymentView } from './views.js'
+
+const listQuery = cursorQuery.keys({ scope: Joi.string().valid('current', 'history') })
+const querystring = Joi.object({ view: Joi.string().valid('brief') })
+
+/** A buyer's orders. */
+export const orderRoutes = async (app, { shop }) => {
+	const { db, clock } = shop
+	const detailFor = ({ user, query }, id) => readDetail(shop, id, { userId: user.id, isBrief: query.view === 'brief' })
+
+	app.post(
+		'/orders',
+		describe('Place an order', orderDetailShape, {
+			body: orderSchema,
+			headers: idempotentHeaders,
+			querystring,
+			status: 201,
+		}),
+		async (request) => {
+			const { user, body, headers, query } = request
+			const { order, isReplay } = await placeOrder(shop, user.id, body, headers['idempotency-key'])
+			return isReplay ? detailFor(request, order.id) : detailView(order, clock.now(), query.view === 'brief')
+		},
+	)
+
+	app.get(
+		'/orders',
+		describe('The orders, newest first', page(orderShape), { querystring: listQuery }),
+		({ user, query }) =>
+			pageOf(
+				db
+					.selectFrom('orders')
+					.selectAll()
+					.where('userId', '=', user.id)
+					.$if(query.scope !== undefined, (orders) => orders.where('inHistory', '=', query.scope === 'history')),
+				query.cursor,
+				{ view: (order) => orderView(order, clock.now()) },
+			),
+	)
+
+	app.get('/orders/:id', describe('One order with its money', orderDetailShape, { querystring }), (request) =>
+		detailFor(request, request.params.id),
+	)
+
+	app.get(
+		'/orders/:id/payments',
+		describe('An order’s payments, newest first', page(paymentShape), { querystring: cursorQuery }),
+		async ({ user, params, query }) => {
+			const order = found(await orderQuery(db, params.id, user.id).executeTakeFirst(), 'order')
+			return pageOf(db.selectFrom('payments').selectAll().where('orderId', '=', order.id), query.cursor, {
+				view: paymentView,
+			})
+		},
+	)
+
+	app.post('/orders/:id/cancel', describe('Cancel an order', orderDetailShape, { querystring }), async (request) => {
+		await cancelOrder(shop, request.params.id, request.user.id)
+		return detailFor(request, request.params.id)
+	})
+}

@@ -1,0 +1,19 @@
+import { after, HOUR, MINUTE, SECOND } from '#rules'
+
+/** How long the operator is asked about a payment. One still pending after that is listed for staff. */
+export const ASKING_TIME = 72 * HOUR
+
+/** Waits that grow with age: often while a buyer may be watching, then seldom. */
+const backingOff = (shortest, longest) => (createdAt, now) =>
+	after(now, Math.min(longest, Math.max(shortest, (now - createdAt) / 2)))
+
+const whilePending = backingOff(15 * SECOND, HOUR)
+// Operators do take money after saying no, and the callback for that can be lost too.
+const afterFailure = backingOff(5 * MINUTE, 12 * HOUR)
+
+/** When to ask about a payment next. */
+export const nextCheckOf = ({ status, createdAt }, now) =>
+	(status === 'pending' ? whilePending : afterFailure)(createdAt, now)
+
+/** When to try a refund again, which is always after a try in progress has timed out. */
+export const nextTryOf = ({ createdAt }, now) => backingOff(30 * SECOND, HOUR)(createdAt, now)

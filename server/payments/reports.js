@@ -1,0 +1,122 @@
+import { sql } from 'kysely'
+import { after, balanceOf, MINUTE, settle } from '#rules'
+import { updateRow } from '../db/rows.js'
+import { transact } from '../db/transaction.js'
+import { asId } from '../db/values.js'
+import { addEntry, CURRENCY } from '../ledger/entries.js'
+import { correctHold, findHold, holdMoney } from '../ledger/holds.js'
+import { oweRefund } from '../ledger/refunds.js'
+import { noticeOf, notify } from '../notifications/notify.js'
+import { saveOrder } from '../orders/store.js'
+import { nextCheckOf } from './checkTimes.js'
+import { paymentQuery, storedHandle } from './store.js'
+
+// An operator can take a while to know of a request that it has accepted.
+const UNKNOWN_MEANS_EXPIRED_AFTER = 10 * MINUTE
+
+const keepFirstDetails = (db, operator, report) =>
+	db
+		.updateTable('payments')
+		.set({
+			handle: sql`coalesce(handle, ${storedHandle(report)})`,
+			// A page belongs to its handle: one from a second start would take money that we could not ask about.
+			actionUrl: sql`coalesce(action_url, case when coalesce(handle = ${storedHandle(report)}, true)
+				then ${report.actionUrl ?? null} end)`,
+		})
+		.where('id', '=', asId(report.reference))
+		.where('operator', '=', operator)
+		.returningAll()
+		.executeTakeFirst()
+
+const lockOrderOfPayment = (db, operator, reference) =>
+	db
+		.selectFrom('orders')
+		.selectAll()
+		.where('id', '=', sql`(select order_id from payments where id = ${asId(reference)} and operator = ${operator})`)
+		.forNoKeyUpdate()
+		.executeTakeFirst()
+
+const fail = async (tx, order, payment, status, reason) => {
+	if (payment.status !== 'pending') return payment
+	// The buyer has already moved on from a payment that we asked to close.
+	if (!payment.closeRequested) await notify(tx, [noticeOf(order, 'payment_failed', { reason })])
+	const nextCheckAt = nextCheckOf({ ...payment, status }, tx.now)
+	return updateRow(tx.db, 'payments', payment.id, { status, failureReason: reason, nextCheckAt })
+}
+
+const succeed = async (tx, order, payment, report) => {
+	const { applied, surplus, paidTotal, status } = settle(order, payment)
+	const transactionId = report.transactionId ?? null
+	const source = { operator: payment.operator, operatorRef: transactionId, orderId: order.id, paymentId: payment.id }
+	const notices = []
+	if (applied > 0) {
+		const settled = await saveOrder(tx, order, { paidTotal, status })
+		await addEntry(tx, 'applied', applied, source)
+		const kind = status === order.status ? 'payment_received' : 'confirmed'
+		notices.push(noticeOf(order, kind, { amount: applied, balance: balanceOf(settled) }))
+	}
+	if (surplus > 0) {
+		await oweRefund(tx, 'surplus', surplus, source)
+		notices.push(noticeOf(order, 'refund_owed', { amount: surplus }))
+	}
+	await notify(tx, notices)
+	const handle = sql`coalesce(handle, ${storedHandle(report)})`
+	return updateRow(tx.db, 'payments', payment.id, {
+		status: 'success',
+		failureReason: null,
+		nextCheckAt: null,
+		transactionId,
+		handle,
+	})
+}
+
+const moneyOf = (operator, report) => {
+	if (!Number.isSafeInteger(report.amount) || report.amount <= 0) throw new Error('A success came with no whole amount')
+	const { reference, transactionId = null, amount, currency } = report
+	return { operator, reference: String(reference), transactionId, amount, currency, handle: storedHandle(report) }
+}
+
+const takeMoney = async (tx, order, payment, report) => {
+	const money = {
+		...moneyOf(payment.operator, report),
+		reference: payment.id,
+		orderId: order.id,
+		paymentId: payment.id,
+	}
+	if (payment.status === 'success') {
+		const isOtherMoney = money.transactionId && payment.transactionId && money.transactionId !== payment.transactionId
+		if (isOtherMoney) await holdMoney(tx, { ...money, reason: 'paid_twice' })
+		return payment
+	}
+	if (money.amount !== payment.amount || money.currency !== CURRENCY) {
+		await holdMoney(tx, { ...money, reason: 'amount_mismatch' })
+		return fail(tx, order, payment, 'failed', 'amount_mismatch')
+	}
+	// This money may already be held, under an amount that the operator has now corrected.
+	const hold = payment.status !== 'pending' && (await findHold(tx.db, money))
+	if (hold && !(await correctHold(tx, hold.id))) return payment
+	return succeed(tx, order, payment, report)
+}
+
+/**
+ * The one place where a payment's status changes. Every verified word of an operator comes here, whether from a
+ * callback or from an answer to our own call, in any order and any number of times. Gives the payment, if ours.
+ */
+export const recordReport = async (shop, operator, report) => {
+	if (report.note) shop.log.warn({ operator }, report.note)
+	if (report.status === 'pending') return keepFirstDetails(shop.db, operator, report)
+	return transact(shop, async (tx) => {
+		const order = await lockOrderOfPayment(tx.db, operator, report.reference)
+		if (!order) {
+			if (report.status === 'success')
+				await holdMoney(tx, { ...moneyOf(operator, report), reason: 'unknown_reference' })
+			return undefined
+		}
+		const payment = await paymentQuery(tx.db, report.reference).executeTakeFirst()
+		if (report.status === 'success') return takeMoney(tx, order, payment, report)
+		if (report.status === 'failed') return fail(tx, order, payment, 'failed', report.reason ?? 'operator_refused')
+		if (report.status === 'expired') return fail(tx, order, payment, 'expired', report.reason ?? 'timed_out')
+		const isOverdue = after(payment.createdAt, UNKNOWN_MEANS_EXPIRED_AFTER) <= tx.now
+		return isOverdue ? fail(tx, order, payment, 'expired', 'operator_unavailable') : payment
+	})
+}

@@ -1,0 +1,57 @@
+import { sql } from 'kysely'
+import { after, DAY } from '#rules'
+import { transact } from '../db/transaction.js'
+import { CURRENCY } from '../ledger/entries.js'
+import { markRefundSent } from '../ledger/refunds.js'
+import { nextTryOf } from './checkTimes.js'
+import { forEachDue } from './claim.js'
+import { forAdapter, paymentQuery } from './store.js'
+
+const TRIES_BEFORE_STAFF = 10
+
+/** The money that a refund returns, as the operator knows it. */
+const originOf = async (db, refund) => {
+	const payment = refund.paymentId && (await paymentQuery(db, refund.paymentId).executeTakeFirst())
+	if (!refund.holdId) return payment
+	const hold = await db.selectFrom('holds').selectAll().where('id', '=', refund.holdId).executeTakeFirst()
+	// Our reference names the first transaction; a second one under it can only be returned by hand.
+	if (hold.reason === 'paid_twice') return null
+	return { ...hold, id: hold.reference, handle: hold.handle ?? payment?.handle ?? null }
+}
+
+const stillAutomatic = (db, refund) =>
+	db.updateTable('refunds').where('id', '=', refund.id).where('nextTryAt', 'is not', null)
+
+// Not once another try has begun: its outcome is still open.
+const handToStaff = (db, refund, queueReason) =>
+	stillAutomatic(db, refund).where('tries', '=', refund.tries).set({ queueReason, nextTryAt: null }).execute()
+
+const trySending = async (shop, refund) => {
+	const { db, clock } = shop
+	const [operator, origin] = [shop.operators[refund.operator], await originOf(db, refund)]
+	if (!operator || !origin || refund.currency !== CURRENCY || !operator.canRefund(refund.amount, origin.amount)) {
+		return handToStaff(db, refund, refund.tries > 0 ? 'unconfirmed' : 'unsupported')
+	}
+	if (refund.tries >= TRIES_BEFORE_STAFF && after(refund.createdAt, DAY) <= clock.now()) {
+		return handToStaff(db, refund, 'unconfirmed')
+	}
+	// Counted before the call, so that after a crash staff are still told that it may have gone.
+	const counted = await stillAutomatic(db, refund)
+		.set({ tries: sql`tries + 1` })
+		.returningAll()
+		.executeTakeFirst()
+	if (!counted) return undefined
+	const { id, amount, createdAt, tries: attempt } = counted
+	const { status, transferId, note } = await operator.refund({ id, amount, createdAt, attempt }, forAdapter(origin), {
+		now: clock.now(),
+	})
+	if (note) shop.log.warn({ refundId: id }, note)
+	if (status === 'refused') return handToStaff(db, counted, 'refused')
+	return status === 'sent' && transact(shop, (tx) => markRefundSent(tx, id, { transferId }))
+}
+
+/** Sends one operator's refunds that are due. A refund is the job's or staff's, never both, so it goes once. */
+export const sendRefunds = (shop, operator) =>
+	forEachDue(shop, { table: 'refunds', column: 'nextTryAt', operator, nextTimeOf: nextTryOf }, (refund) =>
+		trySending(shop, refund),
+	)

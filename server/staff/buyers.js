@@ -1,0 +1,23 @@
+import { erasureDeadlineOf } from '../accounts/deletion.js'
+import { moment, orNull, record, text } from '../http/shapes.js'
+
+/** What a query must select from `users` for `buyerOf`. */
+export const BUYER_COLUMNS = ['users.id as buyerId', 'users.phone', 'fullName', 'deletionRequestedAt', 'erasedAt']
+
+export const buyerShape = record({
+	id: text,
+	phone: orNull(text),
+	fullName: text,
+	eraseBy: orNull(moment),
+	erasedAt: orNull(moment),
+})
+
+/** A buyer as staff see them. `eraseBy` warns that the account is deleted, and when its details go at the latest. */
+export const buyerOf = (row) =>
+	row.buyerId && {
+		id: row.buyerId,
+		phone: row.phone,
+		fullName: row.fullName,
+		eraseBy: row.erasedAt ? null : erasureDeadlineOf(row),
+		erasedAt: row.erasedAt,
+	}

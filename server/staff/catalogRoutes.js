@@ -1,0 +1,108 @@
+import multipart from '@fastify/multipart'
+import {
+	categoryChangeSchema,
+	categorySchema,
+	offerChangeSchema,
+	offerSchema,
+	productChangeSchema,
+	productSchema,
+} from '#rules'
+import { addCategory, changeCategory, findCategory, listCategories, removeCategory } from '../catalog/categories.js'
+import { cleanUpload, storeImage } from '../catalog/images.js'
+import { addOffer, changeOffer, findOffer, removeOffer } from '../catalog/offers.js'
+import { addProduct, changeProduct, findProduct, searchProducts } from '../catalog/products.js'
+import { productQuery } from '../catalog/routes.js'
+import { categoryShape, offerShape, productShape } from '../catalog/shapes.js'
+import { pageOf, wholeList } from '../db/paging.js'
+import { Refusal } from '../http/refusal.js'
+import { cursorQuery, describe, extend, moment, orNull, page, record, text, whole } from '../http/shapes.js'
+import { logAction, logged } from './auditLog.js'
+
+const MAX_UPLOAD_BYTES = 20 * 1024 * 1024
+
+const RESOURCES = {
+	category: {
+		path: '/categories',
+		shape: categoryShape,
+		schemas: { whole: categorySchema, change: categoryChangeSchema, list: cursorQuery },
+		list: async (db) => wholeList(await listCategories(db)),
+		find: findCategory,
+		add: addCategory,
+		change: changeCategory,
+		remove: removeCategory,
+	},
+	product: {
+		path: '/products',
+		shape: extend(productShape, { stockSeen: whole }),
+		// A record that is read, edited and sent back whole then leaves newly reserved stock alone.
+		view: (product) => ({ ...product, stockSeen: product.stock }),
+		schemas: { whole: productSchema, change: productChangeSchema, list: productQuery },
+		list: (db, query) => searchProducts(db, { ...query, withHidden: true }),
+		find: (db, id) => findProduct(db, id, { withHidden: true }),
+		add: addProduct,
+		change: changeProduct,
+	},
+	offer: {
+		path: '/offers',
+		shape: extend(offerShape, { publishedAt: orNull(moment) }),
+		schemas: { whole: offerSchema, change: offerChangeSchema, list: cursorQuery },
+		list: (db, { cursor }) => pageOf(db.selectFrom('offers').selectAll(), cursor),
+		find: findOffer,
+		add: addOffer,
+		change: changeOffer,
+		remove: removeOffer,
+	},
+}
+
+const resourceRoutes = (
+	app,
+	shop,
+	name,
+	{ path, shape, schemas, view = (row) => row, list, find, add, change, remove },
+) => {
+	const changing = (verb, write) =>
+		logged(shop, `${name}.${verb}`, async (tx, request) => view(await write(tx, request)))
+
+	app.get(path, describe(`List: ${name}`, page(shape), { querystring: schemas.list }), async ({ query }) => {
+		const { items, next } = await list(shop.db, query)
+		return { items: items.map(view), next }
+	})
+	app.get(`${path}/:id`, describe(`Read: ${name}`, shape), async ({ params }) => view(await find(shop.db, params.id)))
+	app.post(
+		path,
+		describe(`Add: ${name}`, shape, { body: schemas.whole, status: 201 }),
+		changing('add', (tx, { body }) => add(tx, body)),
+	)
+	app.patch(
+		`${path}/:id`,
+		describe(`Edit: ${name}`, shape, { body: schemas.change }),
+		changing('change', (tx, { params, body }) => change(tx, params.id, body)),
+	)
+	if (!remove) return
+	app.delete(
+		`${path}/:id`,
+		describe(`Delete: ${name}`, shape),
+		changing('remove', (tx, { params }) => remove(tx, params.id)),
+	)
+}
+
+/** Products, categories, offers and their pictures. A product is hidden, never deleted, since orders name it. */
+export const catalogRoutes = async (app, { shop }) => {
+	for (const [name, resource] of Object.entries(RESOURCES)) resourceRoutes(app, shop, name, resource)
+
+	await app.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 0 } })
+	app.post(
+		'/images',
+		{
+			...describe('Upload a picture, as one multipart file', record({ url: text }), { status: 201 }),
+			bodyLimit: MAX_UPLOAD_BYTES,
+		},
+		async (request) => {
+			const file = request.isMultipart() && (await request.file())
+			if (!file) throw new Refusal(400, 'image_unreadable')
+			const url = await storeImage(shop.db, await cleanUpload(await file.toBuffer()))
+			await logAction(shop, { author: request.staff.username, action: 'image.add', target: url })
+			return { url }
+		},
+	)
+}

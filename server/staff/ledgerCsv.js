@@ -1,0 +1,97 @@
+import { compose } from 'node:stream'
+import { stringify } from 'csv-stringify'
+import { sql } from 'kysely'
+import { after, DAY } from '#rules'
+import { ACCOUNTS, totalsOf } from '../ledger/entries.js'
+
+const ROWS_AT_A_TIME = 1000
+
+const HEADINGS = {
+	fr: [
+		'N°',
+		'Date (UTC)',
+		'Écriture',
+		'Commande',
+		'Opérateur',
+		'Référence opérateur',
+		'Paiement',
+		'Devise',
+		'Reçu',
+		'Affecté',
+		'Retenu',
+		'À rembourser',
+		'Remboursé',
+		'Abandonné',
+	],
+	en: [
+		'No.',
+		'Date (UTC)',
+		'Entry',
+		'Order',
+		'Operator',
+		'Operator reference',
+		'Payment',
+		'Currency',
+		'Received',
+		'Applied',
+		'Held',
+		'Refunds owed',
+		'Refunds sent',
+		'Written off',
+	],
+}
+
+// A spreadsheet would round a long id, drop its zeros, or read it as a date.
+const keptAsText = (reference) => (/^\d/.test(reference ?? '') ? `'${reference}` : reference)
+
+const rowOf = (entry) => {
+	const totals = totalsOf([entry])
+	const at = entry.at.toISOString().slice(0, 19).replace('T', ' ')
+	const { seq, kind, ref, operator, operatorRef, paymentId, currency } = entry
+	return [
+		seq,
+		at,
+		kind,
+		ref,
+		operator,
+		keptAsText(operatorRef),
+		paymentId,
+		currency,
+		...ACCOUNTS.map((account) => totals[account]),
+	]
+}
+
+async function* rowsOf(db, { from, to }, language) {
+	yield HEADINGS[language]
+	for (let last = { at: new Date(from), seq: 0 }; last;) {
+		const entries = await db
+			.selectFrom('ledger')
+			.leftJoin('orders', 'orders.id', 'ledger.orderId')
+			.selectAll('ledger')
+			.select('ref')
+			.where(sql`(at, ledger.seq) > (${last.at}, ${last.seq})`)
+			.where('at', '<', after(to, DAY))
+			.orderBy('at')
+			.orderBy('ledger.seq')
+			.limit(ROWS_AT_A_TIME)
+			.execute()
+		yield* entries.map(rowOf)
+		last = entries.at(-1)
+	}
+}
+
+// Only text is escaped: a negative amount must stay a number.
+const withoutFormula = (value) => (/^[=+\-@\t\r\uff1d\uff0b\uff0d\uff20]/.test(value) ? `'${value}` : value)
+
+/** The ledger from one day through another, streamed as a French spreadsheet opens it: BOM, semicolons, CRLF. */
+export const ledgerCsv = (db, range, language) =>
+	compose(
+		rowsOf(db, range, language),
+		stringify({
+			bom: true,
+			delimiter: ';',
+			record_delimiter: 'windows',
+			quoted_match: /[\r\n,]/,
+			cast: { string: withoutFormula },
+		}),
+	)

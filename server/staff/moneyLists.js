@@ -1,0 +1,84 @@
+import { sql } from 'kysely'
+import { after } from '#rules'
+import { pageOf } from '../db/paging.js'
+import { extend, moment, oneOf, orNull, record, text, whole } from '../http/shapes.js'
+import { refundShape } from '../ledger/refunds.js'
+import { paymentShape, paymentView } from '../orders/views.js'
+import { ASKING_TIME } from '../payments/checkTimes.js'
+import { BUYER_COLUMNS, buyerOf, buyerShape } from './buyers.js'
+
+const owner = { orderId: orNull(text), orderRef: orNull(text), buyer: orNull(buyerShape) }
+
+export const staffRefundShape = extend(refundShape, {
+	...owner,
+	operator: text,
+	currency: text,
+	queueReason: orNull(oneOf(['unsupported', 'refused', 'unconfirmed'])),
+	transactionId: orNull(text),
+	walletNumber: orNull(text),
+	transferId: orNull(text),
+})
+
+export const staffPaymentShape = extend(paymentShape, owner)
+
+export const holdShape = record({
+	id: text,
+	...owner,
+	paymentId: orNull(text),
+	operator: text,
+	reference: text,
+	transactionId: orNull(text),
+	amount: whole,
+	currency: text,
+	reason: oneOf(['unknown_reference', 'amount_mismatch', 'paid_twice']),
+	status: oneOf(['held', 'refunded', 'corrected']),
+	createdAt: moment,
+})
+
+const withOwner = (db, table) =>
+	db
+		.selectFrom(`${table} as item`)
+		.leftJoin('orders', 'orders.id', 'item.orderId')
+		.leftJoin('users', 'users.id', 'orders.userId')
+		.selectAll('item')
+		.select(['orders.ref as orderRef', ...BUYER_COLUMNS])
+
+const listed = (query, cursor, view = (row) => row) =>
+	pageOf(query, cursor, { column: 'item.seq', view: (row) => view({ ...row, buyer: buyerOf(row) }) })
+
+const REFUND_SCOPES = {
+	queued: sql`item.status = 'owed' and queue_reason is not null`,
+	automatic: sql`item.status = 'owed' and queue_reason is null`,
+	sent: sql`item.status = 'sent'`,
+}
+
+/** The lists of refunds: to send by hand, being sent by the shop, and sent. */
+export const REFUND_SCOPE_NAMES = Object.keys(REFUND_SCOPES)
+
+/** Refunds, each with the operator's id for the payment that it returns. */
+export const listRefunds = ({ db }, { scope, cursor }) =>
+	listed(
+		withOwner(db, 'refunds')
+			.leftJoin('payments', 'payments.id', 'item.paymentId')
+			.leftJoin('holds', 'holds.id', 'item.holdId')
+			.select([
+				'payments.walletNumber',
+				sql`coalesce(holds.transaction_id, payments.transaction_id)`.as('transactionId'),
+			])
+			.where(REFUND_SCOPES[scope]),
+		cursor,
+	)
+
+/** Pending payments: all of them, or the unresolved ones that 72 hours of asking did not settle. */
+export const listPendingPayments = ({ db, clock }, { scope, cursor }) =>
+	listed(
+		withOwner(db, 'payments')
+			.where(sql`item.status = 'pending'`)
+			.where('item.createdAt', '<=', after(clock.now(), scope === 'unresolved' ? -ASKING_TIME : 0)),
+		cursor,
+		paymentView,
+	)
+
+/** Money that an operator took and no payment could take. */
+export const listHolds = ({ db }, { cursor }) =>
+	listed(withOwner(db, 'holds').where('item.status', '=', 'held'), cursor)

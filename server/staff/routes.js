@@ -1,0 +1,59 @@
+import Joi from 'joi'
+import { textField } from '#rules'
+import { pageOf } from '../db/paging.js'
+import { guardRoutes } from '../http/openapi.js'
+import { tokenOf } from '../http/request.js'
+import { cursorQuery, describe, extend, moment, nothing, orNull, page, record, text } from '../http/shapes.js'
+import { signInStaff, signOutStaff, staffOfToken } from './accounts.js'
+import { catalogRoutes } from './catalogRoutes.js'
+import { chatRoutes } from './chatRoutes.js'
+import { moneyRoutes } from './moneyRoutes.js'
+import { orderRoutes } from './orderRoutes.js'
+
+const credentialsSchema = Joi.object({
+	username: textField(64).lowercase().required(),
+	password: Joi.string().max(256).required(),
+})
+const memberShape = record({ username: text, expiresAt: moment })
+const logEntryShape = record({
+	id: text,
+	at: moment,
+	author: text,
+	action: text,
+	target: orNull(text),
+	details: { type: 'object', additionalProperties: true },
+})
+
+const guardedRoutes = async (app, { shop }) => {
+	app.decorateRequest('staff', null)
+	guardRoutes(app, 'staff', async (request) => {
+		request.staff = await staffOfToken(shop, tokenOf(request))
+	})
+
+	app.get('/session', describe('Who is signed in', memberShape), async ({ staff }) => staff)
+
+	app.delete('/session', describe('Sign out', nothing, { status: 204 }), (request) =>
+		signOutStaff(shop, tokenOf(request)),
+	)
+
+	app.get(
+		'/audit-log',
+		describe('What staff changed', page(logEntryShape), { querystring: cursorQuery }),
+		({ query }) =>
+			pageOf(shop.db.selectFrom('auditLog').selectAll(), query.cursor, {
+				view: (entry) => ({ ...entry, id: String(entry.seq) }),
+			}),
+	)
+
+	for (const routes of [catalogRoutes, orderRoutes, moneyRoutes, chatRoutes]) app.register(routes, { shop })
+}
+
+/** Everything under `/staff`. Only signing in needs no staff token. */
+export const staffRoutes = async (app, { shop }) => {
+	app.post(
+		'/staff/session',
+		describe('Sign in as staff', extend(memberShape, { token: text }), { body: credentialsSchema, status: 201 }),
+		({ body, ip }) => signInStaff(shop, { ...body, address: ip }),
+	)
+	app.register(guardedRoutes, { shop, prefix: '/staff' })
+}
