@@ -1,0 +1,6 @@
+import { defineConfig } from 'vite'
+
+export default defineConfig({
+	base: '/console/',
+	build: { chunkSizeWarningLimit: 2000 },
+})
