@@ -12,7 +12,7 @@ export const openLine = async (serverUrl) => {
 
 	const takeFault = (call) => {
 		const fault = faults.find((candidate) => call.startsWith(candidate.call))
-		faults = faults.filter((other) => other !== fault)
+		faults = faults.filter((other) => other !== fault || other.lasts)
 		return fault?.lose
 	}
 
@@ -56,6 +56,8 @@ export const openLine = async (serverUrl) => {
 		loseReply: (call) => faults.push({ call, lose: 'reply' }),
 		/** The next such call never reaches the server. */
 		loseRequest: (call) => faults.push({ call, lose: 'request' }),
+		/** No such call reaches the server until `restore`. */
+		block: (call) => faults.push({ call, lose: 'request', lasts: true }),
 		cut: () => {
 			isCut = true
 			sockets.forEach((socket) => socket.destroy())

@@ -13,7 +13,7 @@ export const withShop = (...args) => {
 	let demo
 
 	beforeAll(async () => {
-		demo = await startDemo({ args })
+		demo = await startDemo({ cli: require.resolve('../../server/cli.js'), args })
 		Object.assign(shop, driveShop(demo.url))
 	})
 

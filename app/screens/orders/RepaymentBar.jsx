@@ -11,7 +11,7 @@ const RepaymentBar = ({ order }) => {
 	const { t } = useWords()
 	const total = totalOf(order)
 	const percent = (100 * (total - balanceOf(order))) / total
-	const growth = useAnimatedStyle(() => ({ width: withTiming(`${percent}%`, { duration: 600 }) }), [percent])
+	const growth = useAnimatedStyle(() => ({ width: withTiming(`${percent}%`, { duration: 600 }) }))
 	return (
 		<View style={styles.block}>
 			<View

@@ -1,0 +1,118 @@
+import { screen } from '@testing-library/react-native'
+import { trigger } from 'react-native-haptic-feedback'
+import { fill, findControl, openApp, see, tap, typeKeys } from '../../testing/phone'
+import { onlyOrderOf, openCheckout, openProduct, WALLETS } from '../../testing/purchases'
+import { withShop } from '../../testing/shop'
+
+const shop = withShop()
+const PAY = 'Pay 100,000 FCFA'
+
+const changeProduct = async ({ id }, fields) => (await shop.staff()).patch(`/staff/products/${id}`, fields)
+
+test('acceptance check 3: a cash checkout by Orange Money confirms the order, takes one from stock and notifies', async () => {
+	const { buyer, product } = await openCheckout(shop, WALLETS.succeeds)
+	await tap('Orange Money', 'radio')
+	await tap(PAY)
+
+	await see('Paid in full')
+	expect(screen.getByLabelText('Confirmed: reached')).toBeOnTheScreen()
+	expect(trigger).toHaveBeenCalledWith('notificationSuccess')
+	const order = await onlyOrderOf(buyer)
+	expect(order).toMatchObject({ status: 'confirmed', payments: [{ operator: 'orange', walletNumber: '•••• 0001' }] })
+	expect((await shop.get(`/products/${product.id}`)).stock).toBe(product.stock - 1)
+	const { items } = await buyer.get('/notifications')
+	expect(items).toContainEqual(expect.objectContaining({ type: 'order_status', orderId: order.id }))
+})
+
+test('the preferred operator is chosen, and the account’s number is offered only where it fits', async () => {
+	const { buyer } = await openProduct(shop, {}, { fullName: 'Awa', preferredOperator: 'mtn' })
+	await tap('Buy cash')
+	expect(await findControl('MTN MoMo', 'radio')).toBeChecked()
+	expect(screen.getByLabelText('Wallet number')).toHaveDisplayValue('')
+
+	await tap('Wave', 'radio')
+	expect(screen.getByLabelText('Wallet number').props.value.replaceAll(' ', '')).toBe(buyer.phone.slice(4))
+})
+
+test('a wallet number reads the same however it is typed or pasted', async () => {
+	await openCheckout(shop, '')
+	for (const text of ['0700000001', '07 00 00 00 01', '07.00.00.00.01', '+225 0700000001', '002250700000001']) {
+		for (const enter of [fill, typeKeys]) {
+			await enter('Wallet number', text)
+			expect(screen.getByLabelText('Wallet number')).toHaveDisplayValue('07 00 00 00 01')
+		}
+	}
+})
+
+test('a wallet that cannot pay says why, and orders nothing', async () => {
+	await openCheckout(shop, '')
+	const refusals = [
+		['05 00 00 00 01', 'Orange Money numbers start with 07.'],
+		['07000001', /old 8-digit number/],
+		['07000000012', 'The number must have 10 digits after +225.'],
+	]
+	for (const [text, message] of refusals) {
+		await typeKeys('Wallet number', text)
+		await tap(PAY)
+		await see(message)
+	}
+	expect(shop.line.callsTo('POST /orders')).toEqual([])
+})
+
+test('a changed price is explained, and only the new one can be paid', async () => {
+	const { buyer, product } = await openCheckout(shop, WALLETS.staysPending)
+	await changeProduct(product, { cashPrice: 110_000 })
+	await tap(PAY)
+
+	await see('The price has changed: the total is now 110,000 FCFA instead of 100,000 FCFA.')
+	expect((await buyer.get('/orders')).items).toEqual([])
+	await tap('Pay 110,000 FCFA')
+	await see('Confirm on your phone')
+	expect((await onlyOrderOf(buyer)).cashTotal).toBe(110_000)
+})
+
+test('a product that sold out meanwhile is explained, and cannot be bought', async () => {
+	const { product } = await openCheckout(shop, WALLETS.succeeds)
+	await changeProduct(product, { stock: 0 })
+	await tap(PAY)
+	await see('This product has just sold out. You have paid nothing.')
+	expect(screen.getByRole('button', { name: PAY })).toBeDisabled()
+
+	await tap('Back')
+	await see('Out of stock')
+	for (const name of ['Buy cash', 'Buy on credit']) expect(screen.getByRole('button', { name })).toBeDisabled()
+})
+
+test('an address added at checkout is the one delivered to, and the typed wallet stays', async () => {
+	const { buyer } = await openCheckout(shop, WALLETS.staysPending)
+	await tap('Change')
+	await tap('Add an address')
+	const address = { Label: 'Boutique', City: 'Bouaké', 'Commune or district': 'Koko', Landmark: 'Face à la gare' }
+	for (const [label, text] of Object.entries(address)) await fill(label, text)
+	await tap('Save')
+
+	await see('Bouaké, Koko · Face à la gare')
+	await tap('One more')
+	await tap('Pay 200,000 FCFA')
+	await see('Orange Money · •••• 0003')
+	expect(await onlyOrderOf(buyer)).toMatchObject({ qty: 2, addressSnapshot: { city: 'Bouaké' } })
+})
+
+test('a buyer with no address is asked for one before anything can be paid', async () => {
+	const product = await shop.addProduct()
+	await openApp({ session: await shop.signIn(), link: `products/${product.id}` })
+	await tap('Buy cash')
+	await findControl('Add an address')
+	expect(screen.queryByRole('button', { name: PAY })).toBeNull()
+})
+
+test('the mode can be changed at checkout, both ways', async () => {
+	await openCheckout(shop, WALLETS.succeeds)
+	await tap('On credit', 'radio')
+	await tap('Continue')
+	await findControl('Pay 24,000 FCFA')
+	expect(screen.getByLabelText('Wallet number')).toHaveDisplayValue(WALLETS.succeeds)
+
+	await tap('Cash', 'radio')
+	await findControl(PAY)
+})

@@ -1,0 +1,110 @@
+import { MINUTE } from '@installment-shopping/rules'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { closeApp, fill, findControl, see, storedText, tap } from '../../testing/phone'
+import { onlyOrderOf, openCheckout, WALLETS } from '../../testing/purchases'
+import { withShop } from '../../testing/shop'
+
+const shop = withShop()
+const PAY = 'Pay 100,000 FCFA'
+const NO_ANSWER = /The shop did not answer/
+
+const keysOf = (call) => shop.line.callsTo(call).map(({ headers }) => headers['idempotency-key'])
+
+const expectOneOrderAndPayment = async (buyer) => {
+	await see('Confirm on your phone')
+	const { payments } = await onlyOrderOf(buyer)
+	expect(payments).toHaveLength(1)
+	return payments[0]
+}
+
+test('a double tap makes one order and one payment', async () => {
+	const { buyer } = await openCheckout(shop, WALLETS.staysPending)
+	const button = await findControl(PAY)
+	fireEvent.press(button)
+	fireEvent.press(button)
+	await expectOneOrderAndPayment(buyer)
+	expect(keysOf('POST /orders')).toHaveLength(1)
+	expect(keysOf('POST /payments')).toHaveLength(1)
+})
+
+test('after the order’s reply is lost, a retry finds that order, even if it took the last item', async () => {
+	const { buyer } = await openCheckout(shop, WALLETS.staysPending, { stock: 1 })
+	shop.line.loseReply('POST /orders')
+	await tap(PAY)
+	await see(NO_ANSWER)
+	expect(screen.queryByRole('button', { name: 'One more' })).toBeNull()
+	expect(screen.queryByRole('button', { name: 'Change' })).toBeNull()
+
+	await tap('Wave', 'radio')
+	await tap(PAY)
+	expect((await expectOneOrderAndPayment(buyer)).operator).toBe('wave')
+})
+
+test('a retry of an order or a payment that never arrived keeps its key', async () => {
+	const { buyer } = await openCheckout(shop, WALLETS.staysPending)
+	for (const call of ['POST /orders', 'POST /payments']) {
+		shop.line.loseRequest(call)
+		await tap(PAY)
+		await waitFor(() => expect(keysOf(call)).toHaveLength(1))
+		await see(NO_ANSWER)
+	}
+	await tap(PAY)
+	await expectOneOrderAndPayment(buyer)
+	for (const call of ['POST /orders', 'POST /payments']) {
+		const [first, ...others] = keysOf(call)
+		expect(others).toEqual([first])
+	}
+})
+
+test('after the payment’s reply is lost, the payment is found with no further tap', async () => {
+	const { buyer } = await openCheckout(shop, WALLETS.staysPending)
+	shop.line.loseReply('POST /payments')
+	await tap(PAY)
+	await expectOneOrderAndPayment(buyer)
+})
+
+test('leaving after only the payment failed, then buying again, takes up the same order', async () => {
+	const { buyer } = await openCheckout(shop, WALLETS.staysPending)
+	shop.line.loseRequest('POST /payments')
+	await tap(PAY)
+	await see(/is reserved for you/)
+	await tap('Back')
+
+	await tap('Buy cash')
+	await see(/is still waiting for its payment/)
+	await fill('Wallet number', WALLETS.staysPending)
+	await tap(PAY)
+	await expectOneOrderAndPayment(buyer)
+})
+
+test('an order that lapsed before its payment went through is shown, not paid', async () => {
+	const { buyer } = await openCheckout(shop, WALLETS.staysPending)
+	shop.line.loseRequest('POST /payments')
+	await tap(PAY)
+	await see(NO_ANSWER)
+	await shop.skip(31 * MINUTE)
+
+	await tap(PAY)
+	await see(/not paid within 30 minutes/)
+	expect((await onlyOrderOf(buyer)).payments).toEqual([])
+})
+
+test('the full wallet number is in no action, state or storage, and the disk holds no payment', async () => {
+	const { buyer, store, actions } = await openCheckout(shop, WALLETS.staysPending)
+	shop.line.loseRequest('POST /payments')
+	await tap(PAY)
+	await see(NO_ANSWER)
+	await tap(PAY)
+	const payment = await expectOneOrderAndPayment(buyer)
+	await shop.decide(payment.id)
+	await see('Paid in full')
+	const memory = JSON.stringify([actions, store.getState()])
+	await closeApp()
+	const disk = await storedText()
+
+	expect(shop.line.callsTo('POST /payments')[0].body).toContain('0711220003')
+	expect(memory).toContain('•••• 0003')
+	expect(disk).toContain((await onlyOrderOf(buyer)).ref)
+	for (const text of [memory, disk]) expect(text).not.toMatch(/07\W?11\W?22\W?00\W?03/)
+	for (const secret of ['••••', 'walletNumber', payment.id, buyer.token]) expect(disk).not.toContain(secret)
+})
