@@ -1,4 +1,4 @@
-import { APPROVAL_TIME, timeOf } from '@installment-shopping/rules'
+import { APPROVAL_TIME, settle, timeOf } from '@installment-shopping/rules'
 
 /** How long, in milliseconds, a payment is still polled and still blocks a second one on its order. */
 export const approvalTimeLeft = (payment, now) => Math.max(0, timeOf(payment.createdAt) + APPROVAL_TIME - now)
@@ -8,3 +8,8 @@ export const isAwaitingApproval = (payment, now) => payment?.status === 'pending
 
 /** An order's latest pending payment. An order from the offline cache has no payments. */
 export const pendingPaymentOf = (order) => order.payments?.find(({ status }) => status === 'pending')
+
+/** Whether a payment is pending though its order could take none of it: cancelled, or paid by another payment. */
+export const isNeedless = (order, payment) =>
+	Boolean(order?.payments?.some(({ id, status }) => id === payment.id && status === 'pending')) &&
+	settle(order, payment).applied === 0

@@ -5,9 +5,14 @@ import { fill, openApp, see, tap } from './phone'
 /** The stand-in operator decides by a wallet's last digits. These are Orange numbers. */
 export const WALLETS = { succeeds: '07 11 22 00 01', lacksFunds: '07 11 22 00 02', staysPending: '07 11 22 00 03' }
 
+let buyers = 10
+
+/** A new buyer whose own number is an Orange wallet that pays. */
+const newBuyer = (shop, profile) => shop.signIn(`+2250755${buyers++}0001`, profile)
+
 /** A new product, and a new buyer with an address who has it open in the app. */
 export const openProduct = async (shop, fields, profile) => {
-	const [product, buyer] = await Promise.all([shop.addProduct(fields), shop.signIn(undefined, profile)])
+	const [product, buyer] = await Promise.all([shop.addProduct(fields), newBuyer(shop, profile)])
 	await buyer.address()
 	return { product, buyer, ...(await openApp({ session: buyer, link: `products/${product.id}` })) }
 }
@@ -22,7 +27,7 @@ export const openCheckout = async (shop, wallet, fields) => {
 
 /** A new buyer with a delivered credit: 120,000 in all, by default 24,000 down and 6 × 16,000. */
 export const deliveredCredit = async (shop, terms) => {
-	const [product, buyer] = await Promise.all([shop.addProduct({ minDownPct: 15 }), shop.signIn()])
+	const [product, buyer] = await Promise.all([shop.addProduct({ minDownPct: 15 }), newBuyer(shop)])
 	const { id } = await buyer.buy(product, { ...CREDIT, ...terms })
 	await shop.deliver(id)
 	return { buyer, order: await buyer.get(`/orders/${id}`) }

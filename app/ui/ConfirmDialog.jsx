@@ -37,7 +37,7 @@ const useStyles = themedStyles(({ colors, surface }) => ({
 	dialog: {
 		...surface,
 		maxHeight: '90%',
-		margin: SPACE.lg,
+		margin: SPACE.md,
 		borderRadius: RADIUS.md,
 		backgroundColor: colors.background,
 		borderColor: colors.track,

@@ -14,7 +14,7 @@ const ThemedRoot = ({ children }) => {
 	const theme = useColorScheme() === 'dark' ? THEMES.dark : THEMES.light
 	const paperTheme = useMemo(() => paperThemeOf(theme), [theme])
 	const toastOptions = {
-		style: theme.surface,
+		style: { ...theme.surface, borderColor: theme.colors.accent },
 		titleStyle: { ...TYPE.strong, fontWeight: 'normal', color: theme.colors.text },
 	}
 	return (

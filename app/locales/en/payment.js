@@ -1,6 +1,7 @@
 export default {
 	title: 'Pay {{ref}}',
 	amount: 'Amount',
+	usualAmounts: 'Usual amounts',
 	usual: { next: 'Next', arrears: 'Arrears', balance: 'Balance' },
 	preview: {
 		range_one: 'Installment {{first}}',
@@ -14,6 +15,7 @@ export default {
 	chooseOperator: 'Choose an operator.',
 	wallet: 'Wallet number',
 	privacy: 'Only the last 4 digits are kept. A refund goes back to this wallet.',
+	from: 'From {{operator}} {{wallet}}',
 	pay: 'Pay',
 	payAmount: 'Pay {{amount, money}}',
 	noAnswer: 'The shop did not answer. Try again: you will not be charged twice.',
@@ -25,6 +27,7 @@ export default {
 	stages: {
 		approving: 'Confirm on your phone',
 		stillPending: 'Payment still pending',
+		needless: 'Do not approve this payment',
 		failed: 'Payment failed',
 		received: 'Payment received',
 		applied: 'Payment received',
@@ -47,7 +50,8 @@ export default {
 	mayLeave: 'You can leave this screen: the result will show in your orders. Do not pay a second time.',
 	stillPending:
 		'The operator has not answered yet. If you approved the payment, do not pay again: the result will show in your orders.',
-	orderCancelled: 'This order is cancelled: do not approve its pending payment. Any money taken will be refunded.',
+	needless:
+		'The order no longer needs the pending payment of {{amount, money}} by {{operator}}. Do not approve it. If it goes through, it will be refunded.',
 	order: 'Order',
 	reservedFor: 'Item reserved for',
 	minutes: '{{minutes}} min',

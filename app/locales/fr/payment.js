@@ -1,6 +1,7 @@
 export default {
 	title: 'Payer {{ref}}',
 	amount: 'Montant',
+	usualAmounts: 'Montants courants',
 	usual: { next: 'Prochain', arrears: 'Retard', balance: 'Solde' },
 	preview: {
 		range_one: 'Versement {{first}}',
@@ -14,6 +15,7 @@ export default {
 	chooseOperator: 'Choisissez un opérateur.',
 	wallet: 'Numéro du portefeuille',
 	privacy: 'Seuls les 4 derniers chiffres sont conservés. Un remboursement revient sur ce portefeuille.',
+	from: 'Depuis {{operator}} {{wallet}}',
 	pay: 'Payer',
 	payAmount: 'Payer {{amount, money}}',
 	noAnswer: 'La boutique n’a pas répondu. Réessayez : vous ne paierez pas deux fois.',
@@ -25,6 +27,7 @@ export default {
 	stages: {
 		approving: 'Confirmez sur votre téléphone',
 		stillPending: 'Paiement toujours en attente',
+		needless: 'Ne validez pas ce paiement',
 		failed: 'Le paiement a échoué',
 		received: 'Paiement reçu',
 		applied: 'Paiement reçu',
@@ -48,7 +51,8 @@ export default {
 		'Vous pouvez quitter cet écran : le résultat s’affichera dans vos commandes. Ne payez pas une seconde fois.',
 	stillPending:
 		'L’opérateur n’a pas encore répondu. Si vous avez validé, ne payez pas à nouveau : le résultat s’affichera dans vos commandes.',
-	orderCancelled: 'Cette commande est annulée : ne validez pas son paiement en attente. Tout débit sera remboursé.',
+	needless:
+		'La commande n’a plus besoin du paiement en attente de {{amount, money}} par {{operator}}. Ne le validez pas. S’il aboutit, il sera remboursé.',
 	order: 'Commande',
 	reservedFor: 'Article réservé encore',
 	minutes: '{{minutes}} min',

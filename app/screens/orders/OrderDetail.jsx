@@ -52,7 +52,7 @@ const OrderDetail = ({ navigation, route }) => {
 		>
 			<BalanceCard order={order} now={now} />
 			<OrderNotices order={order} now={now} />
-			<RefundsSection refunds={order.refunds} />
+			<RefundsSection order={order} />
 			{isConfirmed(order) ? <Timeline order={order} /> : null}
 			{hasSchedule(order) ? <SchedulePreview order={order} now={now} onOpen={open(ROUTES.ORDER_SCHEDULE)} /> : null}
 			<PaymentsSection order={order} onOpen={open(ROUTES.ORDER_PAYMENTS)} />

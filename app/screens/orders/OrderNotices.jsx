@@ -19,17 +19,10 @@ const OrderNotices = ({ order, now }) => {
 	const catchUp = () =>
 		navigation.navigate(ROUTES.PAY, { orderId: order.id, amount: catchUpAmountOf(order, now), editable: true })
 
-	if (order.status === 'cancelled') {
-		return (
-			<>
-				<Notice tone="accent" text={t(`orders.cancelled.${order.cancelReason}`)} />
-				<Notice text={pending && t('payment.orderCancelled')} />
-			</>
-		)
-	}
 	return (
 		<>
-			<PendingNotice payment={pending} now={now} />
+			<Notice tone="accent" text={order.cancelReason && t(`orders.cancelled.${order.cancelReason}`)} />
+			<PendingNotice order={order} payment={pending} now={now} />
 			<Notice
 				tone="warning"
 				icon="clock"

@@ -1,3 +1,4 @@
+import { refundReasonOf } from '../../helpers/refundReason'
 import { useWords } from '../../hooks/useWords'
 import Card from '../../ui/atoms/Card'
 import Section from '../../ui/Section'
@@ -6,7 +7,8 @@ import StatusRow from '../../ui/StatusRow'
 const TONES = { owed: 'warning', sent: 'success' }
 
 /** Each sum that goes back to the buyer, why, and whether it has left. */
-const RefundsSection = ({ refunds }) => {
+const RefundsSection = ({ order }) => {
+	const { refunds } = order
 	const { t, money, moment } = useWords()
 	if (!refunds?.length) return null
 	return (
@@ -16,7 +18,7 @@ const RefundsSection = ({ refunds }) => {
 					<StatusRow
 						key={id}
 						title={money(amount)}
-						detail={`${t(`orders.refund.why.${reason}`)}\n${moment(sentAt ?? createdAt)}`}
+						detail={`${t(`orders.refund.why.${refundReasonOf(order, { reason })}`)}\n${moment(sentAt ?? createdAt)}`}
 						badge={{ title: t(`orders.refund.status.${status}`), tone: TONES[status] }}
 					/>
 				))}

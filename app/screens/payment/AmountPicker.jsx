@@ -16,7 +16,7 @@ const AmountPicker = ({ order, now, field }) => {
 		<>
 			<MoneyField label={t('payment.amount')} selectTextOnFocus {...field} />
 			<Choices
-				label={t('payment.amount')}
+				label={t('payment.usualAmounts')}
 				options={options}
 				value={parseAmount(field.value).value}
 				onChange={(value) => field.onChangeText(String(value))}

@@ -1,17 +1,33 @@
+import { OPERATORS, parseWallet } from '@installment-shopping/rules'
 import { isRefusal } from '../../api/client'
+import { tidyPhoneText } from '../../helpers/phoneText'
+import { useIsOnline } from '../../hooks/useIsOnline'
 import { useWords } from '../../hooks/useWords'
+import Text from '../../ui/atoms/Text'
 import MoneyButton from '../../ui/MoneyButton'
 import Notice from '../../ui/Notice'
 import OfflineNotice from '../../ui/OfflineNotice'
 
+// On a small screen the wallet field is out of sight when Pay is not.
+const Source = ({ operator, walletNumber }) => {
+	const { t } = useWords()
+	if (!operator || parseWallet(walletNumber, operator).problem) return null
+	return (
+		<Text variant="caption" tone="muted" center>
+			{t('payment.from', { operator: OPERATORS[operator].name, wallet: tidyPhoneText(walletNumber) })}
+		</Text>
+	)
+}
+
 /** The Pay button with the amount in it, under the reason why the last tap did not go through. */
 const PayFooter = ({ form, amount, disabled }) => {
 	const { t } = useWords()
+	const isOnline = useIsOnline()
 	const isUnsure = form.status && !isRefusal(form.status)
 	return (
 		<>
 			{isUnsure ? <Notice tone="warning" text={t('payment.noAnswer')} /> : <Notice text={form.failure} />}
-			<OfflineNotice />
+			{isOnline ? <Source {...form.values} /> : <OfflineNotice />}
 			<MoneyButton
 				title={amount ? t('payment.payAmount', { amount }) : t('payment.pay')}
 				loading={form.isSubmitting}

@@ -61,7 +61,7 @@ const PayForm = ({ order, operators, wish }) => {
 
 	return (
 		<Screen title={t('payment.title', { ref: order.ref })} footer={footer}>
-			<PendingNotice payment={pending} now={now} />
+			<PendingNotice order={order} payment={pending} now={now} />
 			<Notice text={!isAboutAmount && problem(refusal)} />
 			{wish.editable ? (
 				<>

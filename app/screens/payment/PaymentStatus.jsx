@@ -15,7 +15,7 @@ import Text from '../../ui/atoms/Text'
 import HeroAmount from '../../ui/HeroAmount'
 import Screen from '../../ui/Screen'
 import WaitingScreen from '../../ui/WaitingScreen'
-import { stageOf } from './stage'
+import { latestOf, stageOf } from './stage'
 import StageActions from './StageActions'
 import StageDetails from './StageDetails'
 import StageRing from './StageRing'
@@ -29,8 +29,8 @@ const PaymentStatus = ({ navigation, route }) => {
 	const isFocused = useIsFocused()
 	const now = useNow(SECOND)
 	const query = usePaymentPolling(route.params.paymentId, now)
-	const payment = query.currentData
-	const [order] = useOrder(payment?.orderId)
+	const [order] = useOrder(query.currentData?.orderId)
+	const payment = query.currentData && latestOf(query.currentData, order)
 	const stage = payment && stageOf(payment, order, now)
 	const status = payment?.status
 

@@ -1,16 +1,17 @@
 import { OPERATORS } from '@installment-shopping/rules'
 import { useNavigation } from '@react-navigation/native'
-import { isAwaitingApproval } from '../../helpers/pendingPayment'
+import { isAwaitingApproval, isNeedless } from '../../helpers/pendingPayment'
 import { useWords } from '../../hooks/useWords'
 import { ROUTES } from '../../routes'
 import Notice from '../../ui/Notice'
 
 /** An order's pending payment. Once a second one is allowed, it warns against approving both. */
-const PendingNotice = ({ payment, now }) => {
+const PendingNotice = ({ order, payment, now }) => {
 	const { t } = useWords()
 	const navigation = useNavigation()
 	if (!payment) return null
 	const details = { amount: payment.amount, operator: OPERATORS[payment.operator].name }
+	if (isNeedless(order, payment)) return <Notice tone="warning" text={t('payment.needless', details)} />
 	if (isAwaitingApproval(payment, now))
 		return <Notice tone="accent" icon="clock" text={t('payment.inProgress', details)} />
 	const open = () => navigation.navigate(ROUTES.PAYMENT, { paymentId: payment.id })

@@ -1,4 +1,5 @@
-import { failureText } from '@installment-shopping/rules'
+import { failureText, OPERATORS } from '@installment-shopping/rules'
+import { refundReasonOf } from '../../helpers/refundReason'
 import { minutesReserved } from '../../helpers/reservation'
 import { useWords } from '../../hooks/useWords'
 import Button from '../../ui/atoms/Button'
@@ -26,28 +27,27 @@ const OrderFacts = ({ order, now }) => {
 const StageDetails = ({ stage, payment, order, now }) => {
 	const { t, language } = useWords()
 	const page = usePaymentPage(payment)
-	const isPending = payment.status === 'pending'
-	const isCancelled = order?.status === 'cancelled'
+	const advice = {
+		approving: t(`payment.instructions.${payment.operator}`),
+		stillPending: t('payment.stillPending'),
+		needless: t('payment.needless', { amount: payment.amount, operator: OPERATORS[payment.operator].name }),
+	}[stage]
 	return (
 		<>
-			{isPending && isCancelled ? <Notice text={t('payment.orderCancelled')} /> : null}
-			{stage === 'approving' && !isCancelled ? (
-				<Text center>{t(`payment.instructions.${payment.operator}`)}</Text>
+			{advice ? <Text center>{advice}</Text> : null}
+			{stage === 'approving' && payment.actionUrl ? (
+				<Button variant="link" icon="share-nodes" title={t('payment.page.share')} onPress={page.share} />
 			) : null}
-			{stage === 'stillPending' && !isCancelled ? <Text center>{t('payment.stillPending')}</Text> : null}
 			{stage === 'failed' ? <Notice text={failureText(payment.failureReason ?? 'timed_out', language)} /> : null}
 			{refundsOf(order, payment).map((refund) => (
 				<Notice
 					key={refund.id}
 					tone="warning"
 					icon="rotate-left"
-					text={`${t(`orders.refund.why.${refund.reason}`)} ${t(`orders.refund.state.${refund.status}`, refund)}`}
+					text={`${t(`orders.refund.why.${refundReasonOf(order, refund)}`)} ${t(`orders.refund.state.${refund.status}`, refund)}`}
 				/>
 			))}
 			{order ? <OrderFacts order={order} now={now} /> : null}
-			{isPending && payment.actionUrl && !isCancelled ? (
-				<Button variant="link" icon="share-nodes" title={t('payment.page.share')} onPress={page.share} />
-			) : null}
 			{stage === 'approving' ? (
 				<Text variant="caption" tone="muted" center>
 					{t('payment.mayLeave')}

@@ -4,7 +4,7 @@ import Svg, { Circle } from 'react-native-svg'
 import { useTheme } from '../../theme'
 import Icon from '../../ui/atoms/Icon'
 
-const SIDE = 112
+const SIDE = 96
 const STROKE = 8
 const RING = { cx: SIDE / 2, cy: SIDE / 2, r: (SIDE - STROKE) / 2, strokeWidth: STROKE, fill: 'none' }
 const LENGTH = 2 * Math.PI * RING.r
@@ -12,6 +12,7 @@ const LENGTH = 2 * Math.PI * RING.r
 const LOOKS = {
 	approving: { icon: 'mobile-screen', tone: 'accent' },
 	stillPending: { icon: 'hourglass-half', tone: 'warning' },
+	needless: { icon: 'hand', tone: 'warning' },
 	failed: { icon: 'xmark', tone: 'danger' },
 	received: { icon: 'check', tone: 'success' },
 	applied: { icon: 'check', tone: 'success' },
@@ -32,7 +33,7 @@ const StageRing = ({ stage, timeLeft }) => {
 					<Circle {...RING} stroke={colors[isDraining ? 'primary' : tone]} strokeDasharray={[share * LENGTH, LENGTH]} />
 				</Svg>
 			</View>
-			<Icon name={icon} size={40} tone={tone} />
+			<Icon name={icon} size={36} tone={tone} />
 		</View>
 	)
 }

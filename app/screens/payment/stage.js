@@ -1,8 +1,18 @@
-import { isAwaitingApproval } from '../../helpers/pendingPayment'
+import { isAwaitingApproval, isNeedless } from '../../helpers/pendingPayment'
+
+const FINALITY = { pending: 0, failed: 1, expired: 1, success: 2 }
+
+const listedIn = (order, payment) => order?.payments?.find(({ id }) => id === payment.id)
+
+/** The polled payment, or the order's copy where that is further on: polling stops, but a push refreshes the order. */
+export const latestOf = (payment, order) => {
+	const listed = listedIn(order, payment)
+	return listed && FINALITY[listed.status] > FINALITY[payment.status] ? listed : payment
+}
 
 // The brief order lists only its latest payments, so one that is missing is either too new for this copy or old.
 const knowsOutcome = (order, payment) => {
-	const listed = order?.payments?.find(({ id }) => id === payment.id)
+	const listed = listedIn(order, payment)
 	return listed
 		? listed.status === payment.status
 		: Boolean(order?.payments?.some(({ createdAt }) => createdAt > payment.createdAt))
@@ -16,6 +26,7 @@ export const refundsOf = (order, payment) => order?.refunds?.filter(({ paymentId
  * tells whether it took the money (`applied`) or sends some of it back (`refunded`).
  */
 export const stageOf = (payment, order, now) => {
+	if (isNeedless(order, payment)) return 'needless'
 	if (payment.status === 'pending') return isAwaitingApproval(payment, now) ? 'approving' : 'stillPending'
 	if (payment.status !== 'success') return 'failed'
 	if (!knowsOutcome(order, payment)) return 'received'

@@ -34,7 +34,7 @@ const Gallery = ({ urls }) => {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-	frame: { aspectRatio: 5 / 4, borderRadius: RADIUS.md, overflow: 'hidden' },
+	frame: { aspectRatio: 4 / 3, borderRadius: RADIUS.md, overflow: 'hidden' },
 	counter: {
 		position: 'absolute',
 		right: SPACE.sm,

@@ -1,4 +1,5 @@
 import { creditTermsOf, lowestInstallmentOf } from '@installment-shopping/rules'
+import { View } from 'react-native'
 import { useProduct } from '../../hooks/useRecord'
 import { useWords } from '../../hooks/useWords'
 import { ROUTES } from '../../routes'
@@ -50,9 +51,12 @@ const Product = ({ navigation, route }) => {
 				{product.name}
 			</Text>
 			<Row spread>
-				<Text accessibilityHint={t('product.cashPrice')} variant="headline">
-					{money(product.cashPrice)}
-				</Text>
+				<View accessible>
+					<Text variant="caption" tone="muted">
+						{t('product.cashPrice')}
+					</Text>
+					<Text variant="headline">{money(product.cashPrice)}</Text>
+				</View>
 				<Badge
 					tone={isSoldOut ? 'danger' : 'success'}
 					title={isSoldOut ? t('common.outOfStock') : t('product.inStock', { stock: product.stock })}

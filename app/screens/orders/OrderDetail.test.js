@@ -1,0 +1,135 @@
+import { after, DAY, lateMomentOf, MINUTE } from '@installment-shopping/rules'
+import { screen } from '@testing-library/react-native'
+import { CREDIT, ok } from '../../../server/testing/driver.js'
+import { openApp, openTab, restartApp, see, setAppState, tap } from '../../testing/phone'
+import { deliveredCredit, onlyOrderOf, openCheckout, openOrder, rowOf, WALLETS } from '../../testing/purchases'
+import { withShop } from '../../testing/shop'
+
+const shop = withShop()
+
+const newBuyerAndProduct = () => Promise.all([shop.signIn(), shop.addProduct()])
+const stockOf = async ({ id }) => (await shop.get(`/products/${id}`)).stock
+
+test('acceptance check 5: an order unpaid for 30 minutes is cancelled and its stock restored', async () => {
+	const { buyer, product } = await openCheckout(shop, WALLETS.lacksFunds)
+	await tap('Pay 100,000 FCFA')
+	await see('Payment failed')
+	await tap('Close')
+	await see(/^Pay within \d+ min/)
+	expect(await stockOf(product)).toBe(product.stock - 1)
+
+	await shop.skip(30 * MINUTE)
+	await setAppState('active')
+	await see('This order was cancelled because it was not paid within 30 minutes.')
+	expect(screen.queryByRole('button', { name: /^Pay/ })).toBeNull()
+	expect((await onlyOrderOf(buyer)).status).toBe('cancelled')
+	expect(await stockOf(product)).toBe(product.stock)
+})
+
+test('acceptance check 7: an installment unpaid past its date is late, as is the credit, and a notice comes', async () => {
+	const { buyer, order } = await deliveredCredit(shop)
+	const lateMoment = lateMomentOf(order.installments[0].dueDate)
+	await shop.moveClock(after(lateMoment, -30 * MINUTE))
+	await openOrder(buyer, order)
+	await (await rowOf(/^No\. 1 /)).findByText('Due')
+	expect(screen.getByText('Up to date')).toBeOnTheScreen()
+	const before = await buyer.get('/notifications')
+
+	await shop.moveClock(after(lateMoment, MINUTE))
+	await setAppState('active')
+	await see('1 installment is late: 16,000 FCFA.')
+	expect((await rowOf(/^No\. 1 /)).getByText('Late')).toBeOnTheScreen()
+	expect(screen.queryByText('Up to date')).toBeNull()
+	expect((await onlyOrderOf(buyer)).creditStatus).toBe('late')
+
+	const [notice, ...older] = (await buyer.get('/notifications')).items
+	expect(older).toHaveLength(before.items.length)
+	expect(notice).toMatchObject({ type: 'reminder', orderId: order.id })
+})
+
+test('cancelling a paid order names the refund, and the order then shows it', async () => {
+	const [buyer, product] = await newBuyerAndProduct()
+	await openOrder(buyer, await buyer.buy(product, CREDIT, { operator: 'orange', walletNumber: WALLETS.staysPending }))
+	await tap('Cancel order')
+	await see('The 24,000 FCFA you paid will be refunded to the wallet that paid.')
+	await tap('Yes, cancel it')
+
+	await see('You cancelled this order.')
+	const refund = await rowOf(/^The order was cancelled\./)
+	expect(refund.getByText('24,000 FCFA')).toBeOnTheScreen()
+	expect(refund.getByText('On its way')).toBeOnTheScreen()
+})
+
+test('an order that went out for delivery meanwhile is not cancelled, and the buyer is told', async () => {
+	const [buyer, product] = await newBuyerAndProduct()
+	const order = await buyer.buy(product)
+	await openOrder(buyer, order)
+	await tap('Cancel order')
+	await see('Yes, cancel it')
+	shop.line.block(`GET /orders/${order.id}`)
+	await shop.setStatus(order.id, 'preparing')
+	await shop.setStatus(order.id, 'out_for_delivery')
+	const { body } = await buyer.call('POST', `/orders/${order.id}/cancel`)
+
+	await tap('Yes, cancel it')
+	await see(body.error.message)
+})
+
+test('an unpaid order moves from Current to History when it is cancelled', async () => {
+	const [buyer, product] = await newBuyerAndProduct()
+	const order = await ok(buyer.order(product))
+	await openApp({ session: buyer })
+	await openTab('Orders')
+	await see('Awaiting payment')
+	await tap(new RegExp(order.ref))
+	await tap('Cancel order')
+	await tap('Yes, cancel it')
+	await see('You cancelled this order.')
+
+	await tap('Back')
+	await see('No orders yet')
+	await tap('History', 'radio')
+	await see('Cancelled')
+})
+
+test('a long schedule opens on what is due next, and downloads no row', async () => {
+	const { buyer, order } = await deliveredCredit(shop, { frequency: 'daily', count: 730 })
+	await buyer.pay(order, { amount: 400 * 131 })
+	await openOrder(buyer, order)
+	await see('400 of 730 paid')
+	expect((await rowOf(/^No\. 401 /)).getByText('Upcoming')).toBeOnTheScreen()
+
+	await tap('See all 730 installments')
+	await see('730 installments')
+	await see(/^No\. 401 /)
+	expect(screen.getAllByText(/^No\. /).length).toBeLessThan(50)
+	for (const { call } of shop.line.callsTo('GET /orders/')) expect(call).toContain('view=brief')
+})
+
+test('every payment can be listed, past the latest five', async () => {
+	const { buyer, order } = await deliveredCredit(shop)
+	for (const amount of [501, 502, 503, 504, 505]) await buyer.pay(order, { amount })
+	await openOrder(buyer, order)
+	await tap('See all 6 payments')
+	expect((await rowOf(/Down payment · /)).getByText('24,000 FCFA')).toBeOnTheScreen()
+})
+
+test('offline after a restart, the order and its schedule are there, without its payments', async () => {
+	const { buyer, order } = await deliveredCredit(shop, { frequency: 'daily', count: 30 })
+	await shop.skip(3 * DAY)
+	await openApp({ session: buyer })
+	await openTab('Orders')
+	await see('Late')
+
+	shop.line.cut()
+	await restartApp({ link: `orders/${order.id}` })
+	await see(/installments are late/)
+	await see(/They are not kept on this phone/)
+})
+
+test('someone else’s order is not shown', async () => {
+	const { order } = await deliveredCredit(shop)
+	await openOrder(await shop.signIn(), order)
+	await see('This could not be loaded')
+	expect(screen.queryByText(order.ref)).toBeNull()
+})

@@ -1,0 +1,135 @@
+import { after, DAY, HOUR, MINUTE } from '@installment-shopping/rules'
+import { screen } from '@testing-library/react-native'
+import { ok } from '../../../server/testing/driver.js'
+import { fill, findControl, see, setAppState, tap } from '../../testing/phone'
+import { deliveredCredit, onlyOrderOf, openOrder, rowOf, WALLETS } from '../../testing/purchases'
+import { withShop } from '../../testing/shop'
+
+const shop = withShop()
+const PAY_NEXT = /^Pay next installment/
+
+const openCredit = async (terms) => {
+	const { buyer, order } = await deliveredCredit(shop, terms)
+	await openOrder(buyer, order)
+	return { buyer, order }
+}
+
+const installmentPaymentsOf = async (buyer) =>
+	(await onlyOrderOf(buyer)).payments.filter(({ kind }) => kind === 'installment')
+
+test('acceptance check 6: 20,000 settles a due installment of 16,666 and leaves 3,334 on the next', async () => {
+	const { buyer, order } = await deliveredCredit(shop, { downPayment: 20_000 })
+	await shop.moveClock(after(order.installments[0].dueDate, 9 * HOUR))
+	await openOrder(buyer, order)
+	await (await rowOf(/^No\. 1 /)).findByText('Due')
+	expect(screen.getByRole('progressbar', { name: 'Repayment' })).toHaveAccessibilityValue({ now: 16 })
+
+	await tap('Pay amount')
+	await fill('Amount', '20 000')
+	expect((await rowOf('Installment 1')).getByText('will be paid')).toBeOnTheScreen()
+	expect((await rowOf('Installment 2')).getByText('3,334 of 16,666')).toBeOnTheScreen()
+	await tap('Pay 20,000 FCFA')
+
+	expect((await rowOf(/^No\. 2 .* 3,334 paid$/)).getByText('Partial')).toBeOnTheScreen()
+	expect((await rowOf(/^No\. 1 /)).getByText('Paid')).toBeOnTheScreen()
+	expect(screen.getByText('40,000 paid of 120,000')).toBeOnTheScreen()
+	expect(screen.getByRole('progressbar', { name: 'Repayment' })).toHaveAccessibilityValue({ now: 33 })
+})
+
+test('two taps start the next installment from the buyer’s own wallet', async () => {
+	const { buyer } = await openCredit()
+	await tap(PAY_NEXT)
+	await tap('Pay 16,000 FCFA')
+	await see('40,000 paid of 120,000')
+	expect(await installmentPaymentsOf(buyer)).toMatchObject([
+		{ amount: 16_000, walletNumber: `•••• ${buyer.phone.slice(-4)}` },
+	])
+})
+
+test('the arrears and the whole balance are one tap each', async () => {
+	const { buyer, order } = await deliveredCredit(shop)
+	await shop.moveClock(after(order.installments[1].dueDate, DAY))
+	await openOrder(buyer, order)
+	await tap('Pay amount')
+
+	await tap('Arrears 32,000', 'radio')
+	await see('Installments 1 to 2')
+	await tap('Balance 96,000', 'radio')
+	await see('Installments 1 to 6')
+	await tap('Pay 96,000 FCFA')
+	await see('Completed')
+	expect(screen.queryByRole('button', { name: PAY_NEXT })).toBeNull()
+})
+
+test('the minimum and the balance are enforced, but never strand a small debt', async () => {
+	const { buyer, order } = await deliveredCredit(shop)
+	await buyer.pay(order, { amount: 95_700 })
+	await openOrder(buyer, order)
+	await tap('Pay amount')
+	const refusals = { 299: 'The minimum payment is 300 FCFA.', 301: 'That is more than the balance of 300 FCFA.' }
+	for (const [amount, message] of Object.entries(refusals)) {
+		await fill('Amount', amount)
+		await see(message)
+		expect(screen.getByRole('button', { name: `Pay ${amount} FCFA` })).toBeDisabled()
+	}
+	await fill('Amount', '300')
+	await tap('Pay 300 FCFA')
+	await see('Completed')
+})
+
+test('changing the operator after a lost reply does not pay a second installment', async () => {
+	const { buyer, order } = await openCredit()
+	await tap(PAY_NEXT)
+	await fill('Wallet number', WALLETS.staysPending)
+	// The app stays blind to the order until the first payment has succeeded, so the server would accept a second.
+	shop.line.block(`GET /orders/${order.id}`)
+	shop.line.loseReply('POST /payments')
+	await tap('Pay 16,000 FCFA')
+	await see(/The shop did not answer/)
+	await shop.decide((await installmentPaymentsOf(buyer))[0].id)
+
+	await tap('Wave', 'radio')
+	await tap('Pay 16,000 FCFA')
+	await findControl('Pay 16,000 FCFA')
+	shop.line.restore()
+	await setAppState('active')
+	await see('40,000 paid of 120,000')
+	expect(shop.line.callsTo('POST /payments')).toHaveLength(1)
+})
+
+test('a payment that another device has just started is shown instead of a second', async () => {
+	const { buyer, order } = await openCredit()
+	await tap(PAY_NEXT)
+	await findControl('Pay 16,000 FCFA')
+	await ok(buyer.startPayment(order, { amount: 5000 }))
+	await tap('Pay 16,000 FCFA')
+
+	await see('MTN MoMo · •••• 0003')
+	expect(await installmentPaymentsOf(buyer)).toMatchObject([{ amount: 5000 }])
+})
+
+test('an old pending payment that succeeds while a second is being prepared is shown', async () => {
+	const { buyer, order } = await deliveredCredit(shop)
+	const first = await ok(buyer.startPayment(order, { amount: 16_000 }))
+	await shop.skip(4 * MINUTE)
+	await openOrder(buyer, order)
+	await see(/approve only one of the two/)
+	await tap(PAY_NEXT)
+	await findControl('Pay 16,000 FCFA')
+
+	await shop.decide(first.id)
+	await setAppState('active')
+	await see('40,000 paid of 120,000')
+})
+
+test('Pay is disabled with a notice while the shop is out of reach, and comes back by itself', async () => {
+	await openCredit()
+	await findControl(PAY_NEXT)
+	shop.line.cut()
+	await setAppState('active')
+	await see('Buying and paying need a connection.')
+	for (const name of [PAY_NEXT, 'Pay amount']) expect(screen.getByRole('button', { name })).toBeDisabled()
+
+	shop.line.restore()
+	await findControl(PAY_NEXT)
+})

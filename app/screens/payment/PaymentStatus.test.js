@@ -1,0 +1,142 @@
+import { MINUTE } from '@installment-shopping/rules'
+import { screen, waitFor } from '@testing-library/react-native'
+import { Linking, Share } from 'react-native'
+import { ok } from '../../../server/testing/driver.js'
+import config from '../../config'
+import { fill, findControl, openApp, openTab, restartApp, see, setAppState, tap } from '../../testing/phone'
+import { onlyOrderOf, openCheckout, WALLETS } from '../../testing/purchases'
+import { withShop } from '../../testing/shop'
+
+const shop = withShop()
+const PAY = 'Pay 100,000 FCFA'
+
+/** The app open on the pending payment of a cash order. */
+const openPending = async (wallet) => {
+	const [product, buyer] = await Promise.all([shop.addProduct(), shop.signIn()])
+	const order = await ok(buyer.order(product))
+	const payment = await ok(buyer.startPayment(order, wallet))
+	await openApp({ session: buyer, link: `payments/${payment.id}` })
+	await see('Confirm on your phone')
+	return { buyer, order, payment }
+}
+
+const polls = () => shop.line.callsTo('GET /payments/').length
+const expectNoPolling = async () => {
+	const wait = () => new Promise((resolve) => setTimeout(resolve, 4 * config.pollInterval))
+	await wait()
+	const before = polls()
+	await wait()
+	expect(polls()).toBe(before)
+}
+
+test('acceptance check 4: a failed payment offers a retry, and the order still awaits payment', async () => {
+	const { buyer } = await openCheckout(shop, WALLETS.lacksFunds)
+	await tap(PAY)
+	await see('Payment failed')
+	await see(/not enough money in this wallet/)
+	await findControl('Use another operator')
+	expect((await onlyOrderOf(buyer)).status).toBe('awaiting_payment')
+
+	await tap('Try again')
+	await fill('Wallet number', WALLETS.succeeds)
+	await tap(PAY)
+	await see('Paid in full')
+	expect((await onlyOrderOf(buyer)).payments.map(({ status }) => status)).toEqual(['success', 'failed'])
+})
+
+test('after a failure, another operator pays the same order', async () => {
+	const { buyer, payment } = await openPending()
+	await shop.decide(payment.id, 'expired')
+	await tap('Use another operator')
+	await tap(PAY)
+	await see('Choose an operator.')
+
+	await tap('Wave', 'radio')
+	await tap(PAY)
+	await findControl('Open Wave')
+	expect((await onlyOrderOf(buyer)).payments.map(({ operator }) => operator)).toEqual(['wave', 'mtn'])
+})
+
+test('the operator’s page opens outside the app, and its link can be shared', async () => {
+	const share = jest.spyOn(Share, 'share').mockResolvedValue({})
+	Linking.openURL.mockResolvedValue()
+	const { payment } = await openPending({ operator: 'orange', walletNumber: WALLETS.staysPending })
+	await see(/#144\*82#/)
+
+	await tap('Open Orange Money')
+	expect(Linking.openURL).toHaveBeenCalledWith(payment.actionUrl)
+	await tap('Send the link to whoever pays')
+	expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(payment.actionUrl) })
+})
+
+test('a failed poll is not a failed payment', async () => {
+	const { payment } = await openPending()
+	shop.line.cut()
+	await see(/You are offline/)
+	expect(screen.getByText('Confirm on your phone')).toBeOnTheScreen()
+
+	await shop.decide(payment.id)
+	shop.line.restore()
+	await see('Paid in full')
+})
+
+test('polling rests in the background and resumes on return', async () => {
+	await openPending()
+	await setAppState('background')
+	await expectNoPolling()
+
+	const before = polls()
+	await setAppState('active')
+	await waitFor(() => expect(polls()).toBeGreaterThan(before + 2))
+})
+
+test('after a restart the order shows its pending payment, and then its result', async () => {
+	const { order, payment } = await openPending()
+	await restartApp()
+	await openTab('Orders')
+	await tap(new RegExp(order.ref))
+	await findControl('See the pending payment')
+	expect(screen.queryByRole('button', { name: PAY })).toBeNull()
+
+	await shop.decide(payment.id)
+	await see('Paid in full')
+})
+
+test('after 3 minutes it is still pending, and a second payment comes with a warning', async () => {
+	const { buyer, payment } = await openPending()
+	await shop.skip(3 * MINUTE)
+	await see('Payment still pending')
+	await expectNoPolling()
+
+	await tap('Start another payment')
+	await see(/approve only one of the two/)
+	await fill('Wallet number', '05 00 00 00 03')
+	await tap(PAY)
+	await see('Confirm on your phone')
+
+	// The buyer approves both all the same.
+	const [second] = (await onlyOrderOf(buyer)).payments
+	await shop.decide(payment.id)
+	await shop.decide(second.id)
+	await see('Money is coming back to you')
+	await see(/You paid more than the order needed\. 100,000 FCFA .* refunded/)
+})
+
+test('a success after the order was cancelled says that the money comes back', async () => {
+	const { payment } = await openPending()
+	await shop.skip(31 * MINUTE)
+	await shop.decide(payment.id)
+	await restartApp({ link: `payments/${payment.id}` })
+	await see(/The order was cancelled\. 100,000 FCFA .* refunded/)
+
+	await tap('See my order')
+	await see('Refunds')
+})
+
+test('a pending payment whose order is cancelled must not be approved', async () => {
+	const { buyer, order } = await openPending({ operator: 'orange', walletNumber: WALLETS.staysPending })
+	await buyer.post(`/orders/${order.id}/cancel`)
+	await setAppState('active')
+	await see('Do not approve this payment')
+	expect(screen.queryByRole('button', { name: 'Open Orange Money' })).toBeNull()
+})
