@@ -4,8 +4,10 @@
 		<meta charset="utf-8" />
 		<meta name="viewport" content="width=device-width, initial-scale=1" />
 		<title>Petit à Petit · Console</title>
+		<link rel="icon" href="data:," />
 	</head>
-	<body>
+	<body style="margin: 0">
 		<div id="root"></div>
+		<script type="module" src="/main.jsx"></script>
 	</body>
 </html>

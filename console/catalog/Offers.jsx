@@ -1,0 +1,55 @@
+import { timeOf } from '@installment-shopping/rules'
+import { AutocompleteInput, ReferenceInput, TextInput } from 'react-admin'
+import { shopNow } from '../api/client.js'
+import { useWords } from '../locales/useWords.js'
+import { CursorList } from '../ui/CursorList.jsx'
+import { Status } from '../ui/Status.jsx'
+import { DeleteRecord } from './DeleteRecord.jsx'
+import { OFFER_FORM } from './forms.js'
+import { Named } from './Named.jsx'
+import { PicturesInput } from './PicturesInput.jsx'
+import { FieldRow, RecordForm } from './RecordForm.jsx'
+
+// Not react-admin's DateTimeInput, which reads and writes in the browser's zone.
+const MOMENT_INPUT = {
+	type: 'datetime-local',
+	helperText: 'offers.help.zone',
+	slotProps: { inputLabel: { shrink: true } },
+}
+
+const statusOf = ({ startsAt, endsAt }, now) => {
+	if (now < timeOf(startsAt)) return 'scheduled'
+	return now < timeOf(endsAt) ? 'running' : 'ended'
+}
+
+/** Offers past, running and to come. */
+export const OfferList = () => {
+	const { moment } = useWords()
+	const columns = {
+		offer: ({ id, title, imageUrl }) => (
+			<Named to={`/offers/${id}`} picture={imageUrl}>
+				{title}
+			</Named>
+		),
+		start: ({ startsAt }) => moment(startsAt),
+		end: ({ endsAt }) => moment(endsAt),
+		status: (offer) => <Status value={statusOf(offer, shopNow())} />,
+		action: ({ id, title }) => <DeleteRecord id={id} name={title} />,
+	}
+	return <CursorList columns={columns} addLabel="offers.add" empty="offers.empty" />
+}
+
+/** An offer, timed in Côte d'Ivoire. */
+export const OfferForm = () => (
+	<RecordForm form={OFFER_FORM}>
+		<TextInput source="title" helperText="offers.help.title" />
+		<ReferenceInput source="productId" reference="products">
+			<AutocompleteInput optionText="name" translateChoice={false} helperText="offers.help.product" />
+		</ReferenceInput>
+		<FieldRow>
+			<TextInput source="startsAt" {...MOMENT_INPUT} />
+			<TextInput source="endsAt" {...MOMENT_INPUT} />
+		</FieldRow>
+		<PicturesInput source="imageUrl" hint="offers.help.picture" />
+	</RecordForm>
+)

@@ -1,0 +1,44 @@
+import { creditTermsOf } from '@installment-shopping/rules'
+import { ReferenceInput, SelectInput, TextInput, useGetList } from 'react-admin'
+import { useWords } from '../locales/useWords.js'
+import { CursorList } from '../ui/CursorList.jsx'
+import { Status } from '../ui/Status.jsx'
+import { Named } from './Named.jsx'
+
+const FILTERS = [
+	<TextInput key="q" source="q" label="ra.action.search" resettable alwaysOn />,
+	<ReferenceInput key="categoryId" source="categoryId" reference="categories" alwaysOn>
+		<SelectInput optionText="name" translateChoice={false} />
+	</ReferenceInput>,
+]
+
+const pathOf = ({ id }) => `/products/${id}`
+
+const statusOf = ({ active, stock }) => {
+	if (!active) return 'hidden'
+	return stock > 0 ? 'onSale' : 'soldOut'
+}
+
+/** The whole catalogue, hidden products included. */
+export const ProductList = () => {
+	const { money } = useWords()
+	const { data: categories } = useGetList('categories')
+	const columns = {
+		product: (product) => (
+			<Named to={pathOf(product)} picture={product.imageUrls[0]}>
+				{product.name}
+			</Named>
+		),
+		category: ({ categoryId }) => categories?.find(({ id }) => id === categoryId)?.name,
+		price: ({ cashPrice }) => money(cashPrice),
+		creditPrice: (product) => {
+			const terms = creditTermsOf(product, 1)
+			return terms ? money(terms.creditTotal) : '–'
+		},
+		stock: ({ stock }) => stock,
+		status: (product) => <Status value={statusOf(product)} />,
+	}
+	return (
+		<CursorList filters={FILTERS} columns={columns} linkOf={pathOf} addLabel="products.add" empty="products.empty" />
+	)
+}

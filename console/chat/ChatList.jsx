@@ -1,0 +1,31 @@
+import { Link } from 'react-admin'
+import { useWords } from '../locales/useWords.js'
+import { Buyer } from '../ui/Buyer.jsx'
+import { CursorList } from '../ui/CursorList.jsx'
+import { Status } from '../ui/Status.jsx'
+
+const TWO_LINES = {
+	display: '-webkit-box',
+	WebkitBoxOrient: 'vertical',
+	WebkitLineClamp: 2,
+	overflow: 'hidden',
+	overflowWrap: 'anywhere',
+}
+
+const pathOf = ({ id }) => `/chats/${id}/show`
+
+/** Conversations, unanswered first. */
+export const ChatList = () => {
+	const { moment } = useWords()
+	const columns = {
+		buyer: ({ buyer }) => <Buyer buyer={buyer} />,
+		lastMessage: (chat) => (
+			<Link to={pathOf(chat)} sx={TWO_LINES}>
+				{chat.lastText}
+			</Link>
+		),
+		date: ({ lastAt }) => moment(lastAt),
+		status: ({ unanswered }) => <Status value={unanswered ? 'unanswered' : 'answered'} />,
+	}
+	return <CursorList columns={columns} linkOf={pathOf} empty="chats.empty" />
+}

@@ -1,0 +1,19 @@
+import { useQueryClient } from '@tanstack/react-query'
+import { useEffect } from 'react'
+import { io } from 'socket.io-client'
+import { session } from '../api/client.js'
+
+/** Reads the chats again when the shop says that one changed, and after each reconnection, which may have missed that. */
+export const useLiveChat = () => {
+	const queryClient = useQueryClient()
+	useEffect(() => {
+		const socket = io({ transports: ['websocket'], auth: { token: session.read()?.token, staff: true } })
+		const refresh = async () => {
+			// A first read still under way would otherwise be kept, though it began before the change.
+			await queryClient.cancelQueries({ queryKey: ['chats'] })
+			await queryClient.invalidateQueries({ queryKey: ['chats'] })
+		}
+		socket.on('connect', refresh).on('chat:changed', refresh)
+		return () => socket.close()
+	}, [queryClient])
+}

@@ -1,0 +1,69 @@
+export default {
+	refunds: {
+		queued: {
+			tab: 'To send by hand',
+			hint: 'Find the payer by the transaction in the operator’s portal, or agree a wallet with the buyer. Send the money, then record the transfer here.',
+			empty: 'No refunds to send.',
+		},
+		automatic: {
+			tab: 'Automatic',
+			hint: 'The shop is sending these itself. Do not pay them by hand.',
+			empty: 'No automatic refund is under way.',
+		},
+		sent: { tab: 'Sent', hint: 'Refunds that have gone, by hand or automatically.', empty: 'No refund has been sent.' },
+		reason: { cancelled: 'Order cancelled', surplus: 'Overpayment', held: 'Held money' },
+		queueReason: {
+			unsupported: 'The operator cannot return this automatically.',
+			refused: 'The operator refused to return it.',
+			unconfirmed: 'May already have gone. Check the portal before paying.',
+		},
+		record: {
+			action: 'Record transfer',
+			title: 'Refund of %{amount}',
+			text: 'This form sends no money. Make the transfer with the operator first. The buyer will be told that it has been sent.',
+			mayHaveGone:
+				'The shop tried this refund and got no confirmation. If the operator’s portal shows it, send nothing and record its id. Otherwise the buyer would be refunded twice.',
+			transferId: 'Transfer id',
+			confirm: 'Mark as sent',
+			done: 'Refund recorded.',
+		},
+	},
+	payments: {
+		unresolved: {
+			tab: 'Unresolved',
+			hint: 'Still pending after 72 hours, so the shop no longer asks the operator by itself.',
+			empty: 'No unresolved payments.',
+		},
+		pending: {
+			tab: 'All pending',
+			hint: 'Only the operator’s answer changes a payment’s status. Asking again charges nobody.',
+			empty: 'No pending payments.',
+		},
+		kind: { cash_full: 'Cash', down_payment: 'Down payment', installment: 'Installment' },
+		ask: 'Ask the operator again',
+		answer: 'Status after the operator’s answer: %{status}',
+	},
+	holds: {
+		hint: 'The operator took this money, but it matches no payment. It stays held until it is refunded, or until the operator corrects the amount.',
+		empty: 'No money is held.',
+		reason: {
+			unknown_reference: 'Unknown reference',
+			amount_mismatch: 'Not the amount asked for',
+			paid_twice: 'Paid twice',
+		},
+		refund: {
+			action: 'Refund',
+			title: 'Refund %{amount}?',
+			text: 'The money returns to the wallet that paid. If the operator cannot return it, it must be sent by hand, from Refunds. This is final.',
+			confirm: 'Yes, refund it',
+			done: 'Refund started. Follow it in Refunds.',
+		},
+	},
+	ledger: {
+		title: 'Export the entries',
+		hint: 'Every movement of money, with the operator’s reference. Both days are included, in Côte d’Ivoire time. The file is made for a French spreadsheet.',
+		from: 'From',
+		to: 'Through',
+		download: 'Download CSV',
+	},
+}

@@ -1,0 +1,50 @@
+export default {
+	orders: {
+		search: 'Reference or phone',
+		lateOnly: 'Late only',
+		empty: 'No orders. If the list is filtered, widen the search.',
+		mode: { cash: 'Cash', credit: 'Credit' },
+		delivery: 'Delivery',
+		schedule: 'Schedule: %{paid} of %{count} paid',
+		undated: 'Set on delivery',
+		payments: 'Payments',
+		noPayments: 'No payments.',
+		otherCredits: 'The buyer’s other credits',
+		noOtherCredits: 'No other credit.',
+		lateElsewhere: 'This buyer is %{amount} behind on other credits.',
+		accountDeleted:
+			'The buyer deleted this account. Their name, number and address will be erased by %{day}. Deliver and refund before then: an order still undelivered is cancelled and refunded.',
+		cancelReason: {
+			buyer: 'Cancelled by the buyer.',
+			staff: 'Cancelled by staff.',
+			unpaid: 'Cancelled because it was not paid within 30 minutes.',
+			account_deleted: 'Cancelled when the account was deleted.',
+		},
+		moved: '%{ref}: %{status}',
+		prepare: 'Start preparing',
+		takeBack: 'Back to preparing',
+		dispatch: 'Send out for delivery',
+		deliver: {
+			action: 'Mark as delivered',
+			title: 'Has the buyer received %{ref}?',
+			cash: 'This is final.',
+			credit: 'Due dates will be counted from today. This is final.',
+			confirm: 'Yes, it is delivered',
+		},
+		cancel: {
+			action: 'Cancel order',
+			title: 'Cancel %{ref}?',
+			refund:
+				'The %{amount} already paid will be refunded, and the item returns to stock. If the operator cannot refund it, it must be sent by hand, from Refunds. This is final.',
+			nothingPaid: 'Nothing has been paid, so there is nothing to refund. The item returns to stock. This is final.',
+			confirm: 'Yes, cancel it',
+		},
+		writeOff: {
+			action: 'Write off %{amount}',
+			title: 'Write off the rest of %{ref}?',
+			text: 'The shop gives up %{amount} and the credit is completed. This is final.',
+			confirm: 'Yes, write it off',
+			done: 'The credit is completed.',
+		},
+	},
+}

@@ -1,0 +1,73 @@
+export default {
+	refunds: {
+		queued: {
+			tab: 'À envoyer à la main',
+			hint: 'Retrouvez le payeur par la transaction dans le portail de l’opérateur, ou convenez d’un portefeuille avec le client. Envoyez l’argent, puis notez le transfert ici.',
+			empty: 'Aucun remboursement à envoyer.',
+		},
+		automatic: {
+			tab: 'Automatiques',
+			hint: 'La boutique les envoie elle-même. Ne les payez pas à la main.',
+			empty: 'Aucun remboursement automatique en cours.',
+		},
+		sent: {
+			tab: 'Envoyés',
+			hint: 'Les remboursements partis, à la main ou automatiquement.',
+			empty: 'Aucun remboursement envoyé.',
+		},
+		reason: { cancelled: 'Commande annulée', surplus: 'Trop-perçu', held: 'Somme retenue' },
+		queueReason: {
+			unsupported: 'L’opérateur ne peut pas le renvoyer automatiquement.',
+			refused: 'L’opérateur a refusé de le renvoyer.',
+			unconfirmed: 'Peut-être déjà parti. Vérifiez le portail avant de payer.',
+		},
+		record: {
+			action: 'Noter le transfert',
+			title: 'Remboursement de %{amount}',
+			text: 'Ce formulaire n’envoie pas d’argent. Faites d’abord le transfert chez l’opérateur. Le client sera informé qu’il est remboursé.',
+			mayHaveGone:
+				'La boutique a tenté ce remboursement sans obtenir de confirmation. S’il figure dans le portail de l’opérateur, n’envoyez rien : notez son identifiant. Sinon, le client serait remboursé deux fois.',
+			transferId: 'Identifiant du transfert',
+			confirm: 'Marquer comme envoyé',
+			done: 'Remboursement noté.',
+		},
+	},
+	payments: {
+		unresolved: {
+			tab: 'Non résolus',
+			hint: 'Toujours en attente après 72 heures : la boutique n’interroge plus l’opérateur d’elle-même.',
+			empty: 'Aucun paiement non résolu.',
+		},
+		pending: {
+			tab: 'Tous en attente',
+			hint: 'Seule la réponse de l’opérateur change le statut d’un paiement. Redemander ne débite personne.',
+			empty: 'Aucun paiement en attente.',
+		},
+		kind: { cash_full: 'Comptant', down_payment: 'Acompte', installment: 'Versement' },
+		ask: 'Redemander à l’opérateur',
+		answer: 'Statut après la réponse de l’opérateur : %{status}',
+	},
+	holds: {
+		hint: 'L’opérateur a prélevé ces sommes, mais elles ne correspondent à aucun paiement. Elles restent retenues jusqu’à leur remboursement, ou jusqu’à ce que l’opérateur corrige le montant.',
+		empty: 'Aucune somme retenue.',
+		reason: {
+			unknown_reference: 'Référence inconnue',
+			amount_mismatch: 'Autre montant que celui demandé',
+			paid_twice: 'Payé deux fois',
+		},
+		refund: {
+			action: 'Rembourser',
+			title: 'Rembourser %{amount} ?',
+			text: 'La somme retourne au portefeuille qui a payé. Si l’opérateur ne peut pas la renvoyer, il faudra le faire à la main, depuis Remboursements. C’est définitif.',
+			confirm: 'Oui, rembourser',
+			done: 'Remboursement lancé. Suivez-le dans Remboursements.',
+		},
+	},
+	ledger: {
+		title: 'Exporter les écritures',
+		hint: 'Chaque mouvement d’argent, avec la référence de l’opérateur. Les deux jours sont inclus, à l’heure de Côte d’Ivoire. Le fichier s’ouvre dans un tableur français.',
+		from: 'Du',
+		to: 'Au',
+		download: 'Télécharger le CSV',
+	},
+}

@@ -1,0 +1,50 @@
+export default {
+	orders: {
+		search: 'Référence ou téléphone',
+		lateOnly: 'En retard seulement',
+		empty: 'Aucune commande. Si vous avez filtré la liste, élargissez la recherche.',
+		mode: { cash: 'Comptant', credit: 'Crédit' },
+		delivery: 'Livraison',
+		schedule: 'Échéancier : %{paid} sur %{count} payés',
+		undated: 'Fixée à la livraison',
+		payments: 'Paiements',
+		noPayments: 'Aucun paiement.',
+		otherCredits: 'Autres crédits du client',
+		noOtherCredits: 'Aucun autre crédit.',
+		lateElsewhere: 'Ce client a %{amount} de retard sur ses autres crédits.',
+		accountDeleted:
+			'Le client a supprimé son compte. Son nom, son numéro et son adresse seront effacés au plus tard le %{day}. Livrez et remboursez avant : une commande non livrée sera alors annulée et remboursée.',
+		cancelReason: {
+			buyer: 'Annulée par le client.',
+			staff: 'Annulée par la boutique.',
+			unpaid: 'Annulée faute de paiement dans les 30 minutes.',
+			account_deleted: 'Annulée à la suppression du compte.',
+		},
+		moved: '%{ref} : %{status}',
+		prepare: 'Commencer la préparation',
+		takeBack: 'Remettre en préparation',
+		dispatch: 'Envoyer en livraison',
+		deliver: {
+			action: 'Marquer comme livrée',
+			title: 'Le client a bien reçu %{ref} ?',
+			cash: 'C’est définitif.',
+			credit: 'Les échéances seront comptées à partir d’aujourd’hui. C’est définitif.',
+			confirm: 'Oui, elle est livrée',
+		},
+		cancel: {
+			action: 'Annuler la commande',
+			title: 'Annuler %{ref} ?',
+			refund:
+				'Les %{amount} déjà payés seront remboursés, et l’article retourne en stock. Si l’opérateur ne peut pas rembourser, il faudra le faire à la main, depuis Remboursements. C’est définitif.',
+			nothingPaid: 'Rien n’a été payé : il n’y a rien à rembourser. L’article retourne en stock. C’est définitif.',
+			confirm: 'Oui, annuler',
+		},
+		writeOff: {
+			action: 'Abandonner %{amount}',
+			title: 'Abandonner le reste de %{ref} ?',
+			text: 'La boutique renonce à %{amount} et le crédit est soldé. C’est définitif.',
+			confirm: 'Oui, abandonner',
+			done: 'Le crédit est soldé.',
+		},
+	},
+}

@@ -1,0 +1,15 @@
+import { formatAmount, formatDay, formatMoment, formatMoney } from '@installment-shopping/rules'
+import { useLocaleState, useTranslate } from 'react-admin'
+
+/** The catalogue and the rules' formats, in the console's language. Only held money can be in another currency. */
+export const useWords = () => {
+	const [language] = useLocaleState()
+	return {
+		language,
+		t: useTranslate(),
+		money: (amount, currency = 'XOF') =>
+			currency === 'XOF' ? formatMoney(amount, language) : `${formatAmount(amount, language)} ${currency}`,
+		day: (day) => formatDay(day, language),
+		moment: (moment) => formatMoment(moment, language),
+	}
+}

@@ -1,0 +1,51 @@
+import { Stack } from '@mui/material'
+import { useWords } from '../locales/useWords.js'
+import { ActionButton } from '../ui/ActionButton.jsx'
+import { CursorList } from '../ui/CursorList.jsx'
+import { Hint } from '../ui/Hint.jsx'
+import { AskAgain } from './AskAgain.jsx'
+import { Owner, Source } from './Source.jsx'
+
+const HoldActions = ({ id, paymentId, amount, currency }) => {
+	const { t, money } = useWords()
+	const question = {
+		title: t('holds.refund.title', { amount: money(amount, currency) }),
+		text: t('holds.refund.text'),
+		confirm: t('holds.refund.confirm'),
+	}
+	return (
+		<Stack spacing={1}>
+			<ActionButton
+				size="small"
+				variant="contained"
+				path={`/staff/holds/${id}/refund`}
+				question={question}
+				doneText={() => t('holds.refund.done')}
+			>
+				{t('holds.refund.action')}
+			</ActionButton>
+			{paymentId && <AskAgain paymentId={paymentId} />}
+		</Stack>
+	)
+}
+
+/** Money that an operator took and that no payment could take. */
+export const Holds = () => {
+	const { t, money, moment } = useWords()
+	const columns = {
+		date: ({ createdAt }) => moment(createdAt),
+		order: (hold) => <Owner {...hold} />,
+		source: ({ operator, transactionId, reference }) => (
+			<Source operator={operator} reference={transactionId ?? reference} />
+		),
+		amount: ({ amount, currency }) => <strong>{money(amount, currency)}</strong>,
+		reason: ({ reason }) => t(`holds.reason.${reason}`),
+		action: (hold) => <HoldActions {...hold} />,
+	}
+	return (
+		<>
+			<Hint>{t('holds.hint')}</Hint>
+			<CursorList columns={columns} empty="holds.empty" />
+		</>
+	)
+}

@@ -1,0 +1,22 @@
+import { useWords } from '../locales/useWords.js'
+import { ScopedList } from '../ui/ScopedList.jsx'
+import { AskAgain } from './AskAgain.jsx'
+import { Owner, Source } from './Source.jsx'
+
+/** The columns of a list of pending payments, with what can be done about each. */
+export const usePaymentColumns = (action) => {
+	const { money, moment } = useWords()
+	return {
+		date: ({ createdAt }) => moment(createdAt),
+		order: (payment) => <Owner {...payment} />,
+		source: (payment) => <Source {...payment} reference={payment.providerRef} />,
+		amount: ({ amount }) => money(amount),
+		action,
+	}
+}
+
+/** Payments that the operator has not decided. */
+export const Payments = () => {
+	const columns = usePaymentColumns(({ id }) => <AskAgain paymentId={id} />)
+	return <ScopedList scopes={['unresolved', 'pending']} columnsOf={() => columns} />
+}

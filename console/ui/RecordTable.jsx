@@ -1,0 +1,57 @@
+import { Table, TableBody, TableCell, TableContainer, TableHead, TableRow, Typography } from '@mui/material'
+import { useTranslate } from 'react-admin'
+import { useNavigate } from 'react-router'
+
+const AMOUNTS = [
+	'amount',
+	'total',
+	'paid',
+	'balance',
+	'arrears',
+	'price',
+	'creditPrice',
+	'stock',
+	'installment',
+	'nominal',
+	'compounded',
+]
+
+const alignmentOf = (name) => (AMOUNTS.includes(name) ? { align: 'right', sx: { whiteSpace: 'nowrap' } } : {})
+
+/** Rows under headings. `columns` maps a heading's key to what a row shows there; `linkOf` makes rows open a page. */
+export const RecordTable = ({ rows, columns, empty, linkOf }) => {
+	const [t, navigate] = [useTranslate(), useNavigate()]
+	const names = Object.keys(columns).filter((name) => columns[name])
+	if (rows.length === 0) return <Typography sx={{ p: 2, color: 'text.secondary' }}>{t(empty)}</Typography>
+	const opening = (row) => ({
+		hover: true,
+		sx: { cursor: 'pointer' },
+		onClick: ({ target }) => target.closest('a') || navigate(linkOf(row)),
+	})
+	return (
+		<TableContainer>
+			<Table size="small" sx={{ '& tbody tr:last-child td': { border: 0 } }}>
+				<TableHead>
+					<TableRow>
+						{names.map((name) => (
+							<TableCell key={name} {...alignmentOf(name)}>
+								{t(`columns.${name}`)}
+							</TableCell>
+						))}
+					</TableRow>
+				</TableHead>
+				<TableBody>
+					{rows.map((row) => (
+						<TableRow key={row.id} {...(linkOf && opening(row))}>
+							{names.map((name) => (
+								<TableCell key={name} {...alignmentOf(name)}>
+									{columns[name](row)}
+								</TableCell>
+							))}
+						</TableRow>
+					))}
+				</TableBody>
+			</Table>
+		</TableContainer>
+	)
+}
