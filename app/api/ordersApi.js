@@ -1,16 +1,26 @@
-import { KEPT, pagedList, shopApi } from './shopApi'
+import { KEPT, itemsOf, pagedList, shopApi } from './shopApi'
 
 // Without its installments, which the rules compute from the order: a 365-day plan then weighs what a cash sale does.
 const BRIEF = { view: 'brief' }
 const pathOf = (id) => `/orders/${encodeURIComponent(id)}`
 
+/** For a screen opened over the order's own: a copy from the last minute will do. */
+export const RECENT_ORDER = { refetchOnMountOrArgChange: 60 }
+
 /** Orders. Invalidating the `Order` tag refreshes every list and order on show. */
-export const ordersApi = shopApi.injectEndpoints({
+export const ordersApi = shopApi.enhanceEndpoints({ addTagTypes: ['History'] }).injectEndpoints({
 	endpoints: (build) => ({
 		orders: build.infiniteQuery({
 			...KEPT,
 			...pagedList((scope) => ({ url: '/orders', params: { scope } })),
-			providesTags: ['Order'],
+			providesTags: (data, error, scope) => [scope === 'current' ? 'Order' : 'History'],
+			// History changes only when an order leaves Current.
+			onQueryStarted: async (scope, { dispatch, getCacheEntry, queryFulfilled }) => {
+				const before = itemsOf(getCacheEntry().data)
+				const { data } = await queryFulfilled.catch(() => ({}))
+				const hasLeft = ({ id }) => !itemsOf(data).some((order) => order.id === id)
+				if (scope === 'current' && data && before.some(hasLeft)) dispatch(shopApi.util.invalidateTags(['History']))
+			},
 		}),
 		order: build.query({ query: (id) => ({ url: pathOf(id), params: BRIEF }), providesTags: ['Order'] }),
 		orderPayments: build.infiniteQuery({

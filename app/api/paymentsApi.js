@@ -1,4 +1,14 @@
+import { ordersApi } from './ordersApi'
 import { KEPT, shopApi, WHOLE_LIST } from './shopApi'
+
+const refreshWhatItChanged = () => shopApi.util.invalidateTags(['Order', 'Notification'])
+
+const listInItsOrder = (payment) =>
+	ordersApi.util.updateQueryData('order', payment.orderId, (order) => {
+		if (order.payments.some(({ id }) => id === payment.id)) return
+		order.payments.unshift(payment)
+		order.paymentCount += 1
+	})
 
 /** Reading payments. Starting one is `startPayment`. */
 export const paymentsApi = shopApi.injectEndpoints({
@@ -8,7 +18,7 @@ export const paymentsApi = shopApi.injectEndpoints({
 			query: (id) => `/payments/${encodeURIComponent(id)}`,
 			onQueryStarted: async (id, { dispatch, queryFulfilled }) => {
 				const { data } = await queryFulfilled.catch(() => ({}))
-				if (data && data.status !== 'pending') dispatch(shopApi.util.invalidateTags(['Order', 'Notification']))
+				if (data && data.status !== 'pending') dispatch(refreshWhatItChanged())
 			},
 		}),
 	}),
@@ -27,10 +37,14 @@ export const startPayment =
 			headers: { 'Idempotency-Key': key },
 			data: request,
 		})
-		dispatch(shopApi.util.invalidateTags(['Order']))
+		// A pending payment changes nothing else, so it is added to the cached order and no data is spent.
+		dispatch(data?.status === 'pending' ? listInItsOrder(data) : refreshWhatItChanged())
 		if (error) throw error
 		dispatch(paymentsApi.util.upsertQueryEntries([{ endpointName: 'payment', arg: data.id, value: data }]))
 		return data
 	}
 
-export const { useOperatorsQuery, usePaymentQuery } = paymentsApi
+export const { usePaymentQuery } = paymentsApi
+
+/** The operators that this shop takes. They rarely change, so a list from the last hour will do. */
+export const useOperatorsQuery = () => paymentsApi.useOperatorsQuery(undefined, { refetchOnMountOrArgChange: 3600 })

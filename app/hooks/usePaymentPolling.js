@@ -1,3 +1,4 @@
+import { SECOND } from '@installment-shopping/rules'
 import { skipToken } from '@reduxjs/toolkit/query'
 import { paymentsApi, usePaymentQuery } from '../api/paymentsApi'
 import config from '../config'
@@ -12,5 +13,6 @@ export const usePaymentPolling = (id, now) => {
 	return usePaymentQuery(id ?? skipToken, {
 		pollingInterval: isAwaitingApproval(payment, now) ? config.pollInterval : 0,
 		skipPollingIfUnfocused: true,
+		refetchOnMountOrArgChange: config.pollInterval / SECOND,
 	})
 }

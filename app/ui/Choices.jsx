@@ -9,6 +9,7 @@ const Choices = ({ label, options, value, onChange, columns = options.length, di
 		{options.map((option) => (
 			<Chip
 				key={option.value}
+				snug
 				title={option.title}
 				selected={option.value === value}
 				disabled={disabled}

@@ -10,6 +10,9 @@ import Text from './atoms/Text'
 import Fact from './Fact'
 import InstallmentRow from './InstallmentRow'
 
+// Rows are cheap to draw, so few are drawn ahead and a long schedule opens about as fast as a short one.
+const ROOM_AHEAD = 120
+
 /** A whole schedule, opened just above what is due next. Only the rows in sight are computed. */
 const ScheduleList = ({ order }) => {
 	const styles = useStyles()
@@ -35,6 +38,7 @@ const ScheduleList = ({ order }) => {
 			<FlashList
 				data={indexes}
 				keyExtractor={String}
+				drawDistance={ROOM_AHEAD}
 				initialScrollIndex={lastPaid > 1 ? lastPaid - 1 : undefined}
 				renderItem={({ item }) => <InstallmentRow order={order} index={item} now={now} style={styles.row} />}
 				contentContainerStyle={{ paddingBottom: bottom }}

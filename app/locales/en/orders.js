@@ -32,7 +32,7 @@ export default {
 	arrears_one: '1 installment is late: {{amount, money}}.',
 	arrears_other: '{{count}} installments are late: {{amount, money}}.',
 	payArrears: 'Pay the arrears',
-	payNext: 'Pay next installment · {{amount, amount}}',
+	payNext: 'Pay next installment · {{amount, money}}',
 	payAmount: 'Pay amount',
 
 	schedule: {

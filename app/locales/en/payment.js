@@ -31,7 +31,7 @@ export default {
 		failed: 'Payment failed',
 		received: 'Payment received',
 		applied: 'Payment received',
-		refunded: 'Money is coming back to you',
+		refunded: 'You get money back',
 	},
 	instructions: {
 		orange: 'Dial #144*82# to get your payment code, then enter it on the Orange Money page.',

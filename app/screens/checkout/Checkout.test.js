@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { trigger } from 'react-native-haptic-feedback'
-import { fill, findControl, openApp, see, tap, typeKeys } from '../../testing/phone'
+import { fill, findControl, openApp, openTab, see, tap, typeKeys } from '../../testing/phone'
 import { onlyOrderOf, openCheckout, openProduct, WALLETS } from '../../testing/purchases'
 import { withShop } from '../../testing/shop'
 
@@ -20,8 +20,11 @@ test('acceptance check 3: a cash checkout by Orange Money confirms the order, ta
 	const order = await onlyOrderOf(buyer)
 	expect(order).toMatchObject({ status: 'confirmed', payments: [{ operator: 'orange', walletNumber: '•••• 0001' }] })
 	expect((await shop.get(`/products/${product.id}`)).stock).toBe(product.stock - 1)
-	const { items } = await buyer.get('/notifications')
-	expect(items).toContainEqual(expect.objectContaining({ type: 'order_status', orderId: order.id }))
+	const [notice] = (await buyer.get('/notifications')).items
+	expect(notice).toMatchObject({ type: 'order_status', orderId: order.id })
+	await tap('Back')
+	await openTab('Notifications')
+	await see(notice.title)
 })
 
 test('the preferred operator is chosen, and the account’s number is offered only where it fits', async () => {

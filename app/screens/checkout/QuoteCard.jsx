@@ -1,6 +1,7 @@
 import { draftOrderOf, shownDateOf } from '@installment-shopping/rules'
 import { memo } from 'react'
 import { View } from 'react-native'
+import useLatestCallback from 'use-latest-callback'
 import { useNow } from '../../hooks/useNow'
 import { useWords } from '../../hooks/useWords'
 import Card from '../../ui/atoms/Card'
@@ -8,6 +9,7 @@ import Text from '../../ui/atoms/Text'
 import Fact from '../../ui/Fact'
 import HeroAmount from '../../ui/HeroAmount'
 import LinkRow from '../../ui/LinkRow'
+import { useQuote } from './QuoteContext'
 
 // Nothing here depends on the down payment, so a keystroke does not draw it again.
 const Terms = memo(({ frequency, count, cost, creditTotal }) => {
@@ -25,7 +27,9 @@ const Terms = memo(({ frequency, count, cost, creditTotal }) => {
 })
 
 /** The simulator's figures. `quote.installment` is null while the down payment leaves nothing to split. */
-const QuoteCard = ({ quote, onOpenSchedule }) => {
+const QuoteCard = ({ onOpenSchedule }) => {
+	const { quote } = useQuote()
+	const openSchedule = useLatestCallback(() => onOpenSchedule(quote))
 	const { t } = useWords()
 	const { frequency, count, installment, lastInstallment, cost, creditTotal } = quote
 	const countKey = lastInstallment === installment ? 'checkout.installments' : 'checkout.installmentsAndLast'
@@ -43,7 +47,7 @@ const QuoteCard = ({ quote, onOpenSchedule }) => {
 				<Text tone="muted">{t(countKey, { count, last: lastInstallment })}</Text>
 			</View>
 			<Terms frequency={frequency} count={count} cost={cost} creditTotal={creditTotal} />
-			<LinkRow title={t('checkout.seeSchedule')} disabled={!installment} onPress={onOpenSchedule} />
+			<LinkRow title={t('checkout.seeSchedule')} disabled={!installment} onPress={openSchedule} />
 		</Card>
 	)
 }

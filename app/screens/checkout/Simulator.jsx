@@ -1,5 +1,6 @@
-import { creditTermsOf, parseAmount, quoteCredit } from '@installment-shopping/rules'
+import { creditTermsOf } from '@installment-shopping/rules'
 import { useState } from 'react'
+import useLatestCallback from 'use-latest-callback'
 import { useProduct } from '../../hooks/useRecord'
 import { useWords } from '../../hooks/useWords'
 import { ROUTES } from '../../routes'
@@ -14,8 +15,28 @@ import PlanPicker from './PlanPicker'
 import { offeredPlanOf } from './purchase'
 import QuantityRow from './QuantityRow'
 import QuoteCard from './QuoteCard'
+import { QuoteProvider, useQuote } from './QuoteContext'
 
-const NOTHING_TO_SPLIT = { installment: null, lastInstallment: null }
+const DownPaymentField = () => {
+	const { t, problem } = useWords()
+	const { quote, text, setText } = useQuote()
+	return (
+		<MoneyField
+			label={t('checkout.downPayment')}
+			hint={quote.problem?.min ? null : problem({ code: 'down_payment_too_low', min: quote.minDown })}
+			error={problem(quote.problem)}
+			value={text}
+			onChangeText={setText}
+		/>
+	)
+}
+
+const ContinueButton = ({ onContinue }) => {
+	const { t } = useWords()
+	const { quote } = useQuote()
+	const proceed = useLatestCallback(() => onContinue(quote.downPayment))
+	return <MoneyButton title={t('common.continue')} disabled={Boolean(quote.problem)} onPress={proceed} />
+}
 
 /** Shows what a credit costs as the buyer shapes it, with the very rules that the server will apply. */
 const Simulator = ({ navigation, route: { params } }) => {
@@ -23,30 +44,22 @@ const Simulator = ({ navigation, route: { params } }) => {
 	const [product, query] = useProduct(params.productId)
 	const [qty, setQty] = useState(params.qty ?? 1)
 	const [wish, setWish] = useState(params)
-	// Until the buyer types, the down payment follows the minimum.
-	const [typed, setTyped] = useState(params.downPayment?.toString())
 
 	const title = t('checkout.simulatorTitle')
 	if (!product) return <WaitingScreen title={title} query={query} />
-	const terms = creditTermsOf(product, qty)
-	if (!terms) {
+	if (!creditTermsOf(product, qty)) {
 		return (
 			<Screen title={title}>
+				<QuantityRow product={product} qty={qty} onChange={setQty} />
 				<EmptyState icon="ban" title={problem({ code: 'credit_not_offered' })} />
 			</Screen>
 		)
 	}
 
 	const plan = offeredPlanOf(product, wish)
-	const text = typed ?? String(terms.minDown)
-	const { value: downPayment, problem: unreadable } = parseAmount(text)
-	const quote = unreadable
-		? { ...terms, ...plan, ...NOTHING_TO_SPLIT, problem: unreadable }
-		: quoteCredit(product, { qty, ...plan, downPayment })
-
-	const openSchedule = () =>
-		navigation.navigate(ROUTES.PLAN_SCHEDULE, { ...plan, downPayment, creditTotal: quote.creditTotal })
-	const proceed = () =>
+	const openSchedule = ({ downPayment, creditTotal }) =>
+		navigation.navigate(ROUTES.PLAN_SCHEDULE, { ...plan, downPayment, creditTotal })
+	const checkOut = (downPayment) =>
 		navigation.navigate(
 			ROUTES.CHECKOUT,
 			{ productId: product.id, mode: 'credit', qty, ...plan, downPayment },
@@ -56,27 +69,22 @@ const Simulator = ({ navigation, route: { params } }) => {
 	const footer = (
 		<>
 			<OfflineNotice />
-			<MoneyButton title={t('common.continue')} disabled={Boolean(quote.problem)} onPress={proceed} />
+			<ContinueButton onContinue={checkOut} />
 		</>
 	)
 
 	return (
-		<Screen title={title} footer={footer}>
-			<QuantityRow product={product} qty={qty} onChange={setQty} />
-			<PlanPicker product={product} {...plan} onChange={setWish} />
-			<MoneyField
-				label={t('checkout.downPayment')}
-				hint={quote.problem?.min ? null : problem({ code: 'down_payment_too_low', min: terms.minDown })}
-				error={problem(quote.problem)}
-				value={text}
-				onChangeText={setTyped}
-				selectTextOnFocus
-			/>
-			<QuoteCard quote={quote} onOpenSchedule={openSchedule} />
-			<Text variant="caption" tone="muted">
-				{t('checkout.smallPrint')}
-			</Text>
-		</Screen>
+		<QuoteProvider product={product} qty={qty} plan={plan} firstDownPayment={params.downPayment}>
+			<Screen title={title} footer={footer}>
+				<QuantityRow product={product} qty={qty} onChange={setQty} />
+				<PlanPicker product={product} {...plan} onChange={setWish} />
+				<DownPaymentField />
+				<QuoteCard onOpenSchedule={openSchedule} />
+				<Text variant="caption" tone="muted">
+					{t('checkout.smallPrint')}
+				</Text>
+			</Screen>
+		</QuoteProvider>
 	)
 }
 

@@ -45,6 +45,9 @@ test('acceptance check 7: an installment unpaid past its date is late, as is the
 	const [notice, ...older] = (await buyer.get('/notifications')).items
 	expect(older).toHaveLength(before.items.length)
 	expect(notice).toMatchObject({ type: 'reminder', orderId: order.id })
+	await tap('Back')
+	await openTab('Notifications')
+	await see(notice.title)
 })
 
 test('cancelling a paid order names the refund, and the order then shows it', async () => {

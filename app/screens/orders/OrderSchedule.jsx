@@ -1,3 +1,4 @@
+import { RECENT_ORDER } from '../../api/ordersApi'
 import { useOrder } from '../../hooks/useRecord'
 import { useWords } from '../../hooks/useWords'
 import ScheduleList from '../../ui/ScheduleList'
@@ -7,7 +8,7 @@ import WaitingScreen from '../../ui/WaitingScreen'
 /** Every installment of an order. */
 const OrderSchedule = ({ route }) => {
 	const { t } = useWords()
-	const [order, query] = useOrder(route.params.orderId)
+	const [order, query] = useOrder(route.params.orderId, RECENT_ORDER)
 	if (!order) return <WaitingScreen title={t('orders.schedule.title')} query={query} />
 	return (
 		<Screen title={t('orders.schedule.title')} scroll={false}>

@@ -14,7 +14,7 @@ const AmountPicker = ({ order, now, field }) => {
 		.map(([value, name]) => ({ value, title: `${t(`payment.usual.${name}`)}\n${amount(value)}` }))
 	return (
 		<>
-			<MoneyField label={t('payment.amount')} selectTextOnFocus {...field} />
+			<MoneyField label={t('payment.amount')} {...field} />
 			<Choices
 				label={t('payment.usualAmounts')}
 				options={options}

@@ -1,4 +1,4 @@
-import { useOrderQuery } from '../../api/ordersApi'
+import { RECENT_ORDER, useOrderQuery } from '../../api/ordersApi'
 import { useOperatorsQuery } from '../../api/paymentsApi'
 import { useWords } from '../../hooks/useWords'
 import WaitingScreen from '../../ui/WaitingScreen'
@@ -7,7 +7,7 @@ import PayForm from './PayForm'
 /** Pays an order that exists. It waits for the server's copy of the order: a cached row would hide a pending payment. */
 const Pay = ({ route: { params } }) => {
 	const { t } = useWords()
-	const order = useOrderQuery(params.orderId)
+	const order = useOrderQuery(params.orderId, RECENT_ORDER)
 	const operators = useOperatorsQuery()
 	const missing = [order, operators].find(({ data }) => !data)
 	return missing ? (

@@ -1,5 +1,5 @@
 import { after, DAY, HOUR, MINUTE } from '@installment-shopping/rules'
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { ok } from '../../../server/testing/driver.js'
 import { fill, findControl, see, setAppState, tap } from '../../testing/phone'
 import { deliveredCredit, onlyOrderOf, openOrder, rowOf, WALLETS } from '../../testing/purchases'
@@ -132,4 +132,16 @@ test('Pay is disabled with a notice while the shop is out of reach, and comes ba
 
 	shop.line.restore()
 	await findControl(PAY_NEXT)
+})
+
+test('starting an installment spends data only on the payment and its polls', async () => {
+	await openCredit({ frequency: 'daily', count: 365 })
+	await tap(PAY_NEXT)
+	await fill('Wallet number', WALLETS.staysPending)
+	await tap('Pay 263 FCFA')
+	await waitFor(() => expect(shop.line.callsTo('GET /payments/').length).toBeGreaterThanOrEqual(6))
+
+	const calls = shop.line.calls.map(({ call }) => call)
+	const sinceStart = calls.slice(calls.indexOf('POST /payments'))
+	expect(sinceStart.filter((call) => call.startsWith('GET /orders'))).toEqual([])
 })

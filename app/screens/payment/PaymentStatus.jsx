@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useEffectEvent } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { toast } from 'sonner-native'
+import { RECENT_ORDER } from '../../api/ordersApi'
 import { vibrateOutcome } from '../../device/haptics'
 import { approvalTimeLeft } from '../../helpers/pendingPayment'
 import { useNow } from '../../hooks/useNow'
@@ -29,7 +30,7 @@ const PaymentStatus = ({ navigation, route }) => {
 	const isFocused = useIsFocused()
 	const now = useNow(SECOND)
 	const query = usePaymentPolling(route.params.paymentId, now)
-	const [order] = useOrder(query.currentData?.orderId)
+	const [order] = useOrder(query.currentData?.orderId, RECENT_ORDER)
 	const payment = query.currentData && latestOf(query.currentData, order)
 	const stage = payment && stageOf(payment, order, now)
 	const status = payment?.status

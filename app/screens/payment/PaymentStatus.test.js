@@ -118,7 +118,7 @@ test('after 3 minutes it is still pending, and a second payment comes with a war
 	const [second] = (await onlyOrderOf(buyer)).payments
 	await shop.decide(payment.id)
 	await shop.decide(second.id)
-	await see('Money is coming back to you')
+	await see('You get money back')
 	await see(/You paid more than the order needed\. 100,000 FCFA .* refunded/)
 })
 

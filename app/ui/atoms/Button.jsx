@@ -31,7 +31,7 @@ const Button = ({ title, variant = 'primary', icon, loading = false, disabled = 
 const useStyles = themedStyles(({ colors, surface }) => ({
 	button: {
 		minHeight: 48,
-		paddingHorizontal: SPACE.md,
+		paddingHorizontal: 12,
 		paddingVertical: SPACE.xs,
 		borderRadius: RADIUS.md,
 		flexDirection: 'row',

@@ -2,8 +2,8 @@ import { RADIUS, SIZE, SPACE, themedStyles } from '../../theme'
 import Text from './Text'
 import Touchable from './Touchable'
 
-/** One choice among a few, filled when it is the chosen one. */
-const Chip = ({ title, selected = false, disabled, style, ...props }) => {
+/** One choice among a few, filled when it is the chosen one. A `snug` chip gets its width from its parent. */
+const Chip = ({ title, selected = false, snug, disabled, style, ...props }) => {
 	const styles = useStyles()
 	const restingTone = disabled ? 'muted' : 'text'
 	return (
@@ -12,7 +12,7 @@ const Chip = ({ title, selected = false, disabled, style, ...props }) => {
 			aria-checked={selected}
 			disabled={disabled}
 			frameStyle={style}
-			style={[styles.chip, selected && styles.selected]}
+			style={[styles.chip, snug && styles.snug, selected && styles.selected]}
 			{...props}
 		>
 			<Text variant="strong" tone={selected ? 'onPrimary' : restingTone} center>
@@ -31,6 +31,7 @@ const useStyles = themedStyles(({ colors, surface }) => ({
 		borderRadius: RADIUS.sm,
 		justifyContent: 'center',
 	},
+	snug: { paddingHorizontal: SPACE.xs },
 	selected: { backgroundColor: colors.primary, borderColor: colors.primary },
 }))
 

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { Text as NativeText } from 'react-native'
 import { themedStyles, TYPE } from '../../theme'
 
@@ -13,4 +14,4 @@ const useStyles = themedStyles(({ colors }) => ({
 	center: { textAlign: 'center' },
 }))
 
-export default Text
+export default memo(Text)
