@@ -3,8 +3,14 @@ import { configure } from '@testing-library/react-native'
 // Only a failing test waits this long.
 configure({ asyncUtilTimeout: 30_000 })
 
-// Replies come from a real server whenever they are ready, which React cannot wrap in `act`.
-const printError = console.error
-console.error = (message, ...details) => {
-	if (!String(message).includes('not wrapped in act')) printError(message, ...details)
+const hush = (level, noise) => {
+	const print = console[level]
+	console[level] = (message, ...details) => {
+		if (!String(message).includes(noise)) print(message, ...details)
+	}
 }
+
+// Replies come from a real server whenever they are ready, which React cannot wrap in `act`.
+hush('error', 'not wrapped in act')
+// Reanimated's remark on how sonner-native calls it.
+hush('warn', 'Dependencies should only be used on the web')

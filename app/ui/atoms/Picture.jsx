@@ -4,11 +4,13 @@ import CachedImage from '../../device/CachedImage'
 import { RADIUS, themedStyles } from '../../theme'
 import Icon from './Icon'
 
+const SQUARE = { aspectRatio: 1 }
+
 /**
  * One of the shop's pictures, square unless styled otherwise. `pixels` is the width to download: 160, 320, 640 or
  * 1024. A glyph stands in until it arrives, or where there is none.
  */
-const Picture = ({ url, pixels = 320, style }) => {
+const Picture = ({ url, pixels = 320, style = SQUARE }) => {
 	const styles = useStyles()
 	return (
 		<View aria-hidden style={[styles.frame, style]}>
@@ -26,7 +28,6 @@ const Picture = ({ url, pixels = 320, style }) => {
 
 const useStyles = themedStyles(({ colors }) => ({
 	frame: {
-		aspectRatio: 1,
 		alignItems: 'center',
 		justifyContent: 'center',
 		overflow: 'hidden',

@@ -1,0 +1,104 @@
+import assert from 'node:assert/strict'
+import { after, before, test } from 'node:test'
+import { startDemo } from '../server/testing/cliProcess.js'
+import { CREDIT, driveShop } from '../server/testing/driver.js'
+import { launchBrowser, openPhone } from './testing/browser.js'
+import { buyerOn, openSignedIn } from './testing/buyer.js'
+
+let browser, demo, shop
+
+before(async () => {
+	browser = await launchBrowser()
+	demo = await startDemo()
+	shop = driveShop(demo.url)
+})
+
+after(() => Promise.all([browser.close(), demo.stop()]))
+
+test('a buyer signs in, buys on credit, gets the delivery, pays 20,000 and sees 3,334 on installment 2', async () => {
+	const page = await openPhone(browser)
+	const { tap, fill, see, field } = buyerOn(page)
+	await page.goto(`${demo.url}/app/`)
+
+	await fill('Phone number', '07 00 00 00 01')
+	await tap('Get a code')
+	await see('Enter your code')
+	await fill('Code', await shop.codeFor('+2250700000001'))
+	await tap('Sign in')
+	await fill('Full name', 'Awa Koné')
+	await tap('Save')
+
+	await see('Téléviseur 32 pouces')
+	await page.goto(`${demo.url}/app/products/${(await shop.get('/products?q=Réfrigérateur 90')).items[0].id}`)
+	await tap('Buy on credit')
+	await tap('6 months', 'radio')
+	await fill('Down payment', '20000')
+	await see('6 installments, the last one 16,670')
+	await tap('Continue')
+
+	await tap('Add an address')
+	const address = { Label: 'Maison', City: 'Abidjan', 'Commune or district': 'Yopougon', Landmark: 'Près du marché' }
+	for (const [label, text] of Object.entries(address)) await fill(label, text)
+	await tap('Save')
+	assert.equal(await field('Wallet number').inputValue(), '07 00 00 00 01')
+	await fill('Wallet number', '0788990001')
+	await tap('Pay 20,000 FCFA')
+	await see('20,000 paid of 120,000')
+
+	await shop.deliver(new URL(page.url()).pathname.split('/').at(-1))
+	await page.reload()
+	await see(/^Delivered · /)
+	await tap('Pay amount')
+	await fill('Amount', '20000')
+	await see('3,334 of 16,666')
+	await tap('Pay 20,000 FCFA')
+	await see(/^No\. 2 · .* · 3,334 paid$/)
+	await see('40,000 paid of 120,000')
+
+	assert.doesNotMatch(await page.evaluate(() => JSON.stringify(localStorage)), /0788990001|••••/)
+	assert.deepEqual(page.errors, [])
+})
+
+test('the real fields read keys and pasted text as people give them', async () => {
+	const [product, buyer] = await Promise.all([shop.addProduct(), shop.signIn()])
+	await buyer.address()
+	const page = await openPhone(browser, { locale: 'fr-FR' })
+	const { tap, see, field } = buyerOn(page)
+	const ways = [(text) => page.keyboard.type(text), (text) => page.keyboard.insertText(text)]
+	const enterEachWay = async (label, texts, check) => {
+		for (const text of texts) {
+			for (const enter of ways) {
+				await field(label).clear()
+				await enter(text)
+				await check()
+			}
+		}
+	}
+
+	await openSignedIn(page, demo.url, buyer, `products/${product.id}/credit`)
+	await tap('6 mois', 'radio')
+	await enterEachWay('Acompte', ['25000', '25 000', '25.000', '25,000', '25000 FCFA', '25 000,00'], () => see('15 833'))
+	await tap('Continuer')
+
+	const wallet = 'Numéro du portefeuille'
+	await enterEachWay(wallet, ['07 00 00 00 01', '07.00.00.00.01', '+225 0700000001', '002250700000001'], async () =>
+		assert.equal(await field(wallet).inputValue(), '07 00 00 00 01'),
+	)
+})
+
+test('Wave is approved on its own page, and the app then shows the order', async () => {
+	const [product, buyer] = await Promise.all([shop.addProduct(), shop.signIn()])
+	const { body: order } = await buyer.order(product, CREDIT)
+	const { body: payment } = await buyer.startPayment(order, { operator: 'wave' })
+	const page = await openPhone(browser)
+	const { tap, see } = buyerOn(page)
+	await openSignedIn(page, demo.url, buyer, `payments/${payment.id}`)
+
+	const [operatorPage] = await Promise.all([page.context().waitForEvent('page'), tap('Open Wave')])
+	await operatorPage.getByRole('button', { name: /approve|approuver|valider/i }).click()
+	await page.bringToFront()
+	await see('24,000 paid of 120,000')
+
+	await tap('Contact support')
+	await page.waitForURL(`**/app/chat?orderRef=${order.ref}`)
+})
