@@ -33,8 +33,7 @@ export const isOpenAfterFailure = (session) => session.checkout_status === 'open
 
 const outcomeOf = (session) => {
 	const { amount, currency, checkout_status: checkout, last_payment_error: error } = session
-	if (isPaid(session))
-		return { status: 'success', amount, currency, transactionId: session.transaction_id ?? session.id }
+	if (isPaid(session)) return { status: 'success', amount, currency, transactionId: session.transaction_id }
 	if (checkout === 'open') return { status: 'pending', actionUrl: session.wave_launch_url }
 	if (checkout === 'complete' && session.payment_status !== 'cancelled') return { status: 'pending' }
 	if (checkout === 'expired' && !error) return { status: 'expired', reason: 'timed_out' }

@@ -39,11 +39,13 @@ export const isHttps = (value, maxLength = Infinity) => /^https:\/\/\S+$/.test(v
  */
 export const withPayers = (mock, { charges }, { chargeOf, isPayable, fail, callbackOf }) => {
 	let shopUrl = null
-	let transactions = 0
+	const transactions = new Map()
 
 	return Object.assign(mock, {
 		/** Every request for money, each with its `reference`, `amount`, `taken` and `refunded`. */
 		charges,
+		/** The paid charges by transaction id, as the operator's portal lists them. */
+		transactions,
 		/** The charge behind one of the shop's payments, `{ id, actionUrl }`, as its payer would find it. */
 		chargeOf,
 		callbackOf,
@@ -59,8 +61,8 @@ export const withPayers = (mock, { charges }, { chargeOf, isPayable, fail, callb
 		/** Takes the money, if it can still be taken. `late` takes it even after a failure or an expiry. */
 		approve(charge, { amount = charge.amount, late = false } = {}) {
 			if (charge.taken > 0 || !(late || isPayable(charge))) return false
-			transactions += 1
-			Object.assign(charge, { state: 'paid', taken: amount, transactionId: `T${transactions}` })
+			Object.assign(charge, { state: 'paid', taken: amount, transactionId: `T${transactions.size + 1}` })
+			transactions.set(charge.transactionId, charge)
 			return true
 		},
 

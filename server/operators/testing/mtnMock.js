@@ -114,6 +114,8 @@ export const startMtnMock = async ({
 			...envOf('MTN_REFUND', keysOf('disbursement')),
 		},
 		revokeTokens: tokens.revokeAll,
+		/** Every refund asked for, by its reference. */
+		refunds,
 		/** How long a new refund reads as pending. */
 		refundTime: 0,
 	})
