@@ -31,16 +31,22 @@ const themeOf = (base, colours) => {
 			MuiFormControl: { defaultProps: { ...base.components.MuiFormControl.defaultProps, variant: 'outlined' } },
 			MuiCard: { ...OUTLINED, styleOverrides: { root: { borderRadius: 16 } } },
 			MuiAppBar: { defaultProps: { elevation: 0, enableColorOnDark: true } },
+			MuiPaper: { styleOverrides: { root: { backgroundImage: 'none' } } },
 			MuiButton: { defaultProps: { disableElevation: true } },
 			MuiTableCell: {
 				styleOverrides: {
-					root: { padding: '10px 16px', borderColor: line },
-					head: { color: muted, background: paper },
+					root: { padding: '10px 12px', '&:first-of-type': { paddingLeft: 16 }, borderColor: line },
+					head: { color: muted },
 				},
 			},
 			RaToolbar: { styleOverrides: { root: { background: 'none' } } },
 			RaMenuItemLink: {
-				styleOverrides: { root: { '&.RaMenuItemLink-active, &.RaMenuItemLink-active svg': { color: accent } } },
+				styleOverrides: {
+					root: {
+						'& .MuiTypography-root': { fontSize: 14 },
+						'&.RaMenuItemLink-active, &.RaMenuItemLink-active svg': { color: accent },
+					},
+				},
 			},
 		},
 	})

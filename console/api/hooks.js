@@ -32,10 +32,11 @@ export const useAction = (path, doneText, method = 'POST') => {
 	})
 }
 
-/** Whether this shop is the demo. It says so in a header, so a live shop is never asked for a demo route. */
+/** Whether this shop is the demo, which has no TLS. A live shop is on HTTPS, so it is never asked and logs no 404. */
 export const useIsDemo = () =>
 	useQuery({
 		queryKey: ['isDemo'],
-		queryFn: () => callShop('GET', '/health', { read: ({ headers }) => headers.get('shop-mode') === 'demo' }),
+		queryFn: () => fetch('/demo/state').then(({ ok }) => ok),
+		enabled: location.protocol === 'http:',
 		staleTime: Infinity,
 	}).data === true

@@ -28,7 +28,7 @@ export const RecordTransfer = ({ refund }) => {
 					onClose={() => setIsOpen(false)}
 				>
 					{refund.queueReason === 'unconfirmed' && (
-						<Alert severity="error" variant="filled">
+						<Alert severity="error" sx={{ border: 2, borderColor: 'error.main', fontWeight: 600 }}>
 							{t('refunds.record.mayHaveGone')}
 						</Alert>
 					)}

@@ -12,7 +12,7 @@ const Why = ({ reason, status, queueReason }) => {
 		<>
 			{t(`refunds.reason.${reason}`)}
 			{why && queueReason === 'unconfirmed' ? (
-				<Alert severity="error" variant="filled" sx={{ mt: 0.5, py: 0 }}>
+				<Alert severity="error" sx={{ mt: 0.5, py: 0, border: 2, borderColor: 'error.main', fontWeight: 600 }}>
 					{why}
 				</Alert>
 			) : (

@@ -1,4 +1,5 @@
 import { ORDER_STATUSES, totalOf } from '@installment-shopping/rules'
+import { Box } from '@mui/material'
 import { BooleanInput, SelectInput, TextInput } from 'react-admin'
 import { useWords } from '../locales/useWords.js'
 import { Buyer } from '../ui/Buyer.jsx'
@@ -36,7 +37,9 @@ export const OrderList = () => {
 		buyer: ({ buyer }) => <Buyer buyer={buyer} />,
 		product: ({ qty, productName, mode }) => (
 			<>
-				{qty} × {productName}
+				<Box sx={{ minWidth: 140 }}>
+					{qty} × {productName}
+				</Box>
 				<Aside>{t(`orders.mode.${mode}`)}</Aside>
 			</>
 		),

@@ -9,7 +9,7 @@ export const SignIn = () => {
 	const enterDemo = () => login({ isDemo }).catch((error) => notify(error.message, { type: 'error' }))
 	return (
 		<Box component="main" sx={{ display: 'grid', placeItems: 'center', minHeight: '100vh', bgcolor: 'secondary.main' }}>
-			<Card sx={{ width: 'min(360px, 92vw)', '& .RaLoginForm-content': { width: 'auto' } }}>
+			<Card sx={{ width: 'min(360px, 92vw)', '& form .MuiCardContent-root': { width: 'auto' } }}>
 				<Stack direction="row" sx={{ p: 2, pb: 0, justifyContent: 'space-between', alignItems: 'start' }}>
 					<div>
 						<Typography variant="h5" component="h1">

@@ -86,7 +86,7 @@ dt {
 dl {
 	display: flex;
 	flex-wrap: wrap;
-	gap: 8px 32px;
+	gap: 8px 24px;
 	margin-bottom: 8px;
 }
 dt,

@@ -1,0 +1,106 @@
+import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
+import { readFile } from 'node:fs/promises'
+import { after, before, describe, test } from 'node:test'
+import { HOUR, MINUTE } from '#rules'
+import { ok } from '../server/testing/driver.js'
+import { startConsoleSuite } from './testing/consoleSuite.js'
+
+const ORANGE = { operator: 'orange', walletNumber: '0700000003' }
+
+describe('money in the console', () => {
+	let suite, shop
+	before(async () => {
+		suite = await startConsoleSuite()
+		shop = suite.shop
+	})
+	after(() => suite.stop())
+
+	const queuedRefund = async () => {
+		const buyer = await shop.signIn()
+		const order = await buyer.buy(await shop.addProduct(), {}, ORANGE)
+		await shop.setStatus(order.id, 'cancelled')
+		await shop.skip(MINUTE)
+		return { order, read: async () => (await buyer.get(`/orders/${order.id}`)).refunds[0] }
+	}
+
+	const pendingPayment = async () => {
+		const buyer = await shop.signIn()
+		const order = await ok(buyer.order(await shop.addProduct()))
+		return { buyer, order, payment: await ok(buyer.startPayment(order)) }
+	}
+
+	const report = (fields) => shop.standIn.sendCallback('mtn', { status: 'success', currency: 'XOF', ...fields })
+
+	test('a refund sent by hand is recorded with its transfer id', async (t) => {
+		const { order, read } = await queuedRefund()
+		const staff = await suite.signedIn(t, '/refunds')
+		await staff.see(order.payments[0].providerRef, staff.row(order.ref))
+		await staff.press('Record transfer', staff.row(order.ref))
+		await staff.press('Mark as sent')
+		await staff.see(/required/, staff.page.getByRole('dialog'))
+		assert.equal((await read()).status, 'owed')
+		await staff.fill({ 'Transfer id': 'MP270106.0915.A1' })
+		await staff.press('Mark as sent')
+		await staff.see('No refunds to send.')
+		assert.equal((await read()).status, 'sent')
+		await staff.tab('Sent')
+		await staff.see('MP270106.0915.A1', staff.row(order.ref))
+	})
+
+	test('an unconfirmed refund warns that it may have gone, in the list and in its form', async (t) => {
+		const { order } = await queuedRefund()
+		await shop.db.updateTable('refunds').set({ queueReason: 'unconfirmed' }).where('orderId', '=', order.id).execute()
+		const staff = await suite.signedIn(t, '/refunds')
+		await staff.see('May already have gone', staff.row(order.ref))
+		await staff.press('Record transfer', staff.row(order.ref))
+		await staff.see('refunded twice', staff.page.getByRole('dialog'))
+	})
+
+	test('held money is refunded, or settles once the operator corrects the amount', async (t) => {
+		const { buyer, order, payment } = await pendingPayment()
+		await report({ reference: randomUUID(), amount: 7_500, transactionId: 'STRAY-1' })
+		await report({ reference: payment.id, amount: 99_000 })
+		const staff = await suite.signedIn(t, '/holds')
+		await staff.see('Unknown reference', staff.row('STRAY-1'))
+		assert.equal(await staff.button('Ask the operator again', staff.row('STRAY-1')).count(), 0)
+		await staff.press('Refund', staff.row('STRAY-1'))
+		await staff.see(/Refund 7,500\sFCFA\?/)
+		await staff.press('Yes, refund it')
+		await staff.see('Refund started')
+
+		await shop.decide(payment.id, 'success', 0)
+		await staff.press('Ask the operator again', staff.row(order.ref))
+		await staff.see('No money is held.')
+		assert.equal((await buyer.get(`/orders/${order.id}`)).status, 'confirmed')
+		await shop.skip(MINUTE)
+		await staff.open('/refunds')
+		await staff.tab('Sent')
+		await staff.see(/7,500/, staff.row('STRAY-1'))
+	})
+
+	test('the ledger downloads with its byte order mark, and a reversed range is refused', async (t) => {
+		const order = await (await shop.signIn()).buy(await shop.addProduct())
+		const staff = await suite.signedIn(t, '/ledger', { language: 'fr' })
+		const [download] = await Promise.all([staff.page.waitForEvent('download'), staff.press('Télécharger le CSV')])
+		assert.equal(download.suggestedFilename(), 'ledger-2027-01-01-2027-01-06.csv')
+		const csv = await readFile(await download.path(), 'utf8')
+		assert.ok(csv.startsWith('\ufeffN°;Date (UTC);'))
+		assert.ok(csv.includes(`${order.ref};mtn;${order.payments[0].providerRef}`))
+		await staff.fill({ Du: '2027-02-01' })
+		await staff.press('Télécharger le CSV')
+		await staff.see('la première pas après la seconde')
+	})
+
+	test('a payment unresolved after 72 hours is settled by asking again', async (t) => {
+		const { buyer, order, payment } = await pendingPayment()
+		await shop.skip(73 * HOUR)
+		const staff = await suite.signedIn(t, '/payments')
+		await staff.press('Ask the operator again', staff.row(order.ref))
+		await staff.see('Status after the operator’s answer: Pending')
+		await shop.decide(payment.id, 'success', 0)
+		await staff.press('Ask the operator again', staff.row(order.ref))
+		await staff.see('No unresolved payments.')
+		assert.equal((await buyer.get(`/payments/${payment.id}`)).status, 'success')
+	})
+})
