@@ -4,6 +4,8 @@ const config = {
 	requestTimeout: 15_000,
 	pollInterval: 5000,
 	reconnectInterval: 3000,
+	// A list of pushes to play in place of the server's: see docs/notifications.md.
+	pushScript: null,
 }
 
 if (!config.shopUrl) throw new Error('This release was bundled without SHOP_URL, the address of the shop’s server.')

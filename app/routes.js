@@ -20,6 +20,10 @@ export const ROUTES = {
 	ORDER_SCHEDULE: 'OrderSchedule', // { orderId }
 	ORDER_PAYMENTS: 'OrderPayments', // { orderId }
 
+	SEARCH: 'Search',
 	ACCOUNT: 'Account',
+	PROFILE: 'Profile',
+	NOTIFICATION_SETTINGS: 'NotificationSettings',
+	ADDRESSES: 'Addresses',
 	ADDRESS_FORM: 'AddressForm', // { addressId? }
 }

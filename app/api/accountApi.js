@@ -1,13 +1,24 @@
 import { shopApi } from './shopApi'
 
-/** Sign-in and the profile. */
+/** Sign-in, the profile, and what deleting the account would leave open. */
 export const accountApi = shopApi.injectEndpoints({
 	endpoints: (build) => ({
 		requestCode: build.mutation({ query: (data) => ({ method: 'POST', url: '/auth/code', data }) }),
 		verifyCode: build.mutation({ query: (data) => ({ method: 'POST', url: '/auth/verify', data }) }),
 		profile: build.query({ query: () => '/me' }),
-		updateProfile: build.mutation({ query: (data) => ({ method: 'PATCH', url: '/me', data }) }),
+		updateProfile: build.mutation({
+			query: (data) => ({ method: 'PATCH', url: '/me', data }),
+			// The server words the inbox in the buyer's language.
+			invalidatesTags: (user, error, { language }) => (user && language ? ['Notification'] : []),
+		}),
+		openMatters: build.query({ query: () => '/me/deletion', providesTags: ['Order'], keepUnusedDataFor: 0 }),
 	}),
 })
 
-export const { useRequestCodeMutation, useVerifyCodeMutation, useProfileQuery, useUpdateProfileMutation } = accountApi
+export const {
+	useRequestCodeMutation,
+	useVerifyCodeMutation,
+	useProfileQuery,
+	useUpdateProfileMutation,
+	useOpenMattersQuery,
+} = accountApi

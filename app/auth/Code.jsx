@@ -4,15 +4,15 @@ import { useVerifyCodeMutation } from '../api/accountApi'
 import { useForm } from '../hooks/useForm'
 import { useWords } from '../hooks/useWords'
 import { startSession } from '../store/session'
-import Button from '../ui/atoms/Button'
 import CodeField from '../ui/atoms/CodeField'
 import Text from '../ui/atoms/Text'
-import Notice from '../ui/Notice'
+import FormFooter from '../ui/FormFooter'
 import Screen from '../ui/Screen'
+import ResendCode from './ResendCode'
 
-/** Trades the one-time code for a session. */
+/** Trades the one-time code for a session. A full field is not sent by itself: a number has five tries an hour. */
 const Code = ({ route }) => {
-	const { phone } = route.params
+	const { phone, resendIn } = route.params
 	const { t } = useWords()
 	const dispatch = useDispatch()
 	const [verifyCode] = useVerifyCodeMutation()
@@ -22,13 +22,10 @@ const Code = ({ route }) => {
 		onSubmit: async (answer) => dispatch(startSession(await verifyCode(answer).unwrap())),
 	})
 	return (
-		<Screen
-			title={t('auth.codeTitle')}
-			footer={<Button title={t('auth.signIn')} loading={form.isSubmitting} onPress={form.submit} />}
-		>
-			<Text tone="muted">{t('auth.codeSent', { phone: formatPhone(phone) })}</Text>
+		<Screen title={t('auth.codeTitle')} footer={<FormFooter form={form} title={t('auth.signIn')} />}>
+			<Text tone="muted">{t('auth.codeSent', { phone: formatPhone(phone).replace(/ /g, '\u00a0') })}</Text>
 			<CodeField autoFocus label={t('auth.code')} onSubmitEditing={form.submit} {...form.field('code')} />
-			<Notice text={form.failure} />
+			<ResendCode phone={phone} firstWait={resendIn} onSent={() => form.resetForm()} />
 		</Screen>
 	)
 }

@@ -1,22 +1,19 @@
-import { OPERATORS, profileSchema } from '@installment-shopping/rules'
-import { Switch } from 'react-native-paper'
+import { profileSchema } from '@installment-shopping/rules'
+import { useDispatch } from 'react-redux'
 import { useUpdateProfileMutation } from '../api/accountApi'
 import { useForm } from '../hooks/useForm'
 import { useWords } from '../hooks/useWords'
-import Button from '../ui/atoms/Button'
-import Field from '../ui/atoms/Field'
-import Fill from '../ui/atoms/Fill'
-import Row from '../ui/atoms/Row'
-import Text from '../ui/atoms/Text'
-import Choices from '../ui/Choices'
-import Notice from '../ui/Notice'
+import { signOut } from '../store/session'
+import IconButton from '../ui/atoms/IconButton'
+import FormFooter from '../ui/FormFooter'
+import ProfileFields from '../ui/ProfileFields'
 import Screen from '../ui/Screen'
-
-const OPERATOR_OPTIONS = Object.entries(OPERATORS).map(([value, { name }]) => ({ value, title: name }))
+import SwitchRow from '../ui/SwitchRow'
 
 /** Completes a new account. The one consent sets all three notification toggles. */
 const ProfileSetup = () => {
 	const { t } = useWords()
+	const dispatch = useDispatch()
 	const [updateProfile] = useUpdateProfileMutation()
 	const form = useForm({
 		schema: profileSchema,
@@ -28,28 +25,16 @@ const ProfileSetup = () => {
 		<Screen
 			title={t('auth.profileTitle')}
 			leave={null}
-			footer={<Button title={t('common.save')} loading={form.isSubmitting} onPress={form.submit} />}
+			action={<IconButton icon="right-from-bracket" label={t('account.signOut')} onPress={() => dispatch(signOut())} />}
+			footer={<FormFooter form={form} />}
 		>
-			<Field label={t('auth.fullName')} autoComplete="name" autoCapitalize="words" {...form.field('fullName')} />
-			<Text tone="muted">{t('auth.operator')}</Text>
-			<Choices
-				label={t('auth.operator')}
-				columns={2}
-				options={OPERATOR_OPTIONS}
-				value={form.values.preferredOperator}
-				onChange={(operator) => form.setFieldValue('preferredOperator', operator)}
+			<ProfileFields form={form} />
+			<SwitchRow
+				title={t('auth.consent')}
+				detail={t('auth.consentDetail')}
+				value={form.values.notifyOrders}
+				onChange={(consents) => form.setFieldValue('notifyOrders', consents)}
 			/>
-			<Row>
-				<Fill>
-					<Text>{t('auth.consent')}</Text>
-				</Fill>
-				<Switch
-					aria-label={t('auth.consent')}
-					value={form.values.notifyOrders}
-					onValueChange={(consents) => form.setFieldValue('notifyOrders', consents)}
-				/>
-			</Row>
-			<Notice text={form.failure} />
 		</Screen>
 	)
 }

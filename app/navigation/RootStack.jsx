@@ -8,8 +8,11 @@ import SignIn from '../auth/SignIn'
 import linking from '../linking'
 import { ROUTES } from '../routes'
 import Account from '../screens/account/Account'
+import Profile from '../screens/account/Profile'
+import Addresses from '../screens/addresses/Addresses'
 import AddressForm from '../screens/addresses/AddressForm'
 import Checkout from '../screens/checkout/Checkout'
+import NotificationSettings from '../screens/notifications/NotificationSettings'
 import OrderDetail from '../screens/orders/OrderDetail'
 import OrderPayments from '../screens/orders/OrderPayments'
 import OrderSchedule from '../screens/orders/OrderSchedule'
@@ -18,6 +21,7 @@ import PaymentStatus from '../screens/payment/PaymentStatus'
 import PlanSchedule from '../screens/checkout/PlanSchedule'
 import Product from '../screens/product/Product'
 import Simulator from '../screens/checkout/Simulator'
+import Search from '../screens/search/Search'
 import { selectUser } from '../store/user'
 import { useTheme } from '../theme'
 import { navigationThemeOf } from '../theme/libraryThemes'
@@ -40,7 +44,11 @@ const SCREENS = {
 		[ROUTES.ORDER]: OrderDetail,
 		[ROUTES.ORDER_SCHEDULE]: OrderSchedule,
 		[ROUTES.ORDER_PAYMENTS]: OrderPayments,
+		[ROUTES.SEARCH]: Search,
 		[ROUTES.ACCOUNT]: Account,
+		[ROUTES.PROFILE]: Profile,
+		[ROUTES.NOTIFICATION_SETTINGS]: NotificationSettings,
+		[ROUTES.ADDRESSES]: Addresses,
 		[ROUTES.ADDRESS_FORM]: AddressForm,
 	},
 }

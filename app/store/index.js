@@ -2,6 +2,8 @@ import { combineReducers, configureStore } from '@reduxjs/toolkit'
 import { FLUSH, PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist'
 import { createClient } from '../api/client'
 import { shopApi } from '../api/shopApi'
+import alerts from './alerts'
+import chat from './chat'
 import connection, { serverAnswered, wentOffline } from './connection'
 import { persistence } from './persistence'
 import session, { endSession, restoreSession, selectToken, sessionEnded } from './session'
@@ -10,6 +12,8 @@ import user from './user'
 
 const slices = combineReducers({
 	[shopApi.reducerPath]: shopApi.reducer,
+	alerts,
+	chat,
 	connection,
 	session,
 	settings,

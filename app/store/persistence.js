@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createTransform } from 'redux-persist'
 import { shopApi } from '../api/shopApi'
+import { keptChatOf } from './chat'
 
 // Raise it when a kept reply changes shape: the cache of another version is dropped, and the buyer stays signed in.
 const VERSION = 1
@@ -39,8 +40,11 @@ export const persistence = {
 	key: 'shop',
 	version: VERSION,
 	storage: AsyncStorage,
-	whitelist: [shopApi.reducerPath, 'settings', 'user'],
-	transforms: [createTransform(keptCacheOf, null, { whitelist: [shopApi.reducerPath] })],
+	whitelist: [shopApi.reducerPath, 'alerts', 'chat', 'settings', 'user'],
+	transforms: [
+		createTransform(keptCacheOf, null, { whitelist: [shopApi.reducerPath] }),
+		createTransform(keptChatOf, null, { whitelist: ['chat'] }),
+	],
 	migrate: dropOtherCache,
 	// The default gives up on a slow disk after 5 s, and then overwrites it with an empty state.
 	timeout: 0,

@@ -1,6 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit'
 import { shopApi } from '../api/shopApi'
+import { clearAlerts } from '../device/alerts'
 import { clearToken, readToken, saveToken } from '../device/keychain'
+import { inTurn } from '../helpers/inTurn'
 
 const session = createSlice({
 	name: 'session',
@@ -24,10 +26,11 @@ export const startSession =
 		dispatch(sessionStarted({ token, user }))
 	}
 
-/** Forgets the buyer on this device: memory, disk and keychain. */
+/** Forgets the buyer on this device: memory, disk, alerts and keychain. */
 export const endSession = () => async (dispatch) => {
 	dispatch(sessionEnded())
 	dispatch(shopApi.util.resetApiState())
+	inTurn(clearAlerts)
 	await clearToken()
 }
 
@@ -37,6 +40,18 @@ export const signOut =
 	(dispatch, getState, { send }) => {
 		send({ method: 'POST', url: '/auth/logout', data: {} })
 		return dispatch(endSession())
+	}
+
+/**
+ * Deletes the account and forgets the buyer, or gives the call's error. It is not an endpoint, because the server may
+ * end the session over the socket first, which drops every endpoint's reply.
+ */
+export const deleteAccount =
+	() =>
+	async (dispatch, getState, { send }) => {
+		const { error } = await send({ method: 'DELETE', url: '/me' })
+		if (!error) await dispatch(endSession())
+		return error
 	}
 
 /** Resumes only a whole session: iOS keeps the keychain of an uninstalled app, and Android can lose its key. */

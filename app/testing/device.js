@@ -6,6 +6,11 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('react-native-edge-to-edge', () => ({ SystemBars: () => null }))
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }))
 jest.mock('@d11/react-native-fast-image', () => require('react-native').Image)
+jest.mock('react-native-pager-view', () => require('react-native').View)
+jest.mock('react-native-geolocation-service', () => ({
+	requestAuthorization: jest.fn(),
+	getCurrentPosition: jest.fn(),
+}))
 jest.mock('../device/language', () => ({ deviceLanguage: jest.fn(() => 'en') }))
 
 jest.mock('react-native-keychain', () => {
@@ -17,6 +22,9 @@ jest.mock('react-native-keychain', () => {
 		resetGenericPassword: async ({ service }) => entries.delete(service),
 	}
 })
+
+// Notifee's own JavaScript runs, with its checks of each call, over a stand-in for the system's tray.
+require('react-native').NativeModules.NotifeeApiModule = require('./tray').nativeNotifee
 
 // As on Hermes.
 delete Intl.PluralRules

@@ -5,9 +5,12 @@ import { FLUSH, PAUSE } from 'redux-persist'
 import { toast } from 'sonner-native'
 import { shopApi } from '../api/shopApi'
 import App from '../App'
+import { watchAlertTaps } from '../device/alerts'
 import { clearToken } from '../device/keychain'
+import { inTurn } from '../helpers/inTurn'
 import { createStore } from '../store'
 import { selectIsRestored, startSession } from '../store/session'
+import { resetTray } from './tray'
 
 let running = null
 
@@ -18,6 +21,7 @@ const pause = (milliseconds) => act(() => new Promise((resolve) => setTimeout(re
  * `link` it is opened by that deep link. Gives the `store` and every Redux action in `actions`.
  */
 export const openApp = async ({ session, link } = {}) => {
+	watchAlertTaps()
 	const actions = []
 	const store = createStore(() => (next) => (action) => {
 		actions.push(action)
@@ -54,7 +58,7 @@ export const restartApp = async (options) => {
 /** Leaves the device as after a new install. */
 export const wipeDevice = async () => {
 	await closeApp()
-	await Promise.all([AsyncStorage.clear(), clearToken()])
+	await Promise.all([AsyncStorage.clear(), clearToken(), inTurn(resetTray)])
 }
 
 /** Everything on the device's disk, as one text. */

@@ -1,1 +1,26 @@
-export default { title: 'Account', signOut: 'Sign out' }
+export default {
+	title: 'Account',
+	language: 'Language',
+	signOut: 'Sign out',
+	unsent: {
+		question: 'Sign out?',
+		text_one: 'A chat message has not been sent yet, and will be lost.',
+		text_other: '{{count}} chat messages have not been sent yet, and will be lost.',
+		confirm: 'Sign out anyway',
+	},
+	delete: {
+		action: 'Delete my account',
+		question: 'Delete your account?',
+		text: 'You will be signed out and unpaid orders cancelled. Your name, number, addresses and messages are erased within 30 days. This cannot be undone.',
+		deliveries: '{{ref}} is not delivered yet.',
+		payments: 'A payment of {{amount, money}} is pending on {{ref}}.',
+		refunds: 'We owe you a refund of {{amount, money}} on {{ref}}.',
+		unfollowed: 'You will no longer be able to follow this in the app.',
+		confirm: 'Delete for good',
+		keep: 'Keep my account',
+		done: 'Your account is deleted.',
+		refused: 'Your account cannot be deleted yet',
+		debt: 'You still owe {{outstanding, money}} on credit. Once it is repaid, you can delete your account.',
+		seeOrders: 'See my orders',
+	},
+}

@@ -1,4 +1,31 @@
 export default {
+	title: 'Addresses',
 	newTitle: 'New address',
+	editTitle: 'Edit address',
+	add: 'Add an address',
+	empty: 'No addresses yet',
+	emptyHint: 'Add the place where we should deliver.',
+	gone: 'This address was deleted',
+	default: 'Default',
+	makeDefault: 'Make it my default address',
 	fields: { label: 'Label', city: 'City', commune: 'Commune or district', landmark: 'Landmark', phone: 'Phone' },
+	examples: {
+		label: 'Home, Work…',
+		city: 'Abidjan, Bouaké…',
+		commune: 'Cocody, Yopougon…',
+		landmark: 'What the courier should look for: a shop nearby, the colour of the gate…',
+	},
+	position: {
+		use: 'Use my location',
+		added: 'Location added: {{lat}}, {{lng}}',
+		remove: 'Remove the location',
+		denied: 'Location is not allowed. You can save the address without it.',
+		failed: 'Your location could not be found. You can save the address without it.',
+	},
+	delete: {
+		action: 'Delete this address',
+		question: 'Delete “{{label}}”?',
+		text: 'Orders already placed keep this address.',
+		confirm: 'Delete',
+	},
 }

@@ -19,5 +19,6 @@ export default {
 		unreachable: 'The shop cannot be reached. Check your connection and try again.',
 		unknown: 'Something went wrong. Try again.',
 	},
+	discard: { question: 'Leave without saving?', confirm: 'Discard my changes', keep: 'Keep editing' },
 	crash: { title: 'This screen stopped working', text: 'Your orders and payments are safe with the shop.' },
 }

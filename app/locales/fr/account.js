@@ -1,1 +1,26 @@
-export default { title: 'Compte', signOut: 'Se déconnecter' }
+export default {
+	title: 'Compte',
+	language: 'Langue',
+	signOut: 'Se déconnecter',
+	unsent: {
+		question: 'Se déconnecter ?',
+		text_one: 'Un message du chat n’est pas encore parti et sera perdu.',
+		text_other: '{{count}} messages du chat ne sont pas encore partis et seront perdus.',
+		confirm: 'Se déconnecter quand même',
+	},
+	delete: {
+		action: 'Supprimer mon compte',
+		question: 'Supprimer votre compte ?',
+		text: 'Vos commandes non payées seront annulées. Vos nom, numéro, adresses et messages seront effacés sous 30 jours. C’est définitif.',
+		deliveries: '{{ref}} n’est pas encore livrée.',
+		payments: 'Un paiement de {{amount, money}} est en attente sur {{ref}}.',
+		refunds: 'Nous devons vous rembourser {{amount, money}} sur {{ref}}.',
+		unfollowed: 'Vous ne pourrez plus suivre cela dans l’application.',
+		confirm: 'Supprimer définitivement',
+		keep: 'Garder mon compte',
+		done: 'Votre compte est supprimé.',
+		refused: 'Suppression impossible pour le moment',
+		debt: 'Il vous reste {{outstanding, money}} à payer à crédit. Une fois ce montant réglé, vous pourrez supprimer votre compte.',
+		seeOrders: 'Voir mes commandes',
+	},
+}

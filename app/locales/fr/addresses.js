@@ -1,10 +1,37 @@
 export default {
+	title: 'Adresses',
 	newTitle: 'Nouvelle adresse',
+	editTitle: 'Modifier l’adresse',
+	add: 'Ajouter une adresse',
+	empty: 'Aucune adresse',
+	emptyHint: 'Ajoutez l’endroit où nous devons livrer.',
+	gone: 'Cette adresse a été supprimée',
+	default: 'Par défaut',
+	makeDefault: 'En faire mon adresse par défaut',
 	fields: {
 		label: 'Nom de l’adresse',
 		city: 'Ville',
 		commune: 'Commune ou quartier',
 		landmark: 'Point de repère',
 		phone: 'Téléphone',
+	},
+	examples: {
+		label: 'Maison, Travail…',
+		city: 'Abidjan, Bouaké…',
+		commune: 'Cocody, Yopougon…',
+		landmark: 'Pour guider le livreur : un commerce voisin, la couleur du portail…',
+	},
+	position: {
+		use: 'Utiliser ma position',
+		added: 'Position ajoutée : {{lat}}, {{lng}}',
+		remove: 'Retirer la position',
+		denied: 'La localisation n’est pas autorisée. Vous pouvez enregistrer l’adresse sans elle.',
+		failed: 'Votre position est introuvable. Vous pouvez enregistrer l’adresse sans elle.',
+	},
+	delete: {
+		action: 'Supprimer cette adresse',
+		question: 'Supprimer « {{label}} » ?',
+		text: 'Les commandes déjà passées gardent cette adresse.',
+		confirm: 'Supprimer',
 	},
 }

@@ -19,5 +19,6 @@ export default {
 		unreachable: 'La boutique est injoignable. Vérifiez votre connexion et réessayez.',
 		unknown: 'Une erreur est survenue. Réessayez.',
 	},
+	discard: { question: 'Quitter sans enregistrer ?', confirm: 'Abandonner la saisie', keep: 'Continuer la saisie' },
 	crash: { title: 'Cet écran ne répond plus', text: 'Vos commandes et vos paiements sont conservés par la boutique.' },
 }

@@ -1,16 +1,45 @@
-import { useDispatch } from 'react-redux'
+import { formatPhone, LANGUAGES } from '@installment-shopping/rules'
+import { useDispatch, useSelector } from 'react-redux'
 import { useWords } from '../../hooks/useWords'
-import { signOut } from '../../store/session'
-import Button from '../../ui/atoms/Button'
+import { ROUTES } from '../../routes'
+import { languageChosen, selectLanguage } from '../../store/settings'
+import { selectUser } from '../../store/user'
+import Fill from '../../ui/atoms/Fill'
+import Choices from '../../ui/Choices'
 import Screen from '../../ui/Screen'
+import Section from '../../ui/Section'
+import DeleteAccount from './DeleteAccount'
+import MenuRow from './MenuRow'
+import SignOut from './SignOut'
 
-/** The buyer's account. */
-const Account = () => {
+// Each in its own words, so that a buyer lost in the other language finds it.
+const LANGUAGE_NAMES = { fr: 'Français', en: 'English' }
+const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, title: LANGUAGE_NAMES[value] }))
+
+/** The buyer's profile and settings, and the two ways out. */
+const Account = ({ navigation }) => {
 	const { t } = useWords()
 	const dispatch = useDispatch()
+	const user = useSelector(selectUser)
+	const language = useSelector(selectLanguage)
+	const open = (route) => () => navigation.navigate(route)
+	if (!user) return null
 	return (
 		<Screen title={t('account.title')}>
-			<Button variant="secondary" title={t('account.signOut')} onPress={() => dispatch(signOut())} />
+			<MenuRow icon="user" title={user.fullName} detail={formatPhone(user.phone)} onPress={open(ROUTES.PROFILE)} />
+			<MenuRow icon="location-dot" title={t('addresses.title')} onPress={open(ROUTES.ADDRESSES)} />
+			<MenuRow icon="bell" title={t('notifications.settings.title')} onPress={open(ROUTES.NOTIFICATION_SETTINGS)} />
+			<Section title={t('account.language')}>
+				<Choices
+					label={t('account.language')}
+					options={LANGUAGE_OPTIONS}
+					value={language}
+					onChange={(chosen) => dispatch(languageChosen(chosen))}
+				/>
+			</Section>
+			<Fill />
+			<SignOut />
+			<DeleteAccount />
 		</Screen>
 	)
 }

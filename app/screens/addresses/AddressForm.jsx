@@ -1,44 +1,80 @@
 import { addressSchema } from '@installment-shopping/rules'
+import { useState } from 'react'
 import { useSelector } from 'react-redux'
-import { useAddAddressMutation } from '../../api/addressesApi'
+import { useAddressesQuery, useSaveAddressMutation } from '../../api/addressesApi'
 import { useForm } from '../../hooks/useForm'
+import { useLeaveGuard } from '../../hooks/useLeaveGuard'
 import { useWords } from '../../hooks/useWords'
 import { selectUser } from '../../store/user'
-import Button from '../../ui/atoms/Button'
 import Field from '../../ui/atoms/Field'
 import PhoneField from '../../ui/atoms/PhoneField'
-import Notice from '../../ui/Notice'
+import ConfirmDialog from '../../ui/ConfirmDialog'
+import EmptyState from '../../ui/EmptyState'
+import FormFooter from '../../ui/FormFooter'
 import Screen from '../../ui/Screen'
+import SwitchRow from '../../ui/SwitchRow'
+import WaitingScreen from '../../ui/WaitingScreen'
+import DeleteAddress from './DeleteAddress'
+import PositionField from './PositionField'
 
-/** Adds a delivery address, then goes back. */
-const AddressForm = ({ navigation }) => {
+const BLANK = { label: '', city: '', commune: '', landmark: '', lat: null, lng: null, isDefault: false }
+
+const Form = ({ address, canBecomeDefault }) => {
 	const { t } = useWords()
-	const user = useSelector(selectUser)
-	const [addAddress] = useAddAddressMutation()
+	const [saveAddress] = useSaveAddressMutation()
 	const form = useForm({
 		schema: addressSchema,
-		initialValues: { label: '', city: '', commune: '', landmark: '', phone: user.phone },
-		onSubmit: async (address) => {
-			await addAddress(address).unwrap()
-			navigation.goBack()
+		initialValues: address,
+		onSubmit: async (fields) => {
+			await saveAddress({ ...fields, id: address.id }).unwrap()
+			guard.leave()
 		},
 	})
+	const guard = useLeaveGuard(form.dirty)
 	const field = (name) => ({ label: t(`addresses.fields.${name}`), ...form.field(name) })
 	return (
 		<Screen
-			title={t('addresses.newTitle')}
-			footer={
-				<>
-					<Notice text={form.failure} />
-					<Button title={t('common.save')} loading={form.isSubmitting} onPress={form.submit} />
-				</>
-			}
+			title={t(address.id ? 'addresses.editTitle' : 'addresses.newTitle')}
+			action={address.id ? <DeleteAddress address={address} onDeleted={guard.leave} /> : null}
+			footer={<FormFooter form={form} />}
 		>
-			<Field {...field('label')} />
-			<Field {...field('city')} />
-			<Field {...field('commune')} />
-			<Field multiline {...field('landmark')} />
+			{['label', 'city', 'commune'].map((name) => (
+				<Field key={name} autoCapitalize="words" placeholder={t(`addresses.examples.${name}`)} {...field(name)} />
+			))}
+			<Field multiline placeholder={t('addresses.examples.landmark')} {...field('landmark')} />
 			<PhoneField {...field('phone')} />
+			<PositionField
+				value={form.values}
+				onChange={(position) => form.setValues((values) => ({ ...values, ...position }), false)}
+			/>
+			{canBecomeDefault ? (
+				<SwitchRow
+					title={t('addresses.makeDefault')}
+					value={form.values.isDefault}
+					onChange={(isDefault) => form.setFieldValue('isDefault', isDefault)}
+				/>
+			) : null}
+			<ConfirmDialog {...guard.question} />
+		</Screen>
+	)
+}
+
+/** Adds a delivery address, or edits or deletes the one named, then goes back. */
+const AddressForm = ({ route }) => {
+	const { t } = useWords()
+	const addressId = route.params?.addressId
+	const phone = useSelector((state) => selectUser(state)?.phone)
+	const query = useAddressesQuery(undefined, { refetchOnMountOrArgChange: false })
+	// The form keeps the address that it opened with, so that a refresh cannot take it from under the typing.
+	const [address, setAddress] = useState(addressId ? null : { ...BLANK, phone })
+	const listed = query.data?.find(({ id }) => id === addressId)
+	if (!address && listed) setAddress(listed)
+
+	if (address) return <Form address={address} canBecomeDefault={!address.isDefault && query.data?.length > 0} />
+	if (!query.data) return <WaitingScreen title={t('addresses.editTitle')} query={query} />
+	return (
+		<Screen title={t('addresses.editTitle')}>
+			<EmptyState icon="location-dot" title={t('addresses.gone')} />
 		</Screen>
 	)
 }

@@ -1,10 +1,94 @@
+import { useMemo, useRef } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { GiftedChat } from 'react-native-gifted-chat'
+import { useDispatch, useSelector } from 'react-redux'
+import { useIsOnline } from '../../hooks/useIsOnline'
 import { useWords } from '../../hooks/useWords'
+import { messageWithdrawn, queueMessage, selectChat } from '../../store/chat'
+import { SPACE } from '../../theme'
+import Text from '../../ui/atoms/Text'
+import EmptyState from '../../ui/EmptyState'
+import Notice from '../../ui/Notice'
+import QueryState from '../../ui/QueryState'
 import Screen from '../../ui/Screen'
+import Composer from './Composer'
+import MessageBubble from './MessageBubble'
+import OlderMessages from './OlderMessages'
 
-/** The Chat tab. */
-const Chat = () => {
-	const { t } = useWords()
-	return <Screen title={t('common.tabs.Chat')} leave={null} />
+const BUYER = { _id: 'buyer' }
+// The chat starts under our header, which Gifted Chat's own offset does not count.
+const KEYBOARD = { automaticOffset: true, keyboardVerticalOffset: 0 }
+
+// The client id is the key, so a bubble stays in place when the server confirms it.
+const rowOf = (message) => ({ ...message, _id: `${message.author}:${message.clientId}`, user: { _id: message.author } })
+
+/** The one conversation with support. Gifted Chat lays it out; its parts are ours, for the theme and the language. */
+const Chat = ({ navigation, route }) => {
+	const { t, day } = useWords()
+	const dispatch = useDispatch()
+	const isOnline = useIsOnline()
+	const { messages, outbox, hasOlder, line } = useSelector(selectChat)
+	const composer = useRef()
+	const orderRef = route.params?.orderRef
+	const rows = useMemo(() => [...messages, ...outbox].map(rowOf).reverse(), [messages, outbox])
+
+	const dropOrderRef = () => navigation.setParams({ orderRef: undefined })
+	const send = ([{ text }]) => {
+		dispatch(queueMessage(text, orderRef))
+		dropOrderRef()
+	}
+	const edit = ({ clientId, text }) => {
+		composer.current.append(text)
+		dispatch(messageWithdrawn(clientId))
+	}
+
+	// The list is upside down, and turns this view back through its style.
+	const empty = (
+		<View style={styles.empty}>
+			{isOnline && line === 'connecting' ? (
+				<QueryState query={{}} />
+			) : (
+				<EmptyState icon="headset" title={t('chat.empty')} text={t('chat.emptyHint')} />
+			)}
+		</View>
+	)
+
+	return (
+		<Screen title={t('chat.title')} leave={null} scroll={false}>
+			<Notice tone="warning" text={isOnline && line === 'failed' && t('chat.lineFailed')} style={styles.notice} />
+			<GiftedChat
+				messages={rows}
+				user={BUYER}
+				onSend={send}
+				isDayAnimationEnabled={false}
+				keyboardAvoidingViewProps={KEYBOARD}
+				listProps={{ ListEmptyComponent: empty, contentContainerStyle: styles.list }}
+				loadEarlierMessagesProps={{ isAvailable: hasOlder }}
+				renderLoadEarlier={() => <OlderMessages before={messages[0].id} />}
+				renderDay={({ createdAt }) => (
+					<Text variant="label" tone="muted" center style={styles.day}>
+						{day(createdAt)}
+					</Text>
+				)}
+				renderMessage={({ currentMessage }) => <MessageBubble message={currentMessage} onEdit={edit} />}
+				renderInputToolbar={({ onSend }) => (
+					<Composer
+						ref={composer}
+						orderRef={orderRef}
+						onDropOrderRef={dropOrderRef}
+						onSend={(text) => onSend({ text })}
+					/>
+				)}
+			/>
+		</Screen>
+	)
 }
+
+const styles = StyleSheet.create({
+	notice: { marginHorizontal: SPACE.md, marginBottom: SPACE.sm },
+	list: { flexGrow: 1, paddingHorizontal: SPACE.md },
+	empty: { flexGrow: 1 },
+	day: { paddingVertical: 12 },
+})
 
 export default Chat

@@ -1,21 +1,45 @@
-import { useCallback } from 'react'
-import { useProductsInfiniteQuery } from '../../api/catalogApi'
+import { useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { useCategoriesQuery, useOffersQuery, useProductsInfiniteQuery } from '../../api/catalogApi'
+import { usePullToRefresh } from '../../hooks/usePullToRefresh'
 import { useWords } from '../../hooks/useWords'
 import { ROUTES } from '../../routes'
-import { SPACE } from '../../theme'
+import Card from '../../ui/atoms/Card'
+import Icon from '../../ui/atoms/Icon'
 import IconButton from '../../ui/atoms/IconButton'
+import Text from '../../ui/atoms/Text'
+import CategoryChips from '../../ui/CategoryChips'
 import EmptyState from '../../ui/EmptyState'
-import PagedList from '../../ui/PagedList'
-import ProductTile from '../../ui/ProductTile'
+import ProductGrid from '../../ui/ProductGrid'
 import Screen from '../../ui/Screen'
+import OfferCarousel from './OfferCarousel'
 
-const GRID = { paddingHorizontal: SPACE.md - SPACE.xs }
-
-/** The catalogue. */
+/** The catalogue, under its offers and categories. It paints from the device's cache, then refreshes. */
 const Home = ({ navigation }) => {
 	const { t } = useWords()
-	const products = useProductsInfiniteQuery()
-	const openProduct = useCallback(({ id }) => navigation.navigate(ROUTES.PRODUCT, { productId: id }), [navigation])
+	const [chosenId, setChosenId] = useState()
+	const offers = useOffersQuery()
+	const categories = useCategoriesQuery()
+	// Staff may delete the chosen category.
+	const categoryId = categories.data?.find(({ id }) => id === chosenId)?.id
+	const products = useProductsInfiniteQuery(categoryId)
+	const refetch = () => Promise.all([offers, categories, products].map((query) => query.refetch()))
+	const pull = usePullToRefresh({ refetch })
+
+	const header = (
+		<>
+			<Card label={t('home.search')} onPress={() => navigation.navigate(ROUTES.SEARCH)} style={styles.search}>
+				<Icon name="magnifying-glass" tone="muted" />
+				<Text tone="muted">{t('home.search')}</Text>
+			</Card>
+			<OfferCarousel offers={offers.data} onOpen={(productId) => navigation.navigate(ROUTES.PRODUCT, { productId })} />
+			<CategoryChips categories={categories.data} value={categoryId} onChange={setChosenId} />
+		</>
+	)
+	const nextStep = categoryId
+		? { title: t('home.seeAll'), onPress: () => setChosenId(undefined) }
+		: { title: t('home.refresh'), onPress: pull.onRefresh }
+
 	return (
 		<Screen
 			title={t('common.appName')}
@@ -23,15 +47,18 @@ const Home = ({ navigation }) => {
 			scroll={false}
 			action={<IconButton icon="user" label={t('account.title')} onPress={() => navigation.navigate(ROUTES.ACCOUNT)} />}
 		>
-			<PagedList
+			<ProductGrid
 				query={products}
-				numColumns={2}
-				contentContainerStyle={GRID}
-				renderItem={({ item }) => <ProductTile product={item} onPress={openProduct} />}
-				empty={<EmptyState icon="store" title={t('home.empty')} />}
+				header={header}
+				empty={<EmptyState icon="store" title={t('home.empty')} text={t('home.emptyHint')} action={nextStep} />}
+				{...pull}
 			/>
 		</Screen>
 	)
 }
+
+const styles = StyleSheet.create({
+	search: { minHeight: 48, flexDirection: 'row', alignItems: 'center', paddingVertical: 0, gap: 12 },
+})
 
 export default Home

@@ -1,0 +1,21 @@
+import { pagedList, shopApi } from './shopApi'
+
+/** The inbox. Each page also carries the `unread` count. */
+export const notificationsApi = shopApi.injectEndpoints({
+	endpoints: (build) => ({
+		inbox: build.infiniteQuery({ ...pagedList(() => ({ url: '/notifications' })), providesTags: ['Notification'] }),
+		markRead: build.mutation({
+			query: (id) => ({ method: 'PATCH', url: `/notifications/${encodeURIComponent(id)}`, data: { read: true } }),
+			invalidatesTags: ['Notification'],
+		}),
+		markAllRead: build.mutation({
+			query: () => ({ method: 'POST', url: '/notifications/read', data: {} }),
+			invalidatesTags: ['Notification'],
+		}),
+	}),
+})
+
+/** How many notifications of a loaded inbox are unread. */
+export const unreadOf = (data) => data?.pages[0].unread ?? 0
+
+export const { useInboxInfiniteQuery, useMarkReadMutation, useMarkAllReadMutation } = notificationsApi

@@ -1,0 +1,2 @@
+/** Pages that are swiped sideways. */
+export { default } from 'react-native-pager-view'

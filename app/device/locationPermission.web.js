@@ -1,0 +1,2 @@
+// A browser asks by itself, when the position is read.
+export const askForLocation = async () => true

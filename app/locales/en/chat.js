@@ -1,0 +1,15 @@
+export default {
+	title: 'Customer service',
+	agent: 'Support',
+	empty: 'How can we help?',
+	emptyHint: 'Ask us about an order, a payment or a delivery.',
+	lineFailed: 'The chat is reconnecting. Your messages will leave as soon as it is back.',
+	older: 'Show older messages',
+	about: 'About {{ref}}',
+	dropOrder: 'Remove the order reference',
+	message: 'Message',
+	placeholder: 'Your message',
+	send: 'Send',
+	edit: 'Edit the message',
+	states: { waiting: 'Waiting to send', refused: 'Not sent' },
+}

@@ -1,0 +1,15 @@
+export default {
+	title: 'Service client',
+	agent: 'Conseiller',
+	empty: 'Besoin d’aide ?',
+	emptyHint: 'Écrivez-nous au sujet d’une commande, d’un paiement ou d’une livraison.',
+	lineFailed: 'Le chat se reconnecte. Vos messages partiront dès son retour.',
+	older: 'Voir les messages précédents',
+	about: 'Au sujet de {{ref}}',
+	dropOrder: 'Retirer la référence de la commande',
+	message: 'Message',
+	placeholder: 'Votre message',
+	send: 'Envoyer',
+	edit: 'Modifier le message',
+	states: { waiting: 'En attente d’envoi', refused: 'Non envoyé' },
+}

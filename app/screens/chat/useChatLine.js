@@ -1,0 +1,48 @@
+import { SECOND } from '@installment-shopping/rules'
+import { useEffect } from 'react'
+import { useDispatch, useSelector } from 'react-redux'
+import { sendMessage } from '../../api/chatApi'
+import { listenTo } from '../../api/socket'
+import config from '../../config'
+import { historyArrived, lineFailed, messageArrived, messageRefused, selectNextToSend } from '../../store/chat'
+
+// The outbox leaves one message at a time, which keeps it in order whatever is lost on the way.
+const useSending = (socket, queued) => {
+	const dispatch = useDispatch()
+	useEffect(() => {
+		if (!queued) return undefined
+		let isWanted = true
+		let timer
+		const send = async () => {
+			clearTimeout(timer)
+			if (!socket.connected) return
+			const { message, refusal, retryAfter } = await sendMessage(socket, queued)
+			if (!isWanted) return
+			if (message) dispatch(messageArrived(message))
+			else if (refusal) dispatch(messageRefused({ clientId: queued.clientId, refusal }))
+			else timer = setTimeout(send, retryAfter ? retryAfter * SECOND : config.reconnectInterval)
+		}
+		const stopListening = listenTo(socket, { connect: send })
+		send()
+		return () => {
+			isWanted = false
+			clearTimeout(timer)
+			stopListening()
+		}
+	}, [dispatch, queued, socket])
+}
+
+/** Keeps the conversation in step with the server and empties the outbox, whichever screen is on show. */
+export const useChatLine = (socket) => {
+	const dispatch = useDispatch()
+	useEffect(
+		() =>
+			listenTo(socket, {
+				history: (messages) => dispatch(historyArrived(messages)),
+				'message:new': (message) => dispatch(messageArrived(message)),
+				connect_error: () => dispatch(lineFailed()),
+			}),
+		[dispatch, socket],
+	)
+	useSending(socket, useSelector(selectNextToSend))
+}

@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native'
+import { useWords } from '../../hooks/useWords'
+import { SPACE } from '../../theme'
+import Badge from '../../ui/atoms/Badge'
+import Card from '../../ui/atoms/Card'
+import Fill from '../../ui/atoms/Fill'
+import Icon from '../../ui/atoms/Icon'
+import Row from '../../ui/atoms/Row'
+import Text from '../../ui/atoms/Text'
+
+const ICONS = { order_status: 'receipt', reminder: 'calendar-day', offer: 'tag' }
+
+/** One notification of the inbox. */
+const NotificationRow = ({ notification: { type, title, body, read, createdAt }, onPress }) => {
+	const { t, moment } = useWords()
+	return (
+		<Card onPress={onPress} frameStyle={styles.frame} style={styles.card}>
+			<Icon name={ICONS[type]} size={18} tone={read ? 'muted' : 'accent'} style={styles.icon} />
+			<Fill style={styles.words}>
+				<Text variant="strong">{title}</Text>
+				<Text tone={read ? 'muted' : 'text'}>{body}</Text>
+				<Row spread style={styles.foot}>
+					<Text variant="caption" tone="muted">
+						{moment(createdAt)}
+					</Text>
+					{read ? null : <Badge title={t('notifications.unread')} tone="accent" />}
+				</Row>
+			</Fill>
+		</Card>
+	)
+}
+
+const styles = StyleSheet.create({
+	frame: { marginBottom: SPACE.sm },
+	card: { flexDirection: 'row', paddingVertical: 12, gap: 12 },
+	icon: { width: 20, marginTop: 2, textAlign: 'center' },
+	words: { gap: 2 },
+	foot: { minHeight: SPACE.lg },
+})
+
+export default NotificationRow

@@ -1,0 +1,16 @@
+import { useWords } from '../hooks/useWords'
+import Button from './atoms/Button'
+import Notice from './Notice'
+
+/** A form's main button, "Save" unless titled, under the reason why the last try failed. */
+const FormFooter = ({ form, title }) => {
+	const { t } = useWords()
+	return (
+		<>
+			<Notice text={form.failure} />
+			<Button title={title ?? t('common.save')} loading={form.isSubmitting} onPress={form.submit} />
+		</>
+	)
+}
+
+export default FormFooter
