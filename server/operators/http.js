@@ -43,11 +43,12 @@ export const createHttp = (service, { baseUrl, timeout = 10 * SECOND, startTimer
 			return Promise.race([timeUp(signal), work(signal)])
 		},
 
-		/** Any reply as `{ service, status, body }`, where `body` is its JSON or null. */
+		/** Any reply as `{ service, status, body, isEmpty }`, where `body` is its JSON or null. */
 		async send({ method = 'GET', path, headers, body, signal }) {
 			try {
 				const reply = await pool.request({ method, path: prefix + path, headers, body, signal })
-				return { service, status: reply.statusCode, body: jsonIn(await reply.body.text()) }
+				const text = await reply.body.text()
+				return { service, status: reply.statusCode, body: jsonIn(text), isEmpty: text.trim() === '' }
 			} catch (error) {
 				throw new OutcomeUnknown(`The call to ${service} broke off ${loggableCode(error.code)}`.trim())
 			}

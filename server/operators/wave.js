@@ -87,7 +87,8 @@ export const createWave = (settings) => {
 		const id = await sessionIdOf(context, payment)
 		if (!id) return { status: 'refused', note: 'Wave has no session with this reference' }
 		const reply = await call(context, 'POST', `${pathOf(id)}/refund`)
-		if (isAccepted(reply)) return { status: 'sent', transferId: id }
+		// Nothing can be read back to confirm a refund, so a 200 that holds some gateway's page must not pass for one.
+		if (isAccepted(reply) && (reply.isEmpty || reply.body)) return { status: 'sent', transferId: id }
 		const neverRefunded = attempt === 1 || (refundsRepeatSafely && reply.body?.code === 'checkout-refund-failed')
 		if (isLastingRefusal(reply) && neverRefunded) return { status: 'refused', note: describeReply(reply) }
 		throw unexpected(reply)

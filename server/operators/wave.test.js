@@ -113,3 +113,11 @@ test('where refunds are known to be idempotent, a later refusal counts too', asy
 	await assert.rejects(refund(), OutcomeUnknown)
 	assert.equal((await refund()).status, 'refused')
 })
+
+test("a 200 that holds a page is not Wave's word that a refund went", async (t) => {
+	const { mock, paid, refundOf } = await bench(t)
+	const { payment, charge } = await paid()
+	charge.refusesRefunds = true
+	mock.failNext('garble')
+	await assert.rejects(refundOf(payment)(), OutcomeUnknown)
+})

@@ -6,7 +6,7 @@ import { readCounts } from '../testing/options.js'
 import { PLANTED_FAULTS } from './plantedFaults.js'
 
 const ROOT = join(import.meta.dirname, '../../..')
-const { seed, steps } = readCounts({ seed: 1, steps: 2000 })
+const { seed, steps } = readCounts({ seed: 1, steps: 5000 })
 
 /** Runs the simulation on a scratch copy of the server, with a fault if one is given. Gives what it found, or null. */
 const simulateWith = (fault) => {
