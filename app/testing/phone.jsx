@@ -94,3 +94,7 @@ export const typeKeys = async (label, keys) => {
 
 /** Waits for a text to be on show. */
 export const see = async (text) => (await screen.findAllByText(text))[0]
+
+/** Waits until an app that was just opened has its socket up and its push token saved. */
+export const untilPushesFlow = ({ store }) =>
+	waitFor(() => expect(store.getState()).toMatchObject({ chat: { line: 'open' }, user: { pushToken: 'socket' } }))

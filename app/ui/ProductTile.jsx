@@ -10,7 +10,7 @@ import Text from './atoms/Text'
 /** A product in a two-column grid, with its cash price and its smallest installment. */
 const ProductTile = ({ product, onPress }) => {
 	const styles = useStyles()
-	const { t, money } = useWords()
+	const { t, amount } = useWords()
 	const lowest = lowestInstallmentOf(product)
 	return (
 		<Card onPress={() => onPress(product)} frameStyle={styles.cell} style={styles.tile}>
@@ -25,7 +25,8 @@ const ProductTile = ({ product, onPress }) => {
 			<Text numberOfLines={2} style={styles.name}>
 				{product.name}
 			</Text>
-			<Text variant="subtitle">{money(product.cashPrice)}</Text>
+			{/* A plain space, so that a long price in large text wraps before its currency. */}
+			<Text variant="subtitle">{`${amount(product.cashPrice)} FCFA`}</Text>
 			{lowest ? (
 				<Text variant="caption" tone="accent">
 					{t(`common.from.${lowest.frequency}`, { amount: lowest.amount })}

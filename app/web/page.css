@@ -33,3 +33,8 @@ input,
 textarea {
 	outline: none;
 }
+
+/* A field of several lines grows with its text, as on a phone. */
+textarea {
+	field-sizing: content;
+}

@@ -13,11 +13,11 @@ export default {
 		label: 'Home, Work…',
 		city: 'Abidjan, Bouaké…',
 		commune: 'Cocody, Yopougon…',
-		landmark: 'What the courier should look for: a shop nearby, the colour of the gate…',
+		landmark: 'Blue gate, opposite the pharmacy…',
 	},
 	position: {
 		use: 'Use my location',
-		added: 'Location added: {{lat}}, {{lng}}',
+		added: 'Location added: {{latitude}}, {{longitude}}',
 		remove: 'Remove the location',
 		denied: 'Location is not allowed. You can save the address without it.',
 		failed: 'Your location could not be found. You can save the address without it.',

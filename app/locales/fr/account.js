@@ -16,7 +16,7 @@ export default {
 		payments: 'Un paiement de {{amount, money}} est en attente sur {{ref}}.',
 		refunds: 'Nous devons vous rembourser {{amount, money}} sur {{ref}}.',
 		unfollowed: 'Vous ne pourrez plus suivre cela dans l’application.',
-		confirm: 'Supprimer définitivement',
+		confirm: 'Oui, supprimer',
 		keep: 'Garder mon compte',
 		done: 'Votre compte est supprimé.',
 		refused: 'Suppression impossible pour le moment',

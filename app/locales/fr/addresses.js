@@ -19,11 +19,11 @@ export default {
 		label: 'Maison, Travail…',
 		city: 'Abidjan, Bouaké…',
 		commune: 'Cocody, Yopougon…',
-		landmark: 'Pour guider le livreur : un commerce voisin, la couleur du portail…',
+		landmark: 'Portail bleu, face à la pharmacie…',
 	},
 	position: {
 		use: 'Utiliser ma position',
-		added: 'Position ajoutée : {{lat}}, {{lng}}',
+		added: 'Position ajoutée : {{latitude}}, {{longitude}}',
 		remove: 'Retirer la position',
 		denied: 'La localisation n’est pas autorisée. Vous pouvez enregistrer l’adresse sans elle.',
 		failed: 'Votre position est introuvable. Vous pouvez enregistrer l’adresse sans elle.',

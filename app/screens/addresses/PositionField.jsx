@@ -19,7 +19,7 @@ const PositionField = ({ value: { lat, lng }, onChange }) => {
 			<Notice
 				tone="success"
 				icon="location-dot"
-				text={t('addresses.position.added', { lat: lat.toFixed(5), lng: lng.toFixed(5) })}
+				text={t('addresses.position.added', { latitude: lat.toFixed(5), longitude: lng.toFixed(5) })}
 				action={{ title: t('addresses.position.remove'), onPress: () => onChange({ lat: null, lng: null }) }}
 			/>
 		)

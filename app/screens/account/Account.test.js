@@ -1,0 +1,135 @@
+import { screen, waitFor } from '@testing-library/react-native'
+import { readToken } from '../../device/keychain'
+import { openChat, say } from '../../testing/chat'
+import {
+	fill,
+	findControl,
+	openApp,
+	openTab,
+	restartApp,
+	see,
+	storedText,
+	tap,
+	untilPushesFlow,
+} from '../../testing/phone'
+import { deliveredCredit } from '../../testing/purchases'
+import { withShop } from '../../testing/shop'
+import { tray } from '../../testing/tray'
+
+const shop = withShop()
+
+const openAccount = (session) => openApp({ session, link: 'account' })
+
+test('acceptance check 11: deletion is refused with a balance, and signs out once the credit is repaid', async () => {
+	const { buyer, order } = await deliveredCredit(shop)
+	await openAccount(buyer)
+	await tap('Delete my account')
+	await see(/You still owe 96,000\sFCFA on credit/)
+	expect(screen.queryByText('Delete for good')).toBeNull()
+	await tap('See my orders')
+	await see(new RegExp(order.ref))
+	expect(screen.queryByText(/You still owe/)).toBeNull()
+
+	await buyer.pay(order, { amount: 96_000 })
+	await openTab('Home')
+	await tap('Account')
+	await tap('Delete my account')
+	await tap('Delete for good')
+	await findControl('Get a code')
+	await see('Your account is deleted.')
+	expect(await readToken()).toBeNull()
+	expect((await buyer.call('GET', '/me')).status).toBe(401)
+})
+
+test('the question lists an open delivery, payment and refund', async () => {
+	const [buyer, product] = await Promise.all([shop.signIn(), shop.addProduct()])
+	const [coming, cancelled] = [
+		await buyer.buy(product),
+		await buyer.buy(product, {}, { operator: 'orange', walletNumber: '0700000003' }),
+	]
+	await buyer.post(`/orders/${cancelled.id}/cancel`)
+	const { body: unpaid } = await buyer.order(product)
+	await buyer.startPayment(unpaid)
+
+	await openAccount(buyer)
+	await tap('Delete my account')
+	const list = await see(/is not delivered yet/)
+	for (const line of [
+		`${coming.ref} is not delivered`,
+		`is pending on ${unpaid.ref}`,
+		`refund of 100,000 FCFA on ${cancelled.ref}`,
+	]) {
+		expect(list).toHaveTextContent(line, { exact: false })
+	}
+})
+
+test('the profile and the language are saved, and the language outlives a restart', async () => {
+	const buyer = await shop.signIn()
+	await openAccount(buyer)
+	await tap(/Client Test/)
+	await fill('Full name', '  Awa Koné ')
+	await tap('Wave', 'radio')
+	await tap('Save')
+	await findControl(/Awa Koné/)
+	await tap('Français', 'radio')
+	await see('Compte')
+	await waitFor(async () =>
+		expect(await buyer.get('/me')).toMatchObject({ fullName: 'Awa Koné', preferredOperator: 'wave', language: 'fr' }),
+	)
+	await restartApp()
+	expect(await see('Accueil')).toBeOnTheScreen()
+})
+
+test('the push token is saved at sign-in and cleared at sign-out', async () => {
+	const buyer = await shop.signIn()
+	await shop.skip(61_000)
+	const otherPhone = await shop.signIn(buyer.phone)
+	await untilPushesFlow(await openAccount(buyer))
+	expect((await otherPhone.get('/me')).pushToken).toBe('socket')
+	await tap('Sign out')
+	await waitFor(async () => expect((await otherPhone.get('/me')).pushToken).toBeNull())
+})
+
+describe('nothing of the last buyer is left', () => {
+	const leaveBy = {
+		'signing out': async () => {
+			await openTab('Home')
+			await tap('Account')
+			await tap('Sign out')
+			await see(/has not been sent yet/)
+			await tap('Sign out anyway')
+		},
+		'a 401': async (buyer) => {
+			await buyer.post('/auth/logout')
+			shop.line.restore()
+		},
+	}
+
+	test.each(Object.keys(leaveBy))('after %s', async (way) => {
+		const { buyer, order } = await deliveredCredit(shop)
+		await openApp({ session: buyer })
+		await waitFor(() => expect(tray.waiting.size).toBe(6))
+		shop.line.cut()
+		await openChat()
+		await say('Message secret')
+		await leaveBy[way](buyer)
+		await findControl('Get a code')
+		await waitFor(async () =>
+			expect(await storedText()).not.toMatch(new RegExp(`${order.ref}|${order.id}|secret|Client Test`)),
+		)
+		expect([await readToken(), tray.waiting.size]).toEqual([null, 0])
+
+		shop.line.restore()
+		const next = await shop.signIn()
+		await restartApp({ session: next })
+		await openTab('Orders')
+		await see('No orders yet')
+		shop.line.cut()
+		await restartApp()
+		await openTab('Orders')
+		await see('No orders yet')
+		await openChat()
+		await see('How can we help?')
+		expect((await next.get('/chat/messages')).items).toEqual([])
+	})
+})

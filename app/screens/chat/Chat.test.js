@@ -1,0 +1,110 @@
+import { screen, waitFor } from '@testing-library/react-native'
+import { createSocket } from '../../api/socket'
+import { selectChat } from '../../store/chat'
+import { measureChat, openChat, say } from '../../testing/chat'
+import { closeApp, fill, openApp, restartApp, see, tap } from '../../testing/phone'
+import { deliveredCredit, openOrder } from '../../testing/purchases'
+import { withShop } from '../../testing/shop'
+
+const shop = withShop()
+const WAITING = 'Waiting to send'
+
+const seeReplyTo = (text) => see(`Automatic demo reply. You wrote: “${text}”`)
+const sentBy = async (buyer) =>
+	(await buyer.get('/chat/messages')).items.filter(({ author }) => author === 'buyer').reverse()
+
+const sendFromElsewhere = async ({ token }, messages) => {
+	const socket = createSocket({ token }).connect()
+	for (const message of messages) await socket.emitWithAck('message:send', message)
+	socket.disconnect()
+}
+
+test('acceptance check 10: messages sent offline are queued, delivered on reconnect, and answered', async () => {
+	const buyer = await shop.signIn()
+	await openApp({ session: buyer })
+	await openChat()
+	await see('How can we help?')
+
+	shop.line.cut()
+	await see(/You are offline/)
+	for (const text of ['Bonjour', 'Où est ma télé ?', 'Merci']) await say(text)
+	await restartApp()
+	await openChat()
+	expect(await screen.findAllByText(WAITING)).toHaveLength(3)
+	expect(await sentBy(buyer)).toEqual([])
+
+	shop.line.restore()
+	await seeReplyTo('Merci')
+	expect(screen.queryByText(WAITING)).toBeNull()
+	expect((await sentBy(buyer)).map(({ text }) => text)).toEqual(['Bonjour', 'Où est ma télé ?', 'Merci'])
+})
+
+test('one client id sent four times makes one message', async () => {
+	const buyer = await shop.signIn()
+	shop.line.cut()
+	const { store } = await openApp({ session: buyer })
+	await openChat()
+	await say('Allô')
+	const [{ clientId, text }] = selectChat(store.getState()).outbox
+
+	// As if three tries had arrived, and each acknowledgement had been lost.
+	await closeApp()
+	shop.line.restore()
+	await sendFromElsewhere(buyer, Array(3).fill({ clientId, text }))
+	await openApp()
+	await openChat()
+	await seeReplyTo('Allô')
+	expect(screen.getAllByText('Allô')).toHaveLength(1)
+	expect(screen.queryByText(WAITING)).toBeNull()
+	expect(await sentBy(buyer)).toHaveLength(1)
+})
+
+test('"Contact support" puts the order reference on the next message', async () => {
+	const { buyer, order } = await deliveredCredit(shop)
+	await openOrder(buyer, order)
+	await tap('Contact support')
+	await measureChat()
+	await see(`About ${order.ref}`)
+	await say('Une question')
+	await say('Une autre')
+	await seeReplyTo('Une autre')
+	expect(await sentBy(buyer)).toMatchObject([{ orderRef: order.ref }, { orderRef: null }])
+})
+
+test('a refused message stays with its reason, holds up no other, and can be edited', async () => {
+	await openApp({ session: await shop.signIn(), link: 'chat?orderRef=CMD-AAAAAA' })
+	await measureChat()
+	await say('Ma commande')
+	await say('Suivant')
+	await seeReplyTo('Suivant')
+
+	await restartApp()
+	await openChat()
+	await see('This order does not exist.')
+	await tap('Edit the message')
+	await tap('Send')
+	await seeReplyTo('Ma commande')
+	expect(screen.queryByText('Not sent')).toBeNull()
+})
+
+test('a message that is too long stays in the field, with the limit', async () => {
+	await openApp({ session: await shop.signIn() })
+	await openChat()
+	await fill('Message', 'a'.repeat(2001))
+	await see('Use at most 2,000 characters.')
+	expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled()
+})
+
+test('messages older than the history come on request', async () => {
+	const buyer = await shop.signIn()
+	await sendFromElsewhere(
+		buyer,
+		Array.from({ length: 30 }, (_, n) => ({ clientId: `c${n}`, text: `Message ${n}` })),
+	)
+	const { store } = await openApp({ session: buyer })
+	await openChat()
+	await tap('Show older messages')
+	await waitFor(() => expect(screen.queryByText('Show older messages')).toBeNull())
+	const { messages } = selectChat(store.getState())
+	expect([messages.length, messages[0].text]).toEqual([60, 'Message 0'])
+})

@@ -1,0 +1,75 @@
+import { after, MINUTE, reminderMomentOf, SECOND, timeOf } from '@installment-shopping/rules'
+import { screen, waitFor } from '@testing-library/react-native'
+import { inTurn } from '../../helpers/inTurn'
+import { openApp, openTab, restartApp, see, setAppState, tap, untilPushesFlow } from '../../testing/phone'
+import { deliveredCredit } from '../../testing/purchases'
+import { withShop } from '../../testing/shop'
+import { ring, tray } from '../../testing/tray'
+
+const shop = withShop()
+
+const tagOf = (order, index) => `reminder:${order.id}:${index}`
+const momentOf = (order, index) => reminderMomentOf(order.installments[index - 1].dueDate, order.frequency)
+const shownWith = (tag) => tray.shown.filter(({ id }) => id === tag)
+
+const untilWaiting = (order, first, count) =>
+	waitFor(() =>
+		expect(new Set(tray.waiting.keys())).toEqual(
+			new Set(Array.from({ length: count }, (_, n) => tagOf(order, first + n))),
+		),
+	)
+
+// A push refreshes the inbox, so its row proves that the push has come.
+const serverReminds = async (order) => {
+	await openTab('Notifications')
+	await shop.moveClock(after(momentOf(order, 1), MINUTE))
+	await see('Installment due')
+	await inTurn(() => {})
+}
+
+test('the next 30 reminders wait on the phone without amounts, and follow payments and the toggle', async () => {
+	await shop.skip(90 * MINUTE)
+	const { buyer, order } = await deliveredCredit(shop, { frequency: 'daily', count: 365 })
+	await untilPushesFlow(await openApp({ session: buyer, link: 'account/notifications' }))
+	await untilWaiting(order, 1, 30)
+
+	// The shop's clock is ahead of the phone's, and the alarm allows for it.
+	const waitInShop = timeOf(momentOf(order, 1)) - (await shop.now())
+	const errorOf = ({ trigger }) => Math.abs(trigger.timestamp - Date.now() - waitInShop)
+	await waitFor(() => expect(errorOf(tray.waiting.get(tagOf(order, 1)))).toBeLessThan(60 * SECOND))
+	expect(tray.waiting.get(tagOf(order, 1)).notification.body).toMatch(
+		/^An installment of CMD-\w+ is due on \d+ \w+ \d+\.$/,
+	)
+
+	await buyer.pay(order, { amount: 2 * order.installments[0].amount })
+	await untilWaiting(order, 3, 30)
+
+	await tap('Reminders', 'switch')
+	await untilWaiting(order, 0, 0)
+	await screen.findByRole('switch', { name: 'Reminders', checked: false })
+	await tap('Reminders', 'switch')
+	await untilWaiting(order, 3, 30)
+})
+
+test('a reminder that the phone has shown is not shown again by the push, even after a restart', async () => {
+	const { buyer, order } = await deliveredCredit(shop)
+	await openApp({ session: buyer })
+	await untilWaiting(order, 1, 6)
+	await inTurn(() => ring(tagOf(order, 1)))
+
+	await untilPushesFlow(await restartApp())
+	await serverReminds(order)
+	expect(shownWith(tagOf(order, 1))).toHaveLength(1)
+	await untilWaiting(order, 2, 5)
+})
+
+test('a push that comes first takes the place of the phone’s reminder', async () => {
+	const { buyer, order } = await deliveredCredit(shop)
+	await untilPushesFlow(await openApp({ session: buyer }))
+	await untilWaiting(order, 1, 6)
+
+	await serverReminds(order)
+	setAppState('active')
+	expect(shownWith(tagOf(order, 1))).toMatchObject([{ body: expect.stringContaining('16,000') }])
+	await untilWaiting(order, 2, 5)
+})
