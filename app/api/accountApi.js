@@ -5,11 +5,11 @@ export const accountApi = shopApi.injectEndpoints({
 	endpoints: (build) => ({
 		requestCode: build.mutation({ query: (data) => ({ method: 'POST', url: '/auth/code', data }) }),
 		verifyCode: build.mutation({ query: (data) => ({ method: 'POST', url: '/auth/verify', data }) }),
-		profile: build.query({ query: () => '/me' }),
+		profile: build.query({ query: () => '/me', providesTags: ['Profile'] }),
 		updateProfile: build.mutation({
 			query: (data) => ({ method: 'PATCH', url: '/me', data }),
-			// The server words the inbox in the buyer's language.
-			invalidatesTags: (user, error, { language }) => (user && language ? ['Notification'] : []),
+			// Replies can cross, so the profile is read again once they are in. The inbox is worded in its language.
+			invalidatesTags: (user, error, { language }) => (user ? ['Profile', language && 'Notification'] : []),
 		}),
 		openMatters: build.query({ query: () => '/me/deletion', providesTags: ['Order'], keepUnusedDataFor: 0 }),
 	}),

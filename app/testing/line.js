@@ -13,17 +13,18 @@ export const openLine = async (serverUrl) => {
 	const takeFault = (call) => {
 		const fault = faults.find((candidate) => call.startsWith(candidate.call))
 		faults = faults.filter((other) => other !== fault || other.lasts)
-		return fault?.lose
+		return fault ?? {}
 	}
 
 	const proxy = createServer(async (incoming, outgoing) => {
 		const { method, url, headers } = incoming
 		const body = await buffer(incoming).catch(() => '')
 		const call = `${method} ${url}`
-		const lose = takeFault(call)
+		const { lose, hold } = takeFault(call)
 		line.calls.push({ call, headers, body: String(body) })
 		if (lose === 'request') return outgoing.destroy()
-		request({ hostname, port, method, path: url, headers, agent: false }, (reply) => {
+		request({ hostname, port, method, path: url, headers, agent: false }, async (reply) => {
+			await hold?.()
 			if (lose === 'reply') return reply.resume().on('end', () => outgoing.destroy())
 			reply.pipe(outgoing.writeHead(reply.statusCode, reply.headers))
 		})
@@ -56,6 +57,8 @@ export const openLine = async (serverUrl) => {
 		loseReply: (call) => faults.push({ call, lose: 'reply' }),
 		/** The next such call never reaches the server. */
 		loseRequest: (call) => faults.push({ call, lose: 'request' }),
+		/** Keeps back the reply to the next such call. Once it is held, gives the function that lets it go. */
+		holdReply: (call) => new Promise((onHeld) => faults.push({ call, hold: () => new Promise(onHeld) })),
 		/** No such call reaches the server until `restore`. */
 		block: (call) => faults.push({ call, lose: 'request', lasts: true }),
 		cut: () => {

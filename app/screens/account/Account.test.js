@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native'
+import { shopApi } from '../../api/shopApi'
 import { readToken } from '../../device/keychain'
 import { openChat, say } from '../../testing/chat'
 import {
@@ -78,6 +79,21 @@ test('the profile and the language are saved, and the language outlives a restar
 	)
 	await restartApp()
 	expect(await see('Accueil')).toBeOnTheScreen()
+})
+
+test('a slow reply from before an edit does not bring the old name back', async () => {
+	// The first such call saves the push token.
+	const held = shop.line.holdReply('PATCH /me')
+	const { store } = await openAccount(await shop.signIn())
+	const release = await held
+	await tap(/Client Test/)
+	await fill('Full name', 'Awa Koné')
+	await tap('Save')
+	await findControl(/Awa Koné/)
+
+	release()
+	await waitFor(() => expect(store.dispatch(shopApi.util.getRunningMutationsThunk())).toEqual([]))
+	expect(await findControl(/Awa Koné/)).toBeOnTheScreen()
 })
 
 test('the push token is saved at sign-in and cleared at sign-out', async () => {
