@@ -29,6 +29,8 @@ const MAX_BODY_BYTES = 64 * 1024
 // Generous, because carriers put many phones behind one address.
 const CALLS_A_MINUTE = 6000
 
+const DATA_HEADERS = { 'x-content-type-options': 'nosniff', 'strict-transport-security': 'max-age=31536000' }
+
 const SECURITY_HEADERS = {
 	contentSecurityPolicy: {
 		directives: {
@@ -38,6 +40,13 @@ const SECURITY_HEADERS = {
 			upgradeInsecureRequests: null,
 		},
 	},
+}
+
+// A page's headers would outweigh a payment's whole reply on a buyer's data, and do nothing for JSON or a picture.
+const addSecurityHeaders = (request, reply, payload, done) => {
+	if (/^(application\/json|image\/webp)/.test(reply.getHeader('content-type'))) reply.headers(DATA_HEADERS)
+	else reply.helmet?.()
+	done()
 }
 
 const buyerRoutes = async (scope, { shop }) => {
@@ -82,11 +91,13 @@ export const buildApp = async (shop, { trustProxy = false, unlimited } = {}) => 
 	app.setErrorHandler(answerError)
 	app.addHook('onResponse', logRequest)
 	await app.register(accepts)
-	await app.register(helmet, SECURITY_HEADERS)
+	await app.register(helmet, { ...SECURITY_HEADERS, global: false })
+	app.addHook('onSend', addSecurityHeaders)
 	await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false, threshold: 512 })
 	await app.register(rateLimit, {
 		max: CALLS_A_MINUTE,
 		allowList: unlimited,
+		addHeadersOnExceeding: { 'x-ratelimit-limit': false, 'x-ratelimit-remaining': false, 'x-ratelimit-reset': false },
 		timeWindow: MINUTE,
 		errorResponseBuilder: (request, { ttl }) =>
 			new Refusal(429, 'too_many_requests', { retryAfter: Math.ceil(ttl / SECOND) }),

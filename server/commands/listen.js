@@ -19,6 +19,8 @@ export const listenUntilSignal = async (app, database, { host, port }) => {
 		if (isDraining) return
 		isDraining = true
 		setTimeout(() => process.exit(1), LONGEST_DRAIN).unref()
+		// A connection that is busy now would stay open after its reply.
+		setInterval(() => app.server.closeIdleConnections(), 100).unref()
 		await app.close()
 		await database.close()
 		process.exit(0)

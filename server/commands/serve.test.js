@@ -88,26 +88,22 @@ describe('two live processes, started at once on an empty database', ON_POSTGRES
 		await proxied.stop()
 	})
 
-	test(
-		'SIGTERM lets a payment under way finish',
-		{ todo: 'its keep-alive connection holds the process open' },
-		async () => {
-			const [server, order] = [await shop.serve(), await ok(buyer.order(product))]
-			const isOpen = () =>
-				fetch(`${server.url}/health`).then(
-					(reply) => reply.ok,
-					() => false,
-				)
-			shop.mocks.wave.onStart = async () => {
-				server.stop()
-				while (await isOpen());
-			}
-			const body = { orderId: order.id, kind: 'cash_full', amount: 100_000, ...walletAt('wave') }
-			const payment = await ok(server.driver.call('POST', '/payments', { body, token: buyer.token }))
-			assert.equal(payment.actionUrl, shop.mocks.wave.chargeOf(payment).page)
-			assert.equal((await server.finished).code, 0)
-		},
-	)
+	test('SIGTERM lets a payment under way finish', async () => {
+		const [server, order] = [await shop.serve(), await ok(buyer.order(product))]
+		const isOpen = () =>
+			fetch(`${server.url}/health`).then(
+				(reply) => reply.ok,
+				() => false,
+			)
+		shop.mocks.wave.onStart = async () => {
+			server.stop()
+			while (await isOpen());
+		}
+		const body = { orderId: order.id, kind: 'cash_full', amount: 100_000, ...walletAt('wave') }
+		const payment = await ok(server.driver.call('POST', '/payments', { body, token: buyer.token }))
+		assert.equal(payment.actionUrl, shop.mocks.wave.chargeOf(payment).page)
+		assert.equal((await server.finished).code, 0)
+	})
 
 	test('the logs hold no secret, code, token or number', async () => {
 		const secrets = Object.entries(shop.env).flatMap(([name, value]) => (/KEY|SECRET|PASSWORD/.test(name) ? value : []))

@@ -4,7 +4,7 @@ import { OPERATORS, SECOND } from '#rules'
 import { eraseDeletedAccounts } from '../accounts/deletion.js'
 import { ringAlarms } from '../orders/alarms.js'
 import { cancelUnpaidOrders } from '../orders/cancel.js'
-import { reconcilePayments } from '../payments/reconcile.js'
+import { askBeforeCancelling, reconcilePayments } from '../payments/reconcile.js'
 import { sendRefunds } from '../payments/sendRefunds.js'
 import { publishOffers } from './publishOffers.js'
 import { purgeExpired } from './purge.js'
@@ -19,7 +19,7 @@ const talkToOperator = (shop, operator) => Promise.all([reconcilePayments(shop, 
 
 /** Asks the operators first, so that an order paid while we were down is confirmed and not cancelled. */
 const closeUnpaidOrders = async (shop) => {
-	const asking = shop.tasks.run('reconcile', () => withEachOperator(shop, reconcilePayments))
+	const asking = shop.tasks.run('reconcile', () => withEachOperator(shop, askBeforeCancelling))
 	await Promise.race([asking, setTimeout(LONGEST_WAIT_FOR_OPERATORS, null, { ref: false })])
 	await cancelUnpaidOrders(shop)
 }

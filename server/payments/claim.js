@@ -3,7 +3,8 @@ import pMap from 'p-map'
 import { BATCH, sweep } from '../db/sweep.js'
 import { transact } from '../db/transaction.js'
 
-const CALLS_AT_ONCE = 25
+/** How many calls a job keeps open with one operator. */
+export const CALLS_AT_ONCE = 25
 
 const claim = (shop, { table, column, operator, nextTimeOf }) =>
 	transact(shop, async ({ db, now }) => {

@@ -1,7 +1,9 @@
-import { after } from '#rules'
+import { sql } from 'kysely'
+import pMap from 'p-map'
+import { after, RESERVATION_TIME } from '#rules'
 import { updateRow } from '../db/rows.js'
 import { ASKING_TIME, nextCheckOf } from './checkTimes.js'
-import { forEachDue } from './claim.js'
+import { CALLS_AT_ONCE, forEachDue } from './claim.js'
 import { recordReport } from './reports.js'
 import { forAdapter } from './store.js'
 
@@ -23,4 +25,19 @@ export const reconcilePayments = async (shop, operator) => {
 	if (!shop.operators[operator]) return
 	const due = { table: 'payments', column: 'nextCheckAt', operator, nextTimeOf: nextCheckOf }
 	await forEachDue(shop, due, (payment) => askAbout(shop, payment))
+}
+
+/** Asks about the pending payments of orders that are about to be cancelled, whether or not their turn has come. */
+export const askBeforeCancelling = async (shop, operator) => {
+	if (!shop.operators[operator]) return
+	const payments = await shop.db
+		.selectFrom('payments')
+		.innerJoin('orders', 'orders.id', 'payments.orderId')
+		.selectAll('payments')
+		.where(sql`payments.status = 'pending' and orders.status = 'awaiting_payment'`)
+		.where('operator', '=', operator)
+		.where('orders.createdAt', '<=', after(shop.clock.now(), -RESERVATION_TIME))
+		.execute()
+	const ask = (payment) => askAbout(shop, payment).catch((err) => shop.log.warn({ err, id: payment.id }, 'no answer'))
+	await pMap(payments, ask, { concurrency: CALLS_AT_ONCE })
 }

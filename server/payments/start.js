@@ -72,7 +72,7 @@ export const startPayment = async (shop, user, body, idempotencyKey = null) => {
 	const report = await askToStart(shop, payment, { walletNumber: body.walletNumber, language: user.language })
 	const recorded = report && (await recordReport(shop, payment.operator, { reference: payment.id, ...report }))
 	// A refused start leaves the operator nothing to be asked about.
-	if (recorded?.status === 'failed' && report.status === 'failed') {
+	if (recorded?.status === 'failed' && report.status === 'failed' && !recorded.handle) {
 		return updateRow(shop.db, 'payments', payment.id, { nextCheckAt: null })
 	}
 	return recorded ?? paymentQuery(shop.db, payment.id).executeTakeFirst()

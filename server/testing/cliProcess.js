@@ -44,6 +44,8 @@ export const startDemo = async ({ cli, args = [], data, env } = {}) => {
 		url,
 		data: folder,
 		output: () => running.output(),
+		/** Stops the process and keeps its data. */
+		halt: () => running.stop(),
 		/** Stops the process and starts another on the same port and data. The clock carries on. */
 		restart: async (signal) => {
 			await running.stop(signal)

@@ -108,19 +108,15 @@ for (const operator of REAL_OPERATORS) {
 		assert.equal((await read()).payments[0].status, 'expired')
 	})
 
-	test(
-		`${operator}: an order paid in its last minute is confirmed though the callback is lost`,
-		{ todo: 'the operator is not asked just before the order is cancelled' },
-		async () => {
-			const { start, read } = await newOrder()
-			await skip(26 * MINUTE)
-			const payment = await ok(start(operator))
-			await skip(3.5 * MINUTE)
-			assert.ok(mocks[operator].approve(mocks[operator].chargeOf(payment)))
-			await skip(0.5 * MINUTE)
-			assert.equal((await read()).status, 'confirmed')
-		},
-	)
+	test(`${operator}: an order paid in its last minute is confirmed though the callback is lost`, async () => {
+		const { start, read } = await newOrder()
+		await skip(26 * MINUTE)
+		const payment = await ok(start(operator))
+		await skip(3.5 * MINUTE)
+		assert.ok(mocks[operator].approve(mocks[operator].chargeOf(payment)))
+		await skip(0.5 * MINUTE)
+		assert.equal((await read()).status, 'confirmed')
+	})
 
 	test(`${operator}: a forged callback changes nothing and costs no call`, async () => {
 		const mock = mocks[operator]
