@@ -53,7 +53,8 @@ describe('two live processes, started at once on an empty database', ON_POSTGRES
 	test('there is no stand-in and no demo route, and replies carry security headers', async () => {
 		const { body, headers } = await shop.call('GET', '/operators')
 		assert.deepEqual(body.items.map(({ id }) => id).sort(), ['mtn', 'orange', 'wave'])
-		assert.ok(headers.has('strict-transport-security') && headers.has('content-security-policy'))
+		assert.ok(headers.has('strict-transport-security') && headers.has('x-content-type-options'))
+		assert.ok((await shop.call('GET', '/return/none')).headers.has('content-security-policy'))
 		assert.equal((await shop.call('GET', '/demo/sms?phone=0700000001')).status, 404)
 		assert.equal((await shop.call('POST', '/demo/staff-session')).status, 404)
 		assert.equal((await shop.call('POST', '/callbacks/moov')).status, 404)
