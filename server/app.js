@@ -97,7 +97,7 @@ export const buildApp = async (shop, { trustProxy = false, unlimited } = {}) => 
 	await app.register(rateLimit, {
 		max: CALLS_A_MINUTE,
 		allowList: unlimited,
-		addHeadersOnExceeding: { 'x-ratelimit-limit': false, 'x-ratelimit-remaining': false, 'x-ratelimit-reset': false },
+		addHeadersOnExceeding: { 'x-ratelimit-limit': false, 'x-ratelimit-reset': false },
 		timeWindow: MINUTE,
 		errorResponseBuilder: (request, { ttl }) =>
 			new Refusal(429, 'too_many_requests', { retryAfter: Math.ceil(ttl / SECOND) }),
