@@ -1,21 +1,21 @@
+import { PALETTE } from '@installment-shopping/rules'
 import { createTheme } from '@mui/material'
 import { defaultDarkTheme, defaultLightTheme } from 'react-admin'
 
-const VIOLET = '#6759EF'
 const OUTLINED = { defaultProps: { variant: 'outlined' } }
 
-const themeOf = (base, colours) => {
-	const { mode, page, paper, line, text, muted, accent, success, warning, danger } = colours
+const themeOf = (base, mode, { page, paper }) => {
+	const { primary, track: line, text, muted, accent, success, warning, danger, ...grounds } = PALETTE[mode]
 	return createTheme({
 		...base,
 		palette: {
 			mode,
 			primary: { main: accent },
-			secondary: { main: VIOLET },
+			secondary: { main: primary },
 			success: { main: success },
 			warning: { main: warning },
 			error: { main: danger },
-			background: { default: page, paper },
+			background: { default: grounds[page], paper: grounds[paper] },
 			text: { primary: text, secondary: muted },
 			divider: line,
 		},
@@ -52,30 +52,8 @@ const themeOf = (base, colours) => {
 	})
 }
 
-/** The app's light colours, with the system's font so that nothing is fetched. */
-export const lightTheme = themeOf(defaultLightTheme, {
-	mode: 'light',
-	page: '#F0F1F7',
-	paper: '#FFFFFF',
-	line: '#D5D8E3',
-	text: '#1A1A1A',
-	muted: '#5B6270',
-	accent: '#5546DB',
-	success: '#136F35',
-	warning: '#9A4A00',
-	danger: '#C01C33',
-})
+/** The app's light colours, with white cards on a grey page, and the system's font so that nothing is fetched. */
+export const lightTheme = themeOf(defaultLightTheme, 'light', { page: 'surface', paper: 'background' })
 
 /** The app's dark colours. */
-export const darkTheme = themeOf(defaultDarkTheme, {
-	mode: 'dark',
-	page: '#0E0E1C',
-	paper: '#1E2039',
-	line: '#363956',
-	text: '#F7F7F7',
-	muted: '#9DA3B4',
-	accent: '#A79FFF',
-	success: '#7BFFB1',
-	warning: '#FF9F43',
-	danger: '#FF7A8A',
-})
+export const darkTheme = themeOf(defaultDarkTheme, 'dark', { page: 'background', paper: 'surface' })

@@ -1,3 +1,5 @@
+import { STATUS_LABELS } from '@installment-shopping/rules'
+
 export default {
 	languageName: 'English',
 	resources: {
@@ -81,19 +83,9 @@ export default {
 		writtenOff: 'Written off',
 	},
 	status: {
-		awaiting_payment: 'Awaiting payment',
-		confirmed: 'Confirmed',
-		preparing: 'Preparing',
-		out_for_delivery: 'Out for delivery',
-		delivered: 'Delivered',
-		cancelled: 'Cancelled',
-		active: 'Up to date',
-		late: 'Late',
-		completed: 'Completed',
-		upcoming: 'Upcoming',
-		due: 'Due',
-		partial: 'Partial',
-		paid: 'Paid',
+		...STATUS_LABELS.en.order,
+		...STATUS_LABELS.en.credit,
+		...STATUS_LABELS.en.installment,
 		pending: 'Pending',
 		success: 'Successful',
 		failed: 'Failed',

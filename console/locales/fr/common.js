@@ -1,3 +1,5 @@
+import { STATUS_LABELS } from '@installment-shopping/rules'
+
 export default {
 	languageName: 'Français',
 	resources: {
@@ -85,19 +87,9 @@ export default {
 		writtenOff: 'Abandonné',
 	},
 	status: {
-		awaiting_payment: 'En attente de paiement',
-		confirmed: 'Confirmée',
-		preparing: 'En préparation',
-		out_for_delivery: 'En livraison',
-		delivered: 'Livrée',
-		cancelled: 'Annulée',
-		active: 'À jour',
-		late: 'En retard',
-		completed: 'Soldé',
-		upcoming: 'À venir',
-		due: 'À payer',
-		partial: 'Partiel',
-		paid: 'Payé',
+		...STATUS_LABELS.fr.order,
+		...STATUS_LABELS.fr.credit,
+		...STATUS_LABELS.fr.installment,
 		pending: 'En attente',
 		success: 'Réussi',
 		failed: 'Échoué',
