@@ -35,7 +35,8 @@ const IMPORT_ZONES = [
 	...downwardOnly('app', [['screens', 'auth', 'ui'], ['hooks'], ['store'], ['api'], ['device', 'helpers']]),
 	...downwardOnly('server', SERVER_LAYERS),
 	{ target: 'server/operators', from: 'server', except: ['./operators'] },
-	{ target: 'server/!(cli).js', from: 'server/demo/**' },
+	{ target: ['server/!(cli).js', 'server/!(demo|trials)/**'], from: 'server/demo/**' },
+	{ target: 'server/!(demo)/!(routes|*Routes).js', from: 'server/*/@(routes|*Routes).js' },
 ]
 
 const missingOnHermes = 'Hermes does not have it, though Node and Chromium do.'
@@ -102,6 +103,10 @@ export default [
 		files: ['rules/**'],
 		ignores: TESTS,
 		rules: {
+			'no-restricted-imports': [
+				'error',
+				{ patterns: [{ regex: '^(?!\\.|joi$|@?date-fns)', message: 'Rules do no I/O, and run on a phone too.' }] },
+			],
 			'no-restricted-syntax': [
 				'error',
 				{
