@@ -33,6 +33,49 @@ describe('the catalogue in the console', () => {
 		assert.equal(await staff.field('Available stock').inputValue(), '13')
 	})
 
+	const saveAndLoseReply = async (staff) => {
+		await staff.page.route('**/staff/**', async (route) => {
+			if (route.request().method() === 'GET') return route.continue()
+			await route.fetch()
+			return route.abort()
+		})
+		await staff.press('Save')
+		await staff.see('The shop did not answer')
+		await staff.page.unrouteAll({ behavior: 'wait' })
+	}
+
+	test('a stock save whose reply is lost counts once, whether or not the form is edited before the next', async (t) => {
+		const [product, buyer] = [await shop.addProduct({ stock: 10 }), await shop.signIn()]
+		const staff = await suite.signedIn(t, `/products/${product.id}`)
+		await staff.fill({ 'Available stock': '15' })
+		await saveAndLoseReply(staff)
+		await buyer.order(product)
+		await save(staff)
+		assert.equal((await read(`products/${product.id}`)).stock, 14)
+
+		const again = await suite.signedIn(t, `/products/${product.id}`)
+		await again.fill({ 'Available stock': '20' })
+		await saveAndLoseReply(again)
+		await buyer.order(product)
+		await again.fill({ Name: 'Corrigé', 'Available stock': '21' })
+		await save(again)
+		const saved = await read(`products/${product.id}`)
+		assert.deepEqual([saved.name, saved.stock], ['Corrigé', 20])
+	})
+
+	test('a new record whose reply is lost is added once, with the correction typed since', async (t) => {
+		const staff = await suite.signedIn(t, '/offers/create')
+		await staff.fill({ Title: 'Rentré' })
+		await saveAndLoseReply(staff)
+		await staff.fill({ Title: 'Rentrée' })
+		await save(staff)
+		const titles = (await read('offers')).items.map(({ title }) => title)
+		assert.deepEqual(
+			titles.filter((title) => title.startsWith('Rentr')),
+			['Rentrée'],
+		)
+	})
+
 	test('a refused save says why and keeps what was typed', async (t) => {
 		const product = await shop.addProduct({ stock: 1 })
 		const staff = await suite.signedIn(t, `/products/${product.id}`)

@@ -5,6 +5,7 @@ import { after, before, describe, test } from 'node:test'
 import { HOUR, MINUTE } from '#rules'
 import { ok } from '../server/testing/driver.js'
 import { startConsoleSuite } from './testing/consoleSuite.js'
+import { addMember, MEMBER } from './testing/staff.js'
 
 const ORANGE = { operator: 'orange', walletNumber: '0700000003' }
 
@@ -36,6 +37,7 @@ describe('money in the console', () => {
 		const { order, read } = await queuedRefund()
 		const staff = await suite.signedIn(t, '/refunds')
 		await staff.see(order.payments[0].providerRef, staff.row(order.ref))
+		await staff.press('Take this refund', staff.row(order.ref))
 		await staff.press('Record transfer', staff.row(order.ref))
 		await staff.press('Mark as sent')
 		await staff.see(/required/, staff.page.getByRole('dialog'))
@@ -48,11 +50,34 @@ describe('money in the console', () => {
 		await staff.see('MP270106.0915.A1', staff.row(order.ref))
 	})
 
+	test('a refund that a colleague has cannot be taken by chance, only taken over or given back', async (t) => {
+		const [{ order }] = [await queuedRefund(), await addMember(shop)]
+		const [first, second] = [
+			await suite.signedIn(t, '/refunds'),
+			await suite.signedIn(t, '/refunds', { member: MEMBER }),
+		]
+		await second.button('Take this refund', second.row(order.ref)).waitFor()
+		await first.press('Take this refund', first.row(order.ref))
+		await first.see('Yours to pay', first.row(order.ref))
+
+		await second.press('Take this refund', second.row(order.ref))
+		await second.see('demo has taken this refund')
+		await second.see('demo has it', second.row(order.ref))
+		assert.equal(await second.button('Record transfer').count(), 0)
+		await second.press('Take over')
+		await second.see('may have sent the money', second.page.getByRole('dialog'))
+		await second.press('Yes, take it over')
+		await second.press('Give back')
+		await second.press('I have sent nothing')
+		await second.button('Take this refund', second.row(order.ref)).waitFor()
+	})
+
 	test('an unconfirmed refund warns that it may have gone, in the list and in its form', async (t) => {
 		const { order } = await queuedRefund()
 		await shop.db.updateTable('refunds').set({ queueReason: 'unconfirmed' }).where('orderId', '=', order.id).execute()
 		const staff = await suite.signedIn(t, '/refunds')
 		await staff.see('May already have gone', staff.row(order.ref))
+		await staff.press('Take this refund', staff.row(order.ref))
 		await staff.press('Record transfer', staff.row(order.ref))
 		await staff.see('refunded twice', staff.page.getByRole('dialog'))
 	})

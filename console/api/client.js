@@ -27,7 +27,7 @@ const addressOf = (path, query = {}) => {
 }
 
 /** Calls the shop and gives what `read` makes of the reply. A failure is an error whose message is ready to show. */
-export const callShop = async (method, path, { query, body, read = (response) => response.json() } = {}) => {
+export const callShop = async (method, path, { query, body, key, read = (response) => response.json() } = {}) => {
 	const isJson = body !== undefined && !(body instanceof FormData)
 	const token = session.read()?.token
 	const fail = (status) => Promise.reject(unanswered(method, status))
@@ -38,6 +38,7 @@ export const callShop = async (method, path, { query, body, read = (response) =>
 		headers: {
 			'accept-language': i18nProvider.getLocale(),
 			...(isJson && { 'content-type': 'application/json' }),
+			...(key && { 'idempotency-key': key }),
 			...(token && { authorization: `Bearer ${token}` }),
 		},
 	}).catch(() => fail(0))

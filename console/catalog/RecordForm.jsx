@@ -5,16 +5,18 @@ import { useState } from 'react'
 import { Form, SaveButton, Title, useNotify, useRedirect, useResourceContext } from 'react-admin'
 import { Link, useParams } from 'react-router'
 import { shopNow } from '../api/client.js'
-import { useReading, useShop } from '../api/hooks.js'
+import { useReading } from '../api/hooks.js'
 import { useWords } from '../locales/useWords.js'
 import { Loaded } from '../ui/Loaded.jsx'
-import { changesOf, readForm, typedOf } from './forms.js'
+import { readForm, typedOf } from './forms.js'
+import { useSave } from './useSave.js'
 
 const OpenForm = ({ form, record, children }) => {
 	const { t, language } = useWords()
-	const [resource, call, notify, redirect] = [useResourceContext(), useShop(), useNotify(), useRedirect()]
+	const [resource, notify, redirect] = [useResourceContext(), useNotify(), useRedirect()]
 	// Held for the life of the form: a refresh must neither wipe what is typed nor move the stock that was seen.
 	const [opened] = useState(record)
+	const send = useSave(form, opened)
 	const [failure, setFailure] = useState(null)
 	const isUploading = useIsMutating({ mutationKey: ['upload'] }) > 0
 
@@ -28,9 +30,7 @@ const OpenForm = ({ form, record, children }) => {
 	const save = async (typed) => {
 		setFailure(null)
 		try {
-			await (opened.id
-				? call('PATCH', `/staff/${resource}/${opened.id}`, { body: changesOf(form, opened, typed, language) })
-				: call('POST', `/staff/${resource}`, { body: readForm(form, typed).value }))
+			await send(typed)
 		} catch (error) {
 			setFailure(error.message)
 			// Tells the form that it is still unsaved, so leaving it asks first.

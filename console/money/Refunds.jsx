@@ -2,7 +2,7 @@ import { Alert } from '@mui/material'
 import { useWords } from '../locales/useWords.js'
 import { Aside } from '../ui/Hint.jsx'
 import { ScopedList } from '../ui/ScopedList.jsx'
-import { RecordTransfer } from './RecordTransfer.jsx'
+import { RefundActions } from './RefundActions.jsx'
 import { Owner, Reference, Source } from './Source.jsx'
 
 const Why = ({ reason, status, queueReason }) => {
@@ -37,7 +37,7 @@ export const Refunds = () => {
 		source: (refund) => <Source {...refund} reference={refund.transactionId ?? refund.paymentId} />,
 		amount: ({ amount, currency }) => <strong>{money(amount, currency)}</strong>,
 		reason: (refund) => <Why {...refund} />,
-		action: scope === 'queued' && ((refund) => <RecordTransfer refund={refund} />),
+		action: scope === 'queued' && ((refund) => <RefundActions refund={refund} />),
 		sentOn: scope === 'sent' && transfer,
 	})
 	return <ScopedList scopes={['queued', 'automatic', 'sent']} columnsOf={columnsOf} />

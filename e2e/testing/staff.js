@@ -47,11 +47,11 @@ export const staffOn = (page, url) => {
 	}
 }
 
-/** The console in a browser of its own, signed in with a token, in English unless told otherwise. */
-export const openConsole = async (browser, shop, { language = 'en', ...options } = {}) => {
-	const { token } = await shop.post('/demo/staff-session')
+/** The console in a browser of its own, signed in with a token, as the demo's account and in English unless told otherwise. */
+export const openConsole = async (browser, shop, { language = 'en', member, ...options } = {}) => {
+	const { token, username } = await (member ? shop.post('/staff/session', member) : shop.post('/demo/staff-session'))
 	const localStorage = [
-		{ name: 'staff-session', value: JSON.stringify({ token, username: 'demo' }) },
+		{ name: 'staff-session', value: JSON.stringify({ token, username }) },
 		{ name: 'RaStore.locale', value: JSON.stringify(language) },
 	]
 	const storageState = { cookies: [], origins: [{ origin: shop.url, localStorage }] }

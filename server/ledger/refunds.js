@@ -34,14 +34,13 @@ export const refundApplied = async (tx, orderId) => {
 	for (const entry of entries) await oweRefund(tx, 'cancelled', entry.amount, entry)
 }
 
-/** Books a refund as sent and tells the buyer. Gives undefined if it was not owed, or not in the queue when asked. */
-export const markRefundSent = async (tx, id, { transferId = null, onlyIfQueued = false }) => {
+/** Books a refund as sent and tells the buyer. Gives undefined if it was not owed. */
+export const markRefundSent = async (tx, id, { transferId = null }) => {
 	const refund = await tx.db
 		.updateTable('refunds')
 		.set({ status: 'sent', sentAt: tx.now, transferId, nextTryAt: null })
 		.where('id', '=', id)
 		.where('status', '=', 'owed')
-		.$if(onlyIfQueued, (query) => query.where('queueReason', 'is not', null))
 		.returningAll()
 		.executeTakeFirst()
 	if (!refund) return undefined

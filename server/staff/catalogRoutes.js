@@ -16,7 +16,18 @@ import { addProduct, changeProduct } from '../catalog/saveProduct.js'
 import { categoryShape, offerShape, productShape } from '../catalog/shapes.js'
 import { pageOf, wholeList } from '../db/paging.js'
 import { Refusal } from '../http/refusal.js'
-import { cursorQuery, describe, extend, moment, orNull, page, record, text, whole } from '../http/shapes.js'
+import {
+	cursorQuery,
+	describe,
+	extend,
+	idempotentHeaders,
+	moment,
+	orNull,
+	page,
+	record,
+	text,
+	whole,
+} from '../http/shapes.js'
 import { logAction, logged } from './auditLog.js'
 
 const MAX_UPLOAD_BYTES = 20 * 1024 * 1024
@@ -61,23 +72,24 @@ const resourceRoutes = (
 	name,
 	{ path, shape, schemas, view = (row) => row, list, find, add, change, remove },
 ) => {
-	const changing = (verb, write) =>
-		logged(shop, `${name}.${verb}`, async (tx, request) => view(await write(tx, request)))
+	const read = async (db, id) => view(await find(db, id))
+	const changing = (verb, write, options) =>
+		logged(shop, `${name}.${verb}`, async (tx, request) => view(await write(tx, request)), options)
 
 	app.get(path, describe(`List: ${name}`, page(shape), { querystring: schemas.list }), async ({ query }) => {
 		const { items, next } = await list(shop.db, query)
 		return { items: items.map(view), next }
 	})
-	app.get(`${path}/:id`, describe(`Read: ${name}`, shape), async ({ params }) => view(await find(shop.db, params.id)))
+	app.get(`${path}/:id`, describe(`Read: ${name}`, shape), ({ params }) => read(shop.db, params.id))
 	app.post(
 		path,
-		describe(`Add: ${name}`, shape, { body: schemas.whole, status: 201 }),
-		changing('add', (tx, { body }) => add(tx, body)),
+		describe(`Add: ${name}`, shape, { body: schemas.whole, headers: idempotentHeaders, status: 201 }),
+		changing('add', (tx, { body }) => add(tx, body), { readAgain: read }),
 	)
 	app.patch(
 		`${path}/:id`,
-		describe(`Edit: ${name}`, shape, { body: schemas.change }),
-		changing('change', (tx, { params, body }) => change(tx, params.id, body)),
+		describe(`Edit: ${name}`, shape, { body: schemas.change, headers: idempotentHeaders }),
+		changing('change', (tx, { params, body }) => change(tx, params.id, body), { readAgain: read }),
 	)
 	if (!remove) return
 	app.delete(

@@ -9,7 +9,9 @@ import { BUYER_COLUMNS, buyerOf, buyerShape } from './buyers.js'
 
 const owner = { orderId: orNull(text), orderRef: orNull(text), buyer: orNull(buyerShape) }
 
-export const staffRefundShape = extend(refundShape, {
+export const takenRefundShape = extend(refundShape, { takenBy: orNull(text), takenAt: orNull(moment) })
+
+export const staffRefundShape = extend(takenRefundShape, {
 	...owner,
 	operator: text,
 	currency: text,

@@ -1,11 +1,10 @@
 import Joi from 'joi'
 import { dayOf, parsedBy, textField, timeOf } from '#rules'
-import { asId } from '../db/values.js'
 import { found, Refusal } from '../http/refusal.js'
 import { languageOf } from '../http/request.js'
 import { cursorQuery, describe, page } from '../http/shapes.js'
 import { refundHold } from '../ledger/holds.js'
-import { markRefundSent, refundShape } from '../ledger/refunds.js'
+import { refundShape } from '../ledger/refunds.js'
 import { paymentShape, paymentView } from '../orders/views.js'
 import { askAbout } from '../payments/reconcile.js'
 import { paymentQuery } from '../payments/store.js'
@@ -19,7 +18,9 @@ import {
 	REFUND_SCOPE_NAMES,
 	staffPaymentShape,
 	staffRefundShape,
+	takenRefundShape,
 } from './moneyLists.js'
+import { giveRefundBack, recordTransfer, takeRefund } from './refundQueue.js'
 
 const scoped = (scopes) => ({
 	querystring: cursorQuery.keys({
@@ -36,14 +37,7 @@ const rangeQuery = Joi.object({ from: Joi.string().required(), to: Joi.string().
 	parsedBy(parseRange),
 )
 const transferSchema = Joi.object({ transferId: textField(100).required() })
-
-const recordTransfer = async (tx, { params, body }) => {
-	const id = asId(params.id)
-	const refund = await markRefundSent(tx, id, { transferId: body.transferId, onlyIfQueued: true })
-	if (refund) return refund
-	found(await tx.db.selectFrom('refunds').select('id').where('id', '=', id).executeTakeFirst(), 'refund')
-	throw new Refusal(409, 'refund_not_queued')
-}
+const takingSchema = Joi.object({ from: textField(64) })
 
 const askAgain = async (shop, { params, staff }) => {
 	const read = async () => found(await paymentQuery(shop.db, params.id).executeTakeFirst(), 'payment')
@@ -65,9 +59,25 @@ export const moneyRoutes = async (app, { shop }) => {
 	)
 
 	app.post(
+		'/refunds/:id/take',
+		describe('Take a refund before paying it by hand', takenRefundShape, { body: takingSchema }),
+		logged(shop, 'refund.take', (tx, { params, staff, body }) => takeRefund(tx, params.id, staff.username, body.from)),
+	)
+
+	app.post(
+		'/refunds/:id/give-back',
+		describe('Give back a refund, unpaid', takenRefundShape),
+		logged(shop, 'refund.giveBack', (tx, { params, staff }) => giveRefundBack(tx, params.id, staff.username), {
+			details: {},
+		}),
+	)
+
+	app.post(
 		'/refunds/:id/sent',
 		describe('Record a refund sent by hand', refundShape, { body: transferSchema }),
-		logged(shop, 'refund.sent', recordTransfer),
+		logged(shop, 'refund.sent', (tx, { params, staff, body }) =>
+			recordTransfer(tx, params.id, staff.username, body.transferId),
+		),
 	)
 
 	app.get(

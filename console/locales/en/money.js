@@ -2,7 +2,7 @@ export default {
 	refunds: {
 		queued: {
 			tab: 'To send by hand',
-			hint: 'Find the payer by the transaction in the operator’s portal, or agree a wallet with the buyer. Send the money, then record the transfer here.',
+			hint: 'Take a refund before you pay it, so that nobody else does. Find the payer by the transaction in the operator’s portal, or agree a wallet with the buyer. Send the money, then record the transfer here.',
 			empty: 'No refunds to send.',
 		},
 		automatic: {
@@ -16,6 +16,23 @@ export default {
 			unsupported: 'The operator cannot return this automatically.',
 			refused: 'The operator refused to return it.',
 			unconfirmed: 'May already have gone. Check the portal before paying.',
+		},
+		mine: 'Yours to pay',
+		theirs: '%{name} has it. Do not pay it.',
+		take: { action: 'Take this refund', done: 'The refund is yours. Send the money, then record the transfer.' },
+		giveBack: {
+			action: 'Give back',
+			title: 'Give this refund back?',
+			text: 'Only if you have sent nothing: a colleague will pay it.',
+			confirm: 'I have sent nothing',
+			done: 'Anyone can now take the refund.',
+		},
+		takeOver: {
+			action: 'Take over',
+			title: 'Take this refund from %{name}?',
+			text: '%{name} may have sent the money without recording it yet. Ask them, or check the wallet that they pay from, before you send any. Otherwise the buyer could be refunded twice.',
+			confirm: 'Yes, take it over',
+			done: 'The refund is yours. Pay it only if it has not gone.',
 		},
 		record: {
 			action: 'Record transfer',

@@ -13,7 +13,7 @@ export default {
 		staff: { signIn: 'Signed in', add: 'Account added', reset: 'Password reset', disable: 'Account disabled' },
 		order: { status: 'Order status changed', writeOff: 'Balance written off' },
 		payment: { ask: 'Operator asked again' },
-		refund: { sent: 'Transfer recorded' },
+		refund: { take: 'Refund taken', giveBack: 'Refund given back', sent: 'Transfer recorded' },
 		hold: { refund: 'Held money refunded' },
 		product: { add: 'Product added', change: 'Product changed' },
 		category: { add: 'Category added', change: 'Category changed', remove: 'Category deleted' },

@@ -2,7 +2,7 @@ export default {
 	refunds: {
 		queued: {
 			tab: 'À envoyer à la main',
-			hint: 'Retrouvez le payeur par la transaction dans le portail de l’opérateur, ou convenez d’un portefeuille avec le client. Envoyez l’argent, puis notez le transfert ici.',
+			hint: 'Prenez un remboursement en charge avant de le payer, pour que personne d’autre ne le paie. Retrouvez le payeur par la transaction dans le portail de l’opérateur, ou convenez d’un portefeuille avec le client. Envoyez l’argent, puis notez le transfert ici.',
 			empty: 'Aucun remboursement à envoyer.',
 		},
 		automatic: {
@@ -20,6 +20,26 @@ export default {
 			unsupported: 'L’opérateur ne peut pas le renvoyer automatiquement.',
 			refused: 'L’opérateur a refusé de le renvoyer.',
 			unconfirmed: 'Peut-être déjà parti. Vérifiez le portail avant de payer.',
+		},
+		mine: 'À vous de le payer',
+		theirs: '%{name} s’en charge. Ne le payez pas.',
+		take: {
+			action: 'Prendre en charge',
+			done: 'Ce remboursement est à vous. Envoyez l’argent, puis notez le transfert.',
+		},
+		giveBack: {
+			action: 'Libérer',
+			title: 'Libérer ce remboursement ?',
+			text: 'Seulement si vous n’avez rien envoyé : quelqu’un d’autre le paiera.',
+			confirm: 'Je n’ai rien envoyé',
+			done: 'Le remboursement est de nouveau à prendre.',
+		},
+		takeOver: {
+			action: 'Reprendre',
+			title: 'Reprendre ce remboursement à %{name} ?',
+			text: '%{name} a peut-être envoyé l’argent sans l’avoir encore noté. Demandez-lui, ou vérifiez le portefeuille qui sert à payer, avant tout envoi. Sinon, le client pourrait être remboursé deux fois.',
+			confirm: 'Oui, le reprendre',
+			done: 'Ce remboursement est à vous. Ne le payez que s’il n’est pas parti.',
 		},
 		record: {
 			action: 'Noter le transfert',

@@ -13,7 +13,7 @@ export default {
 		staff: { signIn: 'Connexion', add: 'Compte créé', reset: 'Mot de passe changé', disable: 'Compte désactivé' },
 		order: { status: 'Statut de commande changé', writeOff: 'Reste abandonné' },
 		payment: { ask: 'Opérateur interrogé' },
-		refund: { sent: 'Transfert noté' },
+		refund: { take: 'Remboursement pris en charge', giveBack: 'Remboursement libéré', sent: 'Transfert noté' },
 		hold: { refund: 'Somme retenue remboursée' },
 		product: { add: 'Produit ajouté', change: 'Produit modifié' },
 		category: { add: 'Catégorie ajoutée', change: 'Catégorie modifiée', remove: 'Catégorie supprimée' },

@@ -42,6 +42,8 @@ export default {
 	order_search: 'Search by an order’s reference, like CMD-7K4M2X, or by the buyer’s phone number.',
 	cannot_write_off: `Only a balance under ${money(LIMITS.minPayment)} on a confirmed order can be written off.`,
 	refund_not_queued: 'This refund is already sent, or the shop is sending it automatically.',
+	refund_taken: ({ takenBy }) =>
+		`${takenBy} has taken this refund, so do not pay it. If you already have, tell them at once, then take it over.`,
 	hold_settled: 'This money is no longer held.',
 	stock_reserved: ({ stock }) => `Orders have reserved stock meanwhile: only ${stock} can be taken out.`,
 	category_in_use: 'This category still has products. Move them first.',

@@ -58,6 +58,8 @@ export default {
 	order_search: 'Cherchez par référence de commande, comme CMD-7K4M2X, ou par numéro de téléphone.',
 	cannot_write_off: `Seul un reste de moins de ${money(LIMITS.minPayment)} sur une commande confirmée peut être abandonné.`,
 	refund_not_queued: 'Ce remboursement est déjà envoyé, ou la boutique l’envoie automatiquement.',
+	refund_taken: ({ takenBy }) =>
+		`${takenBy} se charge de ce remboursement : ne le payez pas. Si c’est déjà fait, prévenez cette personne tout de suite, puis reprenez-le.`,
 	hold_settled: 'Cette somme n’est plus retenue.',
 	stock_reserved: ({ stock }) => `Des commandes ont réservé du stock entre-temps : on ne peut en retirer que ${stock}.`,
 	category_in_use: 'Cette catégorie contient encore des produits. Déplacez-les d’abord.',

@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict'
+import { after, test } from 'node:test'
+import { MINUTE } from '#rules'
+import { ok } from '../testing/driver.js'
+import { refused, startTestShop } from '../testing/testShop.js'
+import { addStaff, changeStaff, openStaffSession } from './accounts.js'
+
+const shop = await startTestShop()
+after(shop.stop)
+const staff = await shop.staff()
+
+const TRANSFER = { transferId: 'MP2701.A1' }
+
+const member = async (username) => {
+	await addStaff(shop.parts, username, null)
+	const { token } = await openStaffSession(shop.parts, username)
+	return (move, { id }, body) => shop.call('POST', `/staff/refunds/${id}/${move}`, { token, body })
+}
+const [caisse, depot] = [await member('caisse'), await member('depot')]
+
+const owedRefund = async (wallet) => {
+	const order = await (await shop.signIn()).buy(await shop.addProduct(), {}, wallet)
+	return (await shop.setStatus(order.id, 'cancelled')).refunds[0]
+}
+const queuedRefund = async () => {
+	const refund = await owedRefund({ operator: 'orange', walletNumber: '0700000003' })
+	await shop.skip(MINUTE)
+	return refund
+}
+const holderOf = async (refund) => (await staff.get('/staff/refunds')).items.find(({ id }) => id === refund.id).takenBy
+
+test('of two who take a refund at once, one gets it and the other is told who', async () => {
+	const refund = await queuedRefund()
+	const replies = await Promise.all([caisse('take', refund), depot('take', refund)])
+	const [won, lost] = replies.sort((a, b) => a.status - b.status)
+	const { takenBy } = await refused(lost, 409, 'refund_taken')
+	assert.deepEqual([won.body.takenBy, await holderOf(refund)], [takenBy, takenBy])
+})
+
+test('only the one who has a refund records it or gives it back, and a repeat changes nothing', async () => {
+	const refund = await queuedRefund()
+	const taken = await ok(caisse('take', refund))
+	await shop.skip(MINUTE)
+	assert.deepEqual(await ok(caisse('take', refund)), taken)
+	await refused(depot('sent', refund, TRANSFER), 409, 'refund_taken')
+	await refused(depot('give-back', refund), 409, 'refund_taken')
+	for (let tries = 0; tries < 2; tries++) await ok(caisse('give-back', refund))
+	assert.equal(await holderOf(refund), null)
+	await ok(depot('take', refund))
+	assert.equal((await ok(depot('sent', refund, TRANSFER))).status, 'sent')
+	for (const move of ['take', 'give-back', 'sent'])
+		await refused(depot(move, refund, TRANSFER), 409, 'refund_not_queued')
+})
+
+test('a refund is taken over by naming who has it, even a disabled account, and the log says so', async () => {
+	const [refund, absent] = [await queuedRefund(), await member('absent')]
+	await ok(absent('take', refund))
+	await changeStaff(shop.parts, 'absent', { disabledAt: new Date() })
+	await ok(caisse('take', refund, { from: 'absent' }))
+	assert.equal((await refused(depot('take', refund, { from: 'absent' }), 409, 'refund_taken')).takenBy, 'caisse')
+	await ok(caisse('give-back', refund))
+	const { items } = await staff.get('/staff/audit-log')
+	assert.deepEqual(
+		items.filter(({ target }) => target === refund.id).map(({ author, action, details }) => [author, action, details]),
+		[
+			['caisse', 'refund.giveBack', {}],
+			['caisse', 'refund.take', { from: 'absent' }],
+			['absent', 'refund.take', {}],
+		],
+	)
+})
+
+test('a refund that nobody took can be recorded, and one that the shop is sending cannot be taken', async () => {
+	assert.equal((await ok(depot('sent', await queuedRefund(), TRANSFER))).status, 'sent')
+	await refused(depot('take', await owedRefund()), 409, 'refund_not_queued')
+	await refused(depot('take', { id: 'none' }), 404, 'not_found')
+})
