@@ -10,10 +10,10 @@ const eslint = new ESLint({ cwd: import.meta.dirname })
 const LAYERS = {
 	'the server': [
 		['server/demo/shop.js'],
-		['server/staff/routes.js', 'server/jobs/schedule.js', 'server/accounts/routes.js'],
-		['server/payments/routes.js'],
-		['server/orders/routes.js'],
-		['server/ledger/audit.js', 'server/catalog/routes.js', 'server/notifications/routes.js', 'server/chat/routes.js'],
+		['server/staff/accounts.js', 'server/jobs/schedule.js', 'server/accounts/signIn.js'],
+		['server/payments/reports.js'],
+		['server/orders/place.js'],
+		['server/ledger/audit.js', 'server/catalog/offers.js', 'server/notifications/notify.js', 'server/chat/messages.js'],
 		['server/db/migrate.js', 'server/http/refusal.js'],
 	],
 	'the app’s views': [['app/screens/home/Home.jsx'], ['app/ui/atoms/Button.jsx'], ['app/theme/tokens.js']],
