@@ -1,3 +1,5 @@
+import { PALETTE } from '@installment-shopping/rules'
+
 /** Gaps and paddings. */
 export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 }
 
@@ -27,34 +29,8 @@ export const TYPE = {
 	caption: type('regular', 12, 16),
 }
 
-const BRAND = { primary: '#6759EF', onPrimary: '#FFFFFF' }
-
-/** Each text colour holds 4.5:1 on the background and on a surface. */
+/** The shop's colours. A card has a hairline only in the light theme. */
 export const COLORS = {
-	dark: {
-		...BRAND,
-		background: '#0E0E1C',
-		surface: '#1E2039',
-		border: '#1E2039',
-		track: '#35375A',
-		text: '#F7F7F7',
-		muted: '#9DA3B4',
-		accent: '#A79FFF',
-		success: '#7BFFB1',
-		warning: '#FF9F43',
-		danger: '#FF7A8A',
-	},
-	light: {
-		...BRAND,
-		background: '#FFFFFF',
-		surface: '#F0F1F7',
-		border: '#D5D8E3',
-		track: '#D5D8E3',
-		text: '#1A1A1A',
-		muted: '#5B6270',
-		accent: '#5546DB',
-		success: '#136F35',
-		warning: '#9A4A00',
-		danger: '#C01C33',
-	},
+	dark: { ...PALETTE.dark, border: PALETTE.dark.surface },
+	light: { ...PALETTE.light, border: PALETTE.light.track },
 }

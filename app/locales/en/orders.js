@@ -1,3 +1,5 @@
+import { STATUS_LABELS } from '@installment-shopping/rules'
+
 export default {
 	scopes: { current: 'Current', history: 'History' },
 	empty: 'No orders yet',
@@ -7,19 +9,12 @@ export default {
 	},
 	browse: 'See the products',
 
-	status: {
-		awaiting_payment: 'Awaiting payment',
-		confirmed: 'Confirmed',
-		preparing: 'Preparing',
-		out_for_delivery: 'Out for delivery',
-		delivered: 'Delivered',
-		cancelled: 'Cancelled',
-	},
+	status: STATUS_LABELS.en.order,
 	steps: { confirmed: 'Confirmed', preparing: 'Preparing', out_for_delivery: 'On its way', delivered: 'Delivered' },
 	stepDone: '{{title}}: reached',
 	stepAhead: '{{title}}: not yet',
-	credit: { active: 'Up to date', late: 'Late', completed: 'Completed' },
-	installment: { upcoming: 'Upcoming', due: 'Due', partial: 'Partial', paid: 'Paid', late: 'Late' },
+	credit: STATUS_LABELS.en.credit,
+	installment: STATUS_LABELS.en.installment,
 
 	total: 'Total',
 	toPay: 'To pay',

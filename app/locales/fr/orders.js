@@ -1,3 +1,5 @@
+import { STATUS_LABELS } from '@installment-shopping/rules'
+
 export default {
 	scopes: { current: 'En cours', history: 'Historique' },
 	empty: 'Aucune commande pour le moment',
@@ -7,19 +9,12 @@ export default {
 	},
 	browse: 'Voir les produits',
 
-	status: {
-		awaiting_payment: 'En attente de paiement',
-		confirmed: 'Confirmée',
-		preparing: 'En préparation',
-		out_for_delivery: 'En livraison',
-		delivered: 'Livrée',
-		cancelled: 'Annulée',
-	},
+	status: STATUS_LABELS.fr.order,
 	steps: { confirmed: 'Confirmée', preparing: 'Préparation', out_for_delivery: 'En route', delivered: 'Livrée' },
 	stepDone: '{{title}} : étape atteinte',
 	stepAhead: '{{title}} : pas encore',
-	credit: { active: 'À jour', late: 'En retard', completed: 'Soldé' },
-	installment: { upcoming: 'À venir', due: 'À payer', partial: 'Partiel', paid: 'Payé', late: 'En retard' },
+	credit: STATUS_LABELS.fr.credit,
+	installment: STATUS_LABELS.fr.installment,
 
 	total: 'Total',
 	toPay: 'À payer',
