@@ -18,8 +18,7 @@ export const createClient = ({ getToken, getLanguage, onReply, onSilence, onUnau
 		return { error: { code } }
 	}
 
-	return async ({ headers, ...request }) => {
-		const token = getToken()
+	return async ({ headers, token = getToken(), ...request }) => {
 		const reply = await http({
 			...request,
 			baseURL: config.shopUrl,

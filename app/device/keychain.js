@@ -1,13 +1,13 @@
 import { ACCESSIBLE, getGenericPassword, resetGenericPassword, setGenericPassword } from 'react-native-keychain'
 
-const ENTRY = { service: 'ci.petitapetit.shop.session' }
+const entryOf = (name) => ({ service: `ci.petitapetit.shop.${name}` })
 
-/** The session token, or null. */
-export const readToken = async () => (await getGenericPassword(ENTRY))?.password ?? null
+/** The text kept under a name, or null. */
+export const readSecret = async (name) => (await getGenericPassword(entryOf(name)))?.password ?? null
 
-/** Keeps the token on this device only, out of backups. */
-export const saveToken = (token) =>
-	setGenericPassword('session', token, { ...ENTRY, accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY })
+/** Keeps a text on this device only, out of backups. */
+export const saveSecret = (name, text) =>
+	setGenericPassword(name, text, { ...entryOf(name), accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY })
 
-/** Forgets the token. */
-export const clearToken = () => resetGenericPassword(ENTRY)
+/** Forgets it. */
+export const clearSecret = (name) => resetGenericPassword(entryOf(name))

@@ -1,8 +1,8 @@
 // A browser has no secure store. The web build is for the demo and tests.
-const KEY = 'session-token'
+const keyOf = (name) => `${name}-token`
 
-export const readToken = async () => localStorage.getItem(KEY)
+export const readSecret = async (name) => localStorage.getItem(keyOf(name))
 
-export const saveToken = async (token) => localStorage.setItem(KEY, token)
+export const saveSecret = async (name, text) => localStorage.setItem(keyOf(name), text)
 
-export const clearToken = async () => localStorage.removeItem(KEY)
+export const clearSecret = async (name) => localStorage.removeItem(keyOf(name))

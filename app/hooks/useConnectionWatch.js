@@ -5,11 +5,15 @@ import { shopApi } from '../api/shopApi'
 import config from '../config'
 import { watchNetwork } from '../device/network'
 import { probeServer, wentOffline } from '../store/connection'
+import { revokeSessions } from '../store/revocation'
 import { useIsOnline } from './useIsOnline'
 
 const { onFocus, onFocusLost } = shopApi.internalActions
 
-/** Keeps the online state true to life, and refreshes what is on show when the buyer returns to the app. */
+/**
+ * Keeps the online state true to life, refreshes what is on show when the buyer returns to the app, and finishes a
+ * sign-out that the server has not heard of.
+ */
 export const useConnectionWatch = () => {
 	const dispatch = useDispatch()
 	const isOnline = useIsOnline()
@@ -22,6 +26,10 @@ export const useConnectionWatch = () => {
 		)
 		return () => listener.remove()
 	}, [dispatch])
+
+	useEffect(() => {
+		if (isOnline) dispatch(revokeSessions())
+	}, [dispatch, isOnline])
 
 	useEffect(() => {
 		if (isOnline) return undefined

@@ -1,8 +1,11 @@
 import { createSlice } from '@reduxjs/toolkit'
 import { shopApi } from '../api/shopApi'
 import { clearAlerts } from '../device/alerts'
-import { clearToken, readToken, saveToken } from '../device/keychain'
+import { clearSecret, readSecret, saveSecret } from '../device/keychain'
 import { inTurn } from '../helpers/inTurn'
+import { keepToRevoke, revokeSessions } from './revocation'
+
+const SECRET = 'session'
 
 const session = createSlice({
 	name: 'session',
@@ -22,7 +25,7 @@ export default session.reducer
 export const startSession =
 	({ token, user }) =>
 	async (dispatch) => {
-		await saveToken(token)
+		await saveSecret(SECRET, token)
 		dispatch(sessionStarted({ token, user }))
 	}
 
@@ -31,16 +34,15 @@ export const endSession = () => async (dispatch) => {
 	dispatch(sessionEnded())
 	dispatch(shopApi.util.resetApiState())
 	inTurn(clearAlerts)
-	await clearToken()
+	await clearSecret(SECRET)
 }
 
-/** Tells the server too, without waiting for it, so that signing out works offline. */
-export const signOut =
-	() =>
-	(dispatch, getState, { send }) => {
-		send({ method: 'POST', url: '/auth/logout', data: {} })
-		return dispatch(endSession())
-	}
+/** Forgets the buyer at once, even offline, and ends their session on the server as soon as it is in reach. */
+export const signOut = () => async (dispatch, getState) => {
+	const token = selectToken(getState())
+	await Promise.all([token && keepToRevoke(token), dispatch(endSession())])
+	await dispatch(revokeSessions())
+}
 
 /**
  * Deletes the account and forgets the buyer, or gives the call's error. It is not an endpoint, because the server may
@@ -56,7 +58,7 @@ export const deleteAccount =
 
 /** Resumes only a whole session: iOS keeps the keychain of an uninstalled app, and Android can lose its key. */
 export const restoreSession = () => async (dispatch, getState) => {
-	const token = await readToken().catch(() => null)
+	const token = await readSecret(SECRET).catch(() => null)
 	const { user } = getState()
 	return dispatch(token && user ? sessionStarted({ token, user }) : endSession())
 }

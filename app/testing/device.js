@@ -12,16 +12,7 @@ jest.mock('react-native-geolocation-service', () => ({
 	getCurrentPosition: jest.fn(),
 }))
 jest.mock('../device/language', () => ({ deviceLanguage: jest.fn(() => 'en') }))
-
-jest.mock('react-native-keychain', () => {
-	const entries = new Map()
-	return {
-		ACCESSIBLE: {},
-		getGenericPassword: async ({ service }) => entries.get(service) ?? false,
-		setGenericPassword: async (username, password, { service }) => entries.set(service, { username, password }),
-		resetGenericPassword: async ({ service }) => entries.delete(service),
-	}
-})
+jest.mock('react-native-keychain', () => require('./keychain').nativeKeychain)
 
 // Notifee's own JavaScript runs, with its checks of each call, over a stand-in for the system's tray.
 require('react-native').NativeModules.NotifeeApiModule = require('./tray').nativeNotifee

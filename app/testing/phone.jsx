@@ -6,10 +6,10 @@ import { toast } from 'sonner-native'
 import { shopApi } from '../api/shopApi'
 import App from '../App'
 import { watchAlertTaps } from '../device/alerts'
-import { clearToken } from '../device/keychain'
 import { inTurn } from '../helpers/inTurn'
 import { createStore } from '../store'
 import { selectIsRestored, startSession } from '../store/session'
+import { keychain } from './keychain'
 import { resetTray } from './tray'
 
 let running = null
@@ -58,7 +58,7 @@ export const restartApp = async (options) => {
 /** Leaves the device as after a new install. */
 export const wipeDevice = async () => {
 	await closeApp()
-	await Promise.all([AsyncStorage.clear(), clearToken(), inTurn(resetTray)])
+	await Promise.all([AsyncStorage.clear(), keychain.clear(), inTurn(resetTray)])
 }
 
 /** Everything on the device's disk, as one text. */

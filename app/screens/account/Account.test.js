@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { shopApi } from '../../api/shopApi'
-import { readToken } from '../../device/keychain'
 import { openChat, say } from '../../testing/chat'
+import { keychain } from '../../testing/keychain'
 import {
 	fill,
 	findControl,
@@ -18,6 +18,8 @@ import { withShop } from '../../testing/shop'
 import { tray } from '../../testing/tray'
 
 const shop = withShop()
+
+const SESSION_ENTRY = 'ci.petitapetit.shop.session'
 
 const openAccount = (session) => openApp({ session, link: 'account' })
 
@@ -38,7 +40,7 @@ test('acceptance check 11: deletion is refused with a balance, and signs out onc
 	await tap('Delete for good')
 	await findControl('Get a code')
 	await see('Your account is deleted.')
-	expect(await readToken()).toBeNull()
+	expect(keychain.size).toBe(0)
 	expect((await buyer.call('GET', '/me')).status).toBe(401)
 })
 
@@ -106,6 +108,40 @@ test('the push token is saved at sign-in and cleared at sign-out', async () => {
 	await waitFor(async () => expect((await otherPhone.get('/me')).pushToken).toBeNull())
 })
 
+describe('a sign-out made offline', () => {
+	const signOutOffline = async () => {
+		const buyer = await shop.signIn()
+		await untilPushesFlow(await openAccount(buyer))
+		shop.line.cut()
+		await tap('Sign out')
+		await findControl('Get a code')
+		expect((await buyer.call('GET', '/me')).status).toBe(200)
+		return buyer
+	}
+
+	test.each(['at once', 'after a restart'])('ends the session once the shop is in reach: %s', async (when) => {
+		const buyer = await signOutOffline()
+		if (when === 'after a restart') await restartApp()
+		await findControl('Get a code')
+		expect(await storedText()).not.toContain(buyer.token)
+
+		shop.line.restore()
+		await waitFor(() => expect(keychain.size).toBe(0))
+		expect((await buyer.call('GET', '/me')).status).toBe(401)
+	})
+
+	test('leaves the next buyer signed in, even if the old session is already gone', async () => {
+		const buyer = await signOutOffline()
+		await buyer.post('/auth/logout')
+		const next = await shop.signIn()
+		const { store } = await restartApp({ session: next })
+		shop.line.restore()
+		await waitFor(() => expect([...keychain.keys()]).toEqual([SESSION_ENTRY]))
+		await untilPushesFlow({ store })
+		expect((await next.call('GET', '/me')).status).toBe(200)
+	})
+})
+
 describe('nothing of the last buyer is left', () => {
 	const leaveBy = {
 		'signing out': async () => {
@@ -133,7 +169,7 @@ describe('nothing of the last buyer is left', () => {
 		await waitFor(async () =>
 			expect(await storedText()).not.toMatch(new RegExp(`${order.ref}|${order.id}|secret|Client Test`)),
 		)
-		expect([await readToken(), tray.waiting.size]).toEqual([null, 0])
+		expect([keychain.has(SESSION_ENTRY), tray.waiting.size]).toEqual([false, 0])
 
 		shop.line.restore()
 		const next = await shop.signIn()
