@@ -11,7 +11,11 @@ export const accountApi = shopApi.injectEndpoints({
 			// Replies can cross, so the profile is read again once they are in. The inbox is worded in its language.
 			invalidatesTags: (user, error, { language }) => (user ? ['Profile', language && 'Notification'] : []),
 		}),
-		openMatters: build.query({ query: () => '/me/deletion', providesTags: ['Order'], keepUnusedDataFor: 0 }),
+		openMatters: build.query({
+			query: () => '/me/deletion',
+			providesTags: ['Order', 'OrderPart'],
+			keepUnusedDataFor: 0,
+		}),
 	}),
 })
 

@@ -1,3 +1,4 @@
+import { createAction } from '@reduxjs/toolkit'
 import { pagedList, shopApi } from './shopApi'
 
 /** The inbox. Each page also carries the `unread` count. */
@@ -14,6 +15,9 @@ export const notificationsApi = shopApi.injectEndpoints({
 		}),
 	}),
 })
+
+/** Says that the server's inbox has news. It is read again when the tabs are in sight. */
+export const inboxChanged = createAction('inbox/changed')
 
 /** How many notifications of a loaded inbox are unread. */
 export const unreadOf = (data) => data?.pages[0].unread ?? 0

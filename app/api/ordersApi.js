@@ -7,13 +7,13 @@ const pathOf = (id) => `/orders/${encodeURIComponent(id)}`
 /** For a screen opened over the order's own: a copy from the last minute will do. */
 export const RECENT_ORDER = { refetchOnMountOrArgChange: 60 }
 
-/** Orders. Invalidating the `Order` tag refreshes every list and order on show. */
-export const ordersApi = shopApi.enhanceEndpoints({ addTagTypes: ['History'] }).injectEndpoints({
+/** Orders. Invalidating the `Order` tag refreshes every list and order on show; `refreshOrder`, only one. */
+export const ordersApi = shopApi.injectEndpoints({
 	endpoints: (build) => ({
 		orders: build.infiniteQuery({
 			...KEPT,
 			...pagedList((scope) => ({ url: '/orders', params: { scope } })),
-			providesTags: (data, error, scope) => [scope === 'current' ? 'Order' : 'History'],
+			providesTags: (data, error, scope) => (scope === 'current' ? ['Order', 'Current'] : ['History']),
 			// History changes only when an order leaves Current.
 			onQueryStarted: async (scope, { dispatch, getCacheEntry, queryFulfilled }) => {
 				const before = itemsOf(getCacheEntry().data)
@@ -25,7 +25,7 @@ export const ordersApi = shopApi.enhanceEndpoints({ addTagTypes: ['History'] }).
 		order: build.query({ query: (id) => ({ url: pathOf(id), params: BRIEF }), providesTags: ['Order'] }),
 		orderPayments: build.infiniteQuery({
 			...pagedList((id) => ({ url: `${pathOf(id)}/payments` })),
-			providesTags: ['Order'],
+			providesTags: ['Order', 'OrderPart'],
 		}),
 		placeOrder: build.mutation({
 			query: ({ key, data }) => ({

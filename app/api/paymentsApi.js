@@ -1,7 +1,14 @@
+import { inboxChanged } from './notificationsApi'
+import { refreshOrder } from './orderNews'
 import { ordersApi } from './ordersApi'
 import { KEPT, shopApi, WHOLE_LIST } from './shopApi'
 
-const refreshWhatItChanged = () => shopApi.util.invalidateTags(['Order', 'Notification'])
+const refreshWhatItChanged =
+	({ orderId }) =>
+	(dispatch) => {
+		dispatch(inboxChanged())
+		dispatch(refreshOrder(orderId))
+	}
 
 const listInItsOrder = (payment) =>
 	ordersApi.util.updateQueryData('order', payment.orderId, (order) => {
@@ -18,7 +25,7 @@ export const paymentsApi = shopApi.injectEndpoints({
 			query: (id) => `/payments/${encodeURIComponent(id)}`,
 			onQueryStarted: async (id, { dispatch, queryFulfilled }) => {
 				const { data } = await queryFulfilled.catch(() => ({}))
-				if (data && data.status !== 'pending') dispatch(refreshWhatItChanged())
+				if (data && data.status !== 'pending') dispatch(refreshWhatItChanged(data))
 			},
 		}),
 	}),
@@ -38,7 +45,7 @@ export const startPayment =
 			data: request,
 		})
 		// A pending payment changes nothing else, so it is added to the cached order and no data is spent.
-		dispatch(data?.status === 'pending' ? listInItsOrder(data) : refreshWhatItChanged())
+		dispatch(data?.status === 'pending' ? listInItsOrder(data) : refreshWhatItChanged(request))
 		if (error) throw error
 		dispatch(paymentsApi.util.upsertQueryEntries([{ endpointName: 'payment', arg: data.id, value: data }]))
 		return data

@@ -4,7 +4,7 @@ import { REHYDRATE } from 'redux-persist'
 /** The server's data. Each resource adds its endpoints; a query gives a path or an axios request. */
 export const shopApi = createApi({
 	baseQuery: (request, { extra }) => extra.send(typeof request === 'string' ? { url: request } : request),
-	tagTypes: ['Address', 'Notification', 'Offer', 'Order', 'Product', 'Profile'],
+	tagTypes: ['Address', 'Current', 'History', 'Notification', 'Offer', 'Order', 'OrderPart', 'Product', 'Profile'],
 	refetchOnMountOrArgChange: true,
 	refetchOnFocus: true,
 	refetchOnReconnect: true,

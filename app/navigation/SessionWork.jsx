@@ -1,4 +1,6 @@
 import { useSelector } from 'react-redux'
+import { useProfileQuery } from '../api/accountApi'
+import { useOrdersInfiniteQuery } from '../api/ordersApi'
 import { useSocket } from '../hooks/useSocket'
 import { useProfileSync } from '../screens/account/useProfileSync'
 import { useChatLine } from '../screens/chat/useChatLine'
@@ -8,6 +10,10 @@ import { selectLanguage } from '../store/settings'
 
 /** What goes on behind every screen while a buyer is signed in. It draws nothing, so its updates redraw nothing. */
 const SessionWork = () => {
+	// Kept fresh so that they are there offline. The reminders do the same for the current orders.
+	useProfileQuery()
+	useOrdersInfiniteQuery('history')
+
 	const socket = useSocket()
 	useChatLine(socket)
 	useProfileSync('pushToken', usePushes(socket))

@@ -1,13 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useProfileQuery } from '../api/accountApi'
-import { unreadOf, useInboxInfiniteQuery } from '../api/notificationsApi'
-import { useOrdersInfiniteQuery } from '../api/ordersApi'
 import { useWords } from '../hooks/useWords'
 import { ROUTES } from '../routes'
 import Chat from '../screens/chat/Chat'
 import Home from '../screens/home/Home'
 import Notifications from '../screens/notifications/Notifications'
+import { useUnreadCount } from '../screens/notifications/useUnreadCount'
 import Orders from '../screens/orders/Orders'
 import { SIZE, TYPE, useTheme } from '../theme'
 import Icon from '../ui/atoms/Icon'
@@ -28,15 +26,12 @@ const ICONS = {
 
 const badgeOf = (count) => (count > 99 ? '99+' : count || undefined)
 
-/** The four tabs. They last as long as the session, so they keep fresh what must be there offline. */
+/** The four tabs. They last as long as the session, and so does the work behind them. */
 const Tabs = () => {
 	const { t } = useWords()
 	const { colors } = useTheme()
 	const { bottom } = useSafeAreaInsets()
-	useProfileQuery()
-	useOrdersInfiniteQuery('current')
-	useOrdersInfiniteQuery('history')
-	const { unread } = useInboxInfiniteQuery(undefined, { selectFromResult: ({ data }) => ({ unread: unreadOf(data) }) })
+	const unread = useUnreadCount()
 
 	const optionsOf = ({ route }) => ({
 		headerShown: false,

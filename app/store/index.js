@@ -5,6 +5,7 @@ import { shopApi } from '../api/shopApi'
 import alerts from './alerts'
 import chat from './chat'
 import connection, { serverAnswered, wentOffline } from './connection'
+import inbox from './inbox'
 import { persistence } from './persistence'
 import session, { endSession, restoreSession, selectToken, sessionEnded } from './session'
 import settings, { selectLanguage } from './settings'
@@ -15,6 +16,7 @@ const slices = combineReducers({
 	alerts,
 	chat,
 	connection,
+	inbox,
 	session,
 	settings,
 	user,

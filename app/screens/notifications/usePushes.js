@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import { useEffect, useMemo, useState } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
+import { inboxChanged } from '../../api/notificationsApi'
+import { refreshOrder } from '../../api/orderNews'
 import { localChannel, socketChannel } from '../../api/pushChannels'
 import { shopApi } from '../../api/shopApi'
 import { listenTo } from '../../api/socket'
@@ -10,8 +12,14 @@ import { ROUTES } from '../../routes'
 import { showPush } from '../../store/alerts'
 import { selectUser } from '../../store/user'
 
-const refreshOf = ({ type }) =>
-	shopApi.util.invalidateTags(type === 'offer' ? ['Notification', 'Offer'] : ['Notification', 'Order'])
+// A push that names no order may be about any.
+const refreshOf =
+	({ type, orderId }) =>
+	(dispatch) => {
+		dispatch(inboxChanged())
+		if (orderId) dispatch(refreshOrder(orderId))
+		else dispatch(shopApi.util.invalidateTags([type === 'offer' ? 'Offer' : 'Order']))
+	}
 
 const selectWantsAlerts = (state) => {
 	const user = selectUser(state)

@@ -1,6 +1,6 @@
 import { useEffect } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
-import { ordersApi } from '../../api/ordersApi'
+import { useOrdersInfiniteQuery } from '../../api/ordersApi'
 import { itemsOf } from '../../api/shopApi'
 import { planReminders } from '../../store/alerts'
 import { selectLanguage } from '../../store/settings'
@@ -11,8 +11,15 @@ export const useReminders = () => {
 	const dispatch = useDispatch()
 	const isWanted = useSelector((state) => selectUser(state)?.notifyReminders)
 	const language = useSelector(selectLanguage)
-	const { data, fulfilledTimeStamp } = ordersApi.endpoints.orders.useInfiniteQueryState('current')
+	const { data, fulfilledTimeStamp, hasNextPage, fetchNextPage, isFetching, error } = useOrdersInfiniteQuery('current')
+
 	useEffect(() => {
-		if (data || !isWanted) dispatch(planReminders(isWanted ? itemsOf(data) : []))
-	}, [data, dispatch, fulfilledTimeStamp, isWanted, language])
+		if (isWanted && hasNextPage && !isFetching && !error) fetchNextPage()
+	}, [data, error, fetchNextPage, hasNextPage, isFetching, isWanted])
+
+	// A plan made from part of the list would drop the reminders of the rest.
+	useEffect(() => {
+		if (!isWanted) dispatch(planReminders([]))
+		else if (data && !hasNextPage) dispatch(planReminders(itemsOf(data)))
+	}, [data, dispatch, fulfilledTimeStamp, hasNextPage, isWanted, language])
 }

@@ -1,5 +1,6 @@
-import { after, MINUTE, reminderMomentOf, SECOND, timeOf } from '@installment-shopping/rules'
+import { after, LIMITS, MINUTE, reminderMomentOf, SECOND, timeOf } from '@installment-shopping/rules'
 import { screen, waitFor } from '@testing-library/react-native'
+import { CREDIT } from '../../../server/testing/driver.js'
 import { inTurn } from '../../helpers/inTurn'
 import { openApp, openTab, restartApp, see, setAppState, tap, untilPushesFlow } from '../../testing/phone'
 import { deliveredCredit } from '../../testing/purchases'
@@ -49,6 +50,24 @@ test('the next 30 reminders wait on the phone without amounts, and follow paymen
 	await screen.findByRole('switch', { name: 'Reminders', checked: false })
 	await tap('Reminders', 'switch')
 	await untilWaiting(order, 3, 30)
+})
+
+test('a credit beyond the first page of orders is reminded too, and still after a start offline', async () => {
+	const { buyer, order } = await deliveredCredit(shop)
+	const product = await shop.addProduct({ stock: LIMITS.pageSize })
+	for (let bought = 0; bought < LIMITS.pageSize; bought += 1) {
+		// A buyer may start only so many payments in a row.
+		await shop.skip(20 * MINUTE)
+		await buyer.buy(product, CREDIT)
+	}
+	await openApp({ session: buyer })
+	await untilWaiting(order, 1, 6)
+
+	shop.line.cut()
+	await restartApp()
+	await see(/You are offline/)
+	await inTurn(() => {})
+	expect(tray.waiting.size).toBe(6)
 })
 
 test('a reminder that the phone has shown is not shown again by the push, even after a restart', async () => {

@@ -1,7 +1,19 @@
 import { after, DAY, HOUR, MINUTE } from '@installment-shopping/rules'
 import { screen, waitFor } from '@testing-library/react-native'
 import { ok } from '../../../server/testing/driver.js'
-import { fill, findControl, see, setAppState, tap } from '../../testing/phone'
+import { shopApi } from '../../api/shopApi'
+import {
+	fill,
+	findControl,
+	openApp,
+	openTab,
+	restartApp,
+	see,
+	setAppState,
+	storedText,
+	tap,
+	untilPushesFlow,
+} from '../../testing/phone'
 import { deliveredCredit, onlyOrderOf, openOrder, rowOf, WALLETS } from '../../testing/purchases'
 import { withShop } from '../../testing/shop'
 
@@ -44,6 +56,28 @@ test('two taps start the next installment from the buyer’s own wallet', async 
 	expect(await installmentPaymentsOf(buyer)).toMatchObject([
 		{ amount: 16_000, walletNumber: `•••• ${buyer.phone.slice(-4)}` },
 	])
+})
+
+test('paying reads no list that is out of sight, yet the lists are right afterwards, even offline', async () => {
+	const { buyer, order } = await deliveredCredit(shop)
+	const { store } = await openApp({ session: buyer, link: `orders/${order.id}` })
+	await untilPushesFlow({ store })
+	await see('24,000 paid of 120,000')
+	await Promise.all(store.dispatch(shopApi.util.getRunningQueriesThunk()))
+	shop.line.calls.length = 0
+
+	await tap(PAY_NEXT)
+	await tap('Pay 16,000 FCFA')
+	await see('40,000 paid of 120,000')
+	expect([...shop.line.callsTo('GET /orders?'), ...shop.line.callsTo('GET /notifications')]).toEqual([])
+
+	await tap('Back')
+	await see(String((await buyer.get('/notifications')).unread))
+	shop.line.cut()
+	await restartApp()
+	await openTab('Orders')
+	await see('40,000 paid of 120,000')
+	expect(await storedText()).not.toMatch(/walletNumber|refunds/)
 })
 
 test('the arrears and the whole balance are one tap each', async () => {
