@@ -82,6 +82,16 @@ describe('money in the console', () => {
 		await staff.see('refunded twice', staff.page.getByRole('dialog'))
 	})
 
+	test('on a phone’s width, a refund’s amount and button need no sideways scrolling', async (t) => {
+		const { order } = await queuedRefund()
+		const staff = await suite.signedIn(t, '/refunds', { language: 'fr', viewport: { width: 400, height: 800 } })
+		const row = staff.row(order.ref)
+		for (const part of [row.getByText('FCFA'), staff.button('Prendre en charge', row)]) {
+			const { x, width } = await part.boundingBox()
+			assert.ok(x >= 0 && x + width <= 400)
+		}
+	})
+
 	test('held money is refunded, or settles once the operator corrects the amount', async (t) => {
 		const { buyer, order, payment } = await pendingPayment()
 		await report({ reference: randomUUID(), amount: 7_500, transactionId: 'STRAY-1' })

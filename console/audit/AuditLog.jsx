@@ -35,7 +35,7 @@ export const AuditLog = () => {
 		author: ({ author }) => author,
 		change: ({ action }) => t(`audit.${action}`, { _: action }),
 		target: (entry) => <Target {...entry} />,
-		details: (entry) => <Details {...entry} />,
+		details: ({ details }) => Object.keys(details).length > 0 && <Details details={details} />,
 	}
 	return (
 		<>

@@ -6,6 +6,8 @@ import { Picture } from '../ui/Picture.jsx'
 export const Named = ({ to, picture, children }) => (
 	<Stack direction="row" spacing={1.5} sx={{ alignItems: 'center', overflowWrap: 'anywhere' }}>
 		<Picture url={picture} />
-		<Link to={to}>{children}</Link>
+		<Link to={to} sx={{ minWidth: 80 }}>
+			{children}
+		</Link>
 	</Stack>
 )

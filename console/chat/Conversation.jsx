@@ -20,7 +20,7 @@ const Message = ({ author, text, orderRef, createdAt }) => {
 	return (
 		<Box sx={{ maxWidth: '80%', px: 1.5, py: 1, borderRadius: 2, ...BUBBLES[author] }}>
 			<Box sx={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>{text}</Box>
-			<Box sx={{ typography: 'caption', '& a': { ml: 1, color: 'inherit' } }}>
+			<Box sx={{ typography: 'caption', '& a': { ml: 1, color: 'inherit', display: 'inline-block' } }}>
 				{t(`chats.author.${author}`)} · {moment(createdAt)}
 				{orderRef && <Link to={ordersMatching(orderRef)}>{orderRef}</Link>}
 			</Box>

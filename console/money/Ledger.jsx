@@ -29,12 +29,13 @@ const RangeForm = ({ today }) => {
 	}
 	return (
 		<Stack component="form" spacing={2} onSubmit={submit} sx={{ alignItems: 'start' }}>
-			<Stack direction="row" spacing={2}>
+			<Stack direction="row" sx={{ columnGap: 2, flexWrap: 'wrap' }}>
 				{['from', 'to'].map((end) => (
 					<TextField
 						key={end}
 						type="date"
 						required
+						fullWidth={false}
 						label={t(`ledger.${end}`)}
 						value={range[end]}
 						onChange={({ target }) => setRange({ ...range, [end]: target.value })}

@@ -25,7 +25,7 @@ export const RefundActions = ({ refund }) => {
 	)
 	if (!name) return button('take', 'take', { variant: 'contained' })
 	return (
-		<Stack spacing={1}>
+		<Stack spacing={1} sx={{ minWidth: 140 }}>
 			<Box sx={{ fontWeight: 600, color: isMine ? 'success.main' : 'warning.main' }}>
 				{t(isMine ? 'refunds.mine' : 'refunds.theirs', { name })}
 				<Aside>{moment(takenAt)}</Aside>

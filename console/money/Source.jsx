@@ -11,8 +11,9 @@ export const Reference = ({ children }) => (
 /** Where money came from: the operator, the masked wallet and the reference to look for. */
 export const Source = ({ operator, walletNumber, reference }) => (
 	<>
-		<Box sx={{ whiteSpace: 'nowrap' }}>
-			{OPERATORS[operator].name} {walletNumber}
+		{OPERATORS[operator].name}{' '}
+		<Box component="span" sx={{ whiteSpace: 'nowrap' }}>
+			{walletNumber}
 		</Box>
 		<Reference>{reference}</Reference>
 	</>

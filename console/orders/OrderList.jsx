@@ -37,7 +37,7 @@ export const OrderList = () => {
 		buyer: ({ buyer }) => <Buyer buyer={buyer} />,
 		product: ({ qty, productName, mode }) => (
 			<>
-				<Box sx={{ minWidth: 140 }}>
+				<Box sx={{ minWidth: 120 }}>
 					{qty} × {productName}
 				</Box>
 				<Aside>{t(`orders.mode.${mode}`)}</Aside>

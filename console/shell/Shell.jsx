@@ -34,11 +34,18 @@ const Pages = () => (
 
 const TopBar = () => <AppBar alwaysOn />
 
-// Wide tables scroll in their own card instead of widening the page.
+// Nothing widens the page. On a phone the language's name gives way to the title, and Add floats over the list.
 const FITTED = {
 	minWidth: 0,
 	'& .RaLayout-content, & .RaList-main': { minWidth: 0 },
 	'& .RaLayout-content': { px: 2, pb: 2 },
+	'& .list-page': { pb: { xs: 10, md: 0 } },
+	'& .RaList-actions, & .RaList-actions .MuiToolbar-root': { background: 'none', minHeight: { xs: 16, md: 'auto' } },
+	'@media (width < 600px)': {
+		'& .RaAppBar-title': { fontSize: 16 },
+		'& .RaAppBar-toolbar .MuiButton-text': { minWidth: 44, fontSize: 0, '& .MuiButton-endIcon': { display: 'none' } },
+		'& .MuiTab-root': { minWidth: 0, px: 1 },
+	},
 }
 
 /** The frame around every signed-in page. */

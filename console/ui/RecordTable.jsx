@@ -1,22 +1,7 @@
 import { Table, TableBody, TableCell, TableContainer, TableHead, TableRow, Typography } from '@mui/material'
 import { useTranslate } from 'react-admin'
 import { useNavigate } from 'react-router'
-
-const AMOUNTS = [
-	'amount',
-	'total',
-	'paid',
-	'balance',
-	'arrears',
-	'price',
-	'creditPrice',
-	'stock',
-	'installment',
-	'nominal',
-	'compounded',
-]
-
-const alignmentOf = (name) => (AMOUNTS.includes(name) ? { align: 'right', sx: { whiteSpace: 'nowrap' } } : {})
+import { alignmentOf, stackedWhenNarrow } from './tableLayout.js'
 
 /** Rows under headings. `columns` maps a heading's key to what a row shows there; `linkOf` makes rows open a page. */
 export const RecordTable = ({ rows, columns, empty, linkOf }) => {
@@ -29,8 +14,8 @@ export const RecordTable = ({ rows, columns, empty, linkOf }) => {
 		onClick: ({ target }) => target.closest('a') || navigate(linkOf(row)),
 	})
 	return (
-		<TableContainer>
-			<Table size="small" sx={{ '& tbody tr:last-child td': { border: 0 } }}>
+		<TableContainer sx={{ containerType: 'inline-size' }}>
+			<Table size="small" sx={{ '& tbody tr:last-child td': { border: 0 }, ...stackedWhenNarrow(names) }}>
 				<TableHead>
 					<TableRow>
 						{names.map((name) => (
@@ -44,8 +29,8 @@ export const RecordTable = ({ rows, columns, empty, linkOf }) => {
 					{rows.map((row) => (
 						<TableRow key={row.id} {...(linkOf && opening(row))}>
 							{names.map((name) => (
-								<TableCell key={name} {...alignmentOf(name)}>
-									{columns[name](row)}
+								<TableCell key={name} data-label={t(`columns.${name}`)} {...alignmentOf(name)}>
+									<div>{columns[name](row)}</div>
 								</TableCell>
 							))}
 						</TableRow>
