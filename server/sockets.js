@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises'
 import { createAdapter } from '@socket.io/postgres-adapter'
 import { Server } from 'socket.io'
 import { LANGUAGES } from '#rules'
@@ -10,6 +11,7 @@ import { staffOfToken } from './staff/accounts.js'
 const MAX_EVENT_BYTES = 64 * 1024
 // The adapter sends by NOTIFY, whose payload holds 8,000 bytes.
 const PUSHES_A_RELAY = 10
+const RELAY_DELAY = 50
 
 const admit = async (shop, socket) => {
 	const { token, language, staff } = socket.handshake.auth
@@ -25,15 +27,23 @@ const refuseConnection = (shop, error) => {
 	return Object.assign(new Error(code), { data: { code } })
 }
 
-const relayEvents = (io, shop) => {
+/** Passes pushes on to the other processes. Each relay costs a commit, so those of one moment go together. */
+const relayPushes = (io, shop) => {
+	const waiting = []
+	const flush = async () => {
+		await setTimeout(RELAY_DELAY)
+		while (waiting.length > 0) io.serverSideEmit('pushes', waiting.splice(0, PUSHES_A_RELAY))
+	}
+	shop.events.on('pushes', (pushes) => {
+		if (waiting.length === 0) shop.tasks.run('relay', flush)
+		waiting.push(...pushes)
+	})
+}
+
+const deliverEvents = (io, shop) => {
 	const deliver = (pushes) => pushes.forEach(({ userId, ...push }) => io.local.to(userId).emit('push', push))
 	io.on('pushes', deliver)
-	shop.events.on('pushes', (pushes) => {
-		deliver(pushes)
-		for (let start = 0; shop.relayPool && start < pushes.length; start += PUSHES_A_RELAY) {
-			io.serverSideEmit('pushes', pushes.slice(start, start + PUSHES_A_RELAY))
-		}
-	})
+	shop.events.on('pushes', deliver)
 	shop.events.on('chatMessage', (message) => {
 		io.to(message.userId).emit('message:new', message)
 		// Only a nudge: staff fetch the words with a token that is checked each time.
@@ -63,7 +73,8 @@ export const attachSockets = (app, shop) => {
 		socket.join([userId, digest(token)])
 		serveChat(shop, socket, () => userOfToken(shop, token))
 	})
-	relayEvents(io, shop)
+	deliverEvents(io, shop)
+	if (shop.relayPool) relayPushes(io, shop)
 	app.addHook('preClose', async () => {
 		io.engine.close()
 	})

@@ -9,6 +9,9 @@ const err = (error) => ({ type: error.name, code: error.code, stack: withoutNumb
 /** JSON lines that hold no body, query, header, token or number. */
 export const createLog = (level, destination) => pino({ level, serializers: { err } }, destination)
 
+/** Standard output, written in blocks or after a moment, and at exit. A write for each request slows a busy shop. */
+export const bufferedOutput = () => pino.destination({ sync: false, minLength: 4096, periodicFlush: 100 })
+
 /** One line a request, naming the route and not the address that was asked for. */
 export const logRequest = (request, reply, done) => {
 	const { method, routeOptions } = request
