@@ -1,4 +1,5 @@
 import { after, DAY, MINUTE } from '#rules'
+import { prepareOne } from '../db/prepared.js'
 import { transact } from '../db/transaction.js'
 import { digest, newToken } from '../db/values.js'
 import { Refusal } from '../http/refusal.js'
@@ -16,16 +17,19 @@ export const openSession = async ({ db, now }, userId) => {
 	return token
 }
 
-/** The buyer whose token this is, or a 401. */
-export const userOfToken = async ({ db, clock }, token) => {
-	const [tokenHash, now] = [digest(token), clock.now()]
-	const user = await db
+const selectUser = prepareOne((db, $) =>
+	db
 		.selectFrom('sessions')
 		.innerJoin('users', 'users.id', 'sessions.userId')
 		.selectAll('users')
 		.select('lastUsedAt')
-		.where('tokenHash', '=', tokenHash)
-		.executeTakeFirst()
+		.where('tokenHash', '=', $.tokenHash),
+)
+
+/** The buyer whose token this is, or a 401. */
+export const userOfToken = async ({ db, clock }, token) => {
+	const [tokenHash, now] = [digest(token), clock.now()]
+	const user = await selectUser(db, { tokenHash })
 	if (!user || user.deletionRequestedAt || user.lastUsedAt <= after(now, -SESSION_LIFE)) {
 		throw new Refusal(401, 'unauthorized')
 	}

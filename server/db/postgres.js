@@ -1,27 +1,38 @@
 import pg from 'pg'
+import postgres from 'postgres'
 import { SECOND } from '#rules'
-import { kyselyOver, TYPE_PARSERS } from './kysely.js'
+import { Database, TYPE_PARSERS } from './kysely.js'
 
-const statementNames = new Map()
-
-/** Names each statement, so that a connection parses it once. SQL text must therefore never vary with input. */
-class PreparingClient extends pg.Client {
-	query(text, values, callback) {
-		if (typeof text !== 'string' || !values?.length || typeof values === 'function') {
-			return super.query(text, values, callback)
-		}
-		if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`)
-		return super.query({ name: statementNames.get(text), text }, values, callback)
-	}
-}
+const PATIENCE_IN_SECONDS = 10
 
 const ignore = () => {}
 
+const TYPES = Object.fromEntries(
+	Object.entries(TYPE_PARSERS).map(([oid, parse]) => [oid, { from: [Number(oid)], parse }]),
+)
+
+// Each statement stays prepared on its connection. SQL text must therefore never vary with input.
+const queryOn = (sql) => async (text, values) => {
+	const rows = await sql.unsafe(text, values, { prepare: true }).execute()
+	return { rows, rowCount: rows.count, command: rows.command }
+}
+
+const poolOver = (sql) => ({
+	query: queryOn(sql),
+	connect: async () => {
+		const reserved = await sql.reserve()
+		return { query: queryOn(reserved), release: reserved.release }
+	},
+})
+
 /**
- * The pool as Socket.IO's adapter needs it. The adapter keeps one connection for good and never gives back a
- * dropped one, so it gets its own: each database restart would otherwise shrink the real pool.
+ * Socket.IO's adapter takes only a `pg` pool. It keeps one connection for good and never gives back a dropped one,
+ * so that one is made apart: each database restart would otherwise shrink the pool.
  */
-const relayPoolOver = (pool, settings) => {
+const openRelayPool = (url) => {
+	const settings = { connectionString: url, connectionTimeoutMillis: PATIENCE_IN_SECONDS * SECOND, keepAlive: true }
+	const pool = new pg.Pool({ ...settings, max: 1 })
+	pool.on('error', ignore).on('connect', (client) => client.on('error', ignore))
 	let listener
 	const connect = async () => {
 		if (pool.ending) return new Promise(ignore)
@@ -29,21 +40,22 @@ const relayPoolOver = (pool, settings) => {
 		await client.connect()
 		return Object.assign(client, { release: () => client.end() })
 	}
-	return { connect, query: (...args) => pool.query(...args), end: () => listener?.end() }
+	return { connect, query: (...args) => pool.query(...args), end: () => Promise.all([pool.end(), listener?.end()]) }
 }
 
 /** Connects to a PostgreSQL server. A dropped connection fails its own query and is replaced. */
 export const openPostgres = (url) => {
-	const settings = { connectionString: url, connectionTimeoutMillis: 10 * SECOND, keepAlive: true }
-	const pool = new pg.Pool({
-		...settings,
-		Client: PreparingClient,
+	const sql = postgres(url, {
 		max: 12,
-		idleTimeoutMillis: 300 * SECOND,
-		idle_in_transaction_session_timeout: 60 * SECOND,
-		types: { getTypeParser: (oid, format) => TYPE_PARSERS[oid] ?? pg.types.getTypeParser(oid, format) },
+		// As `pg` reads the address, any `sslmode` that encrypts also checks the certificate.
+		ssl: new pg.Client(url).ssl,
+		connect_timeout: PATIENCE_IN_SECONDS,
+		queue_timeout: PATIENCE_IN_SECONDS,
+		connection: { idle_in_transaction_session_timeout: 60 * SECOND },
+		types: TYPES,
+		transform: { undefined: null },
+		onnotice: ignore,
 	})
-	pool.on('error', ignore).on('connect', (client) => client.on('error', ignore))
-	const relayPool = relayPoolOver(pool, settings)
-	return { db: kyselyOver(pool), relayPool, close: () => Promise.all([pool.end(), relayPool.end()]) }
+	const relayPool = openRelayPool(url)
+	return { db: new Database(poolOver(sql)), relayPool, close: () => Promise.all([sql.end(), relayPool.end()]) }
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely'
-import { asJson } from '../db/values.js'
+import { prepare } from '../db/prepared.js'
+import { jsonb } from '../db/values.js'
 import { notificationView } from './views.js'
 
 const pushOf = (row) => {
@@ -7,17 +8,12 @@ const pushOf = (row) => {
 	return { ...view, silent: view.type === 'order_status' && !row.notifyOrders }
 }
 
-/**
- * Puts notices `{ userId, kind, details, orderId?, tag? }` in their inboxes, and pushes them after the commit.
- * A reminder or offer whose toggle is off is not made, nor is a second notice with the same tag.
- */
-export const notify = async ({ db, now, announce }, notices) => {
-	if (notices.length === 0) return
-	const { rows } = await sql`
+const insertNotices = prepare(
+	(db, $) => sql`
 		with made as (
 			insert into notifications (user_id, kind, details, order_id, tag, created_at)
-			select buyer.id, kind, details, "orderId", tag, ${now}
-			from jsonb_to_recordset(${asJson(notices)}) as notice ("userId" uuid, kind text, details jsonb, "orderId" uuid, tag text),
+			select buyer.id, kind, details, "orderId", tag, ${$.now}
+			from jsonb_to_recordset(${jsonb($.notices)}) as notice ("userId" uuid, kind text, details jsonb, "orderId" uuid, tag text),
 				lateral (select * from users where id = "userId" limit 1) as buyer
 			where deletion_requested_at is null
 				and case kind when 'reminder' then notify_reminders when 'offer' then notify_offers else true end
@@ -26,7 +22,16 @@ export const notify = async ({ db, now, announce }, notices) => {
 		)
 		select made.*, language, notify_orders
 		from made, lateral (select * from users where id = made.user_id limit 1) as buyer
-		where push_token is not null`.execute(db)
+		where push_token is not null`,
+)
+
+/**
+ * Puts notices `{ userId, kind, details, orderId?, tag? }` in their inboxes, and pushes them after the commit.
+ * A reminder or offer whose toggle is off is not made, nor is a second notice with the same tag.
+ */
+export const notify = async ({ db, now, announce }, notices) => {
+	if (notices.length === 0) return
+	const rows = await insertNotices(db, { now, notices: JSON.stringify(notices) })
 	if (rows.length > 0) announce('pushes', rows.map(pushOf))
 }
 

@@ -3,10 +3,12 @@ import { sql } from 'kysely'
 import { cashTotalOf, LIMITS, quoteCredit, totalOf } from '#rules'
 import { reserveStock } from '../catalog/products.js'
 import { lockBuyer } from '../db/buyerLock.js'
+import { prepare, prepareOne, slotsFor } from '../db/prepared.js'
 import { transact } from '../db/transaction.js'
-import { asId, asJson } from '../db/values.js'
+import { asId, jsonb } from '../db/values.js'
 import { found, Refusal, refuseProblem } from '../http/refusal.js'
 import { replayed } from './idempotency.js'
+import { lockOrder } from './store.js'
 
 // No 0, O, 1, I or L: a reference gets read out over the phone.
 const REF_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ'
@@ -29,55 +31,71 @@ const termsOf = (product, request) => {
 	return { cashTotal, creditTotal, downPayment, frequency, count }
 }
 
-const snapshotOfAddress = async (db, userId, id) =>
-	found(
-		await db
-			.selectFrom('addresses')
-			.select(['label', 'city', 'commune', 'landmark', 'phone', 'lat', 'lng'])
-			.where('id', '=', id)
-			.where('userId', '=', userId)
-			.executeTakeFirst(),
-		'address',
-	)
+const selectKeyedOrUnpaid = prepare(
+	(db, $) => sql`
+		select id, idempotency_key from orders where user_id = ${$.userId} and idempotency_key = ${$.idempotencyKey}
+		union all
+		select id, idempotency_key from orders where user_id = ${$.userId} and status = 'awaiting_payment'`,
+)
+
+const selectAddress = prepareOne((db, $) =>
+	db
+		.selectFrom('addresses')
+		.select(['label', 'city', 'commune', 'landmark', 'phone', 'lat', 'lng'])
+		.where('id', '=', $.addressId)
+		.where('userId', '=', $.userId),
+)
+
+const insertUnlessRefTaken = prepareOne((db, $) =>
+	db
+		.insertInto('orders')
+		.values({
+			...slotsFor('ref', 'userId', 'idempotencyKey', 'addressId', 'status', 'createdAt'),
+			...slotsFor('productId', 'productName', 'productImageUrl', 'unitPrice', 'qty'),
+			...slotsFor('mode', 'cashTotal', 'creditTotal', 'downPayment', 'frequency', 'count'),
+			addressSnapshot: jsonb($.addressSnapshot),
+			timeline: jsonb($.timeline),
+		})
+		.onConflict((conflict) => conflict.column('ref').doNothing())
+		.returningAll(),
+)
 
 const insertOrder = async (db, values) =>
-	(await db
-		.insertInto('orders')
-		.values({ ...values, ref: newRef() })
-		.onConflict((conflict) => conflict.column('ref').doNothing())
-		.returningAll()
-		.executeTakeFirst()) ?? insertOrder(db, values)
+	(await insertUnlessRefTaken(db, { ...values, ref: newRef() })) ?? insertOrder(db, values)
 
 /** Reserves the stock and makes the order, or gives back the one that this key already made. */
 export const placeOrder = (shop, userId, body, idempotencyKey = null) =>
 	transact(shop, async ({ db, now }) => {
 		const request = { ...body, productId: asId(body.productId), addressId: asId(body.addressId) }
-		await lockBuyer(db, userId)
-		const { rows: earlier } = await sql`
-			select * from orders where user_id = ${userId} and idempotency_key = ${idempotencyKey}
-			union all
-			select * from orders where user_id = ${userId} and status = 'awaiting_payment'`.execute(db)
-		const first = idempotencyKey && earlier.find((order) => order.idempotencyKey === idempotencyKey)
-		if (first) return { order: replayed(first, request, { expectedTotal: totalOf(first) }), isReplay: true }
+		const [, earlier, address] = await Promise.all([
+			lockBuyer(db, userId),
+			selectKeyedOrUnpaid(db, { userId, idempotencyKey }),
+			selectAddress(db, { userId, addressId: request.addressId }),
+		])
+		const keyed = idempotencyKey && earlier.find((order) => order.idempotencyKey === idempotencyKey)
+		if (keyed) {
+			const first = await lockOrder(db, keyed.id)
+			return { order: replayed(first, request, { expectedTotal: totalOf(first) }), isReplay: true }
+		}
 		if (earlier.length >= LIMITS.maxUnpaidOrders) throw new Refusal(409, 'too_many_unpaid_orders')
 
-		const address = await snapshotOfAddress(db, userId, request.addressId)
+		const addressSnapshot = JSON.stringify(found(address, 'address'))
 		const product = await reserveStock(db, request.productId, request.qty)
 		const order = await insertOrder(db, {
 			userId,
 			idempotencyKey,
 			productId: product.id,
 			productName: product.name,
-			productImageUrl: product.imageUrls[0] ?? null,
+			productImageUrl: product.imageUrls[0],
 			unitPrice: product.cashPrice,
 			qty: request.qty,
 			mode: request.mode,
 			addressId: request.addressId,
-			addressSnapshot: asJson(address),
-			...termsOf(product, request),
+			addressSnapshot,
 			status: 'awaiting_payment',
-			timeline: asJson([{ status: 'awaiting_payment', at: now }]),
+			timeline: JSON.stringify([{ status: 'awaiting_payment', at: now }]),
 			createdAt: now,
+			...termsOf(product, request),
 		})
 		return { order, isReplay: false }
 	})

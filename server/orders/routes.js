@@ -1,6 +1,7 @@
 import Joi from 'joi'
 import { orderSchema } from '#rules'
 import { pageOf } from '../db/paging.js'
+import { asId } from '../db/values.js'
 import { found } from '../http/refusal.js'
 import { cursorQuery, describe, idempotentHeaders, page } from '../http/shapes.js'
 import { cancelOrder } from './cancel.js'
@@ -55,7 +56,7 @@ export const orderRoutes = async (app, { shop }) => {
 		'/orders/:id/payments',
 		describe('An order’s payments, newest first', page(paymentShape), { querystring: cursorQuery }),
 		async ({ user, params, query }) => {
-			const order = found(await orderQuery(db, params.id, user.id).executeTakeFirst(), 'order')
+			const order = found(await orderQuery(db, { id: asId(params.id), userId: user.id }).executeTakeFirst(), 'order')
 			return pageOf(db.selectFrom('payments').selectAll().where('orderId', '=', order.id), query.cursor, {
 				view: paymentView,
 			})

@@ -7,7 +7,7 @@ import { languageOf } from '../http/request.js'
 import { describe, flag, page, record, text } from '../http/shapes.js'
 import { ForgedCallback } from '../operators/errors.js'
 import { recordReport } from './reports.js'
-import { forAdapter, paymentQuery } from './store.js'
+import { findPayment, forAdapter } from './store.js'
 
 // All of an operator's callbacks come from a few addresses.
 const CALLBACKS_A_MINUTE = 120_000
@@ -24,9 +24,9 @@ const RETURN_TEXTS = {
 
 const readCallback = async (shop, request) => {
 	const { operator, segment } = request.params
-	const findPayment = async (id) => {
-		const payment = await paymentQuery(shop.db, id).where('operator', '=', operator).executeTakeFirst()
-		return payment ? forAdapter(payment) : null
+	const findOwnPayment = async (id) => {
+		const payment = await findPayment(shop.db, id)
+		return payment?.operator === operator ? forAdapter(payment) : null
 	}
 	const adapter = found(Object.hasOwn(shop.operators, operator) && shop.operators[operator], 'operator')
 	const rawBody = request.body ?? Buffer.alloc(0)
@@ -36,7 +36,7 @@ const readCallback = async (shop, request) => {
 			rawBody,
 			segment,
 			now: shop.clock.now(),
-			findPayment,
+			findPayment: findOwnPayment,
 		})
 	} catch (err) {
 		if (err instanceof ForgedCallback) throw new Refusal(401, 'forged_callback')

@@ -1,5 +1,6 @@
 import { sql } from 'kysely'
 import { after, balanceOf, MINUTE, settle } from '#rules'
+import { prepareOne } from '../db/prepared.js'
 import { updateRow } from '../db/rows.js'
 import { transact } from '../db/transaction.js'
 import { asId } from '../db/values.js'
@@ -9,32 +10,45 @@ import { oweRefund } from '../ledger/refunds.js'
 import { noticeOf, notify } from '../notifications/notify.js'
 import { saveOrder } from '../orders/store.js'
 import { nextCheckOf } from './checkTimes.js'
-import { paymentQuery, storedHandle } from './store.js'
+import { findPayment, storedHandle } from './store.js'
 
 // An operator can take a while to know of a request that it has accepted.
 const UNKNOWN_MEANS_EXPIRED_AFTER = 10 * MINUTE
 
-const keepFirstDetails = (db, operator, report) =>
+const keepFirstDetails = prepareOne((db, $) =>
 	db
 		.updateTable('payments')
 		.set({
-			handle: sql`coalesce(handle, ${storedHandle(report)})`,
+			handle: sql`coalesce(handle, ${$.handle})`,
 			// A page belongs to its handle: one from a second start would take money that we could not ask about.
-			actionUrl: sql`coalesce(action_url, case when coalesce(handle = ${storedHandle(report)}, true)
-				then ${report.actionUrl ?? null} end)`,
+			actionUrl: sql`coalesce(action_url, case when coalesce(handle = ${$.handle}, true) then ${$.actionUrl} end)`,
 		})
-		.where('id', '=', asId(report.reference))
-		.where('operator', '=', operator)
-		.returningAll()
-		.executeTakeFirst()
+		.where('id', '=', $.id)
+		.where('operator', '=', $.operator)
+		.returningAll(),
+)
 
-const lockOrderOfPayment = (db, operator, reference) =>
+const lockOrderOfPayment = prepareOne((db, $) =>
 	db
 		.selectFrom('orders')
 		.selectAll()
-		.where('id', '=', sql`(select order_id from payments where id = ${asId(reference)} and operator = ${operator})`)
-		.forNoKeyUpdate()
-		.executeTakeFirst()
+		.where('id', '=', sql`(select order_id from payments where id = ${$.id} and operator = ${$.operator})`)
+		.forNoKeyUpdate(),
+)
+
+const markSuccess = prepareOne((db, $) =>
+	db
+		.updateTable('payments')
+		.set({
+			status: sql.lit('success'),
+			failureReason: null,
+			nextCheckAt: null,
+			transactionId: $.transactionId,
+			handle: sql`coalesce(handle, ${$.handle})`,
+		})
+		.where('id', '=', $.id)
+		.returningAll(),
+)
 
 const fail = async (tx, order, payment, status, reason) => {
 	if (payment.status !== 'pending') return payment
@@ -44,30 +58,27 @@ const fail = async (tx, order, payment, status, reason) => {
 	return updateRow(tx.db, 'payments', payment.id, { status, failureReason: reason, nextCheckAt })
 }
 
-const succeed = async (tx, order, payment, report) => {
-	const { applied, surplus, paidTotal, status } = settle(order, payment)
-	const transactionId = report.transactionId ?? null
+const applyMoney = (tx, order, { applied, paidTotal, status }, source) => {
+	const kind = status === order.status ? 'payment_received' : 'confirmed'
+	return Promise.all([
+		saveOrder(tx, order, { paidTotal, status }),
+		addEntry(tx, 'applied', applied, source),
+		notify(tx, [noticeOf(order, kind, { amount: applied, balance: balanceOf({ ...order, paidTotal, status }) })]),
+	])
+}
+
+const succeed = async (tx, order, payment, { transactionId, handle }) => {
+	const settling = settle(order, payment)
 	const source = { operator: payment.operator, operatorRef: transactionId, orderId: order.id, paymentId: payment.id }
-	const notices = []
-	if (applied > 0) {
-		const settled = await saveOrder(tx, order, { paidTotal, status })
-		await addEntry(tx, 'applied', applied, source)
-		const kind = status === order.status ? 'payment_received' : 'confirmed'
-		notices.push(noticeOf(order, kind, { amount: applied, balance: balanceOf(settled) }))
+	const [succeeded] = await Promise.all([
+		markSuccess(tx.db, { id: payment.id, transactionId, handle }),
+		settling.applied > 0 && applyMoney(tx, order, settling, source),
+	])
+	if (settling.surplus > 0) {
+		await oweRefund(tx, 'surplus', settling.surplus, source)
+		await notify(tx, [noticeOf(order, 'refund_owed', { amount: settling.surplus })])
 	}
-	if (surplus > 0) {
-		await oweRefund(tx, 'surplus', surplus, source)
-		notices.push(noticeOf(order, 'refund_owed', { amount: surplus }))
-	}
-	await notify(tx, notices)
-	const handle = sql`coalesce(handle, ${storedHandle(report)})`
-	return updateRow(tx.db, 'payments', payment.id, {
-		status: 'success',
-		failureReason: null,
-		nextCheckAt: null,
-		transactionId,
-		handle,
-	})
+	return succeeded
 }
 
 const moneyOf = (operator, report) => {
@@ -95,7 +106,7 @@ const takeMoney = async (tx, order, payment, report) => {
 	// This money may already be held, under an amount that the operator has now corrected.
 	const hold = payment.status !== 'pending' && (await findHold(tx.db, money))
 	if (hold && !(await correctHold(tx, hold.id))) return payment
-	return succeed(tx, order, payment, report)
+	return succeed(tx, order, payment, money)
 }
 
 /**
@@ -104,15 +115,17 @@ const takeMoney = async (tx, order, payment, report) => {
  */
 export const recordReport = async (shop, operator, report) => {
 	if (report.note) shop.log.warn({ operator }, report.note)
-	if (report.status === 'pending') return keepFirstDetails(shop.db, operator, report)
+	const id = asId(report.reference)
+	if (report.status === 'pending') {
+		return keepFirstDetails(shop.db, { id, operator, handle: storedHandle(report), actionUrl: report.actionUrl })
+	}
 	return transact(shop, async (tx) => {
-		const order = await lockOrderOfPayment(tx.db, operator, report.reference)
+		const [order, payment] = await Promise.all([lockOrderOfPayment(tx.db, { id, operator }), findPayment(tx.db, id)])
 		if (!order) {
 			if (report.status === 'success')
 				await holdMoney(tx, { ...moneyOf(operator, report), reason: 'unknown_reference' })
 			return undefined
 		}
-		const payment = await paymentQuery(tx.db, report.reference).executeTakeFirst()
 		if (report.status === 'success') return takeMoney(tx, order, payment, report)
 		if (report.status === 'failed') return fail(tx, order, payment, 'failed', report.reason ?? 'operator_refused')
 		if (report.status === 'expired') return fail(tx, order, payment, 'expired', report.reason ?? 'timed_out')

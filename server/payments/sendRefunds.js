@@ -5,13 +5,13 @@ import { CURRENCY } from '../ledger/entries.js'
 import { markRefundSent } from '../ledger/refunds.js'
 import { nextTryOf } from './checkTimes.js'
 import { forEachDue } from './claim.js'
-import { forAdapter, paymentQuery } from './store.js'
+import { findPayment, forAdapter } from './store.js'
 
 const TRIES_BEFORE_STAFF = 10
 
 /** The money that a refund returns, as the operator knows it. */
 const originOf = async (db, refund) => {
-	const payment = refund.paymentId && (await paymentQuery(db, refund.paymentId).executeTakeFirst())
+	const payment = refund.paymentId && (await findPayment(db, refund.paymentId))
 	if (!refund.holdId) return payment
 	const hold = await db.selectFrom('holds').selectAll().where('id', '=', refund.holdId).executeTakeFirst()
 	// Our reference names the first transaction; a second one under it can only be returned by hand.

@@ -1,7 +1,8 @@
 import { sql } from 'kysely'
 import { after, APPROVAL_TIME, maskWallet, MINUTE, paymentProblemOf, reservationEndOf } from '#rules'
+import { prepare, prepareOne, slotsFor } from '../db/prepared.js'
 import { spendAllowance } from '../db/rateWindows.js'
-import { insertRow, updateRow } from '../db/rows.js'
+import { updateRow } from '../db/rows.js'
 import { transact } from '../db/transaction.js'
 import { asId } from '../db/values.js'
 import { Refusal, refuseProblem } from '../http/refusal.js'
@@ -10,7 +11,7 @@ import { replayed } from '../orders/idempotency.js'
 import { lockOrder } from '../orders/store.js'
 import { nextCheckOf } from './checkTimes.js'
 import { recordReport } from './reports.js'
-import { forAdapter, paymentQuery } from './store.js'
+import { findPayment, forAdapter } from './store.js'
 
 const PAYMENTS_OF_A_BUYER = { code: 'too_many_payments', max: 10, window: 10 * MINUTE }
 
@@ -22,27 +23,40 @@ const checkPayable = ({ now, operators }, order, request, pending) => {
 	if (!operators[request.operator]) throw new Refusal(400, 'operator_not_offered', { field: 'operator' })
 }
 
+const selectKeyedOrPending = prepare(
+	(db, $) => sql`
+		select id, idempotency_key, created_at from payments
+		where user_id = ${$.userId} and idempotency_key = ${$.idempotencyKey}
+		union all
+		select id, idempotency_key, created_at from payments where order_id = ${$.orderId} and status = 'pending'`,
+)
+
+const insertPayment = prepareOne((db) =>
+	db
+		.insertInto('payments')
+		.values({
+			...slotsFor('orderId', 'installmentId', 'kind', 'amount', 'operator', 'walletNumber'),
+			...slotsFor('userId', 'idempotencyKey', 'nextCheckAt', 'createdAt'),
+		})
+		.returning(['id', 'operator', 'amount', 'handle', 'createdAt']),
+)
+
 const storePayment = (shop, userId, request, idempotencyKey) =>
 	transact(shop, async (tx) => {
-		const order = await lockOrder(tx.db, request.orderId, userId)
-		const { rows: earlier } = await sql`
-			select * from payments where user_id = ${userId} and idempotency_key = ${idempotencyKey}
-			union all
-			select * from payments where order_id = ${order.id} and status = 'pending'`.execute(tx.db)
-		const first = idempotencyKey && earlier.find((payment) => payment.idempotencyKey === idempotencyKey)
-		if (first) return { payment: replayed(first, request), isReplay: true }
+		const [order, earlier] = await Promise.all([
+			lockOrder(tx.db, request.orderId, userId),
+			selectKeyedOrPending(tx.db, { userId, idempotencyKey, orderId: request.orderId }),
+		])
+		const keyed = idempotencyKey && earlier.find((payment) => payment.idempotencyKey === idempotencyKey)
+		if (keyed) return { payment: replayed(await findPayment(tx.db, keyed.id), request), isReplay: true }
 
 		checkPayable(tx, order, request, earlier)
-		await spendAllowance(tx, PAYMENTS_OF_A_BUYER, userId)
 		if (earlier.length > 0) await abandonPendingPayments(tx, order.id)
 		const nextCheckAt = nextCheckOf({ status: 'pending', createdAt: tx.now }, tx.now)
-		const payment = await insertRow(tx.db, 'payments', {
-			...request,
-			userId,
-			idempotencyKey,
-			nextCheckAt,
-			createdAt: tx.now,
-		})
+		const [, payment] = await Promise.all([
+			spendAllowance(tx, PAYMENTS_OF_A_BUYER, userId),
+			insertPayment(tx.db, { userId, idempotencyKey, nextCheckAt, createdAt: tx.now, ...request }),
+		])
 		return { payment, isReplay: false }
 	})
 
@@ -75,5 +89,5 @@ export const startPayment = async (shop, user, body, idempotencyKey = null) => {
 	if (recorded?.status === 'failed' && report.status === 'failed' && !recorded.handle) {
 		return updateRow(shop.db, 'payments', payment.id, { nextCheckAt: null })
 	}
-	return recorded ?? paymentQuery(shop.db, payment.id).executeTakeFirst()
+	return recorded ?? findPayment(shop.db, payment.id)
 }

@@ -7,7 +7,7 @@ import { refundHold } from '../ledger/holds.js'
 import { refundShape } from '../ledger/refunds.js'
 import { paymentShape, paymentView } from '../orders/views.js'
 import { askAbout } from '../payments/reconcile.js'
-import { paymentQuery } from '../payments/store.js'
+import { findPayment } from '../payments/store.js'
 import { logAction, logged } from './auditLog.js'
 import { ledgerCsv } from './ledgerCsv.js'
 import {
@@ -40,7 +40,7 @@ const transferSchema = Joi.object({ transferId: textField(100).required() })
 const takingSchema = Joi.object({ from: textField(64) })
 
 const askAgain = async (shop, { params, staff }) => {
-	const read = async () => found(await paymentQuery(shop.db, params.id).executeTakeFirst(), 'payment')
+	const read = async () => found(await findPayment(shop.db, params.id), 'payment')
 	const payment = await read()
 	if (!shop.operators[payment.operator]) throw new Refusal(409, 'operator_not_offered')
 	// Logged on its own, since no transaction may stay open during a call to an operator.
