@@ -21,7 +21,7 @@ export const messageShape = record({
 })
 
 /** A stored message as it travels. Its id gives the order of the conversation. */
-export const messageView = ({ seq, userId, clientId, author, text, orderRef, createdAt }) => ({
+const messageView = ({ seq, userId, clientId, author, text, orderRef, createdAt }) => ({
 	id: String(seq),
 	userId,
 	clientId,

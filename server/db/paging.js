@@ -9,7 +9,7 @@ export const before = (query, cursor, { column = 'seq', size = LIMITS.pageSize }
 		.limit(sql.lit(size + 1))
 
 /** Rows fetched through `before`, as a list's `{ items, next }`. */
-export const asPage = (rows, view, size = LIMITS.pageSize) => {
+const asPage = (rows, view, size = LIMITS.pageSize) => {
 	const items = rows.slice(0, size)
 	return { items: view ? items.map(view) : items, next: rows.length > size ? String(items.at(-1).seq) : null }
 }

@@ -7,7 +7,7 @@ export const CURRENCY = 'XOF'
 export const ACCOUNTS = ['received', 'applied', 'held', 'refundOwed', 'refundSent', 'writtenOff']
 
 /** What each kind of entry does to the accounts. Every row keeps the equation above. */
-export const MOVEMENTS = {
+const MOVEMENTS = {
 	applied: { received: 1, applied: 1 },
 	surplus: { received: 1, refundOwed: 1 },
 	cancelled: { applied: -1, refundOwed: 1 },
