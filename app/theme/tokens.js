@@ -1,7 +1,7 @@
 import { PALETTE } from '@installment-shopping/rules'
 
-/** Gaps and paddings. */
-export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 }
+/** Gaps and paddings. `block` parts the blocks of a screen. */
+export const SPACE = { xs: 4, sm: 8, block: 12, md: 16, lg: 24, xl: 32 }
 
 /** Corners. */
 export const RADIUS = { sm: 12, md: 16, pill: 999 }

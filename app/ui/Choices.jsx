@@ -1,4 +1,3 @@
-import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SPACE } from '../theme'
 import Chip from './atoms/Chip'
@@ -25,4 +24,4 @@ const styles = StyleSheet.create({
 	chip: { flexGrow: 1 },
 })
 
-export default memo(Choices)
+export default Choices

@@ -42,7 +42,7 @@ const useStyles = themedStyles(({ colors, surface }) => ({
 		backgroundColor: colors.background,
 		borderColor: colors.track,
 	},
-	content: { padding: SPACE.lg, gap: 12 },
+	content: { padding: SPACE.lg, gap: SPACE.block },
 }))
 
 export default ConfirmDialog

@@ -36,7 +36,7 @@ const useStyles = themedStyles(({ surface }) => ({
 		alignItems: 'center',
 		justifyContent: 'center',
 	},
-	action: { marginTop: SPACE.sm },
+	action: { alignSelf: 'stretch', marginTop: SPACE.sm },
 }))
 
 export default EmptyState

@@ -1,4 +1,4 @@
-import { memo } from 'react'
+import { StyleSheet } from 'react-native'
 import Row from './atoms/Row'
 import Text from './atoms/Text'
 
@@ -6,10 +6,13 @@ import Text from './atoms/Text'
 const Fact = ({ label, value, tone }) => (
 	<Row accessible spread>
 		<Text tone="muted">{label}</Text>
-		<Text variant="strong" tone={tone}>
+		<Text variant="strong" tone={tone} style={styles.value}>
 			{value}
 		</Text>
 	</Row>
 )
 
-export default memo(Fact)
+// A value that wraps stays in the column of values.
+const styles = StyleSheet.create({ value: { marginLeft: 'auto', textAlign: 'right' } })
+
+export default Fact

@@ -5,13 +5,18 @@ import Text from './atoms/Text'
 
 const LONG_AMOUNT = 10_000_000
 
-/** The one amount that a screen is about. */
-const HeroAmount = ({ value, unit = 'FCFA', center }) => {
+/** The one amount that a screen is about. A null `value` shows as a dash. */
+const HeroAmount = ({ value, unit = 'FCFA', center, muted }) => {
 	const { amount } = useWords()
+	const text = value === null ? '—' : amount(value)
 	return (
-		<View accessible aria-label={`${amount(value)} ${unit}`} style={[styles.line, center && styles.center]}>
-			<Text variant={value < LONG_AMOUNT ? 'hero' : 'heroLong'} maxFontSizeMultiplier={1.3}>
-				{amount(value)}
+		<View accessible aria-label={`${text} ${unit}`} style={[styles.line, center && styles.center]}>
+			<Text
+				variant={value < LONG_AMOUNT ? 'hero' : 'heroLong'}
+				tone={muted ? 'muted' : 'text'}
+				maxFontSizeMultiplier={1.3}
+			>
+				{text}
 			</Text>
 			<Text variant="subtitle" tone="muted">
 				{unit}

@@ -8,15 +8,15 @@ const TONES = { paid: 'success', partial: 'warning', late: 'danger', due: 'accen
 const InstallmentRow = ({ order, index, now, style }) => {
 	const { t, money } = useWords()
 	const { amount, paidAmount, dueDate, status } = installmentAt(order, index, now)
-	const details = [
-		t('orders.schedule.number', { index }),
-		t(dueDate ? 'orders.schedule.on' : 'orders.schedule.around', { day: shownDateOf(order, index, now) }),
+	const date = t(dueDate ? 'orders.schedule.on' : 'orders.schedule.around', { day: shownDateOf(order, index, now) })
+	const lines = [
+		`${t('orders.schedule.number', { index })} · ${date}`,
 		paidAmount > 0 && paidAmount < amount && t('orders.schedule.paidSoFar', { paidAmount }),
 	]
 	return (
 		<StatusRow
 			title={money(amount)}
-			detail={details.filter(Boolean).join(' · ')}
+			detail={lines.filter(Boolean).join('\n')}
 			badge={isConfirmed(order) && { title: t(`orders.installment.${status}`), tone: TONES[status] }}
 			style={style}
 		/>

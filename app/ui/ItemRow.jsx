@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native'
-import { SIZE } from '../theme'
+import { SIZE, SPACE } from '../theme'
 import Fill from './atoms/Fill'
 import Picture from './atoms/Picture'
 import Row from './atoms/Row'
@@ -21,6 +21,9 @@ const ItemRow = ({ imageUrl, name, detail, children }) => (
 	</Row>
 )
 
-const styles = StyleSheet.create({ row: { columnGap: 12 }, thumbnail: { width: SIZE.touch, height: SIZE.touch } })
+const styles = StyleSheet.create({
+	row: { columnGap: SPACE.block },
+	thumbnail: { width: SIZE.touch, height: SIZE.touch },
+})
 
 export default ItemRow

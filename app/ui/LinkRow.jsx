@@ -1,4 +1,3 @@
-import { memo } from 'react'
 import { StyleSheet } from 'react-native'
 import { SIZE, SPACE } from '../theme'
 import Icon from './atoms/Icon'
@@ -19,9 +18,9 @@ const LinkRow = ({ title, onPress, disabled }) => {
 }
 
 const styles = StyleSheet.create({
-	frame: { marginTop: -SPACE.sm, marginBottom: -12 },
+	frame: { marginTop: -SPACE.sm, marginBottom: -SPACE.block },
 	row: { minHeight: SIZE.touch, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
 	title: { flex: 1 },
 })
 
-export default memo(LinkRow)
+export default LinkRow

@@ -30,9 +30,9 @@ const Notice = ({ text, tone = 'danger', icon = ICONS[tone], action, style }) =>
 }
 
 const styles = StyleSheet.create({
-	notice: { flexDirection: 'row', padding: 12, gap: SPACE.sm, borderRadius: RADIUS.sm },
+	notice: { flexDirection: 'row', padding: SPACE.block, gap: SPACE.sm, borderRadius: RADIUS.sm },
 	icon: { marginTop: 2 },
-	action: { alignSelf: 'flex-start', marginBottom: -12 },
+	action: { alignSelf: 'flex-start', marginBottom: -SPACE.block },
 })
 
 export default Notice

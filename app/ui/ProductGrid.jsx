@@ -25,6 +25,6 @@ const ProductGrid = ({ header, ...props }) => {
 	)
 }
 
-const styles = StyleSheet.create({ header: { paddingHorizontal: SPACE.xs, paddingBottom: SPACE.sm, gap: 12 } })
+const styles = StyleSheet.create({ header: { paddingHorizontal: SPACE.xs, paddingBottom: SPACE.sm, gap: SPACE.block } })
 
 export default ProductGrid

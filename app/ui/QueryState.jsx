@@ -4,7 +4,7 @@ import { SPACE } from '../theme'
 import Skeleton from './atoms/Skeleton'
 import EmptyState from './EmptyState'
 
-/** Stands in for a query that has no data yet: skeletons while it loads, then its error with a retry. */
+/** Stands in for a query that has no data yet: skeletons while it loads, then its error, with a retry if one can help. */
 const QueryState = ({ query: { error, isFetching, refetch } }) => {
 	const { t, failure } = useWords()
 	if (error && !isFetching) {
@@ -13,7 +13,7 @@ const QueryState = ({ query: { error, isFetching, refetch } }) => {
 				icon="circle-exclamation"
 				title={t('common.loadFailed')}
 				text={failure(error)}
-				action={{ title: t('common.retry'), onPress: () => refetch() }}
+				action={error.status !== 404 && { title: t('common.retry'), onPress: () => refetch() }}
 			/>
 		)
 	}

@@ -50,8 +50,15 @@ const Screen = ({ title, leave = 'back', onLeave, action, footer, scroll = true,
 
 const useStyles = themedStyles(({ colors }) => ({
 	screen: { flex: 1, backgroundColor: colors.background },
-	content: { flexGrow: 1, paddingHorizontal: SPACE.md, paddingBottom: SPACE.md, gap: 12 },
-	footer: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm, gap: SPACE.sm, backgroundColor: colors.background },
+	content: { flexGrow: 1, paddingHorizontal: SPACE.md, paddingBottom: SPACE.md, gap: SPACE.block },
+	footer: {
+		paddingHorizontal: SPACE.md,
+		paddingTop: SPACE.sm,
+		gap: SPACE.sm,
+		borderTopWidth: 1,
+		borderColor: colors.border,
+		backgroundColor: colors.background,
+	},
 }))
 
 export default Screen

@@ -23,7 +23,13 @@ const SwitchRow = ({ title, detail, value, onChange }) => (
 )
 
 const styles = StyleSheet.create({
-	row: { minHeight: SIZE.control, flexDirection: 'row', alignItems: 'center', paddingVertical: 12, gap: SPACE.md },
+	row: {
+		minHeight: SIZE.control,
+		flexDirection: 'row',
+		alignItems: 'center',
+		paddingVertical: SPACE.block,
+		gap: SPACE.md,
+	},
 	knob: { pointerEvents: 'none' },
 })
 

@@ -10,7 +10,7 @@ export default {
 	browse: 'See the products',
 
 	status: STATUS_LABELS.en.order,
-	steps: { confirmed: 'Confirmed', preparing: 'Preparing', out_for_delivery: 'On its way', delivered: 'Delivered' },
+	steps: { confirmed: 'Confirmed', preparing: 'Preparing', out_for_delivery: 'En route', delivered: 'Delivered' },
 	stepDone: '{{title}}: reached',
 	stepAhead: '{{title}}: not yet',
 	credit: STATUS_LABELS.en.credit,
@@ -27,7 +27,7 @@ export default {
 	arrears_one: '1 installment is late: {{amount, money}}.',
 	arrears_other: '{{count}} installments are late: {{amount, money}}.',
 	payArrears: 'Pay the arrears',
-	payNext: 'Pay next installment · {{amount, money}}',
+	payNext: 'Pay next installment: {{amount, money}}',
 	payAmount: 'Pay amount',
 
 	schedule: {

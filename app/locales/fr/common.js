@@ -9,7 +9,7 @@ export default {
 	more: 'Voir plus',
 	loading: 'Chargement',
 	loadFailed: 'Chargement impossible',
-	offline: 'Hors ligne. Données enregistrées.',
+	offline: 'Hors ligne. Infos non actualisées.',
 	offlineMoney: 'Il faut une connexion pour acheter et payer.',
 	outOfStock: 'Rupture de stock',
 	from: { daily: 'dès {{amount, money}}/jour', monthly: 'dès {{amount, money}}/mois' },

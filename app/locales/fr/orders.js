@@ -27,7 +27,7 @@ export default {
 	arrears_one: '1 versement en retard : {{amount, money}}.',
 	arrears_other: '{{count}} versements en retard : {{amount, money}}.',
 	payArrears: 'Payer le retard',
-	payNext: 'Payer le prochain · {{amount, money}}',
+	payNext: 'Payer le prochain : {{amount, money}}',
 	payAmount: 'Payer un autre montant',
 
 	schedule: {

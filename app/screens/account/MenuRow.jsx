@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native'
-import { SIZE } from '../../theme'
+import { SIZE, SPACE } from '../../theme'
 import Card from '../../ui/atoms/Card'
 import Fill from '../../ui/atoms/Fill'
 import Icon from '../../ui/atoms/Icon'
@@ -20,7 +20,13 @@ const MenuRow = ({ icon, title, detail, onPress }) => (
 )
 
 const styles = StyleSheet.create({
-	row: { minHeight: SIZE.control, flexDirection: 'row', alignItems: 'center', paddingVertical: 12, gap: 12 },
+	row: {
+		minHeight: SIZE.control,
+		flexDirection: 'row',
+		alignItems: 'center',
+		paddingVertical: SPACE.block,
+		gap: SPACE.block,
+	},
 	icon: { width: 20, textAlign: 'center' },
 })
 

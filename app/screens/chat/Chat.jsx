@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
 	notice: { marginHorizontal: SPACE.md, marginBottom: SPACE.sm },
 	list: { flexGrow: 1, paddingHorizontal: SPACE.md },
 	empty: { flexGrow: 1 },
-	day: { paddingVertical: 12 },
+	day: { paddingVertical: SPACE.block },
 })
 
 export default Chat

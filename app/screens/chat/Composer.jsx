@@ -69,7 +69,7 @@ const SIDE = SIZE.touch + SPACE.xs
 
 const useStyles = themedStyles(({ colors, surface, tint }) => ({
 	composer: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, gap: SPACE.sm },
-	subject: { paddingLeft: 12, borderRadius: RADIUS.sm, backgroundColor: tint('accent') },
+	subject: { paddingLeft: SPACE.block, borderRadius: RADIUS.sm, backgroundColor: tint('accent') },
 	line: { alignItems: 'flex-end' },
 	input: {
 		...surface,
@@ -78,7 +78,7 @@ const useStyles = themedStyles(({ colors, surface, tint }) => ({
 		minHeight: SIDE,
 		maxHeight: 120,
 		paddingHorizontal: SPACE.md,
-		paddingVertical: 12,
+		paddingVertical: SPACE.block,
 		color: colors.text,
 	},
 	send: { ...surface, width: SIDE, height: SIDE, alignItems: 'center', justifyContent: 'center' },

@@ -55,7 +55,7 @@ const MessageBubble = ({ message, onEdit }) => {
 const useStyles = themedStyles(({ colors, surface }) => ({
 	message: { alignItems: 'flex-start', paddingBottom: SPACE.sm, gap: 2 },
 	ownMessage: { alignItems: 'flex-end' },
-	bubble: { ...surface, maxWidth: '85%', paddingHorizontal: 12, paddingVertical: SPACE.sm, gap: 2 },
+	bubble: { ...surface, maxWidth: '85%', paddingHorizontal: SPACE.block, paddingVertical: SPACE.sm, gap: 2 },
 	agentBubble: { borderBottomLeftRadius: SPACE.xs },
 	ownBubble: { borderBottomRightRadius: SPACE.xs, backgroundColor: colors.primary, borderColor: colors.primary },
 	note: { paddingHorizontal: SPACE.xs, columnGap: SPACE.xs },

@@ -1,5 +1,4 @@
 import { countsOf, FREQUENCIES } from '@installment-shopping/rules'
-import { memo } from 'react'
 import { useWords } from '../../hooks/useWords'
 import Choices from '../../ui/Choices'
 import { offeredPlanOf } from './purchase'
@@ -28,4 +27,4 @@ const PlanPicker = ({ product, frequency, count, onChange }) => {
 	)
 }
 
-export default memo(PlanPicker)
+export default PlanPicker

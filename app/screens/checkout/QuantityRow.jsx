@@ -1,5 +1,4 @@
 import { cashTotalOf, LIMITS } from '@installment-shopping/rules'
-import { memo } from 'react'
 import { useWords } from '../../hooks/useWords'
 import { RADIUS, themedStyles } from '../../theme'
 import IconButton from '../../ui/atoms/IconButton'
@@ -50,4 +49,4 @@ const QuantityRow = ({ product, qty, onChange }) => {
 
 const useStyles = themedStyles(({ surface }) => ({ stepper: { ...surface, columnGap: 0, borderRadius: RADIUS.sm } }))
 
-export default memo(QuantityRow)
+export default QuantityRow

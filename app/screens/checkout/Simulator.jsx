@@ -1,6 +1,5 @@
 import { creditTermsOf } from '@installment-shopping/rules'
 import { useState } from 'react'
-import useLatestCallback from 'use-latest-callback'
 import { useProduct } from '../../hooks/useRecord'
 import { useWords } from '../../hooks/useWords'
 import { ROUTES } from '../../routes'
@@ -11,32 +10,26 @@ import MoneyButton from '../../ui/MoneyButton'
 import OfflineNotice from '../../ui/OfflineNotice'
 import Screen from '../../ui/Screen'
 import WaitingScreen from '../../ui/WaitingScreen'
+import { liveQuoteOf, useQuote, useTypedAmount } from './liveQuote'
 import PlanPicker from './PlanPicker'
 import { offeredPlanOf } from './purchase'
 import QuantityRow from './QuantityRow'
 import QuoteCard from './QuoteCard'
-import { QuoteProvider, useQuote } from './QuoteContext'
 
-const DownPaymentField = () => {
-	const { t, problem } = useWords()
-	const { quote, text, setText } = useQuote()
-	return (
-		<MoneyField
-			label={t('checkout.downPayment')}
-			hint={quote.problem?.min ? null : problem({ code: 'down_payment_too_low', min: quote.minDown })}
-			error={problem(quote.problem)}
-			value={text}
-			onChangeText={setText}
-		/>
-	)
+const UNDER_MINIMUM = ['amount_required', 'down_payment_too_low']
+
+// Every amount is under the minimum while it is being typed. The hint says so in place, and the figures do not jump.
+const DownPaymentField = ({ live, label }) => {
+	const words = useWords()
+	const { text, minDown, problem } = useQuote(live)
+	const minimum = words.problem({ code: 'down_payment_too_low', min: minDown })
+	const error = UNDER_MINIMUM.includes(problem?.code) ? minimum : words.problem(problem)
+	return <MoneyField label={label} hint={minimum} error={error} value={text} onChangeText={live.type} />
 }
 
-const ContinueButton = ({ onContinue }) => {
-	const { t } = useWords()
-	const { quote } = useQuote()
-	const proceed = useLatestCallback(() => onContinue(quote.downPayment))
-	return <MoneyButton title={t('common.continue')} disabled={Boolean(quote.problem)} onPress={proceed} />
-}
+const ContinueButton = ({ live, ...props }) => (
+	<MoneyButton disabled={useQuote(live, ({ problem }) => Boolean(problem))} {...props} />
+)
 
 /** Shows what a credit costs as the buyer shapes it, with the very rules that the server will apply. */
 const Simulator = ({ navigation, route: { params } }) => {
@@ -44,6 +37,7 @@ const Simulator = ({ navigation, route: { params } }) => {
 	const [product, query] = useProduct(params.productId)
 	const [qty, setQty] = useState(params.qty ?? 1)
 	const [wish, setWish] = useState(params)
+	const typed = useTypedAmount(params.downPayment)
 
 	const title = t('checkout.simulatorTitle')
 	if (!product) return <WaitingScreen title={title} query={query} />
@@ -57,34 +51,35 @@ const Simulator = ({ navigation, route: { params } }) => {
 	}
 
 	const plan = offeredPlanOf(product, wish)
-	const openSchedule = ({ downPayment, creditTotal }) =>
+	const live = liveQuoteOf(typed, product, { qty, ...plan })
+	const openSchedule = () => {
+		const { downPayment, creditTotal } = live.read()
 		navigation.navigate(ROUTES.PLAN_SCHEDULE, { ...plan, downPayment, creditTotal })
-	const checkOut = (downPayment) =>
+	}
+	const checkOut = () =>
 		navigation.navigate(
 			ROUTES.CHECKOUT,
-			{ productId: product.id, mode: 'credit', qty, ...plan, downPayment },
+			{ productId: product.id, mode: 'credit', qty, ...plan, downPayment: live.read().downPayment },
 			{ pop: true },
 		)
 
 	const footer = (
 		<>
 			<OfflineNotice />
-			<ContinueButton onContinue={checkOut} />
+			<ContinueButton live={live} title={t('common.continue')} onPress={checkOut} />
 		</>
 	)
 
 	return (
-		<QuoteProvider product={product} qty={qty} plan={plan} firstDownPayment={params.downPayment}>
-			<Screen title={title} footer={footer}>
-				<QuantityRow product={product} qty={qty} onChange={setQty} />
-				<PlanPicker product={product} {...plan} onChange={setWish} />
-				<DownPaymentField />
-				<QuoteCard onOpenSchedule={openSchedule} />
-				<Text variant="caption" tone="muted">
-					{t('checkout.smallPrint')}
-				</Text>
-			</Screen>
-		</QuoteProvider>
+		<Screen title={title} footer={footer}>
+			<QuantityRow product={product} qty={qty} onChange={setQty} />
+			<PlanPicker product={product} {...plan} onChange={setWish} />
+			<DownPaymentField live={live} label={t('checkout.downPayment')} />
+			<QuoteCard live={live} onOpenSchedule={openSchedule} />
+			<Text variant="caption" tone="muted">
+				{t('checkout.smallPrint')}
+			</Text>
+		</Screen>
 	)
 }
 

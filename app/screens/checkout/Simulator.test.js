@@ -53,7 +53,7 @@ test('an amount that cannot be used says why', async () => {
 	const refusals = [
 		['25,5', 'FCFA has no decimals. Enter a whole amount.'],
 		['vingt mille', 'Write the amount in digits, like 25 000.'],
-		['', 'Enter an amount.'],
+		['', 'Minimum 24,000'],
 		['119 001', 'Maximum 119,000'],
 		['500000', 'Maximum 119,000'],
 	]

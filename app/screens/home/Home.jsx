@@ -4,6 +4,7 @@ import { useCategoriesQuery, useOffersQuery, useProductsInfiniteQuery } from '..
 import { usePullToRefresh } from '../../hooks/usePullToRefresh'
 import { useWords } from '../../hooks/useWords'
 import { ROUTES } from '../../routes'
+import { SPACE } from '../../theme'
 import Card from '../../ui/atoms/Card'
 import Icon from '../../ui/atoms/Icon'
 import IconButton from '../../ui/atoms/IconButton'
@@ -58,7 +59,7 @@ const Home = ({ navigation }) => {
 }
 
 const styles = StyleSheet.create({
-	search: { minHeight: 48, flexDirection: 'row', alignItems: 'center', paddingVertical: 0, gap: 12 },
+	search: { minHeight: 48, flexDirection: 'row', alignItems: 'center', paddingVertical: 0, gap: SPACE.block },
 })
 
 export default Home

@@ -42,7 +42,7 @@ const useStyles = themedStyles(({ colors }) => ({
 	dots: {
 		position: 'absolute',
 		left: SPACE.md,
-		bottom: 12,
+		bottom: SPACE.block,
 		flexDirection: 'row',
 		gap: SPACE.xs,
 		pointerEvents: 'none',

@@ -32,7 +32,7 @@ const NotificationRow = ({ notification: { type, title, body, read, createdAt },
 
 const styles = StyleSheet.create({
 	frame: { marginBottom: SPACE.sm },
-	card: { flexDirection: 'row', paddingVertical: 12, gap: 12 },
+	card: { flexDirection: 'row', paddingVertical: SPACE.block, gap: SPACE.block },
 	icon: { width: 20, marginTop: 2, textAlign: 'center' },
 	words: { gap: 2 },
 	foot: { minHeight: SPACE.lg },

@@ -28,7 +28,7 @@ const BalanceCard = ({ order, now }) => {
 					<Text tone="muted">{t(label)}</Text>
 					<Badge {...(creditBadge ?? statusBadgeOf(order, t))} />
 				</Row>
-				<HeroAmount value={amount} />
+				<HeroAmount value={amount} muted={order.status === 'cancelled'} />
 			</View>
 			{creditBadge ? <RepaymentBar order={order} /> : null}
 			{order.mode === 'credit' && order.status === 'awaiting_payment' ? (

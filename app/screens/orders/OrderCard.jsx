@@ -1,6 +1,7 @@
 import { creditStatusOf, totalOf } from '@installment-shopping/rules'
 import { StyleSheet } from 'react-native'
 import { useWords } from '../../hooks/useWords'
+import { SPACE } from '../../theme'
 import Badge from '../../ui/atoms/Badge'
 import Card from '../../ui/atoms/Card'
 import Row from '../../ui/atoms/Row'
@@ -29,6 +30,6 @@ const OrderCard = ({ order, now, onPress }) => {
 	)
 }
 
-const styles = StyleSheet.create({ cell: { marginBottom: 12 }, card: { gap: 12 } })
+const styles = StyleSheet.create({ cell: { marginBottom: SPACE.block }, card: { gap: SPACE.block } })
 
 export default OrderCard

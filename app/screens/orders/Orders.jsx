@@ -53,6 +53,6 @@ const Orders = ({ navigation }) => {
 	)
 }
 
-const styles = StyleSheet.create({ scopes: { paddingHorizontal: SPACE.md, paddingBottom: 12 } })
+const styles = StyleSheet.create({ scopes: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.block } })
 
 export default Orders

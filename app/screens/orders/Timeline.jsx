@@ -41,7 +41,7 @@ const Timeline = ({ order }) => {
 }
 
 const styles = StyleSheet.create({
-	card: { paddingHorizontal: SPACE.sm, paddingVertical: 12 },
+	card: { paddingHorizontal: SPACE.sm, paddingVertical: SPACE.block },
 	steps: { alignItems: 'flex-start', columnGap: SPACE.xs },
 	step: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: SPACE.xs },
 })

@@ -3,6 +3,9 @@ import { useWords } from '../../hooks/useWords'
 import MoneyField from '../../ui/atoms/MoneyField'
 import Choices from '../../ui/Choices'
 
+// From here on, an amount in large text is wider than a third of a small screen.
+const WIDE_AMOUNT = 1_000_000
+
 /** A free amount, with the usual ones a tap away: the next installment, the arrears and the whole balance. */
 const AmountPicker = ({ order, now, field }) => {
 	const { t, amount } = useWords()
@@ -18,6 +21,7 @@ const AmountPicker = ({ order, now, field }) => {
 			<Choices
 				label={t('payment.usualAmounts')}
 				options={options}
+				columns={usual.balance < WIDE_AMOUNT ? options.length : 2}
 				value={parseAmount(field.value).value}
 				onChange={(value) => field.onChangeText(String(value))}
 				disabled={field.readOnly}

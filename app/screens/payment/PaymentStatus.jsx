@@ -16,7 +16,7 @@ import Text from '../../ui/atoms/Text'
 import HeroAmount from '../../ui/HeroAmount'
 import Screen from '../../ui/Screen'
 import WaitingScreen from '../../ui/WaitingScreen'
-import { latestOf, stageOf } from './stage'
+import { amountShownOf, latestOf, stageOf } from './stage'
 import StageActions from './StageActions'
 import StageDetails from './StageDetails'
 import StageRing from './StageRing'
@@ -60,7 +60,7 @@ const PaymentStatus = ({ navigation, route }) => {
 				<Text role="heading" aria-live="polite" variant="headline" center style={styles.heading}>
 					{t(`payment.stages.${stage}`)}
 				</Text>
-				<HeroAmount value={payment.amount} center />
+				<HeroAmount value={amountShownOf(view)} center />
 				<Text tone="muted" center>{`${OPERATORS[payment.operator].name} · ${payment.walletNumber}`}</Text>
 			</View>
 			<StageDetails {...view} now={now} />

@@ -4,7 +4,7 @@ import { Linking, Share } from 'react-native'
 import { ok } from '../../../server/testing/driver.js'
 import config from '../../config'
 import { fill, findControl, openApp, openTab, restartApp, see, setAppState, tap } from '../../testing/phone'
-import { onlyOrderOf, openCheckout, WALLETS } from '../../testing/purchases'
+import { deliveredCredit, onlyOrderOf, openCheckout, WALLETS } from '../../testing/purchases'
 import { withShop } from '../../testing/shop'
 
 const shop = withShop()
@@ -120,6 +120,17 @@ test('after 3 minutes it is still pending, and a second payment comes with a war
 	await shop.decide(second.id)
 	await see('You get money back')
 	await see(/You paid more than the order needed\. 100,000 FCFA .* refunded/)
+})
+
+test('when only part of a payment comes back, that part is the amount on show', async () => {
+	const { buyer, order } = await deliveredCredit(shop)
+	const payment = await ok(buyer.startPayment(order, { amount: 20_000 }))
+	await shop.skip(4 * MINUTE)
+	await buyer.pay(order, { amount: 81_000 })
+	await shop.decide(payment.id)
+	await openApp({ session: buyer, link: `payments/${payment.id}` })
+	await see('You get money back')
+	expect(screen.getByLabelText('5,000 FCFA')).toBeOnTheScreen()
 })
 
 test('a success after the order was cancelled says that the money comes back', async () => {

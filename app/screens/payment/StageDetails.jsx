@@ -35,6 +35,11 @@ const StageDetails = ({ stage, payment, order, now }) => {
 	return (
 		<>
 			{advice ? <Text center>{advice}</Text> : null}
+			{stage === 'approving' ? (
+				<Text variant="caption" tone="muted" center>
+					{t('payment.mayLeave')}
+				</Text>
+			) : null}
 			{stage === 'approving' && payment.actionUrl ? (
 				<Button variant="link" icon="share-nodes" title={t('payment.page.share')} onPress={page.share} />
 			) : null}
@@ -48,11 +53,6 @@ const StageDetails = ({ stage, payment, order, now }) => {
 				/>
 			))}
 			{order ? <OrderFacts order={order} now={now} /> : null}
-			{stage === 'approving' ? (
-				<Text variant="caption" tone="muted" center>
-					{t('payment.mayLeave')}
-				</Text>
-			) : null}
 		</>
 	)
 }

@@ -62,7 +62,7 @@ const WalletFields = ({ form, operators }) => {
 				error={problem(wrongPrefix) ?? field.error}
 				suffix={phone && operator && !wrongPrefix ? <Icon name="circle-check" size={20} tone="success" /> : null}
 			/>
-			<Row>
+			<Row style={styles.note}>
 				<Icon name="lock" size={12} tone="muted" />
 				<Text variant="caption" tone="muted" style={styles.privacy}>
 					{t('payment.privacy')}
@@ -72,6 +72,6 @@ const WalletFields = ({ form, operators }) => {
 	)
 }
 
-const styles = StyleSheet.create({ group: { gap: SPACE.xs }, privacy: { flex: 1 } })
+const styles = StyleSheet.create({ group: { gap: SPACE.xs }, note: { alignItems: 'baseline' }, privacy: { flex: 1 } })
 
 export default WalletFields

@@ -21,6 +21,10 @@ const knowsOutcome = (order, payment) => {
 /** The part of a payment that goes back to the wallet, if any. */
 export const refundsOf = (order, payment) => order?.refunds?.filter(({ paymentId }) => paymentId === payment.id) ?? []
 
+/** The amount under the heading. When money comes back it is that money, which may be only part of the payment. */
+export const amountShownOf = ({ stage, payment, order }) =>
+	stage === 'refunded' ? refundsOf(order, payment).reduce((sum, { amount }) => sum + amount, 0) : payment.amount
+
 /**
  * What Payment status shows. A success is `received` until the order has been read again, since only the order
  * tells whether it took the money (`applied`) or sends some of it back (`refunded`).

@@ -31,7 +31,7 @@ const Button = ({ title, variant = 'primary', icon, loading = false, disabled = 
 const useStyles = themedStyles(({ colors, surface }) => ({
 	button: {
 		minHeight: 48,
-		paddingHorizontal: 12,
+		paddingHorizontal: SPACE.block,
 		paddingVertical: SPACE.xs,
 		borderRadius: RADIUS.md,
 		flexDirection: 'row',

@@ -26,12 +26,12 @@ const useStyles = themedStyles(({ colors, surface }) => ({
 	chip: {
 		...surface,
 		minHeight: SIZE.touch,
-		paddingHorizontal: 12,
+		paddingHorizontal: SPACE.block,
 		paddingVertical: SPACE.xs,
 		borderRadius: RADIUS.sm,
 		justifyContent: 'center',
 	},
-	snug: { paddingHorizontal: SPACE.xs },
+	snug: { paddingHorizontal: 2 },
 	selected: { backgroundColor: colors.primary, borderColor: colors.primary },
 }))
 

@@ -1,10 +1,24 @@
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { TextInput, View } from 'react-native'
 import { SIZE, SPACE, themedStyles, TYPE, useTheme } from '../../theme'
 import Row from './Row'
 import Text from './Text'
 
-/** A labelled input with its error under it. `prefix` and `suffix` sit inside the frame, `hint` by the label. */
+const Heading = memo(({ label, hint, isBroken }) => (
+	<Row spread>
+		<Text tone="muted">{label}</Text>
+		{hint ? (
+			<Text role={isBroken ? 'alert' : undefined} variant="caption" tone={isBroken ? 'danger' : 'muted'}>
+				{hint}
+			</Text>
+		) : null}
+	</Row>
+))
+
+/**
+ * A labelled input with its error under it. `prefix` and `suffix` sit inside the frame, and `hint` by the label. An
+ * error that only repeats the hint turns the hint red.
+ */
 const Field = ({ label, hint, error, prefix, suffix, variant = 'input', onBlur, style, inputStyle, ...props }) => {
 	const styles = useStyles()
 	const { colors, mode } = useTheme()
@@ -15,14 +29,7 @@ const Field = ({ label, hint, error, prefix, suffix, variant = 'input', onBlur, 
 	}
 	return (
 		<View style={[styles.field, style]}>
-			<Row spread>
-				<Text tone="muted">{label}</Text>
-				{hint ? (
-					<Text variant="caption" tone="muted">
-						{hint}
-					</Text>
-				) : null}
-			</Row>
+			<Heading label={label} hint={hint} isBroken={Boolean(error) && error === hint} />
 			<Row style={[styles.frame, isFocused && styles.focused, error && styles.invalid]}>
 				{prefix}
 				<TextInput
@@ -38,7 +45,7 @@ const Field = ({ label, hint, error, prefix, suffix, variant = 'input', onBlur, 
 				/>
 				{suffix}
 			</Row>
-			{error ? (
+			{error && error !== hint ? (
 				<Text role="alert" aria-live="polite" tone="danger">
 					{error}
 				</Text>

@@ -6,7 +6,7 @@ const Row = ({ spread, style, ...props }) => <View style={[styles.row, spread &&
 
 const styles = StyleSheet.create({
 	row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACE.sm },
-	spread: { justifyContent: 'space-between', flexWrap: 'wrap' },
+	spread: { justifyContent: 'space-between', flexWrap: 'wrap', rowGap: 2 },
 })
 
 export default Row
