@@ -2,7 +2,7 @@ import { sql } from 'kysely'
 import { LIMITS } from '#rules'
 
 /** Narrows a query to the rows before a cursor, newest first, with one extra row that tells whether more follow. */
-export const before = (query, cursor, { column = 'seq', size = LIMITS.pageSize } = {}) =>
+const before = (query, cursor, { column = 'seq', size = LIMITS.pageSize } = {}) =>
 	query
 		.where(column, '<', cursor ?? Number.MAX_SAFE_INTEGER)
 		.orderBy(column, 'desc')
