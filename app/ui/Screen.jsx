@@ -56,7 +56,7 @@ const useStyles = themedStyles(({ colors }) => ({
 		paddingTop: SPACE.sm,
 		gap: SPACE.sm,
 		borderTopWidth: 1,
-		borderColor: colors.border,
+		borderColor: colors.track,
 		backgroundColor: colors.background,
 	},
 }))

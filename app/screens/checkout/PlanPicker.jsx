@@ -18,7 +18,7 @@ const PlanPicker = ({ product, frequency, count, onChange }) => {
 			/>
 			<Choices
 				label={t('checkout.duration')}
-				columns={counts.length === 4 ? 4 : 3}
+				columns={counts.length === 4 ? 2 : 3}
 				options={counts.map((value) => ({ value, title: t(`checkout.durations.${frequency}`, { count: value }) }))}
 				value={count}
 				onChange={(value) => onChange({ frequency, count: value })}
