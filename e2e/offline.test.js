@@ -1,27 +1,19 @@
 import assert from 'node:assert/strict'
-import { after, before, test } from 'node:test'
-import { startDemo } from '../server/testing/cliProcess.js'
-import { driveShop } from '../server/testing/driver.js'
-import { launchBrowser, openPhone } from './testing/browser.js'
+import { after, test } from 'node:test'
+import { openPhone } from './testing/browser.js'
 import { buyerOn, openSignedIn } from './testing/buyer.js'
+import { startBuyerSuite } from './testing/buyerSuite.js'
 
 const BANNER = 'You are offline. Showing saved data.'
 // The page's own files stand for the installed app, so they are neither cut off nor counted.
 const isData = (url) => !new URL(url).pathname.startsWith('/app/')
 
-let browser, demo, shop
-
-before(async () => {
-	browser = await launchBrowser()
-	demo = await startDemo()
-	shop = driveShop(demo.url)
-})
-
-after(() => Promise.all([browser.close(), demo.stop()]))
+const { browser, shop, stop } = await startBuyerSuite()
+after(stop)
 
 const openHome = async (page) => {
 	const buyer = await shop.signIn()
-	await openSignedIn(page, demo.url, buyer)
+	await openSignedIn(page, shop.url, buyer)
 	await buyerOn(page).see('Téléviseur 32 pouces')
 	return buyer
 }

@@ -43,3 +43,19 @@ export const enlargeText = (page, scale = 1.3) =>
 			node.style.lineHeight = `${parseFloat(lineHeight) * factor}px`
 		}
 	}, scale)
+
+/** The amounts on a French page that are split over two lines, or that pass the screen's edge. */
+export const brokenAmountsOn = (page) =>
+	page.evaluate(async () => {
+		await document.fonts.ready
+		const texts = [...document.querySelectorAll('[dir="auto"]')].flatMap((element) => [...element.childNodes])
+		const isBroken = (node, { 0: amount, index }) => {
+			const range = new Range()
+			range.setStart(node, index)
+			range.setEnd(node, index + amount.length)
+			return range.getClientRects().length > 1 || range.getBoundingClientRect().right > innerWidth
+		}
+		return texts
+			.flatMap((node) => [...(node.data ?? '').matchAll(/\d+(\u00a0\d{3})+/g)].filter((match) => isBroken(node, match)))
+			.map(([amount]) => amount)
+	})
