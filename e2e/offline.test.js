@@ -73,6 +73,8 @@ test('the first Home takes under 300 kB with its pictures', async (t) => {
 	page.on('requestfinished', (request) => isData(request.url()) && sizes.push(request.sizes()))
 	await openHome(page)
 	await page.waitForLoadState('networkidle')
+	// A size asked for later would be refused once the browser closes, and fail the whole file.
+	page.removeAllListeners('requestfinished')
 
 	const bytes = (await Promise.all(sizes)).flatMap(Object.values).reduce((sum, size) => sum + size)
 	t.diagnostic(`${bytes} bytes in ${sizes.length} calls, headers included`)
