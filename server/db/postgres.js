@@ -43,15 +43,31 @@ const openRelayPool = (url) => {
 	return { connect, query: (...args) => pool.query(...args), end: () => Promise.all([pool.end(), listener?.end()]) }
 }
 
-/** Connects to a PostgreSQL server. A dropped connection fails its own query and is replaced. */
-export const openPostgres = (url) => {
-	const sql = postgres(url, {
+/** `pg` reads the address for both drivers. So any `sslmode` that encrypts also checks the certificate. */
+const readAddress = (url) => {
+	const client = new pg.Client(url)
+	const { host, port, user, password, database, ssl } = client
+	return {
+		...{ host, port, user, password, database },
+		// `pg` hides a client's private key from copies.
+		ssl: ssl?.key ? { ...ssl, key: ssl.key } : ssl,
+		connection: { idle_in_transaction_session_timeout: 60 * SECOND, ...client.getStartupConf() },
+	}
+}
+
+/**
+ * Connects to a PostgreSQL server. A dropped connection fails its own query and is replaced. With `longestQuery`, in
+ * milliseconds, so is one that falls silent.
+ */
+export const openPostgres = (url, { longestQuery = 0 } = {}) => {
+	const sql = postgres({
+		...readAddress(url),
 		max: 12,
-		// As `pg` reads the address, any `sslmode` that encrypts also checks the certificate.
-		ssl: new pg.Client(url).ssl,
+		query_timeout: longestQuery / SECOND,
+		// By default it waits up to 20 seconds between tries, and fails every query meanwhile.
+		backoff: 0.2,
 		connect_timeout: PATIENCE_IN_SECONDS,
-		queue_timeout: PATIENCE_IN_SECONDS,
-		connection: { idle_in_transaction_session_timeout: 60 * SECOND },
+		queue_timeout: 2 * PATIENCE_IN_SECONDS,
 		types: TYPES,
 		transform: { undefined: null },
 		onnotice: ignore,

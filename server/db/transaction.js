@@ -1,6 +1,6 @@
 import { Database } from './kysely.js'
 
-/** Runs work on one connection, between `begin` and `commit`. `begin` travels with the first statements. */
+/** Runs work on one connection, between `begin` and `commit`. `begin` travels with the first prepared queries. */
 const inTransaction = async ({ pool }, work) => {
 	const client = await pool.connect()
 	let isOpen = true
@@ -11,9 +11,10 @@ const inTransaction = async ({ pool }, work) => {
 		isOpen = false
 		return client.query(statement)
 	}
-	const db = new Database({ query, connect: () => ({ query, release: () => {} }) })
+	const begun = query('begin')
+	const db = new Database({ query, connect: () => begun.then(() => ({ query, release: () => {} })) })
 	try {
-		const [, result] = await Promise.all([query('begin'), work(db)])
+		const [, result] = await Promise.all([begun, work(db)])
 		if ((await end('commit')).command === 'ROLLBACK') throw new Error('A failed statement undid the transaction')
 		return result
 	} catch (error) {

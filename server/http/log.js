@@ -1,4 +1,5 @@
 import pino from 'pino'
+import { SECOND } from '#rules'
 
 // Eight digits or more, however spaced, may be a phone or wallet number.
 const withoutNumbers = (text) => text?.replace(/\d(?:[ .-]?\d){7,}/g, '[number]')
@@ -9,8 +10,23 @@ const err = (error) => ({ type: error.name, code: error.code, stack: withoutNumb
 /** JSON lines that hold no body, query, header, token or number. */
 export const createLog = (level, destination) => pino({ level, serializers: { err } }, destination)
 
-/** Standard output, written in blocks or after a moment, and at exit. A write for each request slows a busy shop. */
-export const bufferedOutput = () => pino.destination({ sync: false, minLength: 4096, periodicFlush: 100 })
+const [MOST_UNWRITTEN_BYTES, LONGEST_LAST_WRITE] = [32 * 1024 * 1024, 2 * SECOND]
+
+/**
+ * Standard output, written in blocks or after a moment, and at exit: a write for each request slows a busy shop.
+ * A reader that stalls loses lines, and can neither fill the memory nor keep the process from ending.
+ */
+export const bufferedOutput = () => {
+	let giveUpAt = Infinity
+	process.prependListener('exit', () => (giveUpAt = Date.now() + LONGEST_LAST_WRITE))
+	return pino.destination({
+		sync: false,
+		minLength: 4096,
+		periodicFlush: 100,
+		maxLength: MOST_UNWRITTEN_BYTES,
+		retryEAGAIN: () => Date.now() < giveUpAt,
+	})
+}
 
 /** One line a request, naming the route and not the address that was asked for. */
 export const logRequest = (request, reply, done) => {
