@@ -69,7 +69,7 @@ const erase = async (tx, userId) => {
 	await updateRow(db, 'users', userId, { phone: null, fullName: '', preferredOperator: null, erasedAt: tx.now })
 }
 
-/** Erases each deleted account that has no delivery or refund open, or whose 30 days are up. */
+/** Erases each deleted account that has no delivery, payment or refund open, or whose 30 days are up. */
 export const eraseDeletedAccounts = async (shop) => {
 	const waiting = (db) =>
 		db.selectFrom('users').where('deletionRequestedAt', 'is not', null).where('erasedAt', 'is', null)
@@ -82,8 +82,10 @@ export const eraseDeletedAccounts = async (shop) => {
 				.skipLocked()
 				.executeTakeFirst()
 			if (!user) return
-			const { deliveries, refunds } = await openMattersOf(tx.db, id)
-			if (deliveries.length + refunds.length === 0 || erasureDeadlineOf(user) <= tx.now) await erase(tx, id)
+			// A pending payment may yet take money, which staff may have to send back by hand.
+			const { deliveries, payments, refunds } = await openMattersOf(tx.db, id)
+			if (deliveries.length + payments.length + refunds.length === 0 || erasureDeadlineOf(user) <= tx.now)
+				await erase(tx, id)
 		})
 	}
 }

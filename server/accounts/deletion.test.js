@@ -38,6 +38,19 @@ test('an unpaid credit order is no debt: it is cancelled, and the number is free
 	assert.deepEqual((await anew.get('/orders')).items, [])
 })
 
+test('erasure waits for a pending payment, whose money may have to go back', async () => {
+	const buyer = await shop.signIn()
+	const order = await ok(buyer.order(await shop.addProduct()))
+	const payment = await ok(buyer.startPayment(order))
+	await buyer.delete('/me')
+	await shop.skip(MINUTE)
+	assert.equal((await asStaffSee(order)).buyer.phone, buyer.phone)
+	await shop.decide(payment.id)
+	await shop.skip(MINUTE)
+	const { refunds, buyer: erased } = await asStaffSee(order)
+	assert.deepEqual([refunds[0].status, erased.phone], ['sent', null])
+})
+
 test('after erasure no table holds the buyer’s name, number, address or messages', async () => {
 	const buyer = await shop.signIn('+2250511223344', { fullName: 'Nom Effaçable', pushToken: 'jeton-effaçable' })
 	const place = {
