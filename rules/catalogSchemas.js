@@ -52,13 +52,19 @@ export const productSchema = requiring(productChangeSchema, [
 	'stock',
 ])
 
+// Joi reads a time with no zone in the machine's own.
+const inShopTime = (moment, { original }) =>
+	typeof original === 'string' && /\d[T ][\d:.]+$/.test(original) ? new Date(`${original}Z`) : moment
+
+const momentField = Joi.date().iso().custom(inShopTime).min('2000-01-01').max('9999-01-01')
+
 /** Any part of an offer. */
 export const offerChangeSchema = Joi.object({
 	title: textField(120),
 	imageUrl: imageField.allow(null),
 	productId: idField.allow(null),
-	startsAt: Joi.date().iso().min('2000-01-01').max('9999-01-01'),
-	endsAt: Joi.date().iso().min('2000-01-01').max('9999-01-01'),
+	startsAt: momentField,
+	endsAt: momentField,
 }).custom(
 	parsedBy((value) => (value.endsAt <= value.startsAt ? refused('offer_dates', { field: 'endsAt' }) : { value })),
 )

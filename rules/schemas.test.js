@@ -61,3 +61,11 @@ test('any value in any field gives problems that both languages can word', () =>
 		}
 	})
 })
+
+test('an offer’s time with no zone is the shop’s, whatever the machine’s zone', (t) => {
+	process.env.TZ = 'America/Los_Angeles'
+	t.after(() => delete process.env.TZ)
+	for (const startsAt of ['2027-03-01', '2027-03-01T00:00', '2027-03-01 00:00:00.000', '2027-03-01T01:00+01:00']) {
+		assert.deepEqual(validate(rules.offerChangeSchema, { startsAt }).value, { startsAt: new Date('2027-03-01T00:00Z') })
+	}
+})
