@@ -45,6 +45,13 @@ export const correctHold = async (tx, id) => {
 	return Boolean(hold)
 }
 
+/** Holds what an operator now says that it took beyond a hold that staff have already refunded. */
+export const holdRemainder = async (tx, hold, money) => {
+	const amount = money.amount - hold.amount
+	if (amount <= 0 || money.currency !== hold.currency) return
+	await holdMoney(tx, { ...money, reference: `${hold.reference}/rest`, amount, reason: 'understated' })
+}
+
 /** Turns held money into a refund. */
 export const refundHold = async (tx, id) => {
 	const hold = await closeHold(tx.db, asId(id), 'refunded')

@@ -60,13 +60,20 @@ test('when the operator corrects the amount, the money moves from the hold to th
 	assert.deepEqual([(await read()).balance, await holdsOf(reference)], [80_000, []])
 })
 
-test('held money that was refunded is not applied as well', async () => {
+test('held money that was refunded is not applied as well, and the rest of a corrected amount is held', async () => {
 	const { read, reference } = await pendingInstallment()
 	await report({ reference, amount: 15_000 })
 	await staff.post(`/staff/holds/${(await holdsOf(reference))[0].id}/refund`)
-	await report({ reference, amount: 16_000 })
+	for (const amount of [16_000, 15_000, 16_000]) await report({ reference, amount })
 	const { balance, refunds } = await read()
 	assert.deepEqual([balance, refunds.map(({ amount }) => amount)], [96_000, [15_000]])
+
+	const [rest, ...others] = await holdsOf(`${reference}/rest`)
+	assert.deepEqual([rest.amount, rest.reason, rest.paymentId, others], [1000, 'understated', reference, []])
+	await staff.post(`/staff/holds/${rest.id}/refund`)
+	await shop.skip(1)
+	const [queued] = (await staff.get('/staff/refunds')).items
+	assert.deepEqual([queued.amount, queued.queueReason], [1000, 'unconfirmed'])
 })
 
 test('a second transaction under one reference is held, and returned by hand', async () => {

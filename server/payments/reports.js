@@ -5,7 +5,7 @@ import { updateRow } from '../db/rows.js'
 import { transact } from '../db/transaction.js'
 import { asId } from '../db/values.js'
 import { addEntry, CURRENCY } from '../ledger/entries.js'
-import { correctHold, findHold, holdMoney } from '../ledger/holds.js'
+import { correctHold, findHold, holdMoney, holdRemainder } from '../ledger/holds.js'
 import { oweRefund } from '../ledger/refunds.js'
 import { noticeOf, notify } from '../notifications/notify.js'
 import { saveOrder } from '../orders/store.js'
@@ -105,8 +105,9 @@ const takeMoney = async (tx, order, payment, report) => {
 	}
 	// This money may already be held, under an amount that the operator has now corrected.
 	const hold = payment.status !== 'pending' && (await findHold(tx.db, money))
-	if (hold && !(await correctHold(tx, hold.id))) return payment
-	return succeed(tx, order, payment, money)
+	if (!hold || (await correctHold(tx, hold.id))) return succeed(tx, order, payment, money)
+	await holdRemainder(tx, hold, money)
+	return payment
 }
 
 /**

@@ -29,6 +29,8 @@ const handToStaff = (db, refund, queueReason) =>
 const trySending = async (shop, refund) => {
 	const { db, clock } = shop
 	const [operator, origin] = [shop.operators[refund.operator], await originOf(db, refund)]
+	// Some operators refund a transaction whole, so the earlier refund may have taken the remainder with it.
+	if (origin?.reason === 'understated') return handToStaff(db, refund, 'unconfirmed')
 	if (!operator || !origin || refund.currency !== CURRENCY || !operator.canRefund(refund.amount, origin.amount)) {
 		return handToStaff(db, refund, refund.tries > 0 ? 'unconfirmed' : 'unsupported')
 	}

@@ -32,7 +32,7 @@ export const holdShape = record({
 	transactionId: orNull(text),
 	amount: whole,
 	currency: text,
-	reason: oneOf(['unknown_reference', 'amount_mismatch', 'paid_twice']),
+	reason: oneOf(['unknown_reference', 'amount_mismatch', 'paid_twice', 'understated']),
 	status: oneOf(['held', 'refunded', 'corrected']),
 	createdAt: moment,
 })

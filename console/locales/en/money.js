@@ -11,7 +11,7 @@ export default {
 			empty: 'No automatic refund is under way.',
 		},
 		sent: { tab: 'Sent', hint: 'Refunds that have gone, by hand or automatically.', empty: 'No refund has been sent.' },
-		reason: { cancelled: 'Order cancelled', surplus: 'Overpayment', held: 'Held money' },
+		reason: { cancelled: 'Order cancelled', surplus: 'Paid too late or too much', held: 'Held money' },
 		queueReason: {
 			unsupported: 'The operator cannot return this automatically.',
 			refused: 'The operator refused to return it.',
@@ -67,6 +67,7 @@ export default {
 			unknown_reference: 'Unknown reference',
 			amount_mismatch: 'Not the amount asked for',
 			paid_twice: 'Paid twice',
+			understated: 'The rest of an amount corrected after its refund',
 		},
 		refund: {
 			action: 'Refund',

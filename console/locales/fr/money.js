@@ -15,7 +15,7 @@ export default {
 			hint: 'Les remboursements partis, à la main ou automatiquement.',
 			empty: 'Aucun remboursement envoyé.',
 		},
-		reason: { cancelled: 'Commande annulée', surplus: 'Trop-perçu', held: 'Somme retenue' },
+		reason: { cancelled: 'Commande annulée', surplus: 'Payé trop tard ou en trop', held: 'Somme retenue' },
 		queueReason: {
 			unsupported: 'L’opérateur ne peut pas le renvoyer automatiquement.',
 			refused: 'L’opérateur a refusé de le renvoyer.',
@@ -74,6 +74,7 @@ export default {
 			unknown_reference: 'Référence inconnue',
 			amount_mismatch: 'Autre montant que celui demandé',
 			paid_twice: 'Payé deux fois',
+			understated: 'Reste d’un montant corrigé après son remboursement',
 		},
 		refund: {
 			action: 'Rembourser',
