@@ -32,13 +32,14 @@ const matching = (typed) => {
 /** Orders by reference or buyer's phone, by status, or by lateness, newest first. */
 export const searchOrders = ({ db, clock }, { q, status, late, cursor }) => {
 	const now = clock.now()
+	// The status is spelled out: a plan made for any status reads every order to find a rare one.
 	const query = db
 		.selectFrom('orders')
 		.innerJoin('users', 'users.id', 'orders.userId')
 		.selectAll('orders')
 		.select(BUYER_COLUMNS)
 		.$if(q !== undefined, (orders) => orders.where(matching(q)))
-		.$if(status !== undefined, (orders) => orders.where('status', '=', status))
+		.$if(status !== undefined, (orders) => orders.where('status', '=', sql.lit(status)))
 		.$if(late === true, (orders) => orders.where('nextDueOn', '<=', lastLateDay(now)))
 	return pageOf(query, cursor, { view: (row) => ({ ...withArrears(row, now), buyer: buyerOf(row) }) })
 }
