@@ -29,6 +29,9 @@ const MAX_BODY_BYTES = 64 * 1024
 // Generous, because carriers put many phones behind one address.
 const CALLS_A_MINUTE = 6000
 
+// A page of a list is compressed in less time than it takes to hand it to another thread.
+const COMPRESSION = { encodings: ['br', 'gzip'], globalDecompression: false, threshold: 512, syncThreshold: 32 * 1024 }
+
 const DATA_HEADERS = { 'x-content-type-options': 'nosniff', 'strict-transport-security': 'max-age=31536000' }
 
 const SECURITY_HEADERS = {
@@ -93,7 +96,7 @@ export const buildApp = async (shop, { trustProxy = false, unlimited } = {}) => 
 	await app.register(accepts)
 	await app.register(helmet, { ...SECURITY_HEADERS, global: false })
 	app.addHook('onSend', addSecurityHeaders)
-	await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false, threshold: 512 })
+	await app.register(compress, COMPRESSION)
 	await app.register(rateLimit, {
 		max: CALLS_A_MINUTE,
 		allowList: unlimited,

@@ -1,10 +1,12 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto'
 import { promisify } from 'node:util'
 
-// One of OWASP's equivalent settings: the one that needs only 16 MB a try.
-const COST = { N: 2 ** 14, r: 8, p: 5 }
+// One of OWASP's equivalent settings. Its 32 MB go back to the system after a try; glibc keeps smaller blocks for
+// good, one for each thread.
+const COST = { N: 2 ** 15, r: 8, p: 3 }
 
-const derive = (password, salt, cost) => promisify(scrypt)(password.normalize('NFKC'), salt, 32, cost)
+const derive = (password, salt, cost) =>
+	promisify(scrypt)(password.normalize('NFKC'), salt, 32, { ...cost, maxmem: 2 ** 26 })
 
 /** A password as it is stored, with its salt and cost. */
 export const hashPassword = async (password) => {
