@@ -18,7 +18,9 @@ const ProductTile = ({ product, onPress }) => {
 				<Picture url={product.imageUrls[0]} />
 				{product.stock === 0 ? (
 					<View style={[StyleSheet.absoluteFill, styles.veil]}>
-						<Text variant="strong">{t('common.outOfStock')}</Text>
+						<Text variant="strong" center style={styles.soldOut}>
+							{t('common.outOfStock')}
+						</Text>
 					</View>
 				) : null}
 			</View>
@@ -44,8 +46,10 @@ const useStyles = themedStyles(({ colors }) => ({
 		alignItems: 'center',
 		justifyContent: 'center',
 		borderRadius: RADIUS.sm,
-		backgroundColor: `${colors.background}CC`,
+		padding: SPACE.sm,
+		backgroundColor: `${colors.background}99`,
 	},
+	soldOut: { padding: SPACE.sm, borderRadius: RADIUS.sm, overflow: 'hidden', backgroundColor: colors.background },
 }))
 
 export default memo(ProductTile)

@@ -9,14 +9,14 @@ import HeroAmount from '../../ui/HeroAmount'
 import LinkRow from '../../ui/LinkRow'
 import { useQuote } from './liveQuote'
 
-// The installment is null while the down payment leaves nothing to split.
+// The installment is null while the down payment leaves nothing to split, and muted while it cannot be accepted.
 const Installment = ({ live, unit }) => {
 	const { t } = useWords()
-	const { count, installment, lastInstallment } = useQuote(live)
+	const { count, installment, lastInstallment, problem } = useQuote(live)
 	const countKey = lastInstallment === installment ? 'checkout.installments' : 'checkout.installmentsAndLast'
 	return (
 		<>
-			<HeroAmount value={installment} unit={unit} muted={!installment} />
+			<HeroAmount value={installment} unit={unit} muted={Boolean(problem)} />
 			<Text tone="muted">{t(countKey, { count, last: lastInstallment })}</Text>
 		</>
 	)
