@@ -48,7 +48,11 @@ const readAddress = (url) => {
 	const client = new pg.Client(url)
 	const { host, port, user, password, database, ssl } = client
 	return {
-		...{ host, port, user, password, database },
+		host,
+		port,
+		user,
+		password,
+		database,
 		// `pg` hides a client's private key from copies.
 		ssl: ssl?.key ? { ...ssl, key: ssl.key } : ssl,
 		connection: { idle_in_transaction_session_timeout: 60 * SECOND, ...client.getStartupConf() },
