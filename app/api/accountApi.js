@@ -1,7 +1,7 @@
-import { shopApi } from './shopApi'
+import { baseApi } from './baseApi'
 
 /** Sign-in, the profile, and what deleting the account would leave open. */
-export const accountApi = shopApi.injectEndpoints({
+export const accountApi = baseApi.injectEndpoints({
 	endpoints: (build) => ({
 		requestCode: build.mutation({ query: (data) => ({ method: 'POST', url: '/auth/code', data }) }),
 		verifyCode: build.mutation({ query: (data) => ({ method: 'POST', url: '/auth/verify', data }) }),

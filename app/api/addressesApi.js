@@ -1,9 +1,9 @@
-import { shopApi, WHOLE_LIST } from './shopApi'
+import { baseApi, WHOLE_LIST } from './baseApi'
 
 const pathOf = (id) => `/addresses/${encodeURIComponent(id)}`
 
 /** The buyer's delivery addresses, the default first. Saving one that has no `id` adds it. */
-export const addressesApi = shopApi.injectEndpoints({
+export const addressesApi = baseApi.injectEndpoints({
 	endpoints: (build) => ({
 		addresses: build.query({ ...WHOLE_LIST, query: () => '/addresses', providesTags: ['Address'] }),
 		saveAddress: build.mutation({

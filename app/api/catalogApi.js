@@ -1,7 +1,7 @@
-import { KEPT, pagedList, shopApi, WHOLE_LIST } from './shopApi'
+import { KEPT, pagedList, baseApi, WHOLE_LIST } from './baseApi'
 
 /** The public catalogue. Home's lists stay on the device; searches do not. */
-export const catalogApi = shopApi.injectEndpoints({
+export const catalogApi = baseApi.injectEndpoints({
 	endpoints: (build) => ({
 		categories: build.query({ ...KEPT, ...WHOLE_LIST, query: () => '/categories' }),
 		offers: build.query({ ...KEPT, ...WHOLE_LIST, query: () => '/offers', providesTags: ['Offer'] }),

@@ -1,8 +1,8 @@
 import config from '../config'
-import { shopApi } from './shopApi'
+import { baseApi } from './baseApi'
 
 /** The part of the chat that is not on the socket: the page of messages before the one with that id. */
-export const chatApi = shopApi.injectEndpoints({
+export const chatApi = baseApi.injectEndpoints({
 	endpoints: (build) => ({
 		olderMessages: build.query({
 			query: (cursor) => ({ url: '/chat/messages', params: { cursor } }),

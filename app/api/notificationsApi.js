@@ -1,8 +1,8 @@
 import { createAction } from '@reduxjs/toolkit'
-import { pagedList, shopApi } from './shopApi'
+import { pagedList, baseApi } from './baseApi'
 
 /** The inbox. Each page also carries the `unread` count. */
-export const notificationsApi = shopApi.injectEndpoints({
+export const notificationsApi = baseApi.injectEndpoints({
 	endpoints: (build) => ({
 		inbox: build.infiniteQuery({ ...pagedList(() => ({ url: '/notifications' })), providesTags: ['Notification'] }),
 		markRead: build.mutation({

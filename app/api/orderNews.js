@@ -1,6 +1,6 @@
 import { isHistory } from '@installment-shopping/rules'
 import { ordersApi } from './ordersApi'
-import { itemsOf, shopApi } from './shopApi'
+import { itemsOf, baseApi } from './baseApi'
 
 const { order: oneOrder, orders } = ordersApi.endpoints
 
@@ -17,10 +17,10 @@ const copyToItsRow = (order) =>
 
 /** Reads an order that has changed. Its row in Current is updated from that reply, which spares reading the list. */
 export const refreshOrder = (id) => async (dispatch, getState) => {
-	dispatch(shopApi.util.invalidateTags(['OrderPart']))
+	dispatch(baseApi.util.invalidateTags(['OrderPart']))
 	// A read under way may have been answered before the change.
 	await dispatch(ordersApi.util.getRunningQueryThunk('order', id))
 	const { isSuccess, data } = await dispatch(oneOrder.initiate(id, { forceRefetch: true, subscribe: false }))
 	const isCopied = isSuccess && canTakeCopy(orders.select('current')(getState()), data)
-	dispatch(isCopied ? copyToItsRow(data) : shopApi.util.invalidateTags(['Current']))
+	dispatch(isCopied ? copyToItsRow(data) : baseApi.util.invalidateTags(['Current']))
 }

@@ -1,4 +1,4 @@
-import { KEPT, itemsOf, pagedList, shopApi } from './shopApi'
+import { KEPT, itemsOf, pagedList, baseApi } from './baseApi'
 
 // Without its installments, which the rules compute from the order: a 365-day plan then weighs what a cash sale does.
 const BRIEF = { view: 'brief' }
@@ -8,7 +8,7 @@ const pathOf = (id) => `/orders/${encodeURIComponent(id)}`
 export const RECENT_ORDER = { refetchOnMountOrArgChange: 60 }
 
 /** Orders. Invalidating the `Order` tag refreshes every list and order on show; `refreshOrder`, only one. */
-export const ordersApi = shopApi.injectEndpoints({
+export const ordersApi = baseApi.injectEndpoints({
 	endpoints: (build) => ({
 		orders: build.infiniteQuery({
 			...KEPT,
@@ -19,7 +19,7 @@ export const ordersApi = shopApi.injectEndpoints({
 				const before = itemsOf(getCacheEntry().data)
 				const { data } = await queryFulfilled.catch(() => ({}))
 				const hasLeft = ({ id }) => !itemsOf(data).some((order) => order.id === id)
-				if (scope === 'current' && data && before.some(hasLeft)) dispatch(shopApi.util.invalidateTags(['History']))
+				if (scope === 'current' && data && before.some(hasLeft)) dispatch(baseApi.util.invalidateTags(['History']))
 			},
 		}),
 		order: build.query({ query: (id) => ({ url: pathOf(id), params: BRIEF }), providesTags: ['Order'] }),

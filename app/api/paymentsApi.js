@@ -1,7 +1,7 @@
 import { inboxChanged } from './notificationsApi'
 import { refreshOrder } from './orderNews'
 import { ordersApi } from './ordersApi'
-import { KEPT, shopApi, WHOLE_LIST } from './shopApi'
+import { KEPT, baseApi, WHOLE_LIST } from './baseApi'
 
 const refreshWhatItChanged =
 	({ orderId }) =>
@@ -18,7 +18,7 @@ const listInItsOrder = (payment) =>
 	})
 
 /** Reading payments. Starting one is `startPayment`. */
-export const paymentsApi = shopApi.injectEndpoints({
+export const paymentsApi = baseApi.injectEndpoints({
 	endpoints: (build) => ({
 		operators: build.query({ ...KEPT, ...WHOLE_LIST, query: () => '/operators' }),
 		payment: build.query({

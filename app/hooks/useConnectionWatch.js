@@ -1,14 +1,14 @@
 import { useEffect } from 'react'
 import { AppState } from 'react-native'
 import { useDispatch } from 'react-redux'
-import { shopApi } from '../api/shopApi'
+import { baseApi } from '../api/baseApi'
 import config from '../config'
 import { watchNetwork } from '../device/network'
 import { probeServer, wentOffline } from '../store/connection'
 import { revokeSessions } from '../store/revocation'
 import { useIsOnline } from './useIsOnline'
 
-const { onFocus, onFocusLost } = shopApi.internalActions
+const { onFocus, onFocusLost } = baseApi.internalActions
 
 /**
  * Keeps the online state true to life, refreshes what is on show when the buyer returns to the app, and finishes a

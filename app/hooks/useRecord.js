@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query'
 import { useSelector } from 'react-redux'
 import { useProductQuery } from '../api/catalogApi'
 import { useOrderQuery } from '../api/ordersApi'
-import { selectListed } from '../api/shopApi'
+import { selectListed } from '../api/baseApi'
 
 const useQueryOrListed = (query, lists, id) => {
 	const listed = useSelector((state) => (query.currentData ? undefined : selectListed(state, lists, id)))

@@ -1,6 +1,6 @@
 import { SECOND, timeOf } from '@installment-shopping/rules'
 import { createSlice } from '@reduxjs/toolkit'
-import { shopApi } from '../api/shopApi'
+import { baseApi } from '../api/baseApi'
 import { clockCorrected, shopTimeOf } from './settings'
 
 // A smaller gap is only the reply's travel time.
@@ -27,7 +27,7 @@ export const serverAnswered = (shopTime) => (dispatch, getState) => {
 	}
 	if (selectIsOnline(getState())) return
 	dispatch(connection.actions.cameOnline())
-	dispatch(shopApi.internalActions.onOnline())
+	dispatch(baseApi.internalActions.onOnline())
 }
 
 /** The cheapest call that finds out whether the server answers. */

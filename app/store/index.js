@@ -1,7 +1,7 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit'
 import { FLUSH, PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist'
 import { createClient } from '../api/client'
-import { shopApi } from '../api/shopApi'
+import { baseApi } from '../api/baseApi'
 import alerts from './alerts'
 import chat from './chat'
 import connection, { serverAnswered, wentOffline } from './connection'
@@ -12,7 +12,7 @@ import settings, { selectLanguage } from './settings'
 import user from './user'
 
 const slices = combineReducers({
-	[shopApi.reducerPath]: shopApi.reducer,
+	[baseApi.reducerPath]: baseApi.reducer,
 	alerts,
 	chat,
 	connection,
@@ -43,7 +43,7 @@ export const createStore = (...watchers) => {
 				thunk: { extraArgument: { send } },
 				serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE], warnAfter: Infinity },
 				immutableCheck: false,
-			}).concat(shopApi.middleware, ...watchers),
+			}).concat(baseApi.middleware, ...watchers),
 	})
 	persistStore(store, null, () => store.dispatch(restoreSession()))
 	return store

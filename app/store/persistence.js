@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createTransform } from 'redux-persist'
-import { shopApi } from '../api/shopApi'
+import { baseApi } from '../api/baseApi'
 import { keptChatOf } from './chat'
 
 // Raise it when a kept reply changes shape: the cache of another version is dropped, and the buyer stays signed in.
@@ -31,7 +31,7 @@ const keptCacheOf = ({ queries }) => ({
 
 const dropOtherCache = async (stored, version) => {
 	if (!stored || stored._persist.version === version) return stored
-	const { [shopApi.reducerPath]: cache, ...rest } = stored
+	const { [baseApi.reducerPath]: cache, ...rest } = stored
 	return rest
 }
 
@@ -40,9 +40,9 @@ export const persistence = {
 	key: 'shop',
 	version: VERSION,
 	storage: AsyncStorage,
-	whitelist: [shopApi.reducerPath, 'alerts', 'chat', 'settings', 'user'],
+	whitelist: [baseApi.reducerPath, 'alerts', 'chat', 'settings', 'user'],
 	transforms: [
-		createTransform(keptCacheOf, null, { whitelist: [shopApi.reducerPath] }),
+		createTransform(keptCacheOf, null, { whitelist: [baseApi.reducerPath] }),
 		createTransform(keptChatOf, null, { whitelist: ['chat'] }),
 	],
 	migrate: dropOtherCache,

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit'
-import { shopApi } from '../api/shopApi'
+import { baseApi } from '../api/baseApi'
 import { clearAlerts } from '../device/alerts'
 import { clearSecret, readSecret, saveSecret } from '../device/keychain'
 import { inTurn } from '../helpers/inTurn'
@@ -32,7 +32,7 @@ export const startSession =
 /** Forgets the buyer on this device: memory, disk, alerts and keychain. */
 export const endSession = () => async (dispatch) => {
 	dispatch(sessionEnded())
-	dispatch(shopApi.util.resetApiState())
+	dispatch(baseApi.util.resetApiState())
 	inTurn(clearAlerts)
 	await clearSecret(SECRET)
 }

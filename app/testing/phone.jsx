@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { AppState, Linking } from 'react-native'
 import { FLUSH, PAUSE } from 'redux-persist'
 import { toast } from 'sonner-native'
-import { shopApi } from '../api/shopApi'
+import { baseApi } from '../api/baseApi'
 import App from '../App'
 import { watchAlertTaps } from '../device/alerts'
 import { inTurn } from '../helpers/inTurn'
@@ -46,7 +46,7 @@ export const closeApp = async () => {
 	store.dispatch({ type: PAUSE })
 	view.unmount()
 	await pause(0)
-	store.dispatch(shopApi.util.resetApiState())
+	store.dispatch(baseApi.util.resetApiState())
 }
 
 /** Closes the app and opens it again. */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { ROUTES } from '../routes'
 import { SPACE } from '../theme'
 import PagedList from './PagedList'
-import ProductTile from './ProductTile'
+import ProductCard from './ProductCard'
 
 // Each tile brings a margin of its own.
 const GRID = { paddingHorizontal: SPACE.md - SPACE.xs }
@@ -13,7 +13,7 @@ const GRID = { paddingHorizontal: SPACE.md - SPACE.xs }
 const ProductGrid = ({ header, ...props }) => {
 	const navigation = useNavigation()
 	const open = useCallback(({ id }) => navigation.navigate(ROUTES.PRODUCT, { productId: id }), [navigation])
-	const renderItem = useCallback(({ item }) => <ProductTile product={item} onPress={open} />, [open])
+	const renderItem = useCallback(({ item }) => <ProductCard product={item} onPress={open} />, [open])
 	return (
 		<PagedList
 			numColumns={2}

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native'
-import { shopApi } from '../../api/shopApi'
+import { baseApi } from '../../api/baseApi'
 import { openChat, say } from '../../testing/chat'
 import { keychain } from '../../testing/keychain'
 import {
@@ -94,7 +94,7 @@ test('a slow reply from before an edit does not bring the old name back', async 
 	await findControl(/Awa Koné/)
 
 	release()
-	await waitFor(() => expect(store.dispatch(shopApi.util.getRunningMutationsThunk())).toEqual([]))
+	await waitFor(() => expect(store.dispatch(baseApi.util.getRunningMutationsThunk())).toEqual([]))
 	expect(await findControl(/Awa Koné/)).toBeOnTheScreen()
 })
 

@@ -9,7 +9,7 @@ import Notice from '../../ui/Notice'
 import Screen from '../../ui/Screen'
 import PayFooter from '../payment/PayFooter'
 import WalletFields from '../payment/WalletFields'
-import AddressPicker from './AddressPicker'
+import DeliveryAddress from './DeliveryAddress'
 import CheckoutNotices from './CheckoutNotices'
 import { priceOf } from './purchase'
 import QuantityRow from './QuantityRow'
@@ -62,7 +62,7 @@ const CheckoutForm = ({ addresses, operators, ...chosen }) => {
 			) : null}
 			<SummaryCard price={price} onEditPlan={isHeld ? undefined : editPlan} />
 			{address ? (
-				<AddressPicker
+				<DeliveryAddress
 					addresses={addresses}
 					address={address}
 					onChoose={chooseAddress}

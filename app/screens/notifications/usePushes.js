@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import { inboxChanged } from '../../api/notificationsApi'
 import { refreshOrder } from '../../api/orderNews'
 import { localChannel, socketChannel } from '../../api/pushChannels'
-import { shopApi } from '../../api/shopApi'
+import { baseApi } from '../../api/baseApi'
 import { listenTo } from '../../api/socket'
 import config from '../../config'
 import { askForAlerts } from '../../device/alerts'
@@ -18,7 +18,7 @@ const refreshOf =
 	(dispatch) => {
 		dispatch(inboxChanged())
 		if (orderId) dispatch(refreshOrder(orderId))
-		else dispatch(shopApi.util.invalidateTags([type === 'offer' ? 'Offer' : 'Order']))
+		else dispatch(baseApi.util.invalidateTags([type === 'offer' ? 'Offer' : 'Order']))
 	}
 
 const selectWantsAlerts = (state) => {

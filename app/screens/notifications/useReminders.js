@@ -1,7 +1,7 @@
 import { useEffect } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 import { useOrdersInfiniteQuery } from '../../api/ordersApi'
-import { itemsOf } from '../../api/shopApi'
+import { itemsOf } from '../../api/baseApi'
 import { planReminders } from '../../store/alerts'
 import { selectLanguage } from '../../store/settings'
 import { selectUser } from '../../store/user'

@@ -13,7 +13,7 @@ import Button from '../../ui/atoms/Button'
 import IconButton from '../../ui/atoms/IconButton'
 import Screen from '../../ui/Screen'
 import WaitingScreen from '../../ui/WaitingScreen'
-import BalanceCard from './BalanceCard'
+import RepaymentSummary from './RepaymentSummary'
 import CancelOrder from './CancelOrder'
 import DeliverySection from './DeliverySection'
 import OrderActions from './OrderActions'
@@ -50,7 +50,7 @@ const OrderDetail = ({ navigation, route }) => {
 			refreshControl={<RefreshControl {...pull} />}
 			footer={balanceOf(order) > 0 && !hasLapsed && <OrderActions order={order} now={now} />}
 		>
-			<BalanceCard order={order} now={now} />
+			<RepaymentSummary order={order} now={now} />
 			<OrderNotices order={order} now={now} />
 			<RefundsSection order={order} />
 			{isConfirmed(order) ? <Timeline order={order} /> : null}

@@ -1,7 +1,7 @@
 import { after, DAY, HOUR, MINUTE } from '@installment-shopping/rules'
 import { screen, waitFor } from '@testing-library/react-native'
 import { ok } from '../../../server/testing/driver.js'
-import { shopApi } from '../../api/shopApi'
+import { baseApi } from '../../api/baseApi'
 import {
 	fill,
 	findControl,
@@ -63,7 +63,7 @@ test('paying reads no list that is out of sight, yet the lists are right afterwa
 	const { store } = await openApp({ session: buyer, link: `orders/${order.id}` })
 	await untilPushesFlow({ store })
 	await see('24,000 paid of 120,000')
-	await Promise.all(store.dispatch(shopApi.util.getRunningQueriesThunk()))
+	await Promise.all(store.dispatch(baseApi.util.getRunningQueriesThunk()))
 	shop.line.calls.length = 0
 
 	await tap(PAY_NEXT)

@@ -2,7 +2,7 @@ import { createApi } from '@reduxjs/toolkit/query/react'
 import { REHYDRATE } from 'redux-persist'
 
 /** The server's data. Each resource adds its endpoints; a query gives a path or an axios request. */
-export const shopApi = createApi({
+export const baseApi = createApi({
 	baseQuery: (request, { extra }) => extra.send(typeof request === 'string' ? { url: request } : request),
 	tagTypes: ['Address', 'Current', 'History', 'Notification', 'Offer', 'Order', 'OrderPart', 'Product', 'Profile'],
 	refetchOnMountOrArgChange: true,
@@ -33,7 +33,7 @@ export const itemsOf = (data) => data?.pages.flatMap(({ items }) => items) ?? []
 
 /** A record as some cached list holds it, so that its screen paints at once, and offline. */
 export const selectListed = (state, endpoints, id) =>
-	Object.values(state[shopApi.reducerPath].queries)
+	Object.values(state[baseApi.reducerPath].queries)
 		.filter(({ endpointName, data }) => endpoints.includes(endpointName) && data)
 		.sort((one, other) => other.fulfilledTimeStamp - one.fulfilledTimeStamp)
 		.flatMap(({ data }) => itemsOf(data))

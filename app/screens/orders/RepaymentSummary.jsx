@@ -17,7 +17,7 @@ const heroOf = (order) => {
 }
 
 /** Where the money stands: the amount that matters now, and a credit's progress. */
-const BalanceCard = ({ order, now }) => {
+const RepaymentSummary = ({ order, now }) => {
 	const { t, money } = useWords()
 	const [label, amount] = heroOf(order)
 	const creditBadge = creditBadgeOf(order, now, t)
@@ -39,4 +39,4 @@ const BalanceCard = ({ order, now }) => {
 	)
 }
 
-export default BalanceCard
+export default RepaymentSummary

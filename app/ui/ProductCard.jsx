@@ -8,7 +8,7 @@ import Picture from './atoms/Picture'
 import Text from './atoms/Text'
 
 /** A product in a two-column grid, with its cash price and its smallest installment. */
-const ProductTile = ({ product, onPress }) => {
+const ProductCard = ({ product, onPress }) => {
 	const styles = useStyles()
 	const { t, amount } = useWords()
 	const lowest = lowestInstallmentOf(product)
@@ -52,4 +52,4 @@ const useStyles = themedStyles(({ colors }) => ({
 	soldOut: { padding: SPACE.sm, borderRadius: RADIUS.sm, overflow: 'hidden', backgroundColor: colors.background },
 }))
 
-export default memo(ProductTile)
+export default memo(ProductCard)

@@ -9,7 +9,7 @@ import Icon from '../../ui/atoms/Icon'
 import ConfirmDialog from '../../ui/ConfirmDialog'
 
 /** The delivery address, with a dialog to choose another or add one. */
-const AddressPicker = ({ addresses, address, onChoose, onAdd, disabled }) => {
+const DeliveryAddress = ({ addresses, address, onChoose, onAdd, disabled }) => {
 	const { t } = useWords()
 	const [isOpen, setIsOpen] = useState(false)
 	const closeAnd = (action) => () => {
@@ -43,4 +43,4 @@ const styles = StyleSheet.create({
 	card: { flexDirection: 'row', alignItems: 'center', minHeight: SIZE.control, paddingVertical: SPACE.sm },
 })
 
-export default AddressPicker
+export default DeliveryAddress
