@@ -17,7 +17,7 @@ import { describeApi, guardRoutes } from './http/openapi.js'
 import { singlePageSite } from './http/pages.js'
 import { found, Refusal } from './http/refusal.js'
 import { tokenOf } from './http/request.js'
-import { describe, record, text } from './http/shapes.js'
+import { routeSchema, record, text } from './http/schemas.js'
 import { notificationRoutes } from './notifications/routes.js'
 import { orderRoutes } from './orders/routes.js'
 import { operatorRoutes } from './payments/operatorRoutes.js'
@@ -67,7 +67,7 @@ const api = async (scope, { shop }) => {
 		reply.header('shop-time', shop.clock.now().toISOString()).header('cache-control', 'no-store')
 		done()
 	})
-	scope.get('/health', describe('Whether the database answers', record({ status: text })), async () => {
+	scope.get('/health', routeSchema('Whether the database answers', record({ status: text })), async () => {
 		await sql`select 1`.execute(shop.db)
 		return { status: 'ok' }
 	})

@@ -2,7 +2,7 @@ import { codeAnswerSchema, formatPhone } from '@installment-shopping/rules'
 import { useDispatch } from 'react-redux'
 import { useVerifyCodeMutation } from '../api/accountApi'
 import { useForm } from '../hooks/useForm'
-import { useWords } from '../hooks/useWords'
+import { useI18n } from '../hooks/useI18n'
 import { startSession } from '../store/session'
 import CodeField from '../ui/atoms/CodeField'
 import Text from '../ui/atoms/Text'
@@ -13,7 +13,7 @@ import ResendCode from './ResendCode'
 /** Trades the one-time code for a session. A full field is not sent by itself: a number has five tries an hour. */
 const Code = ({ route }) => {
 	const { phone, resendIn } = route.params
-	const { t } = useWords()
+	const { t } = useI18n()
 	const dispatch = useDispatch()
 	const [verifyCode] = useVerifyCodeMutation()
 	const form = useForm({

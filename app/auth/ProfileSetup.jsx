@@ -2,7 +2,7 @@ import { profileSchema } from '@installment-shopping/rules'
 import { useDispatch } from 'react-redux'
 import { useUpdateProfileMutation } from '../api/accountApi'
 import { useForm } from '../hooks/useForm'
-import { useWords } from '../hooks/useWords'
+import { useI18n } from '../hooks/useI18n'
 import { signOut } from '../store/session'
 import IconButton from '../ui/atoms/IconButton'
 import FormFooter from '../ui/FormFooter'
@@ -12,7 +12,7 @@ import SwitchRow from '../ui/SwitchRow'
 
 /** Completes a new account. The one consent sets all three notification toggles. */
 const ProfileSetup = () => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const dispatch = useDispatch()
 	const [updateProfile] = useUpdateProfileMutation()
 	const form = useForm({

@@ -1,7 +1,7 @@
 import { SECOND } from '@installment-shopping/rules'
 import { useEffect, useState } from 'react'
 import { useRequestCodeMutation } from '../api/accountApi'
-import { useWords } from '../hooks/useWords'
+import { useI18n } from '../hooks/useI18n'
 import Button from '../ui/atoms/Button'
 import Notice from '../ui/Notice'
 
@@ -22,7 +22,7 @@ const useCountdown = (firstWait) => {
 
 /** Asks for another code, once the server's wait is over. `firstWait` is in seconds. */
 const ResendCode = ({ phone, firstWait, onSent }) => {
-	const { t, failure } = useWords()
+	const { t, failure } = useI18n()
 	const [seconds, restart] = useCountdown(firstWait)
 	const [requestCode, { isLoading, isSuccess, error }] = useRequestCodeMutation()
 	const resend = async () => {

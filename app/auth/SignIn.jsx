@@ -2,7 +2,7 @@ import { codeRequestSchema } from '@installment-shopping/rules'
 import { View } from 'react-native'
 import { useRequestCodeMutation } from '../api/accountApi'
 import { useForm } from '../hooks/useForm'
-import { useWords } from '../hooks/useWords'
+import { useI18n } from '../hooks/useI18n'
 import { ROUTES } from '../routes'
 import { RADIUS, SPACE, themedStyles } from '../theme'
 import Icon from '../ui/atoms/Icon'
@@ -14,7 +14,7 @@ import Screen from '../ui/Screen'
 /** Welcomes, and asks for the number to which the code is sent. */
 const SignIn = ({ navigation }) => {
 	const styles = useStyles()
-	const { t } = useWords()
+	const { t } = useI18n()
 	const [requestCode] = useRequestCodeMutation()
 	const form = useForm({
 		schema: codeRequestSchema,

@@ -1,14 +1,14 @@
 import { validate } from '@installment-shopping/rules'
 import { useFormik } from 'formik'
 import { useRef } from 'react'
-import { useWords } from './useWords'
+import { useI18n } from './useI18n'
 
 /**
  * Formik over one of the rules' schemas. `onSubmit` gets the cleaned values, once however fast the taps. If it
  * throws a call's error, that shows under the field it names, or else in `failure`.
  */
 export const useForm = ({ schema, initialValues, onSubmit }) => {
-	const words = useWords()
+	const words = useI18n()
 	const isSending = useRef(false)
 
 	const formik = useFormik({

@@ -1,13 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useRef, useState } from 'react'
-import { useWords } from './useWords'
+import { useI18n } from './useI18n'
 
 /**
  * Asks before unsaved changes are lost, however the screen is left. Gives the props of that `question`, for a
  * `ConfirmDialog`, and `leave`, which goes back without it.
  */
 export const useLeaveGuard = (hasChanges) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const navigation = useNavigation()
 	const isDone = useRef(false)
 	const [heldAction, setHeldAction] = useState(null)

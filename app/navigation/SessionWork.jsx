@@ -3,7 +3,7 @@ import { useProfileQuery } from '../api/accountApi'
 import { useOrdersInfiniteQuery } from '../api/ordersApi'
 import { useSocket } from '../hooks/useSocket'
 import { useProfileSync } from '../screens/account/useProfileSync'
-import { useChatLine } from '../screens/chat/useChatLine'
+import { useChatSocket } from '../screens/chat/useChatSocket'
 import { usePushes } from '../screens/notifications/usePushes'
 import { useReminders } from '../screens/notifications/useReminders'
 import { selectLanguage } from '../store/settings'
@@ -15,7 +15,7 @@ const SessionWork = () => {
 	useOrdersInfiniteQuery('history')
 
 	const socket = useSocket()
-	useChatLine(socket)
+	useChatSocket(socket)
 	useProfileSync('pushToken', usePushes(socket))
 	useProfileSync('language', useSelector(selectLanguage))
 	useReminders()

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useWords } from '../hooks/useWords'
+import { useI18n } from '../hooks/useI18n'
 import { ROUTES } from '../routes'
 import Chat from '../screens/chat/Chat'
 import Home from '../screens/home/Home'
@@ -28,7 +28,7 @@ const badgeOf = (count) => (count > 99 ? '99+' : count || undefined)
 
 /** The four tabs. They last as long as the session, and so does the work behind them. */
 const Tabs = () => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const { colors } = useTheme()
 	const { bottom } = useSafeAreaInsets()
 	const unread = useUnreadCount()

@@ -1,11 +1,11 @@
 import { ScrollView, StyleSheet } from 'react-native'
-import { useWords } from '../hooks/useWords'
+import { useI18n } from '../hooks/useI18n'
 import { SPACE } from '../theme'
 import Chip from './atoms/Chip'
 
 /** "All", then each category, in a line that scrolls to the screen's edges. `value` is an id, or undefined for all. */
 const CategoryChips = ({ categories = [], value, onChange }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	if (categories.length === 0) return null
 	return (
 		<ScrollView

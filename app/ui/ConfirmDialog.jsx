@@ -1,6 +1,6 @@
 import { ScrollView } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
-import { useWords } from '../hooks/useWords'
+import { useI18n } from '../hooks/useI18n'
 import { RADIUS, SPACE, themedStyles } from '../theme'
 import Button from './atoms/Button'
 import Text from './atoms/Text'
@@ -9,7 +9,7 @@ import Notice from './Notice'
 /** Asks before something that cannot be undone. `confirm` is a button's props; `failure` says why it did not work. */
 const ConfirmDialog = ({ visible, title, text, failure, confirm, dismissTitle, onDismiss, children }) => {
 	const styles = useStyles()
-	const { t } = useWords()
+	const { t } = useI18n()
 	return (
 		<Portal>
 			<Modal

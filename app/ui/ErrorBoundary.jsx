@@ -1,9 +1,9 @@
 import { Component } from 'react'
-import { useWords } from '../hooks/useWords'
+import { useI18n } from '../hooks/useI18n'
 import EmptyState from './EmptyState'
 
 const Crashed = ({ onRestart }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	return (
 		<EmptyState
 			icon="triangle-exclamation"

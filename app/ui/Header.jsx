@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { StyleSheet } from 'react-native'
-import { useWords } from '../hooks/useWords'
+import { useI18n } from '../hooks/useI18n'
 import { SIZE, SPACE } from '../theme'
 import IconButton from './atoms/IconButton'
 import Row from './atoms/Row'
@@ -10,7 +10,7 @@ const ICONS = { back: 'arrow-left', close: 'xmark' }
 
 /** A screen's title, its way out (`back`, `close` or null) and its own action. */
 const Header = ({ title, leave, onLeave, action }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const navigation = useNavigation()
 	return (
 		<Row style={styles.header}>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { useWords } from '../hooks/useWords'
+import { useI18n } from '../hooks/useI18n'
 import { SPACE } from '../theme'
 import Text from './atoms/Text'
 
@@ -7,7 +7,7 @@ const LONG_AMOUNT = 10_000_000
 
 /** The one amount that a screen is about. A null `value` shows as a dash. */
 const HeroAmount = ({ value, unit = 'FCFA', center, muted }) => {
-	const { amount } = useWords()
+	const { amount } = useI18n()
 	const text = value === null ? '—' : amount(value)
 	return (
 		<View accessible aria-label={`${text} ${unit}`} style={[styles.line, center && styles.center]}>

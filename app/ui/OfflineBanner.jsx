@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native'
 import { useIsOnline } from '../hooks/useIsOnline'
-import { useWords } from '../hooks/useWords'
+import { useI18n } from '../hooks/useI18n'
 import { SPACE } from '../theme'
 import Notice from './Notice'
 
 /** Says that what is on show may be old. It leaves by itself. */
 const OfflineBanner = () => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	return useIsOnline() ? null : <Notice tone="warning" icon="wifi" text={t('common.offline')} style={styles.banner} />
 }
 

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { itemsOf } from '../api/baseApi'
 import { usePullToRefresh } from '../hooks/usePullToRefresh'
-import { useWords } from '../hooks/useWords'
+import { useI18n } from '../hooks/useI18n'
 import { SPACE, useTheme } from '../theme'
 import Button from './atoms/Button'
 import QueryState from './QueryState'
@@ -15,7 +15,7 @@ const idOf = ({ id }) => id
 const FOLLOW_THE_TOP = { disabled: true }
 
 const NextPage = ({ query }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const { colors } = useTheme()
 	if (query.isFetchingNextPage) return <ActivityIndicator color={colors.accent} style={styles.spinner} />
 	return query.hasNextPage ? (

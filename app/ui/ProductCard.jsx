@@ -1,7 +1,7 @@
 import { lowestInstallmentOf } from '@installment-shopping/rules'
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useWords } from '../hooks/useWords'
+import { useI18n } from '../hooks/useI18n'
 import { RADIUS, SPACE, themedStyles } from '../theme'
 import Card from './atoms/Card'
 import Picture from './atoms/Picture'
@@ -10,7 +10,7 @@ import Text from './atoms/Text'
 /** A product in a two-column grid, with its cash price and its smallest installment. */
 const ProductCard = ({ product, onPress }) => {
 	const styles = useStyles()
-	const { t, amount } = useWords()
+	const { t, amount } = useI18n()
 	const lowest = lowestInstallmentOf(product)
 	return (
 		<Card onPress={() => onPress(product)} frameStyle={styles.cell} style={styles.tile}>

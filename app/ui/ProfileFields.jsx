@@ -1,5 +1,5 @@
 import { OPERATORS } from '@installment-shopping/rules'
-import { useWords } from '../hooks/useWords'
+import { useI18n } from '../hooks/useI18n'
 import Field from './atoms/Field'
 import Text from './atoms/Text'
 import Choices from './Choices'
@@ -8,7 +8,7 @@ const OPERATOR_OPTIONS = Object.entries(OPERATORS).map(([value, { name }]) => ({
 
 /** The name and the preferred operator, in a form over the rules' `profileSchema`. */
 const ProfileFields = ({ form }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	return (
 		<>
 			<Field label={t('auth.fullName')} autoComplete="name" autoCapitalize="words" {...form.field('fullName')} />

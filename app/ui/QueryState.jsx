@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native'
-import { useWords } from '../hooks/useWords'
+import { useI18n } from '../hooks/useI18n'
 import { SPACE } from '../theme'
 import Skeleton from './atoms/Skeleton'
 import EmptyState from './EmptyState'
 
 /** Stands in for a query that has no data yet: skeletons while it loads, then its error, with a retry if one can help. */
 const QueryState = ({ query: { error, isFetching, refetch } }) => {
-	const { t, failure } = useWords()
+	const { t, failure } = useI18n()
 	if (error && !isFetching) {
 		return (
 			<EmptyState

@@ -4,7 +4,7 @@ import { useMemo } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useNow } from '../hooks/useNow'
-import { useWords } from '../hooks/useWords'
+import { useI18n } from '../hooks/useI18n'
 import { SPACE, themedStyles } from '../theme'
 import Text from './atoms/Text'
 import Fact from './Fact'
@@ -16,7 +16,7 @@ const ROOM_AHEAD = 120
 /** A whole schedule, opened just above what is due next. Only the rows in sight are computed. */
 const ScheduleList = ({ order }) => {
 	const styles = useStyles()
-	const { t, money } = useWords()
+	const { t, money } = useI18n()
 	const { bottom } = useSafeAreaInsets()
 	const now = useNow()
 	const indexes = useMemo(() => Array.from({ length: order.count }, (_, position) => position + 1), [order.count])

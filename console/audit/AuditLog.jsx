@@ -1,6 +1,6 @@
 import { Box } from '@mui/material'
 import { Link } from 'react-admin'
-import { useWords } from '../locales/useWords.js'
+import { useI18n } from '../locales/useI18n.js'
 import { CursorList } from '../ui/CursorList.jsx'
 import { Hint } from '../ui/Hint.jsx'
 
@@ -29,7 +29,7 @@ const Details = ({ details }) => (
 
 /** Who changed what. Nobody can edit it. */
 export const AuditLog = () => {
-	const { t, moment } = useWords()
+	const { t, moment } = useI18n()
 	const columns = {
 		date: ({ at }) => moment(at),
 		author: ({ author }) => author,

@@ -1,7 +1,7 @@
 import { timeOf } from '@installment-shopping/rules'
 import { AutocompleteInput, ReferenceInput, TextInput } from 'react-admin'
 import { shopNow } from '../api/client.js'
-import { useWords } from '../locales/useWords.js'
+import { useI18n } from '../locales/useI18n.js'
 import { CursorList } from '../ui/CursorList.jsx'
 import { Status } from '../ui/Status.jsx'
 import { DeleteRecord } from './DeleteRecord.jsx'
@@ -24,7 +24,7 @@ const statusOf = ({ startsAt, endsAt }, now) => {
 
 /** Offers past, running and to come. */
 export const OfferList = () => {
-	const { moment } = useWords()
+	const { moment } = useI18n()
 	const columns = {
 		offer: ({ id, title, imageUrl }) => (
 			<Named to={`/offers/${id}`} picture={imageUrl}>

@@ -1,7 +1,7 @@
 import { countsOf, creditTermsOf, FREQUENCIES, quoteCredit, yearlyRateOf } from '@installment-shopping/rules'
 import { Alert, Card } from '@mui/material'
 import { useWatch } from 'react-hook-form'
-import { useWords } from '../locales/useWords.js'
+import { useI18n } from '../locales/useI18n.js'
 import { Hint } from '../ui/Hint.jsx'
 import { RecordTable } from '../ui/RecordTable.jsx'
 import { PRODUCT_FORM, readForm } from './forms.js'
@@ -20,7 +20,7 @@ const plansOf = (product, downPayment) =>
 
 /** What each plan costs a buyer by the year at the minimum down payment, as the terms are typed. */
 export const PlanRates = () => {
-	const { t, money, language } = useWords()
+	const { t, money, language } = useI18n()
 	const { value: product, problems } = readForm(PRODUCT_FORM, useWatch())
 	if (problems.some(({ field }) => TERMS.includes(field))) return <Hint>{t('products.rates.incomplete')}</Hint>
 	const terms = creditTermsOf(product, 1)

@@ -1,6 +1,6 @@
 import { creditTermsOf } from '@installment-shopping/rules'
 import { ReferenceInput, SelectInput, TextInput, useGetList } from 'react-admin'
-import { useWords } from '../locales/useWords.js'
+import { useI18n } from '../locales/useI18n.js'
 import { CursorList } from '../ui/CursorList.jsx'
 import { Status } from '../ui/Status.jsx'
 import { Named } from './Named.jsx'
@@ -21,7 +21,7 @@ const statusOf = ({ active, stock }) => {
 
 /** The whole catalogue, hidden products included. */
 export const ProductList = () => {
-	const { money } = useWords()
+	const { money } = useI18n()
 	const { data: categories } = useGetList('categories')
 	const columns = {
 		product: (product) => (

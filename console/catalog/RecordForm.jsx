@@ -6,13 +6,13 @@ import { Form, SaveButton, Title, useNotify, useRedirect, useResourceContext } f
 import { Link, useParams } from 'react-router'
 import { shopNow } from '../api/client.js'
 import { useReading } from '../api/hooks.js'
-import { useWords } from '../locales/useWords.js'
+import { useI18n } from '../locales/useI18n.js'
 import { Loaded } from '../ui/Loaded.jsx'
 import { readForm, typedOf } from './forms.js'
 import { useSave } from './useSave.js'
 
 const OpenForm = ({ form, record, children }) => {
-	const { t, language } = useWords()
+	const { t, language } = useI18n()
 	const [resource, notify, redirect] = [useResourceContext(), useNotify(), useRedirect()]
 	// Held for the life of the form: a refresh must neither wipe what is typed nor move the stock that was seen.
 	const [opened] = useState(record)

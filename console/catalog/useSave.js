@@ -1,7 +1,7 @@
 import { useRef } from 'react'
 import { useResourceContext } from 'react-admin'
 import { useShop } from '../api/hooks.js'
-import { useWords } from '../locales/useWords.js'
+import { useI18n } from '../locales/useI18n.js'
 import { changesOf, readForm } from './forms.js'
 
 const startingFrom = (record) => ({ record, key: crypto.randomUUID() })
@@ -11,7 +11,7 @@ const startingFrom = (record) => ({ record, key: crypto.randomUUID() })
  * was lost turns out to be that one, only what was typed since is sent.
  */
 export const useSave = (form, opened) => {
-	const [{ language }, resource, call] = [useWords(), useResourceContext(), useShop()]
+	const [{ language }, resource, call] = [useI18n(), useResourceContext(), useShop()]
 	const start = useRef(startingFrom(opened))
 
 	const send = (typed) => {

@@ -1,5 +1,5 @@
 import { Link } from 'react-admin'
-import { useWords } from '../locales/useWords.js'
+import { useI18n } from '../locales/useI18n.js'
 import { Buyer } from '../ui/Buyer.jsx'
 import { CursorList } from '../ui/CursorList.jsx'
 import { Status } from '../ui/Status.jsx'
@@ -16,7 +16,7 @@ const pathOf = ({ id }) => `/chats/${id}/show`
 
 /** Conversations, unanswered first. */
 export const ChatList = () => {
-	const { moment } = useWords()
+	const { moment } = useI18n()
 	const columns = {
 		buyer: ({ buyer }) => <Buyer buyer={buyer} />,
 		lastMessage: (chat) => (

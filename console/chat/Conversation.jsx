@@ -3,7 +3,7 @@ import { useInfiniteQuery } from '@tanstack/react-query'
 import { Title, useTranslate } from 'react-admin'
 import { Link, useParams } from 'react-router'
 import { useReading, useShop } from '../api/hooks.js'
-import { useWords } from '../locales/useWords.js'
+import { useI18n } from '../locales/useI18n.js'
 import { Buyer } from '../ui/Buyer.jsx'
 import { Loaded } from '../ui/Loaded.jsx'
 import { Reply } from './Reply.jsx'
@@ -16,7 +16,7 @@ const BUBBLES = {
 const ordersMatching = (q) => `/orders?${new URLSearchParams({ filter: JSON.stringify({ q }) })}`
 
 const Message = ({ author, text, orderRef, createdAt }) => {
-	const { t, moment } = useWords()
+	const { t, moment } = useI18n()
 	return (
 		<Box sx={{ maxWidth: '80%', px: 1.5, py: 1, borderRadius: 2, ...BUBBLES[author] }}>
 			<Box sx={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>{text}</Box>

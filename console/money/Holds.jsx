@@ -1,5 +1,5 @@
 import { Stack } from '@mui/material'
-import { useWords } from '../locales/useWords.js'
+import { useI18n } from '../locales/useI18n.js'
 import { ActionButton } from '../ui/ActionButton.jsx'
 import { CursorList } from '../ui/CursorList.jsx'
 import { Hint } from '../ui/Hint.jsx'
@@ -7,7 +7,7 @@ import { AskAgain } from './AskAgain.jsx'
 import { Owner, Source } from './Source.jsx'
 
 const HoldActions = ({ id, paymentId, amount, currency }) => {
-	const { t, money } = useWords()
+	const { t, money } = useI18n()
 	const question = {
 		title: t('holds.refund.title', { amount: money(amount, currency) }),
 		text: t('holds.refund.text'),
@@ -31,7 +31,7 @@ const HoldActions = ({ id, paymentId, amount, currency }) => {
 
 /** Money that an operator took and that no payment could take. */
 export const Holds = () => {
-	const { t, money, moment } = useWords()
+	const { t, money, moment } = useI18n()
 	const columns = {
 		date: ({ createdAt }) => moment(createdAt),
 		order: (hold) => <Owner {...hold} />,

@@ -1,11 +1,11 @@
-import { useWords } from '../locales/useWords.js'
+import { useI18n } from '../locales/useI18n.js'
 import { ScopedList } from '../ui/ScopedList.jsx'
 import { AskAgain } from './AskAgain.jsx'
 import { Owner, Source } from './Source.jsx'
 
 /** The columns of a list of pending payments, with what can be done about each. */
 export const usePaymentColumns = (action) => {
-	const { money, moment } = useWords()
+	const { money, moment } = useI18n()
 	return {
 		date: ({ createdAt }) => moment(createdAt),
 		order: (payment) => <Owner {...payment} />,

@@ -1,14 +1,14 @@
 import { Alert, Button, TextField } from '@mui/material'
 import { useState } from 'react'
 import { useAction } from '../api/hooks.js'
-import { useWords } from '../locales/useWords.js'
+import { useI18n } from '../locales/useI18n.js'
 import { Facts } from '../ui/Facts.jsx'
 import { Question } from '../ui/Question.jsx'
 import { Owner, Source } from './Source.jsx'
 
 /** Books a refund that staff sent themselves. The transfer's id stays in the field when that fails. */
 export const RecordTransfer = ({ refund }) => {
-	const { t, money } = useWords()
+	const { t, money } = useI18n()
 	const [isOpen, setIsOpen] = useState(false)
 	const [transferId, setTransferId] = useState('')
 	const { mutate, isPending, error } = useAction(`/staff/refunds/${refund.id}/sent`, () => t('refunds.record.done'))

@@ -1,13 +1,13 @@
 import { Box, Stack } from '@mui/material'
 import { session } from '../api/client.js'
-import { useWords } from '../locales/useWords.js'
+import { useI18n } from '../locales/useI18n.js'
 import { ActionButton } from '../ui/ActionButton.jsx'
 import { Aside } from '../ui/Hint.jsx'
 import { RecordTransfer } from './RecordTransfer.jsx'
 
 /** Who has a refund, and what this member of staff may do with it. Only the one who took it is offered to record it. */
 export const RefundActions = ({ refund }) => {
-	const { t, moment } = useWords()
+	const { t, moment } = useI18n()
 	const { id, takenBy: name, takenAt } = refund
 	const isMine = name === session.read()?.username
 	const question = (move) =>

@@ -1,12 +1,12 @@
 import { Alert } from '@mui/material'
-import { useWords } from '../locales/useWords.js'
+import { useI18n } from '../locales/useI18n.js'
 import { Aside } from '../ui/Hint.jsx'
 import { ScopedList } from '../ui/ScopedList.jsx'
 import { RefundActions } from './RefundActions.jsx'
 import { Owner, Reference, Source } from './Source.jsx'
 
 const Why = ({ reason, status, queueReason }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const why = status === 'owed' && queueReason && t(`refunds.queueReason.${queueReason}`)
 	return (
 		<>
@@ -24,7 +24,7 @@ const Why = ({ reason, status, queueReason }) => {
 
 /** Money owed back: what staff must send, what the shop is sending, and what has gone. */
 export const Refunds = () => {
-	const { money, moment } = useWords()
+	const { money, moment } = useI18n()
 	const transfer = ({ sentAt, transferId }) => (
 		<>
 			{moment(sentAt)}

@@ -1,9 +1,9 @@
 import { Box } from '@mui/material'
-import { useWords } from '../locales/useWords.js'
+import { useI18n } from '../locales/useI18n.js'
 
 /** What is late on an order, or a dash. */
 export const Arrears = ({ order: { arrears } }) => {
-	const { money } = useWords()
+	const { money } = useI18n()
 	if (arrears === 0) return '–'
 	return (
 		<Box component="span" sx={{ color: 'error.main', fontWeight: 500 }}>

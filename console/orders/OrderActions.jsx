@@ -1,10 +1,10 @@
 import { canWriteOff, hasSchedule, nextStatusesOf } from '@installment-shopping/rules'
-import { useWords } from '../locales/useWords.js'
+import { useI18n } from '../locales/useI18n.js'
 import { ActionButton } from '../ui/ActionButton.jsx'
 
 /** The moves that the rules allow from the order's status. Those that are final ask first. */
 export const OrderActions = ({ order }) => {
-	const { t, money } = useWords()
+	const { t, money } = useI18n()
 	const { id, ref, paidTotal, balance } = order
 	const ask = (name, text, amount) => ({
 		title: t(`orders.${name}.title`, { ref }),

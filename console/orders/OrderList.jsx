@@ -1,7 +1,7 @@
 import { ORDER_STATUSES, totalOf } from '@installment-shopping/rules'
 import { Box } from '@mui/material'
 import { BooleanInput, SelectInput, TextInput } from 'react-admin'
-import { useWords } from '../locales/useWords.js'
+import { useI18n } from '../locales/useI18n.js'
 import { Buyer } from '../ui/Buyer.jsx'
 import { CursorList } from '../ui/CursorList.jsx'
 import { Aside } from '../ui/Hint.jsx'
@@ -26,7 +26,7 @@ const FILTERS = [
 
 /** Orders, newest first, by reference, phone, status or lateness. */
 export const OrderList = () => {
-	const { t, money, moment } = useWords()
+	const { t, money, moment } = useI18n()
 	const columns = {
 		order: (order) => (
 			<>

@@ -1,5 +1,5 @@
 import { failureText } from '@installment-shopping/rules'
-import { useWords } from '../locales/useWords.js'
+import { useI18n } from '../locales/useI18n.js'
 import { AskAgain } from '../money/AskAgain.jsx'
 import { Source } from '../money/Source.jsx'
 import { Aside } from '../ui/Hint.jsx'
@@ -12,7 +12,7 @@ import { Arrears } from './Arrears.jsx'
 
 /** Every attempt to pay. A failed one can still be asked about, since a late success counts. */
 export const OrderPayments = ({ payments }) => {
-	const { t, money, moment, language } = useWords()
+	const { t, money, moment, language } = useI18n()
 	const columns = {
 		date: ({ createdAt }) => moment(createdAt),
 		kind: ({ kind }) => t(`payments.kind.${kind}`),
@@ -35,7 +35,7 @@ export const OrderPayments = ({ payments }) => {
 
 /** What is going back to the buyer. */
 export const OrderRefunds = ({ refunds }) => {
-	const { t, money, moment } = useWords()
+	const { t, money, moment } = useI18n()
 	const columns = {
 		date: ({ createdAt }) => moment(createdAt),
 		reason: ({ reason }) => t(`refunds.reason.${reason}`),
@@ -52,7 +52,7 @@ export const OrderRefunds = ({ refunds }) => {
 
 /** The buyer's other credits. The shop sets no limit, so this is all that staff have to judge by. */
 export const OtherCredits = ({ credits }) => {
-	const { t, money } = useWords()
+	const { t, money } = useI18n()
 	const columns = {
 		order: (order) => <OrderLink order={order} />,
 		product: ({ productName }) => productName,

@@ -2,7 +2,7 @@ import { Alert, Box, Stack, Typography } from '@mui/material'
 import { Title } from 'react-admin'
 import { useParams } from 'react-router'
 import { useReading } from '../api/hooks.js'
-import { useWords } from '../locales/useWords.js'
+import { useI18n } from '../locales/useI18n.js'
 import { Loaded } from '../ui/Loaded.jsx'
 import { Status } from '../ui/Status.jsx'
 import { OrderActions } from './OrderActions.jsx'
@@ -11,7 +11,7 @@ import { Delivery, Purchase, Standing } from './OrderSummary.jsx'
 import { Schedule } from './Schedule.jsx'
 
 const Warnings = ({ order: { buyer, otherCredits, cancelReason } }) => {
-	const { t, money, day } = useWords()
+	const { t, money, day } = useI18n()
 	const arrears = otherCredits.reduce((sum, credit) => sum + credit.arrears, 0)
 	return (
 		<>

@@ -1,6 +1,6 @@
 import { formatPhone, totalOf } from '@installment-shopping/rules'
 import { Stack, Typography } from '@mui/material'
-import { useWords } from '../locales/useWords.js'
+import { useI18n } from '../locales/useI18n.js'
 import { Buyer } from '../ui/Buyer.jsx'
 import { Facts } from '../ui/Facts.jsx'
 import { Aside } from '../ui/Hint.jsx'
@@ -10,7 +10,7 @@ import { Arrears } from './Arrears.jsx'
 
 /** What was bought, and each step since. */
 export const Purchase = ({ order }) => {
-	const { t, moment } = useWords()
+	const { t, moment } = useI18n()
 	return (
 		<Section title={t('columns.product')}>
 			<Stack direction="row" spacing={1.5} sx={{ mb: 1.5, alignItems: 'center' }}>
@@ -30,7 +30,7 @@ export const Purchase = ({ order }) => {
 
 /** The order's terms, and where its money stands. */
 export const Standing = ({ order }) => {
-	const { t, money, day } = useWords()
+	const { t, money, day } = useI18n()
 	const isCredit = order.mode === 'credit'
 	const facts = {
 		total: money(totalOf(order)),
@@ -59,7 +59,7 @@ const addressFacts = ({ label, city, commune, landmark, phone, lat, lng }) => ({
 
 /** Who receives the order, and where. The address goes when the account is erased. */
 export const Delivery = ({ order: { buyer, addressSnapshot } }) => (
-	<Section title={useWords().t('orders.delivery')}>
+	<Section title={useI18n().t('orders.delivery')}>
 		<Facts facts={{ buyer: <Buyer buyer={buyer} />, ...(addressSnapshot && addressFacts(addressSnapshot)) }} />
 	</Section>
 )

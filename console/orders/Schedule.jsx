@@ -1,12 +1,12 @@
 import { paidCountOf } from '@installment-shopping/rules'
-import { useWords } from '../locales/useWords.js'
+import { useI18n } from '../locales/useI18n.js'
 import { PagedTable } from '../ui/PagedTable.jsx'
 import { Section } from '../ui/Section.jsx'
 import { Status } from '../ui/Status.jsx'
 
 /** The installments, opened at the oldest unpaid one, since a plan can have 730. */
 export const Schedule = ({ order }) => {
-	const { t, money, day } = useWords()
+	const { t, money, day } = useI18n()
 	const paid = paidCountOf(order)
 	const columns = {
 		number: ({ index }) => index,

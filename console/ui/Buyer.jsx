@@ -1,11 +1,11 @@
 import { formatPhone } from '@installment-shopping/rules'
 import { Box } from '@mui/material'
-import { useWords } from '../locales/useWords.js'
+import { useI18n } from '../locales/useI18n.js'
 import { Aside } from './Hint.jsx'
 
 /** A buyer's name and number, flagged when the account is deleted. */
 export const Buyer = ({ buyer }) => {
-	const { t, day } = useWords()
+	const { t, day } = useI18n()
 	if (buyer.erasedAt) return <Aside>{t('buyer.erased', { day: day(buyer.erasedAt) })}</Aside>
 	return (
 		<>

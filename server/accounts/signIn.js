@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto'
 import { after, DAY, HOUR, LIMITS, MINUTE, RESEND_TIME } from '#rules'
-import { returnAllowance, spendAllowance } from '../db/rateWindows.js'
+import { restoreRateLimit, consumeRateLimit } from '../db/rateWindows.js'
 import { transact } from '../db/transaction.js'
 import { digest } from '../db/values.js'
 import { Refusal } from '../http/refusal.js'
@@ -26,8 +26,8 @@ const newCode = () => String(randomInt(10 ** LIMITS.codeLength)).padStart(LIMITS
 export const sendCode = async (shop, { phone, address, language }) => {
 	const code = newCode()
 	await transact(shop, async (tx) => {
-		for (const limit of CODES_OF_A_NUMBER) await spendAllowance(tx, limit, phone)
-		await spendAllowance(tx, CODES_OF_AN_ADDRESS, address)
+		for (const limit of CODES_OF_A_NUMBER) await consumeRateLimit(tx, limit, phone)
+		await consumeRateLimit(tx, CODES_OF_AN_ADDRESS, address)
 		const fresh = { codeHash: digest(phone + code), expiresAt: after(tx.now, CODE_LIFE) }
 		await tx.db
 			.insertInto('signInCodes')
@@ -39,7 +39,7 @@ export const sendCode = async (shop, { phone, address, language }) => {
 		await shop.sms.send(phone, SMS_TEXTS[language](code))
 	} catch (err) {
 		shop.log.error({ err }, 'SMS not sent')
-		for (const limit of CODES_OF_A_NUMBER) await returnAllowance(shop.db, limit, phone)
+		for (const limit of CODES_OF_A_NUMBER) await restoreRateLimit(shop.db, limit, phone)
 		throw new Refusal(502, 'sms_failed')
 	}
 }
@@ -55,13 +55,13 @@ const findOrCreateUser = ({ db, now }, phone, language) =>
 /** Trades a code for a session. Each try is counted before the code is looked at, so parallel guesses gain nothing. */
 export const verifyCode = async (shop, { phone, code, language }) => {
 	const { refusal, ...session } = await transact(shop, async (tx) => {
-		await spendAllowance(tx, WRONG_TRIES, phone)
+		await consumeRateLimit(tx, WRONG_TRIES, phone)
 		const ofNumber = (query) => query.where('phoneKey', '=', digest(phone))
 		const sent = await ofNumber(tx.db.selectFrom('signInCodes')).selectAll().forUpdate().executeTakeFirst()
 		// Returned and not thrown, so that the try stays counted.
 		if (!sent || sent.expiresAt <= tx.now) return { refusal: 'code_expired' }
 		if (sent.codeHash !== digest(phone + code)) return { refusal: 'wrong_code' }
-		await returnAllowance(tx.db, WRONG_TRIES, phone)
+		await restoreRateLimit(tx.db, WRONG_TRIES, phone)
 		await ofNumber(tx.db.deleteFrom('signInCodes')).execute()
 		const user = await findOrCreateUser(tx, phone, language)
 		return { token: await openSession(tx, user.id), user, isNew: user.fullName === '' }

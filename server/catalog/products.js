@@ -4,9 +4,9 @@ import { prepareOne } from '../db/prepared.js'
 import { asId } from '../db/values.js'
 import { found, Refusal } from '../http/refusal.js'
 import { matchesWords } from './searchWords.js'
-import { productShape } from './shapes.js'
+import { productReplySchema } from './schemas.js'
 
-const COLUMNS = ['seq', ...Object.keys(productShape.properties)]
+const COLUMNS = ['seq', ...Object.keys(productReplySchema.properties)]
 
 const products = (db, { withHidden }) =>
 	db

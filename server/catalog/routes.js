@@ -2,12 +2,12 @@ import Joi from 'joi'
 import { searchSchema } from '#rules'
 import { wholeList } from '../db/paging.js'
 import { cacheForever } from '../http/pages.js'
-import { cursorField, describe, page } from '../http/shapes.js'
+import { cursorField, routeSchema, page } from '../http/schemas.js'
 import { listCategories } from './categories.js'
 import { IMAGE_WIDTHS, imageOfWidth } from './images.js'
 import { listOffers } from './offers.js'
 import { findProduct, searchProducts } from './products.js'
-import { categoryShape, offerShape, productShape } from './shapes.js'
+import { categoryReplySchema, offerReplySchema, productReplySchema } from './schemas.js'
 
 /** The catalogue's filters with a place in the results. */
 export const productQuery = searchSchema.keys({ cursor: cursorField })
@@ -22,19 +22,21 @@ const imageQuery = Joi.object({
 export const catalogRoutes = async (app, { shop }) => {
 	const { db, clock } = shop
 
-	app.get('/categories', describe('The categories', page(categoryShape)), async () =>
+	app.get('/categories', routeSchema('The categories', page(categoryReplySchema)), async () =>
 		wholeList(await listCategories(db)),
 	)
 
-	app.get('/offers', describe('The running offers', page(offerShape)), async () =>
+	app.get('/offers', routeSchema('The running offers', page(offerReplySchema)), async () =>
 		wholeList(await listOffers(db, clock.now())),
 	)
 
-	app.get('/products', describe('Browse or search', page(productShape), { querystring: productQuery }), ({ query }) =>
-		searchProducts(db, query),
+	app.get(
+		'/products',
+		routeSchema('Browse or search', page(productReplySchema), { querystring: productQuery }),
+		({ query }) => searchProducts(db, query),
 	)
 
-	app.get('/products/:id', describe('One product', productShape), ({ params }) => findProduct(db, params.id))
+	app.get('/products/:id', routeSchema('One product', productReplySchema), ({ params }) => findProduct(db, params.id))
 
 	app.get(
 		'/media/:file',

@@ -1,23 +1,23 @@
 import { MINUTE } from '#rules'
 import { pageOf } from '../db/paging.js'
-import { spendAllowance } from '../db/rateWindows.js'
+import { consumeRateLimit } from '../db/rateWindows.js'
 import { insertRow } from '../db/rows.js'
 import { transact } from '../db/transaction.js'
 import { asId } from '../db/values.js'
 import { found } from '../http/refusal.js'
-import { moment, oneOf, orNull, record, text as textShape } from '../http/shapes.js'
+import { dateTime, oneOf, nullable, record, text as textReplySchema } from '../http/schemas.js'
 
 const PAGE_SIZE = 50
 const MESSAGES_OF_A_BUYER = { code: 'too_many_messages', max: 120, window: MINUTE }
 
-export const messageShape = record({
-	id: textShape,
-	userId: textShape,
-	clientId: textShape,
+export const messageReplySchema = record({
+	id: textReplySchema,
+	userId: textReplySchema,
+	clientId: textReplySchema,
 	author: oneOf(['buyer', 'agent']),
-	text: textShape,
-	orderRef: orNull(textShape),
-	createdAt: moment,
+	text: textReplySchema,
+	orderRef: nullable(textReplySchema),
+	createdAt: dateTime,
 })
 
 /** A stored message as it travels. Its id gives the order of the conversation. */
@@ -66,7 +66,7 @@ export const addMessage = (shop, userId, author, { clientId, text, orderRef = nu
 			.where('clientId', '=', clientId)
 			.executeTakeFirst()
 		if (first) return messageView(first)
-		if (author === 'buyer') await spendAllowance(tx, MESSAGES_OF_A_BUYER, userId)
+		if (author === 'buyer') await consumeRateLimit(tx, MESSAGES_OF_A_BUYER, userId)
 		if (orderRef) await requireOwnOrder(db, userId, orderRef)
 		const row = await insertRow(db, 'chatMessages', { userId, author, clientId, text, orderRef, createdAt: now })
 		const state = { lastMessageSeq: row.seq, unanswered: author === 'buyer' }

@@ -19,7 +19,7 @@ const addHit = prepareOne(
 )
 
 /** Counts one use against a limit that all processes share. A rollback gives the use back. */
-export const spendAllowance = async ({ db, now }, limit, subject) => {
+export const consumeRateLimit = async ({ db, now }, limit, subject) => {
 	const [key, since] = [keyOf(limit, subject), after(now, -limit.window)]
 	if (await addHit(db, { key, now, since, expiresAt: after(now, limit.window), max: limit.max })) return
 	const oldest = await sql`
@@ -28,5 +28,5 @@ export const spendAllowance = async ({ db, now }, limit, subject) => {
 }
 
 /** Gives back the latest use, when it turned out not to count. */
-export const returnAllowance = (db, limit, subject) =>
+export const restoreRateLimit = (db, limit, subject) =>
 	sql`update rate_windows set hits = hits[1:cardinality(hits) - 1] where key = ${keyOf(limit, subject)}`.execute(db)

@@ -1,5 +1,5 @@
 import swagger from '@fastify/swagger'
-import { record, text } from './shapes.js'
+import { record, text } from './schemas.js'
 
 const INPUTS = ['body', 'querystring', 'headers']
 const refusal = { description: 'A refusal', ...record({ error: record({ code: text, message: text }) }) }

@@ -1,16 +1,16 @@
 import { insertRow } from '../db/rows.js'
-import { moment, oneOf, orNull, record, text, whole } from '../http/shapes.js'
+import { dateTime, oneOf, nullable, record, text, integer } from '../http/schemas.js'
 import { noticeOf, notify } from '../notifications/notify.js'
 import { addEntry, sourceOf } from './entries.js'
 
-export const refundShape = record({
+export const refundReplySchema = record({
 	id: text,
-	paymentId: orNull(text),
-	amount: whole,
+	paymentId: nullable(text),
+	amount: integer,
 	status: oneOf(['owed', 'sent']),
 	reason: oneOf(['cancelled', 'surplus', 'held']),
-	createdAt: moment,
-	sentAt: orNull(moment),
+	createdAt: dateTime,
+	sentAt: nullable(dateTime),
 })
 
 /** Books money as owed back to the wallet that paid it. The refund job sends it after the commit. */

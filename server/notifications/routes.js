@@ -2,10 +2,10 @@ import Joi from 'joi'
 import { pageOf } from '../db/paging.js'
 import { asId } from '../db/values.js'
 import { found } from '../http/refusal.js'
-import { cursorQuery, describe, extend, nothing, page, whole } from '../http/shapes.js'
-import { notificationShape, notificationView } from './views.js'
+import { cursorQuery, routeSchema, extend, nothing, page, integer } from '../http/schemas.js'
+import { notificationReplySchema, notificationView } from './views.js'
 
-const inboxShape = extend(page(notificationShape), { unread: whole })
+const inboxReplySchema = extend(page(notificationReplySchema), { unread: integer })
 const readSchema = Joi.object({ read: Joi.boolean().required() })
 
 /** A buyer's inbox. */
@@ -15,7 +15,7 @@ export const notificationRoutes = async (app, { shop: { db } }) => {
 
 	app.get(
 		'/notifications',
-		describe('The inbox', inboxShape, { querystring: cursorQuery }),
+		routeSchema('The inbox', inboxReplySchema, { querystring: cursorQuery }),
 		async ({ user, query }) => ({
 			...(await pageOf(inboxOf(user).selectAll(), query.cursor, {
 				view: (row) => notificationView(row, user.language),
@@ -26,14 +26,14 @@ export const notificationRoutes = async (app, { shop: { db } }) => {
 
 	app.patch(
 		'/notifications/:id',
-		describe('Mark a notification', notificationShape, { body: readSchema }),
+		routeSchema('Mark a notification', notificationReplySchema, { body: readSchema }),
 		async ({ user, params, body }) => {
 			const row = await marking(user, body.read).where('id', '=', asId(params.id)).returningAll().executeTakeFirst()
 			return notificationView(found(row, 'notification'), user.language)
 		},
 	)
 
-	app.post('/notifications/read', describe('Mark all as read', nothing, { status: 204 }), async ({ user }) => {
+	app.post('/notifications/read', routeSchema('Mark all as read', nothing, { status: 204 }), async ({ user }) => {
 		await marking(user, true).where('read', '=', false).execute()
 	})
 }

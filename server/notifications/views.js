@@ -1,20 +1,20 @@
-import { flag, moment, oneOf, orNull, record, text } from '../http/shapes.js'
+import { boolean, dateTime, oneOf, nullable, record, text } from '../http/schemas.js'
 import en from './messages/en.js'
 import fr from './messages/fr.js'
 
 const MESSAGES = { fr, en }
 const TYPES = { reminder: 'reminder', late: 'reminder', offer: 'offer' }
 
-export const notificationShape = record({
+export const notificationReplySchema = record({
 	id: text,
 	userId: text,
 	type: oneOf(['order_status', 'reminder', 'offer']),
 	title: text,
 	body: text,
-	orderId: orNull(text),
-	tag: orNull(text),
-	read: flag,
-	createdAt: moment,
+	orderId: nullable(text),
+	tag: nullable(text),
+	read: boolean,
+	createdAt: dateTime,
 })
 
 /** A stored notification in words. */

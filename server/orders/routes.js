@@ -3,12 +3,12 @@ import { orderSchema } from '#rules'
 import { pageOf } from '../db/paging.js'
 import { asId } from '../db/values.js'
 import { found } from '../http/refusal.js'
-import { cursorQuery, describe, idempotentHeaders, page } from '../http/shapes.js'
+import { cursorQuery, routeSchema, idempotentHeaders, page } from '../http/schemas.js'
 import { cancelOrder } from './cancel.js'
 import { detailView, readDetail } from './detail.js'
 import { placeOrder } from './place.js'
 import { orderQuery } from './store.js'
-import { orderDetailShape, orderShape, orderView, paymentShape, paymentView } from './views.js'
+import { orderDetailReplySchema, orderReplySchema, orderView, paymentReplySchema, paymentView } from './views.js'
 
 const listQuery = cursorQuery.keys({ scope: Joi.string().valid('current', 'history') })
 const querystring = Joi.object({ view: Joi.string().valid('brief') })
@@ -20,7 +20,7 @@ export const orderRoutes = async (app, { shop }) => {
 
 	app.post(
 		'/orders',
-		describe('Place an order', orderDetailShape, {
+		routeSchema('Place an order', orderDetailReplySchema, {
 			body: orderSchema,
 			headers: idempotentHeaders,
 			querystring,
@@ -35,7 +35,7 @@ export const orderRoutes = async (app, { shop }) => {
 
 	app.get(
 		'/orders',
-		describe('The orders, newest first', page(orderShape), { querystring: listQuery }),
+		routeSchema('The orders, newest first', page(orderReplySchema), { querystring: listQuery }),
 		({ user, query }) =>
 			pageOf(
 				db
@@ -48,13 +48,13 @@ export const orderRoutes = async (app, { shop }) => {
 			),
 	)
 
-	app.get('/orders/:id', describe('One order with its money', orderDetailShape, { querystring }), (request) =>
+	app.get('/orders/:id', routeSchema('One order with its money', orderDetailReplySchema, { querystring }), (request) =>
 		detailFor(request, request.params.id),
 	)
 
 	app.get(
 		'/orders/:id/payments',
-		describe('An order’s payments, newest first', page(paymentShape), { querystring: cursorQuery }),
+		routeSchema('An order’s payments, newest first', page(paymentReplySchema), { querystring: cursorQuery }),
 		async ({ user, params, query }) => {
 			const order = found(await orderQuery(db, { id: asId(params.id), userId: user.id }).executeTakeFirst(), 'order')
 			return pageOf(db.selectFrom('payments').selectAll().where('orderId', '=', order.id), query.cursor, {
@@ -63,8 +63,12 @@ export const orderRoutes = async (app, { shop }) => {
 		},
 	)
 
-	app.post('/orders/:id/cancel', describe('Cancel an order', orderDetailShape, { querystring }), async (request) => {
-		await cancelOrder(shop, request.params.id, request.user.id)
-		return detailFor(request, request.params.id)
-	})
+	app.post(
+		'/orders/:id/cancel',
+		routeSchema('Cancel an order', orderDetailReplySchema, { querystring }),
+		async (request) => {
+			await cancelOrder(shop, request.params.id, request.user.id)
+			return detailFor(request, request.params.id)
+		},
+	)
 }

@@ -1,75 +1,75 @@
 import { balanceOf, creditStatusOf, FREQUENCIES, OPERATORS, ORDER_STATUSES, PAYMENT_KINDS } from '#rules'
-import { extend, listOf, moment, number, oneOf, orNull, record, text, whole } from '../http/shapes.js'
-import { refundShape } from '../ledger/refunds.js'
+import { extend, listOf, dateTime, number, oneOf, nullable, record, text, integer } from '../http/schemas.js'
+import { refundReplySchema } from '../ledger/refunds.js'
 
-export const placeShape = record({
+export const placeReplySchema = record({
 	label: text,
 	city: text,
 	commune: text,
 	landmark: text,
 	phone: text,
-	lat: orNull(number),
-	lng: orNull(number),
+	lat: nullable(number),
+	lng: nullable(number),
 })
 
-export const paymentShape = record({
+export const paymentReplySchema = record({
 	id: text,
 	orderId: text,
-	installmentId: orNull(text),
+	installmentId: nullable(text),
 	kind: oneOf(PAYMENT_KINDS),
-	amount: whole,
+	amount: integer,
 	operator: oneOf(Object.keys(OPERATORS)),
 	walletNumber: text,
 	providerRef: text,
 	status: oneOf(['pending', 'success', 'failed', 'expired']),
-	failureReason: orNull(text),
-	actionUrl: orNull(text),
-	createdAt: moment,
+	failureReason: nullable(text),
+	actionUrl: nullable(text),
+	createdAt: dateTime,
 })
 
-export const orderShape = record({
+export const orderReplySchema = record({
 	id: text,
 	ref: text,
 	userId: text,
 	productId: text,
 	productName: text,
-	productImageUrl: orNull(text),
-	unitPrice: whole,
-	qty: whole,
+	productImageUrl: nullable(text),
+	unitPrice: integer,
+	qty: integer,
 	mode: oneOf(['cash', 'credit']),
 	addressId: text,
-	addressSnapshot: orNull(placeShape),
-	cashTotal: whole,
-	creditTotal: orNull(whole),
-	downPayment: orNull(whole),
-	frequency: orNull(oneOf(FREQUENCIES)),
-	count: orNull(whole),
+	addressSnapshot: nullable(placeReplySchema),
+	cashTotal: integer,
+	creditTotal: nullable(integer),
+	downPayment: nullable(integer),
+	frequency: nullable(oneOf(FREQUENCIES)),
+	count: nullable(integer),
 	status: oneOf(ORDER_STATUSES),
-	cancelReason: orNull(oneOf(['buyer', 'staff', 'unpaid', 'account_deleted'])),
-	paidTotal: whole,
-	writtenOff: whole,
-	balance: whole,
-	creditStatus: orNull(oneOf(['active', 'late', 'completed'])),
-	deliveredOn: orNull(text),
-	timeline: listOf(record({ status: oneOf(ORDER_STATUSES), at: moment })),
-	createdAt: moment,
+	cancelReason: nullable(oneOf(['buyer', 'staff', 'unpaid', 'account_deleted'])),
+	paidTotal: integer,
+	writtenOff: integer,
+	balance: integer,
+	creditStatus: nullable(oneOf(['active', 'late', 'completed'])),
+	deliveredOn: nullable(text),
+	timeline: listOf(record({ status: oneOf(ORDER_STATUSES), at: dateTime })),
+	createdAt: dateTime,
 })
 
-const installmentShape = record({
+const installmentReplySchema = record({
 	id: text,
 	orderId: text,
-	index: whole,
-	dueDate: orNull(text),
-	amount: whole,
-	paidAmount: whole,
+	index: integer,
+	dueDate: nullable(text),
+	amount: integer,
+	paidAmount: integer,
 	status: oneOf(['upcoming', 'due', 'partial', 'paid', 'late']),
 })
 
-export const orderDetailShape = extend(orderShape, {
-	installments: listOf(installmentShape),
-	payments: listOf(paymentShape),
-	paymentCount: whole,
-	refunds: listOf(refundShape),
+export const orderDetailReplySchema = extend(orderReplySchema, {
+	installments: listOf(installmentReplySchema),
+	payments: listOf(paymentReplySchema),
+	paymentCount: integer,
+	refunds: listOf(refundReplySchema),
 })
 
 /** An order as it stands at that moment, whether or not a job has run. */

@@ -4,7 +4,7 @@ import { asId } from '../db/values.js'
 import { plainPage } from '../http/pages.js'
 import { found, Refusal } from '../http/refusal.js'
 import { languageOf } from '../http/request.js'
-import { describe, flag, page, record, text } from '../http/shapes.js'
+import { routeSchema, boolean, page, record, text } from '../http/schemas.js'
 import { ForgedCallback } from '../operators/errors.js'
 import { recordReport } from './reports.js'
 import { findPayment, forAdapter } from './store.js'
@@ -53,7 +53,7 @@ const callbackRoutes = async (app, { shop }) => {
 		app.route({
 			method: ['POST', 'PUT'],
 			url,
-			...describe('An operator’s callback, acknowledged after the commit', record({ received: flag })),
+			...routeSchema('An operator’s callback, acknowledged after the commit', record({ received: boolean })),
 			config: { rateLimit: { max: CALLBACKS_A_MINUTE } },
 			handler: async (request) => {
 				const report = await readCallback(shop, request)
@@ -70,7 +70,7 @@ export const operatorRoutes = async (app, { shop }) => {
 
 	app.get(
 		'/operators',
-		describe('The operators this shop can take', page(record({ id: text, name: text }))),
+		routeSchema('The operators this shop can take', page(record({ id: text, name: text }))),
 		async () =>
 			wholeList(Object.entries(OPERATORS).flatMap(([id, { name }]) => (shop.operators[id] ? { id, name } : []))),
 	)

@@ -1,7 +1,7 @@
 import { sql } from 'kysely'
 import { after, APPROVAL_TIME, maskWallet, MINUTE, paymentProblemOf, reservationEndOf } from '#rules'
 import { prepare, prepareOne, slotsFor } from '../db/prepared.js'
-import { spendAllowance } from '../db/rateWindows.js'
+import { consumeRateLimit } from '../db/rateWindows.js'
 import { updateRow } from '../db/rows.js'
 import { transact } from '../db/transaction.js'
 import { asId } from '../db/values.js'
@@ -54,7 +54,7 @@ const storePayment = (shop, userId, request, idempotencyKey) =>
 		if (earlier.length > 0) await abandonPendingPayments(tx, order.id)
 		const nextCheckAt = nextCheckOf({ status: 'pending', createdAt: tx.now }, tx.now)
 		const [, payment] = await Promise.all([
-			spendAllowance(tx, PAYMENTS_OF_A_BUYER, userId),
+			consumeRateLimit(tx, PAYMENTS_OF_A_BUYER, userId),
 			insertPayment(tx.db, { userId, idempotencyKey, nextCheckAt, createdAt: tx.now, ...request }),
 		])
 		return { payment, isReplay: false }

@@ -1,5 +1,5 @@
 import { after, HOUR, MINUTE } from '#rules'
-import { returnAllowance, spendAllowance } from '../db/rateWindows.js'
+import { restoreRateLimit, consumeRateLimit } from '../db/rateWindows.js'
 import { insertRow } from '../db/rows.js'
 import { transact } from '../db/transaction.js'
 import { digest, newToken } from '../db/values.js'
@@ -22,14 +22,14 @@ export const openStaffSession = async ({ db, clock }, username, life = SESSION_L
 export const signInStaff = async (shop, { username, password, address }) => {
 	const subject = `staff:${username}`
 	await transact(shop, async (tx) => {
-		await spendAllowance(tx, TRIES_OF_AN_ADDRESS, address)
-		await spendAllowance(tx, TRIES_OF_A_NAME, subject)
+		await consumeRateLimit(tx, TRIES_OF_AN_ADDRESS, address)
+		await consumeRateLimit(tx, TRIES_OF_A_NAME, subject)
 	})
 	const member = await shop.db.selectFrom('staff').selectAll().where('username', '=', username).executeTakeFirst()
 	if (!(await passwordMatches(password, member?.passwordHash)) || member.disabledAt) {
 		throw new Refusal(400, 'wrong_credentials')
 	}
-	await returnAllowance(shop.db, TRIES_OF_A_NAME, subject)
+	await restoreRateLimit(shop.db, TRIES_OF_A_NAME, subject)
 	await logAction(shop, { author: username, action: 'staff.signIn' })
 	return openStaffSession(shop, username)
 }

@@ -1,15 +1,15 @@
 import { erasureDeadlineOf } from '../accounts/deletion.js'
-import { moment, orNull, record, text } from '../http/shapes.js'
+import { dateTime, nullable, record, text } from '../http/schemas.js'
 
 /** What a query must select from `users` for `buyerOf`. */
 export const BUYER_COLUMNS = ['users.id as buyerId', 'users.phone', 'fullName', 'deletionRequestedAt', 'erasedAt']
 
-export const buyerShape = record({
+export const buyerReplySchema = record({
 	id: text,
-	phone: orNull(text),
+	phone: nullable(text),
 	fullName: text,
-	eraseBy: orNull(moment),
-	erasedAt: orNull(moment),
+	eraseBy: nullable(dateTime),
+	erasedAt: nullable(dateTime),
 })
 
 /** A buyer as staff see them. `eraseBy` warns that the account is deleted, and when its details go at the latest. */

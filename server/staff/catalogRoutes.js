@@ -13,21 +13,21 @@ import { addOffer, changeOffer, findOffer, removeOffer } from '../catalog/offers
 import { findProduct, searchProducts } from '../catalog/products.js'
 import { productQuery } from '../catalog/routes.js'
 import { addProduct, changeProduct } from '../catalog/saveProduct.js'
-import { categoryShape, offerShape, productShape } from '../catalog/shapes.js'
+import { categoryReplySchema, offerReplySchema, productReplySchema } from '../catalog/schemas.js'
 import { pageOf, wholeList } from '../db/paging.js'
 import { Refusal } from '../http/refusal.js'
 import {
 	cursorQuery,
-	describe,
+	routeSchema,
 	extend,
 	idempotentHeaders,
-	moment,
-	orNull,
+	dateTime,
+	nullable,
 	page,
 	record,
 	text,
-	whole,
-} from '../http/shapes.js'
+	integer,
+} from '../http/schemas.js'
 import { logAction, logged } from './auditLog.js'
 
 const MAX_UPLOAD_BYTES = 20 * 1024 * 1024
@@ -35,8 +35,8 @@ const MAX_UPLOAD_BYTES = 20 * 1024 * 1024
 const RESOURCES = {
 	category: {
 		path: '/categories',
-		shape: categoryShape,
-		schemas: { whole: categorySchema, change: categoryChangeSchema, list: cursorQuery },
+		replySchema: categoryReplySchema,
+		schemas: { create: categorySchema, change: categoryChangeSchema, list: cursorQuery },
 		list: async (db) => wholeList(await listCategories(db)),
 		find: findCategory,
 		add: addCategory,
@@ -45,10 +45,10 @@ const RESOURCES = {
 	},
 	product: {
 		path: '/products',
-		shape: extend(productShape, { stockSeen: whole }),
+		replySchema: extend(productReplySchema, { stockSeen: integer }),
 		// A record that is read, edited and sent back whole then leaves newly reserved stock alone.
 		view: (product) => ({ ...product, stockSeen: product.stock }),
-		schemas: { whole: productSchema, change: productChangeSchema, list: productQuery },
+		schemas: { create: productSchema, change: productChangeSchema, list: productQuery },
 		list: (db, query) => searchProducts(db, { ...query, withHidden: true }),
 		find: (db, id) => findProduct(db, id, { withHidden: true }),
 		add: addProduct,
@@ -56,8 +56,8 @@ const RESOURCES = {
 	},
 	offer: {
 		path: '/offers',
-		shape: extend(offerShape, { publishedAt: orNull(moment) }),
-		schemas: { whole: offerSchema, change: offerChangeSchema, list: cursorQuery },
+		replySchema: extend(offerReplySchema, { publishedAt: nullable(dateTime) }),
+		schemas: { create: offerSchema, change: offerChangeSchema, list: cursorQuery },
 		list: (db, { cursor }) => pageOf(db.selectFrom('offers').selectAll(), cursor),
 		find: findOffer,
 		add: addOffer,
@@ -70,31 +70,31 @@ const resourceRoutes = (
 	app,
 	shop,
 	name,
-	{ path, shape, schemas, view = (row) => row, list, find, add, change, remove },
+	{ path, replySchema, schemas, view = (row) => row, list, find, add, change, remove },
 ) => {
 	const read = async (db, id) => view(await find(db, id))
 	const changing = (verb, write, options) =>
 		logged(shop, `${name}.${verb}`, async (tx, request) => view(await write(tx, request)), options)
 
-	app.get(path, describe(`List: ${name}`, page(shape), { querystring: schemas.list }), async ({ query }) => {
+	app.get(path, routeSchema(`List: ${name}`, page(replySchema), { querystring: schemas.list }), async ({ query }) => {
 		const { items, next } = await list(shop.db, query)
 		return { items: items.map(view), next }
 	})
-	app.get(`${path}/:id`, describe(`Read: ${name}`, shape), ({ params }) => read(shop.db, params.id))
+	app.get(`${path}/:id`, routeSchema(`Read: ${name}`, replySchema), ({ params }) => read(shop.db, params.id))
 	app.post(
 		path,
-		describe(`Add: ${name}`, shape, { body: schemas.whole, headers: idempotentHeaders, status: 201 }),
+		routeSchema(`Add: ${name}`, replySchema, { body: schemas.create, headers: idempotentHeaders, status: 201 }),
 		changing('add', (tx, { body }) => add(tx, body), { readAgain: read }),
 	)
 	app.patch(
 		`${path}/:id`,
-		describe(`Edit: ${name}`, shape, { body: schemas.change, headers: idempotentHeaders }),
+		routeSchema(`Edit: ${name}`, replySchema, { body: schemas.change, headers: idempotentHeaders }),
 		changing('change', (tx, { params, body }) => change(tx, params.id, body), { readAgain: read }),
 	)
 	if (!remove) return
 	app.delete(
 		`${path}/:id`,
-		describe(`Delete: ${name}`, shape),
+		routeSchema(`Delete: ${name}`, replySchema),
 		changing('remove', (tx, { params }) => remove(tx, params.id)),
 	)
 }
@@ -107,7 +107,7 @@ export const catalogRoutes = async (app, { shop }) => {
 	app.post(
 		'/images',
 		{
-			...describe('Upload a picture, as one multipart file', record({ url: text }), { status: 201 }),
+			...routeSchema('Upload a picture, as one multipart file', record({ url: text }), { status: 201 }),
 			bodyLimit: MAX_UPLOAD_BYTES,
 		},
 		async (request) => {

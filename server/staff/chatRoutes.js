@@ -1,13 +1,19 @@
 import { messageSchema } from '#rules'
-import { addMessage, messageShape, messagesOf } from '../chat/messages.js'
+import { addMessage, messageReplySchema, messagesOf } from '../chat/messages.js'
 import { pageOf } from '../db/paging.js'
 import { asId } from '../db/values.js'
 import { found } from '../http/refusal.js'
-import { cursorQuery, describe, flag, moment, page, record, text } from '../http/shapes.js'
+import { cursorQuery, routeSchema, boolean, dateTime, page, record, text } from '../http/schemas.js'
 import { logged } from './auditLog.js'
-import { BUYER_COLUMNS, buyerOf, buyerShape } from './buyers.js'
+import { BUYER_COLUMNS, buyerOf, buyerReplySchema } from './buyers.js'
 
-const conversationShape = record({ id: text, buyer: buyerShape, unanswered: flag, lastText: text, lastAt: moment })
+const conversationReplySchema = record({
+	id: text,
+	buyer: buyerReplySchema,
+	unanswered: boolean,
+	lastText: text,
+	lastAt: dateTime,
+})
 
 const conversations = (db) =>
 	db
@@ -29,23 +35,23 @@ export const chatRoutes = async (app, { shop }) => {
 	const { db } = shop
 	const paged = { querystring: cursorQuery }
 
-	app.get('/chats', describe('Conversations, unanswered first', page(conversationShape), paged), ({ query }) =>
+	app.get('/chats', routeSchema('Conversations, unanswered first', page(conversationReplySchema), paged), ({ query }) =>
 		pageOf(conversations(db), query.cursor, { column: 'conversations.seq', view }),
 	)
 
-	app.get('/chats/:id', describe('One conversation', conversationShape), async ({ params }) =>
+	app.get('/chats/:id', routeSchema('One conversation', conversationReplySchema), async ({ params }) =>
 		view(found(await conversations(db).where('users.id', '=', asId(params.id)).executeTakeFirst(), 'account')),
 	)
 
 	app.get(
 		'/chats/:id/messages',
-		describe('Its messages, newest first', page(messageShape), paged),
+		routeSchema('Its messages, newest first', page(messageReplySchema), paged),
 		({ params, query }) => messagesOf(db, params.id, query.cursor),
 	)
 
 	app.post(
 		'/chats/:id/messages',
-		describe('Reply', messageShape, { body: messageSchema, status: 201 }),
+		routeSchema('Reply', messageReplySchema, { body: messageSchema, status: 201 }),
 		logged(shop, 'chat.reply', (tx, { params, body }) => addMessage(tx, params.id, 'agent', body), { details: {} }),
 	)
 }

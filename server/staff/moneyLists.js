@@ -1,40 +1,43 @@
 import { sql } from 'kysely'
 import { after } from '#rules'
 import { pageOf } from '../db/paging.js'
-import { extend, moment, oneOf, orNull, record, text, whole } from '../http/shapes.js'
-import { refundShape } from '../ledger/refunds.js'
-import { paymentShape, paymentView } from '../orders/views.js'
+import { extend, dateTime, oneOf, nullable, record, text, integer } from '../http/schemas.js'
+import { refundReplySchema } from '../ledger/refunds.js'
+import { paymentReplySchema, paymentView } from '../orders/views.js'
 import { ASKING_TIME } from '../payments/checkTimes.js'
-import { BUYER_COLUMNS, buyerOf, buyerShape } from './buyers.js'
+import { BUYER_COLUMNS, buyerOf, buyerReplySchema } from './buyers.js'
 
-const owner = { orderId: orNull(text), orderRef: orNull(text), buyer: orNull(buyerShape) }
+const owner = { orderId: nullable(text), orderRef: nullable(text), buyer: nullable(buyerReplySchema) }
 
-export const takenRefundShape = extend(refundShape, { takenBy: orNull(text), takenAt: orNull(moment) })
+export const takenRefundReplySchema = extend(refundReplySchema, {
+	takenBy: nullable(text),
+	takenAt: nullable(dateTime),
+})
 
-export const staffRefundShape = extend(takenRefundShape, {
+export const staffRefundReplySchema = extend(takenRefundReplySchema, {
 	...owner,
 	operator: text,
 	currency: text,
-	queueReason: orNull(oneOf(['unsupported', 'refused', 'unconfirmed'])),
-	transactionId: orNull(text),
-	walletNumber: orNull(text),
-	transferId: orNull(text),
+	queueReason: nullable(oneOf(['unsupported', 'refused', 'unconfirmed'])),
+	transactionId: nullable(text),
+	walletNumber: nullable(text),
+	transferId: nullable(text),
 })
 
-export const staffPaymentShape = extend(paymentShape, owner)
+export const staffPaymentReplySchema = extend(paymentReplySchema, owner)
 
-export const holdShape = record({
+export const holdReplySchema = record({
 	id: text,
 	...owner,
-	paymentId: orNull(text),
+	paymentId: nullable(text),
 	operator: text,
 	reference: text,
-	transactionId: orNull(text),
-	amount: whole,
+	transactionId: nullable(text),
+	amount: integer,
 	currency: text,
 	reason: oneOf(['unknown_reference', 'amount_mismatch', 'paid_twice', 'understated']),
 	status: oneOf(['held', 'refunded', 'corrected']),
-	createdAt: moment,
+	createdAt: dateTime,
 })
 
 const withOwner = (db, table) =>

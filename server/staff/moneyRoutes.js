@@ -2,23 +2,23 @@ import Joi from 'joi'
 import { dayOf, parsedBy, textField, timeOf } from '#rules'
 import { found, Refusal } from '../http/refusal.js'
 import { languageOf } from '../http/request.js'
-import { cursorQuery, describe, page } from '../http/shapes.js'
+import { cursorQuery, routeSchema, page } from '../http/schemas.js'
 import { refundHold } from '../ledger/holds.js'
-import { refundShape } from '../ledger/refunds.js'
-import { paymentShape, paymentView } from '../orders/views.js'
+import { refundReplySchema } from '../ledger/refunds.js'
+import { paymentReplySchema, paymentView } from '../orders/views.js'
 import { askAbout } from '../payments/reconcile.js'
 import { findPayment } from '../payments/store.js'
 import { logAction, logged } from './auditLog.js'
 import { ledgerCsv } from './ledgerCsv.js'
 import {
-	holdShape,
+	holdReplySchema,
 	listHolds,
 	listPendingPayments,
 	listRefunds,
 	REFUND_SCOPE_NAMES,
-	staffPaymentShape,
-	staffRefundShape,
-	takenRefundShape,
+	staffPaymentReplySchema,
+	staffRefundReplySchema,
+	takenRefundReplySchema,
 } from './moneyLists.js'
 import { giveRefundBack, recordTransfer, takeRefund } from './refundQueue.js'
 
@@ -54,19 +54,19 @@ const askAgain = async (shop, { params, staff }) => {
 
 /** The money that needs a person, and the ledger. */
 export const moneyRoutes = async (app, { shop }) => {
-	app.get('/refunds', describe('Refunds', page(staffRefundShape), scoped(REFUND_SCOPE_NAMES)), ({ query }) =>
+	app.get('/refunds', routeSchema('Refunds', page(staffRefundReplySchema), scoped(REFUND_SCOPE_NAMES)), ({ query }) =>
 		listRefunds(shop, query),
 	)
 
 	app.post(
 		'/refunds/:id/take',
-		describe('Take a refund before paying it by hand', takenRefundShape, { body: takingSchema }),
+		routeSchema('Take a refund before paying it by hand', takenRefundReplySchema, { body: takingSchema }),
 		logged(shop, 'refund.take', (tx, { params, staff, body }) => takeRefund(tx, params.id, staff.username, body.from)),
 	)
 
 	app.post(
 		'/refunds/:id/give-back',
-		describe('Give back a refund, unpaid', takenRefundShape),
+		routeSchema('Give back a refund, unpaid', takenRefundReplySchema),
 		logged(shop, 'refund.giveBack', (tx, { params, staff }) => giveRefundBack(tx, params.id, staff.username), {
 			details: {},
 		}),
@@ -74,7 +74,7 @@ export const moneyRoutes = async (app, { shop }) => {
 
 	app.post(
 		'/refunds/:id/sent',
-		describe('Record a refund sent by hand', refundShape, { body: transferSchema }),
+		routeSchema('Record a refund sent by hand', refundReplySchema, { body: transferSchema }),
 		logged(shop, 'refund.sent', (tx, { params, staff, body }) =>
 			recordTransfer(tx, params.id, staff.username, body.transferId),
 		),
@@ -82,19 +82,21 @@ export const moneyRoutes = async (app, { shop }) => {
 
 	app.get(
 		'/payments',
-		describe('Pending payments', page(staffPaymentShape), scoped(['unresolved', 'pending'])),
+		routeSchema('Pending payments', page(staffPaymentReplySchema), scoped(['unresolved', 'pending'])),
 		({ query }) => listPendingPayments(shop, query),
 	)
 
-	app.post('/payments/:id/ask', describe('Ask the operator again', paymentShape), (request) => askAgain(shop, request))
+	app.post('/payments/:id/ask', routeSchema('Ask the operator again', paymentReplySchema), (request) =>
+		askAgain(shop, request),
+	)
 
-	app.get('/holds', describe('Held money', page(holdShape), { querystring: cursorQuery }), ({ query }) =>
+	app.get('/holds', routeSchema('Held money', page(holdReplySchema), { querystring: cursorQuery }), ({ query }) =>
 		listHolds(shop, query),
 	)
 
 	app.post(
 		'/holds/:id/refund',
-		describe('Refund held money', refundShape),
+		routeSchema('Refund held money', refundReplySchema),
 		logged(shop, 'hold.refund', (tx, { params }) => refundHold(tx, params.id), { details: {} }),
 	)
 

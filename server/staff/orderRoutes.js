@@ -1,10 +1,10 @@
 import Joi from 'joi'
 import { ORDER_STATUSES, textField } from '#rules'
-import { cursorQuery, describe, page } from '../http/shapes.js'
+import { cursorQuery, routeSchema, page } from '../http/schemas.js'
 import { moveOrder } from '../orders/delivery.js'
 import { writeOffBalance } from '../orders/writeOff.js'
 import { logged } from './auditLog.js'
-import { readStaffOrder, searchOrders, staffOrderDetailShape, staffOrderShape } from './orderSearch.js'
+import { readStaffOrder, searchOrders, staffOrderDetailReplySchema, staffOrderReplySchema } from './orderSearch.js'
 
 const statusField = Joi.string().valid(...ORDER_STATUSES)
 const searchQuery = cursorQuery.keys({ q: textField(64).empty(''), status: statusField.empty(''), late: Joi.boolean() })
@@ -17,17 +17,19 @@ export const orderRoutes = async (app, { shop }) => {
 			return readStaffOrder(tx, params.id)
 		})
 
-	app.get('/orders', describe('Find orders', page(staffOrderShape), { querystring: searchQuery }), ({ query }) =>
-		searchOrders(shop, query),
+	app.get(
+		'/orders',
+		routeSchema('Find orders', page(staffOrderReplySchema), { querystring: searchQuery }),
+		({ query }) => searchOrders(shop, query),
 	)
 
-	app.get('/orders/:id', describe('An order with its buyer', staffOrderDetailShape), ({ params }) =>
+	app.get('/orders/:id', routeSchema('An order with its buyer', staffOrderDetailReplySchema), ({ params }) =>
 		readStaffOrder(shop, params.id),
 	)
 
 	app.post(
 		'/orders/:id/status',
-		describe('Advance or cancel an order', staffOrderDetailShape, {
+		routeSchema('Advance or cancel an order', staffOrderDetailReplySchema, {
 			body: Joi.object({ status: statusField.required() }),
 		}),
 		changing('order.status', moveOrder),
@@ -35,7 +37,7 @@ export const orderRoutes = async (app, { shop }) => {
 
 	app.post(
 		'/orders/:id/write-off',
-		describe('Forgive a balance under 500', staffOrderDetailShape, { body: Joi.object({}) }),
+		routeSchema('Forgive a balance under 500', staffOrderDetailReplySchema, { body: Joi.object({}) }),
 		changing('order.writeOff', writeOffBalance),
 	)
 }

@@ -2,19 +2,19 @@ import { sql } from 'kysely'
 import { arrearsOf, isConfirmed, lastLateDay, parsePhone } from '#rules'
 import { pageOf } from '../db/paging.js'
 import { refuseProblem } from '../http/refusal.js'
-import { extend, listOf, orNull, text, whole } from '../http/shapes.js'
+import { extend, listOf, nullable, text, integer } from '../http/schemas.js'
 import { readDetail } from '../orders/detail.js'
-import { orderDetailShape, orderShape, orderView } from '../orders/views.js'
-import { BUYER_COLUMNS, buyerOf, buyerShape } from './buyers.js'
+import { orderDetailReplySchema, orderReplySchema, orderView } from '../orders/views.js'
+import { BUYER_COLUMNS, buyerOf, buyerReplySchema } from './buyers.js'
 
-const standing = { arrears: whole, nextDueOn: orNull(text) }
+const standing = { arrears: integer, nextDueOn: nullable(text) }
 
-export const staffOrderShape = extend(orderShape, { ...standing, buyer: buyerShape })
+export const staffOrderReplySchema = extend(orderReplySchema, { ...standing, buyer: buyerReplySchema })
 
-export const staffOrderDetailShape = extend(orderDetailShape, {
+export const staffOrderDetailReplySchema = extend(orderDetailReplySchema, {
 	...standing,
-	buyer: buyerShape,
-	otherCredits: listOf(extend(orderShape, standing)),
+	buyer: buyerReplySchema,
+	otherCredits: listOf(extend(orderReplySchema, standing)),
 })
 
 const withArrears = (order, now) => ({ ...orderView(order, now), arrears: arrearsOf(order, now).amount })

@@ -3,7 +3,7 @@ import { textField } from '#rules'
 import { pageOf } from '../db/paging.js'
 import { guardRoutes } from '../http/openapi.js'
 import { tokenOf } from '../http/request.js'
-import { cursorQuery, describe, extend, moment, nothing, orNull, page, record, text } from '../http/shapes.js'
+import { cursorQuery, routeSchema, extend, dateTime, nothing, nullable, page, record, text } from '../http/schemas.js'
 import { signInStaff, signOutStaff, staffOfToken } from './accounts.js'
 import { catalogRoutes } from './catalogRoutes.js'
 import { chatRoutes } from './chatRoutes.js'
@@ -14,13 +14,13 @@ const credentialsSchema = Joi.object({
 	username: textField(64).lowercase().required(),
 	password: Joi.string().max(256).required(),
 })
-const memberShape = record({ username: text, expiresAt: moment })
-const logEntryShape = record({
+const memberReplySchema = record({ username: text, expiresAt: dateTime })
+const logEntryReplySchema = record({
 	id: text,
-	at: moment,
+	at: dateTime,
 	author: text,
 	action: text,
-	target: orNull(text),
+	target: nullable(text),
 	details: { type: 'object', additionalProperties: true },
 })
 
@@ -30,15 +30,15 @@ const guardedRoutes = async (app, { shop }) => {
 		request.staff = await staffOfToken(shop, tokenOf(request))
 	})
 
-	app.get('/session', describe('Who is signed in', memberShape), async ({ staff }) => staff)
+	app.get('/session', routeSchema('Who is signed in', memberReplySchema), async ({ staff }) => staff)
 
-	app.delete('/session', describe('Sign out', nothing, { status: 204 }), (request) =>
+	app.delete('/session', routeSchema('Sign out', nothing, { status: 204 }), (request) =>
 		signOutStaff(shop, tokenOf(request)),
 	)
 
 	app.get(
 		'/audit-log',
-		describe('What staff changed', page(logEntryShape), { querystring: cursorQuery }),
+		routeSchema('What staff changed', page(logEntryReplySchema), { querystring: cursorQuery }),
 		({ query }) =>
 			pageOf(shop.db.selectFrom('auditLog').selectAll(), query.cursor, {
 				view: (entry) => ({ ...entry, id: String(entry.seq) }),
@@ -52,7 +52,10 @@ const guardedRoutes = async (app, { shop }) => {
 export const staffRoutes = async (app, { shop }) => {
 	app.post(
 		'/staff/session',
-		describe('Sign in as staff', extend(memberShape, { token: text }), { body: credentialsSchema, status: 201 }),
+		routeSchema('Sign in as staff', extend(memberReplySchema, { token: text }), {
+			body: credentialsSchema,
+			status: 201,
+		}),
 		({ body, ip }) => signInStaff(shop, { ...body, address: ip }),
 	)
 	app.register(guardedRoutes, { shop, prefix: '/staff' })

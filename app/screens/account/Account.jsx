@@ -1,6 +1,6 @@
 import { formatPhone, LANGUAGES } from '@installment-shopping/rules'
 import { useDispatch, useSelector } from 'react-redux'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { ROUTES } from '../../routes'
 import { languageChosen, selectLanguage } from '../../store/settings'
 import { selectUser } from '../../store/user'
@@ -18,7 +18,7 @@ const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, title: LANGUAGE_NAME
 
 /** The buyer's profile and settings, and the two ways out. */
 const Account = ({ navigation }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const dispatch = useDispatch()
 	const user = useSelector(selectUser)
 	const language = useSelector(selectLanguage)

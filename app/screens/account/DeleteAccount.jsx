@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { useDispatch } from 'react-redux'
 import { toast } from 'sonner-native'
 import { useOpenMattersQuery } from '../../api/accountApi'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { ROUTES } from '../../routes'
 import { deleteAccount } from '../../store/session'
 import Button from '../../ui/atoms/Button'
@@ -13,7 +13,7 @@ import Notice from '../../ui/Notice'
 const KINDS = ['deliveries', 'payments', 'refunds']
 
 const Question = ({ onDismiss }) => {
-	const { t, failure } = useWords()
+	const { t, failure } = useI18n()
 	const dispatch = useDispatch()
 	const navigation = useNavigation()
 	const { data: matters, error: loadError, isFetching, refetch } = useOpenMattersQuery()
@@ -69,7 +69,7 @@ const Question = ({ onDismiss }) => {
 
 /** Deletes the account, after a question that lists what is still open. A credit that is not repaid forbids it. */
 const DeleteAccount = () => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const [isAsking, setIsAsking] = useState(false)
 	return (
 		<>

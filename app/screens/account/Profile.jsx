@@ -4,7 +4,7 @@ import { useStore } from 'react-redux'
 import { useUpdateProfileMutation } from '../../api/accountApi'
 import { useForm } from '../../hooks/useForm'
 import { useLeaveGuard } from '../../hooks/useLeaveGuard'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { selectUser } from '../../store/user'
 import ConfirmDialog from '../../ui/ConfirmDialog'
 import FormFooter from '../../ui/FormFooter'
@@ -13,7 +13,7 @@ import Screen from '../../ui/Screen'
 
 /** Edits the name and the preferred operator. */
 const Profile = () => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const store = useStore()
 	const [{ fullName, preferredOperator }] = useState(() => selectUser(store.getState()))
 	const [updateProfile] = useUpdateProfileMutation()

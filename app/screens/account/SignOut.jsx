@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { selectUnsentCount } from '../../store/chat'
 import { signOut } from '../../store/session'
 import Button from '../../ui/atoms/Button'
@@ -8,7 +8,7 @@ import ConfirmDialog from '../../ui/ConfirmDialog'
 
 /** Signs out. It asks first only when that would lose something: chat messages that have not left. */
 const SignOut = () => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const dispatch = useDispatch()
 	const count = useSelector(selectUnsentCount)
 	const [isAsking, setIsAsking] = useState(false)

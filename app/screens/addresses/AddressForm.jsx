@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux'
 import { useAddressesQuery, useSaveAddressMutation } from '../../api/addressesApi'
 import { useForm } from '../../hooks/useForm'
 import { useLeaveGuard } from '../../hooks/useLeaveGuard'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { selectUser } from '../../store/user'
 import Field from '../../ui/atoms/Field'
 import PhoneField from '../../ui/atoms/PhoneField'
@@ -20,7 +20,7 @@ import PositionField from './PositionField'
 const BLANK = { label: '', city: '', commune: '', landmark: '', lat: null, lng: null, isDefault: false }
 
 const Form = ({ address, canBecomeDefault }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const [saveAddress] = useSaveAddressMutation()
 	const form = useForm({
 		schema: addressSchema,
@@ -61,7 +61,7 @@ const Form = ({ address, canBecomeDefault }) => {
 
 /** Adds a delivery address, or edits or deletes the one named, then goes back. */
 const AddressForm = ({ route }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const addressId = route.params?.addressId
 	const phone = useSelector((state) => selectUser(state)?.phone)
 	const query = useAddressesQuery(undefined, { refetchOnMountOrArgChange: false })

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native'
 import { useAddressesQuery } from '../../api/addressesApi'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { ROUTES } from '../../routes'
 import AddressLines from '../../ui/AddressLines'
 import Badge from '../../ui/atoms/Badge'
@@ -13,7 +13,7 @@ import WaitingScreen from '../../ui/WaitingScreen'
 
 /** The buyer's addresses, the default first. Each opens its form. */
 const Addresses = ({ navigation }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const query = useAddressesQuery()
 	const title = t('addresses.title')
 	if (!query.data) return <WaitingScreen title={title} query={query} />

@@ -1,12 +1,12 @@
 import { useState } from 'react'
 import { useDeleteAddressMutation } from '../../api/addressesApi'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import IconButton from '../../ui/atoms/IconButton'
 import ConfirmDialog from '../../ui/ConfirmDialog'
 
 /** Deletes an address, after a question. */
 const DeleteAddress = ({ address: { id, label }, onDeleted }) => {
-	const { t, failure } = useWords()
+	const { t, failure } = useI18n()
 	const [isAsking, setIsAsking] = useState(false)
 	const [deleteAddress, { isLoading, error }] = useDeleteAddressMutation()
 	const remove = async () => {

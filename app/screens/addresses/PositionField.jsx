@@ -1,12 +1,12 @@
 import { useState } from 'react'
 import { readPosition } from '../../device/location'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import Button from '../../ui/atoms/Button'
 import Notice from '../../ui/Notice'
 
 /** An address's optional `{ lat, lng }`, read from the device on request. */
 const PositionField = ({ value: { lat, lng }, onChange }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const [{ isReading, problem }, setReading] = useState({})
 	const read = async () => {
 		setReading({ isReading: true })

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { GiftedChat } from 'react-native-gifted-chat'
 import { useDispatch, useSelector } from 'react-redux'
 import { useIsOnline } from '../../hooks/useIsOnline'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { messageWithdrawn, queueMessage, selectChat } from '../../store/chat'
 import { SPACE } from '../../theme'
 import Text from '../../ui/atoms/Text'
@@ -24,7 +24,7 @@ const rowOf = (message) => ({ ...message, _id: `${message.author}:${message.clie
 
 /** The one conversation with support. Gifted Chat lays it out; its parts are ours, for the theme and the language. */
 const Chat = ({ navigation, route }) => {
-	const { t, day } = useWords()
+	const { t, day } = useI18n()
 	const dispatch = useDispatch()
 	const isOnline = useIsOnline()
 	const { messages, outbox, hasOlder, line } = useSelector(selectChat)

@@ -1,7 +1,7 @@
 import { messageSchema, validate } from '@installment-shopping/rules'
 import { useImperativeHandle, useState } from 'react'
 import { TextInput, View } from 'react-native'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { RADIUS, SIZE, SPACE, themedStyles, TYPE, useTheme } from '../../theme'
 import Fill from '../../ui/atoms/Fill'
 import Icon from '../../ui/atoms/Icon'
@@ -17,7 +17,7 @@ const textSchema = messageSchema.extract('text')
 const Composer = ({ ref, orderRef, onDropOrderRef, onSend }) => {
 	const styles = useStyles()
 	const { colors, mode } = useTheme()
-	const { t, problem } = useWords()
+	const { t, problem } = useI18n()
 	const [text, setText] = useState('')
 	useImperativeHandle(ref, () => ({ append: (more) => setText((typed) => (typed ? `${typed}\n${more}` : more)) }), [])
 

@@ -1,5 +1,5 @@
 import { View } from 'react-native'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { SPACE, themedStyles } from '../../theme'
 import Icon from '../../ui/atoms/Icon'
 import Row from '../../ui/atoms/Row'
@@ -19,7 +19,7 @@ const timeOfDay = (moment) => moment.slice(11, 16)
 /** One message. The buyer's own says whether it has left; one that the server refused can be taken back to edit. */
 const MessageBubble = ({ message, onEdit }) => {
 	const styles = useStyles()
-	const { t } = useWords()
+	const { t } = useI18n()
 	const isOwn = message.author === 'buyer'
 	const tone = isOwn ? 'onPrimary' : 'text'
 	const state = stateOf(message)

@@ -1,13 +1,13 @@
 import { useAddressesQuery } from '../../api/addressesApi'
 import { useOperatorsQuery } from '../../api/paymentsApi'
 import { useProduct } from '../../hooks/useRecord'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import WaitingScreen from '../../ui/WaitingScreen'
 import CheckoutForm from './CheckoutForm'
 
 /** Gathers what the checkout form needs. Its choices are the route's parameters, which the simulator sets. */
 const Checkout = ({ route }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const [product, productQuery] = useProduct(route.params.productId)
 	const addresses = useAddressesQuery()
 	const operators = useOperatorsQuery()

@@ -1,7 +1,7 @@
 import { creditTermsOf } from '@installment-shopping/rules'
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { ROUTES } from '../../routes'
 import Button from '../../ui/atoms/Button'
 import Choices from '../../ui/Choices'
@@ -19,7 +19,7 @@ import { useDeliveryAddress } from './useDeliveryAddress'
 
 /** Reviews a purchase and starts its first payment. Once an order may exist, only the wallet can still be changed. */
 const CheckoutForm = ({ addresses, operators, ...chosen }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const navigation = useNavigation()
 	const [firstSeen] = useState(chosen.product)
 	const [chosenAddress, chooseAddress] = useDeliveryAddress(addresses)

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { ROUTES } from '../../routes'
 import Notice from '../../ui/Notice'
 import { priceOf } from './purchase'
 
 /** What the buyer must know before paying: a changed price, too little stock, a plan that no longer fits, an unpaid order. */
 const CheckoutNotices = ({ product, firstSeen, choices, unpaidOrder }) => {
-	const { t, problem } = useWords()
+	const { t, problem } = useI18n()
 	const navigation = useNavigation()
 	const [before, price] = [firstSeen, product].map((version) => priceOf(version, choices))
 	const hasChanged = before.total && price.total && before.total !== price.total

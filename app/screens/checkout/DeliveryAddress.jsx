@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { SIZE, SPACE } from '../../theme'
 import AddressLines from '../../ui/AddressLines'
 import Button from '../../ui/atoms/Button'
@@ -10,7 +10,7 @@ import ConfirmDialog from '../../ui/ConfirmDialog'
 
 /** The delivery address, with a dialog to choose another or add one. */
 const DeliveryAddress = ({ addresses, address, onChoose, onAdd, disabled }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const [isOpen, setIsOpen] = useState(false)
 	const closeAnd = (action) => () => {
 		setIsOpen(false)

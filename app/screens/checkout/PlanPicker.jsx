@@ -1,11 +1,11 @@
 import { countsOf, FREQUENCIES } from '@installment-shopping/rules'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import Choices from '../../ui/Choices'
 import { offeredPlanOf } from './purchase'
 
 /** The frequencies and durations that a product allows. */
 const PlanPicker = ({ product, frequency, count, onChange }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const frequencies = FREQUENCIES.filter((value) => countsOf(product, value).length > 0)
 	const counts = countsOf(product, frequency)
 	return (

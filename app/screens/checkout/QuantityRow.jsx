@@ -1,5 +1,5 @@
 import { cashTotalOf, LIMITS } from '@installment-shopping/rules'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { RADIUS, themedStyles } from '../../theme'
 import IconButton from '../../ui/atoms/IconButton'
 import Row from '../../ui/atoms/Row'
@@ -9,7 +9,7 @@ import ItemRow from '../../ui/ItemRow'
 /** The product and how many of it. Without `onChange` the quantity is only shown. */
 const QuantityRow = ({ product, qty, onChange }) => {
 	const styles = useStyles()
-	const { t } = useWords()
+	const { t } = useI18n()
 	const most = Math.min(LIMITS.maxQty, product.stock)
 	const count = (
 		<Text variant="subtitle" aria-label={t('checkout.quantity', { qty })} aria-live="polite">

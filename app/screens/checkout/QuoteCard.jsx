@@ -1,7 +1,7 @@
 import { draftOrderOf, shownDateOf } from '@installment-shopping/rules'
 import { View } from 'react-native'
 import { useNow } from '../../hooks/useNow'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import Card from '../../ui/atoms/Card'
 import Text from '../../ui/atoms/Text'
 import Fact from '../../ui/Fact'
@@ -11,7 +11,7 @@ import { useQuote } from './liveQuote'
 
 // The installment is null while the down payment leaves nothing to split, and muted while it cannot be accepted.
 const Installment = ({ live, unit }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const { count, installment, lastInstallment, problem } = useQuote(live)
 	const countKey = lastInstallment === installment ? 'checkout.installments' : 'checkout.installmentsAndLast'
 	return (
@@ -28,7 +28,7 @@ const ScheduleLink = ({ live, ...props }) => (
 
 /** The simulator's figures. Only the two parts above depend on the down payment, so only they follow the typing. */
 const QuoteCard = ({ live, onOpenSchedule }) => {
-	const { t, money } = useWords()
+	const { t, money } = useI18n()
 	const now = useNow()
 	const { frequency, count, cost, creditTotal } = live.read()
 	const dateOf = (index) => t('orders.schedule.around', { day: shownDateOf(draftOrderOf({ frequency }), index, now) })

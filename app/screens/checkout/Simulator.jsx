@@ -1,7 +1,7 @@
 import { creditTermsOf } from '@installment-shopping/rules'
 import { useState } from 'react'
 import { useProduct } from '../../hooks/useRecord'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { ROUTES } from '../../routes'
 import MoneyField from '../../ui/atoms/MoneyField'
 import Text from '../../ui/atoms/Text'
@@ -20,7 +20,7 @@ const UNDER_MINIMUM = ['amount_required', 'down_payment_too_low']
 
 // Every amount is under the minimum while it is being typed. The hint says so in place, and the figures do not jump.
 const DownPaymentField = ({ live, label }) => {
-	const words = useWords()
+	const words = useI18n()
 	const { text, minDown, problem } = useQuote(live)
 	const minimum = words.problem({ code: 'down_payment_too_low', min: minDown })
 	const error = UNDER_MINIMUM.includes(problem?.code) ? minimum : words.problem(problem)
@@ -33,7 +33,7 @@ const ContinueButton = ({ live, ...props }) => (
 
 /** Shows what a credit costs as the buyer shapes it, with the very rules that the server will apply. */
 const Simulator = ({ navigation, route: { params } }) => {
-	const { t, problem } = useWords()
+	const { t, problem } = useI18n()
 	const [product, query] = useProduct(params.productId)
 	const [qty, setQty] = useState(params.qty ?? 1)
 	const [wish, setWish] = useState(params)

@@ -1,5 +1,5 @@
 import { View } from 'react-native'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import Card from '../../ui/atoms/Card'
 import Text from '../../ui/atoms/Text'
 import Fact from '../../ui/Fact'
@@ -7,7 +7,7 @@ import HeroAmount from '../../ui/HeroAmount'
 import LinkRow from '../../ui/LinkRow'
 
 const CreditFacts = ({ quote: { frequency, count, installment, lastInstallment, creditTotal } }) => {
-	const { t, amount, money } = useWords()
+	const { t, amount, money } = useI18n()
 	const series =
 		installment === lastInstallment
 			? `${count} × ${amount(installment)}`
@@ -22,7 +22,7 @@ const CreditFacts = ({ quote: { frequency, count, installment, lastInstallment, 
 
 /** What is paid today and, on credit, what follows. */
 const SummaryCard = ({ price: { dueNow, quote }, onEditPlan }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	return (
 		<Card>
 			<View>

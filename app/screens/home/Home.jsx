@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useCategoriesQuery, useOffersQuery, useProductsInfiniteQuery } from '../../api/catalogApi'
 import { usePullToRefresh } from '../../hooks/usePullToRefresh'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { ROUTES } from '../../routes'
 import { SPACE } from '../../theme'
 import Card from '../../ui/atoms/Card'
@@ -17,7 +17,7 @@ import OfferCarousel from './OfferCarousel'
 
 /** The catalogue, under its offers and categories. It paints from the device's cache, then refreshes. */
 const Home = ({ navigation }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const [chosenId, setChosenId] = useState()
 	const offers = useOffersQuery()
 	const categories = useCategoriesQuery()

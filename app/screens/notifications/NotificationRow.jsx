@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { SPACE } from '../../theme'
 import Badge from '../../ui/atoms/Badge'
 import Card from '../../ui/atoms/Card'
@@ -12,7 +12,7 @@ const ICONS = { order_status: 'receipt', reminder: 'calendar-day', offer: 'tag' 
 
 /** One notification of the inbox. */
 const NotificationRow = ({ notification: { type, title, body, read, createdAt }, onPress }) => {
-	const { t, moment } = useWords()
+	const { t, moment } = useI18n()
 	return (
 		<Card onPress={onPress} frameStyle={styles.frame} style={styles.card}>
 			<Icon name={ICONS[type]} size={18} tone={read ? 'muted' : 'accent'} style={styles.icon} />

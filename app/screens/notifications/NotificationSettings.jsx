@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux'
 import { useUpdateProfileMutation } from '../../api/accountApi'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { selectUser } from '../../store/user'
 import Notice from '../../ui/Notice'
 import Screen from '../../ui/Screen'
@@ -11,7 +11,7 @@ const FIELDS = { order_status: 'notifyOrders', reminder: 'notifyReminders', offe
 
 // The knob moves at once, and moves back if the server does not take the change.
 const Toggle = ({ type }) => {
-	const { t, failure } = useWords()
+	const { t, failure } = useI18n()
 	const field = FIELDS[type]
 	const saved = useSelector((state) => Boolean(selectUser(state)?.[field]))
 	const [updateProfile, { isLoading, originalArgs, error }] = useUpdateProfileMutation()
@@ -30,7 +30,7 @@ const Toggle = ({ type }) => {
 
 /** The three toggles. Each is saved as it is switched. */
 const NotificationSettings = () => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	return (
 		<Screen title={t('notifications.settings.title')}>
 			<PermissionBanner />

@@ -6,7 +6,7 @@ import {
 	useMarkAllReadMutation,
 	useMarkReadMutation,
 } from '../../api/notificationsApi'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { ROUTES } from '../../routes'
 import { SPACE } from '../../theme'
 import Button from '../../ui/atoms/Button'
@@ -19,7 +19,7 @@ import PermissionBanner from './PermissionBanner'
 
 /** The inbox. A row opens its order, and an offer opens Home, where the carousel has it. */
 const Notifications = ({ navigation }) => {
-	const { t, failure } = useWords()
+	const { t, failure } = useI18n()
 	const inbox = useInboxInfiniteQuery()
 	const [markRead] = useMarkReadMutation()
 	const [markAllRead, { isLoading }] = useMarkAllReadMutation()

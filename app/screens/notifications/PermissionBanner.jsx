@@ -2,12 +2,12 @@ import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, useState } from 'react'
 import { AppState } from 'react-native'
 import { areAlertsAllowed, askForAlerts, openAlertSettings } from '../../device/alerts'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import Notice from '../../ui/Notice'
 
 /** Explains how to turn alerts on, for as long as the system blocks them. */
 const PermissionBanner = ({ style }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const [isAllowed, setIsAllowed] = useState(true)
 
 	useFocusEffect(

@@ -3,14 +3,14 @@ import { useState } from 'react'
 import { toast } from 'sonner-native'
 import { useCancelOrderMutation } from '../../api/ordersApi'
 import { pendingPaymentOf } from '../../helpers/pendingPayment'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import ConfirmDialog from '../../ui/ConfirmDialog'
 import MoneyButton from '../../ui/MoneyButton'
 import Notice from '../../ui/Notice'
 
 /** Cancels an order, after a question that names the refund. */
 const CancelOrder = ({ order }) => {
-	const { t, failure } = useWords()
+	const { t, failure } = useI18n()
 	const [isAsking, setIsAsking] = useState(false)
 	const [cancelOrder, { isLoading, error, reset }] = useCancelOrderMutation()
 	const close = () => {

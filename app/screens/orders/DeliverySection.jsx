@@ -1,5 +1,5 @@
 import { formatPhone } from '@installment-shopping/rules'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import AddressLines from '../../ui/AddressLines'
 import Card from '../../ui/atoms/Card'
 import Row from '../../ui/atoms/Row'
@@ -9,7 +9,7 @@ import Section from '../../ui/Section'
 
 /** The item and the address, as they were when the order was placed. */
 const DeliverySection = ({ order }) => {
-	const { t, money, moment } = useWords()
+	const { t, money, moment } = useI18n()
 	return (
 		<Section title={t('orders.itemAndDelivery')}>
 			<Card>

@@ -1,7 +1,7 @@
 import { nextPaymentOf } from '@installment-shopping/rules'
 import { useNavigation } from '@react-navigation/native'
 import { isAwaitingApproval, pendingPaymentOf } from '../../helpers/pendingPayment'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { ROUTES } from '../../routes'
 import Button from '../../ui/atoms/Button'
 import MoneyButton from '../../ui/MoneyButton'
@@ -9,7 +9,7 @@ import OfflineNotice from '../../ui/OfflineNotice'
 
 /** The ways to pay an order that has a balance. While a payment awaits approval, the only way is to follow it. */
 const OrderActions = ({ order, now }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const navigation = useNavigation()
 	const pending = pendingPaymentOf(order)
 	const { kind, amount } = nextPaymentOf(order)

@@ -1,6 +1,6 @@
 import { creditStatusOf, totalOf } from '@installment-shopping/rules'
 import { StyleSheet } from 'react-native'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { SPACE } from '../../theme'
 import Badge from '../../ui/atoms/Badge'
 import Card from '../../ui/atoms/Card'
@@ -12,7 +12,7 @@ import { creditBadgeOf, statusBadgeOf } from './standing'
 
 /** An order in a list. A late credit says so in place of its delivery status. */
 const OrderCard = ({ order, now, onPress }) => {
-	const { t, day, money } = useWords()
+	const { t, day, money } = useI18n()
 	const creditStatus = creditStatusOf(order, now)
 	return (
 		<Card onPress={onPress} frameStyle={styles.cell} style={styles.card}>

@@ -7,7 +7,7 @@ import { useNow } from '../../hooks/useNow'
 import { usePaymentPolling } from '../../hooks/usePaymentPolling'
 import { usePullToRefresh } from '../../hooks/usePullToRefresh'
 import { useOrder } from '../../hooks/useRecord'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { ROUTES } from '../../routes'
 import Button from '../../ui/atoms/Button'
 import IconButton from '../../ui/atoms/IconButton'
@@ -26,7 +26,7 @@ import Timeline from './Timeline'
 /** One order. Statuses are computed from the shop's clock, so they are right offline and between two refreshes. */
 const OrderDetail = ({ navigation, route }) => {
 	const { orderId } = route.params
-	const { t } = useWords()
+	const { t } = useI18n()
 	const now = useNow()
 	const [order, query] = useOrder(orderId)
 	const pull = usePullToRefresh(query)

@@ -3,14 +3,14 @@ import { useNavigation } from '@react-navigation/native'
 import { pendingPaymentOf } from '../../helpers/pendingPayment'
 import { minutesReserved } from '../../helpers/reservation'
 import { useIsOnline } from '../../hooks/useIsOnline'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { ROUTES } from '../../routes'
 import Notice from '../../ui/Notice'
 import PendingNotice from '../payment/PendingNotice'
 
 /** What asks for the buyer's attention: a cancellation, a pending payment, a reservation running out, arrears. */
 const OrderNotices = ({ order, now }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const navigation = useNavigation()
 	const isOnline = useIsOnline()
 	const pending = pendingPaymentOf(order)

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native'
 import { useOrderPaymentsInfiniteQuery } from '../../api/ordersApi'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { SPACE } from '../../theme'
 import EmptyState from '../../ui/EmptyState'
 import PagedList from '../../ui/PagedList'
@@ -9,7 +9,7 @@ import PaymentRow from './PaymentRow'
 
 /** Every payment of an order, newest first. */
 const OrderPayments = ({ route }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const payments = useOrderPaymentsInfiniteQuery(route.params.orderId)
 	return (
 		<Screen title={t('orders.payments.title')} scroll={false}>

@@ -1,13 +1,13 @@
 import { RECENT_ORDER } from '../../api/ordersApi'
 import { useOrder } from '../../hooks/useRecord'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import ScheduleList from '../../ui/ScheduleList'
 import Screen from '../../ui/Screen'
 import WaitingScreen from '../../ui/WaitingScreen'
 
 /** Every installment of an order. */
 const OrderSchedule = ({ route }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const [order, query] = useOrder(route.params.orderId, RECENT_ORDER)
 	if (!order) return <WaitingScreen title={t('orders.schedule.title')} query={query} />
 	return (

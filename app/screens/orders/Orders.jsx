@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useOrdersInfiniteQuery } from '../../api/ordersApi'
 import { useNow } from '../../hooks/useNow'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { ROUTES } from '../../routes'
 import { SPACE } from '../../theme'
 import Choices from '../../ui/Choices'
@@ -16,7 +16,7 @@ const SCOPES = ['current', 'history']
 
 /** The buyer's orders, Current and History. */
 const Orders = ({ navigation }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const now = useNow()
 	const [scope, setScope] = useState(SCOPES[0])
 	const orders = useOrdersInfiniteQuery(scope)

@@ -1,12 +1,12 @@
 import { failureText, OPERATORS } from '@installment-shopping/rules'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import StatusRow from '../../ui/StatusRow'
 
 const TONES = { pending: 'warning', success: 'success', failed: 'danger', expired: 'muted' }
 
 /** One payment, with its masked wallet and why it failed. */
 const PaymentRow = ({ payment, style }) => {
-	const { t, money, moment, language } = useWords()
+	const { t, money, moment, language } = useI18n()
 	const lines = [
 		`${OPERATORS[payment.operator].name} ${payment.walletNumber}`,
 		`${t(`payment.kinds.${payment.kind}`)} · ${moment(payment.createdAt)}`,

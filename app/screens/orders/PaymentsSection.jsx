@@ -1,4 +1,4 @@
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import Card from '../../ui/atoms/Card'
 import Text from '../../ui/atoms/Text'
 import LinkRow from '../../ui/LinkRow'
@@ -7,7 +7,7 @@ import PaymentRow from './PaymentRow'
 
 /** An order's latest payments. The device keeps none, so offline there is only a word to say so. */
 const PaymentsSection = ({ order: { payments, paymentCount }, onOpen }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	return (
 		<Section title={t('orders.payments.title')}>
 			<Card>

@@ -1,5 +1,5 @@
 import { refundReasonOf } from '../../helpers/refundReason'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import Card from '../../ui/atoms/Card'
 import Section from '../../ui/Section'
 import StatusRow from '../../ui/StatusRow'
@@ -9,7 +9,7 @@ const TONES = { owed: 'warning', sent: 'success' }
 /** Each sum that goes back to the buyer, why, and whether it has left. */
 const RefundsSection = ({ order }) => {
 	const { refunds } = order
-	const { t, money, moment } = useWords()
+	const { t, money, moment } = useI18n()
 	if (!refunds?.length) return null
 	return (
 		<Section title={t('orders.refund.title')}>

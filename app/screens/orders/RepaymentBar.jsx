@@ -1,14 +1,14 @@
 import { balanceOf, totalOf } from '@installment-shopping/rules'
 import { View } from 'react-native'
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { RADIUS, SPACE, themedStyles } from '../../theme'
 import Text from '../../ui/atoms/Text'
 
 /** How much of an order is paid. The bar grows when a payment arrives. */
 const RepaymentBar = ({ order }) => {
 	const styles = useStyles()
-	const { t } = useWords()
+	const { t } = useI18n()
 	const total = totalOf(order)
 	const percent = (100 * (total - balanceOf(order))) / total
 	const growth = useAnimatedStyle(() => ({ width: withTiming(`${percent}%`, { duration: 600 }) }))

@@ -1,6 +1,6 @@
 import { balanceOf, nextPaymentOf, totalOf } from '@installment-shopping/rules'
 import { View } from 'react-native'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import Badge from '../../ui/atoms/Badge'
 import Card from '../../ui/atoms/Card'
 import Row from '../../ui/atoms/Row'
@@ -18,7 +18,7 @@ const heroOf = (order) => {
 
 /** Where the money stands: the amount that matters now, and a credit's progress. */
 const RepaymentSummary = ({ order, now }) => {
-	const { t, money } = useWords()
+	const { t, money } = useI18n()
 	const [label, amount] = heroOf(order)
 	const creditBadge = creditBadgeOf(order, now, t)
 	return (

@@ -1,5 +1,5 @@
 import { paidCountOf } from '@installment-shopping/rules'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import Card from '../../ui/atoms/Card'
 import Text from '../../ui/atoms/Text'
 import InstallmentRow from '../../ui/InstallmentRow'
@@ -10,7 +10,7 @@ const ROWS = 6
 
 /** The installments around the next one due, starting with the last one paid. */
 const SchedulePreview = ({ order, now, onOpen }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const paid = paidCountOf(order)
 	const first = Math.max(1, Math.min(paid, order.count - ROWS + 1))
 	const indexes = Array.from({ length: Math.min(ROWS, order.count) }, (_, offset) => first + offset)

@@ -1,6 +1,6 @@
 import { DELIVERY_STEPS } from '@installment-shopping/rules'
 import { StyleSheet, View } from 'react-native'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { SPACE } from '../../theme'
 import Card from '../../ui/atoms/Card'
 import Icon from '../../ui/atoms/Icon'
@@ -9,7 +9,7 @@ import Text from '../../ui/atoms/Text'
 
 /** The four steps to the buyer's door, and when the latest was reached. */
 const Timeline = ({ order }) => {
-	const { t, moment } = useWords()
+	const { t, moment } = useI18n()
 	const reached = DELIVERY_STEPS.indexOf(order.status)
 	const latest = order.timeline.at(-1)
 	return (

@@ -1,5 +1,5 @@
 import { balanceOf, catchUpAmountOf, nextPaymentOf, parseAmount } from '@installment-shopping/rules'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import MoneyField from '../../ui/atoms/MoneyField'
 import Choices from '../../ui/Choices'
 
@@ -8,7 +8,7 @@ const WIDE_AMOUNT = 1_000_000
 
 /** A free amount, with the usual ones a tap away: the next installment, the arrears and the whole balance. */
 const AmountPicker = ({ order, now, field }) => {
-	const { t, amount } = useWords()
+	const { t, amount } = useI18n()
 	const usual = { next: nextPaymentOf(order)?.amount, arrears: catchUpAmountOf(order, now), balance: balanceOf(order) }
 	// Where two are the same amount, the later name says more.
 	const names = new Map(Object.entries(usual).map(([name, value]) => [value, name]))

@@ -1,12 +1,12 @@
 import { RECENT_ORDER, useOrderQuery } from '../../api/ordersApi'
 import { useOperatorsQuery } from '../../api/paymentsApi'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import WaitingScreen from '../../ui/WaitingScreen'
 import PayForm from './PayForm'
 
 /** Pays an order that exists. It waits for the server's copy of the order: a cached row would hide a pending payment. */
 const Pay = ({ route: { params } }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const order = useOrderQuery(params.orderId, RECENT_ORDER)
 	const operators = useOperatorsQuery()
 	const missing = [order, operators].find(({ data }) => !data)

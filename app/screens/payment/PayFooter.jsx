@@ -2,7 +2,7 @@ import { OPERATORS, parseWallet } from '@installment-shopping/rules'
 import { isRefusal } from '../../api/client'
 import { tidyPhoneText } from '../../helpers/phoneText'
 import { useIsOnline } from '../../hooks/useIsOnline'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import Text from '../../ui/atoms/Text'
 import MoneyButton from '../../ui/MoneyButton'
 import Notice from '../../ui/Notice'
@@ -10,7 +10,7 @@ import OfflineNotice from '../../ui/OfflineNotice'
 
 // On a small screen the wallet field is out of sight when Pay is not.
 const Source = ({ operator, walletNumber }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	if (!operator || parseWallet(walletNumber, operator).problem) return null
 	return (
 		<Text variant="caption" tone="muted" center>
@@ -21,7 +21,7 @@ const Source = ({ operator, walletNumber }) => {
 
 /** The Pay button with the amount in it, under the reason why the last tap did not go through. */
 const PayFooter = ({ form, amount, disabled }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const isOnline = useIsOnline()
 	const isUnsure = form.status && !isRefusal(form.status)
 	return (

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { isAwaitingApproval } from '../../helpers/pendingPayment'
 import { useForm } from '../../hooks/useForm'
 import { useNow } from '../../hooks/useNow'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { ROUTES } from '../../routes'
 import Button from '../../ui/atoms/Button'
 import Card from '../../ui/atoms/Card'
@@ -29,7 +29,7 @@ const purposeOf = (order, { amount, editable }) => {
 
 /** The amount, what it will settle, and the wallet. */
 const PayForm = ({ order, operators, wish }) => {
-	const { t, problem } = useWords()
+	const { t, problem } = useI18n()
 	const navigation = useNavigation()
 	const now = useNow()
 	const showPayment = (paymentId) => navigation.replace(ROUTES.PAYMENT, { paymentId })

@@ -9,7 +9,7 @@ import { approvalTimeLeft } from '../../helpers/pendingPayment'
 import { useNow } from '../../hooks/useNow'
 import { usePaymentPolling } from '../../hooks/usePaymentPolling'
 import { useOrder } from '../../hooks/useRecord'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { ROUTES } from '../../routes'
 import { SPACE } from '../../theme'
 import Text from '../../ui/atoms/Text'
@@ -26,7 +26,7 @@ const SUCCESS_PAUSE = 1200
 
 /** Follows one payment. It only reads: the operator's word, through the server, is what changes a status. */
 const PaymentStatus = ({ navigation, route }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const isFocused = useIsFocused()
 	const now = useNow(SECOND)
 	const query = usePaymentPolling(route.params.paymentId, now)

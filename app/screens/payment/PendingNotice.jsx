@@ -1,13 +1,13 @@
 import { OPERATORS } from '@installment-shopping/rules'
 import { useNavigation } from '@react-navigation/native'
 import { isAwaitingApproval, isNeedless } from '../../helpers/pendingPayment'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { ROUTES } from '../../routes'
 import Notice from '../../ui/Notice'
 
 /** An order's pending payment. Once a second one is allowed, it warns against approving both. */
 const PendingNotice = ({ order, payment, now }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const navigation = useNavigation()
 	if (!payment) return null
 	const details = { amount: payment.amount, operator: OPERATORS[payment.operator].name }

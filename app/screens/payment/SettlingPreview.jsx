@@ -1,10 +1,10 @@
 import { previewSettling } from '@installment-shopping/rules'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import Fact from '../../ui/Fact'
 
 /** Which installments an amount will settle, and what will be left. */
 const SettlingPreview = ({ order, amount }) => {
-	const { t, money } = useWords()
+	const { t, money } = useI18n()
 	const { completed, partial, balance } = previewSettling(order, amount)
 	const count = completed && completed.last - completed.first + 1
 	return (

@@ -1,6 +1,6 @@
 import { OPERATORS, paymentProblemOf } from '@installment-shopping/rules'
 import { useNavigation } from '@react-navigation/native'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { ROUTES } from '../../routes'
 import Button from '../../ui/atoms/Button'
 import MoneyButton from '../../ui/MoneyButton'
@@ -9,7 +9,7 @@ import { usePaymentPage } from './usePaymentPage'
 
 /** What the buyer can do at each stage of a payment. Paying again is offered only while the order can take it. */
 const StageActions = ({ stage, payment, order, query, onSeeOrder }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const navigation = useNavigation()
 	const page = usePaymentPage(payment)
 	const { orderId, amount, kind, operator } = payment

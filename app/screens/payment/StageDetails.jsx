@@ -1,7 +1,7 @@
 import { failureText, OPERATORS } from '@installment-shopping/rules'
 import { refundReasonOf } from '../../helpers/refundReason'
 import { minutesReserved } from '../../helpers/reservation'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import Button from '../../ui/atoms/Button'
 import Card from '../../ui/atoms/Card'
 import Text from '../../ui/atoms/Text'
@@ -11,7 +11,7 @@ import { refundsOf } from './stage'
 import { usePaymentPage } from './usePaymentPage'
 
 const OrderFacts = ({ order, now }) => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const minutes = minutesReserved(order, now)
 	return (
 		<Card>
@@ -25,7 +25,7 @@ const OrderFacts = ({ order, now }) => {
 
 /** The words under the amount: what to do now, why it failed, or where the money went. */
 const StageDetails = ({ stage, payment, order, now }) => {
-	const { t, language } = useWords()
+	const { t, language } = useI18n()
 	const page = usePaymentPage(payment)
 	const advice = {
 		approving: t(`payment.instructions.${payment.operator}`),

@@ -2,7 +2,7 @@ import { OPERATORS, parsePhone, parseWallet } from '@installment-shopping/rules'
 import { useEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { selectUser } from '../../store/user'
 import { SPACE } from '../../theme'
 import Icon from '../../ui/atoms/Icon'
@@ -14,7 +14,7 @@ import { ownWalletOf } from './useWalletDefaults'
 
 /** The operator and the wallet that pays. The full number lives in this form and nowhere else on the device. */
 const WalletFields = ({ form, operators }) => {
-	const { t, problem } = useWords()
+	const { t, problem } = useI18n()
 	const user = useSelector(selectUser)
 	const input = useRef(null)
 	const { operator, walletNumber } = form.values

@@ -1,7 +1,7 @@
 import { creditTermsOf, lowestInstallmentOf } from '@installment-shopping/rules'
 import { View } from 'react-native'
 import { useProduct } from '../../hooks/useRecord'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { ROUTES } from '../../routes'
 import Badge from '../../ui/atoms/Badge'
 import Card from '../../ui/atoms/Card'
@@ -17,7 +17,7 @@ import Gallery from './Gallery'
 /** A product with both its prices, so that the cost of credit is plain before the buyer chooses. */
 const Product = ({ navigation, route }) => {
 	const { productId } = route.params
-	const { t, money } = useWords()
+	const { t, money } = useI18n()
 	const [product, query] = useProduct(productId)
 	if (!product) return <WaitingScreen query={query} />
 

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { Platform, StyleSheet } from 'react-native'
 import { useCategoriesQuery, useSearchProductsInfiniteQuery } from '../../api/catalogApi'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 import { SPACE } from '../../theme'
 import Button from '../../ui/atoms/Button'
 import Field from '../../ui/atoms/Field'
@@ -19,7 +19,7 @@ const DISMISS = Platform.select({ native: 'on-drag' })
 
 /** Finds products by their words, category and cash price. */
 const Search = () => {
-	const { t } = useWords()
+	const { t } = useI18n()
 	const filters = useFilters()
 	const [hasPrices, setHasPrices] = useState(false)
 	const categories = useCategoriesQuery(undefined, { refetchOnMountOrArgChange: false })

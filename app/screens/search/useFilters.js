@@ -1,6 +1,6 @@
 import { searchSchema, validate } from '@installment-shopping/rules'
 import { useEffect, useState } from 'react'
-import { useWords } from '../../hooks/useWords'
+import { useI18n } from '../../hooks/useI18n'
 
 const NONE = { q: '', categoryId: undefined, minPrice: '', maxPrice: '' }
 const TYPING_PAUSE = 350
@@ -10,7 +10,7 @@ const TYPING_PAUSE = 350
  * is wrong, its field says why and the last results stay.
  */
 export const useFilters = () => {
-	const { problem } = useWords()
+	const { problem } = useI18n()
 	const [typed, setTyped] = useState(NONE)
 	const [applied, setApplied] = useState({})
 	const [problems, setProblems] = useState([])

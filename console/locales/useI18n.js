@@ -2,7 +2,7 @@ import { formatAmount, formatDay, formatMoment, formatMoney } from '@installment
 import { useLocaleState, useTranslate } from 'react-admin'
 
 /** The catalogue and the rules' formats, in the console's language. Only held money can be in another currency. */
-export const useWords = () => {
+export const useI18n = () => {
 	const [language] = useLocaleState()
 	return {
 		language,

@@ -33,7 +33,7 @@ const useSending = (socket, queued) => {
 }
 
 /** Keeps the conversation in step with the server and empties the outbox, whichever screen is on show. */
-export const useChatLine = (socket) => {
+export const useChatSocket = (socket) => {
 	const dispatch = useDispatch()
 	useEffect(
 		() =>

@@ -3,7 +3,7 @@ import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 
 /** `t`, and the rules' formatters bound to the buyer's language. */
-export const useWords = () => {
+export const useI18n = () => {
 	const { t, i18n } = useTranslation()
 	const { language } = i18n
 	return useMemo(
