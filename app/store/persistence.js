@@ -7,7 +7,7 @@ import { keptChatOf } from './chat'
 const VERSION = 1
 
 // Lists of orders carry no payments. No endpoint that does may be listed here.
-const KEPT_ENDPOINTS = ['categories', 'offers', 'products', 'operators', 'orders']
+const KEPT_ENDPOINTS = ['categories', 'offers', 'products', 'operators', 'orders', 'shop']
 
 const firstPageOf = (data) =>
 	data.pages ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data

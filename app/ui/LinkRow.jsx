@@ -5,14 +5,14 @@ import Text from './atoms/Text'
 import Touchable from './atoms/Touchable'
 
 /** The last line of a card, which leads to more. */
-const LinkRow = ({ title, onPress, disabled }) => {
+const LinkRow = ({ title, icon = 'chevron-right', onPress, disabled }) => {
 	const tone = disabled ? 'muted' : 'accent'
 	return (
 		<Touchable label={title} onPress={onPress} disabled={disabled} frameStyle={styles.frame} style={styles.row}>
 			<Text variant="strong" tone={tone} style={styles.title}>
 				{title}
 			</Text>
-			<Icon name="chevron-right" size={14} tone={tone} />
+			<Icon name={icon} size={14} tone={tone} />
 		</Touchable>
 	)
 }

@@ -13,6 +13,7 @@ export default {
 	offlineMoney: 'Buying and paying need a connection.',
 	outOfStock: 'Out of stock',
 	from: { daily: 'from {{amount, money}}/day', monthly: 'from {{amount, money}}/month' },
+	seller: { soldBy: 'Sold by {{name}}', call: 'Call {{phone}}' },
 	tabs: { Home: 'Home', Orders: 'Orders', Chat: 'Chat', Notifications: 'Notifications' },
 	errors: {
 		timeout: 'The shop is taking too long to answer. Try again.',

@@ -13,6 +13,7 @@ export default {
 	offlineMoney: 'Il faut une connexion pour acheter et payer.',
 	outOfStock: 'Rupture de stock',
 	from: { daily: 'dès {{amount, money}}/jour', monthly: 'dès {{amount, money}}/mois' },
+	seller: { soldBy: 'Vendu par {{name}}', call: 'Appeler le {{phone}}' },
 	tabs: { Home: 'Accueil', Orders: 'Commandes', Chat: 'Chat', Notifications: 'Notifications' },
 	errors: {
 		timeout: 'La boutique met trop de temps à répondre. Réessayez.',

@@ -8,6 +8,7 @@ import Fill from '../../ui/atoms/Fill'
 import Choices from '../../ui/Choices'
 import Screen from '../../ui/Screen'
 import Section from '../../ui/Section'
+import SellerCard from '../../ui/SellerCard'
 import DeleteAccount from './DeleteAccount'
 import MenuRow from './MenuRow'
 import SignOut from './SignOut'
@@ -37,6 +38,7 @@ const Account = ({ navigation }) => {
 					onChange={(chosen) => dispatch(languageChosen(chosen))}
 				/>
 			</Section>
+			<SellerCard />
 			<Fill />
 			<SignOut />
 			<DeleteAccount />
