@@ -1,10 +1,12 @@
 import { startMockServer } from '../../operators/testing/mockServer.js'
 
-const [USERNAME, PASSWORD] = ['shop', 'kannel mock&password']
+const USERNAME = 'shop'
+const PASSWORD = 'kannel mock&password'
 
 /** Kannel's sendsms interface on loopback. It keeps what it accepts in `messages`. */
 export const startKannelMock = async () => {
-	const [messages, latest] = [[], new Map()]
+	const messages = []
+	const latest = new Map()
 
 	const send = ({ url }) => {
 		const { username, password, ...message } = Object.fromEntries(url.searchParams)
