@@ -1,5 +1,6 @@
 import Joi from 'joi'
 import { amountField, idField, parsedBy, textField } from './fields.js'
+import { FREQUENCY_RULES } from './frequencies.js'
 import { LIMITS } from './limits.js'
 import { toBasisPoints } from './money.js'
 import { refused } from './typedText.js'
@@ -8,7 +9,11 @@ const twoDecimals = (value) => (toBasisPoints(value) / 100 === value ? { value }
 const percentField = Joi.number().custom(parsedBy(twoDecimals))
 
 const countsField = (frequency) =>
-	Joi.array().items(Joi.number().integer().min(1).max(LIMITS.maxCount[frequency])).max(LIMITS.maxPlans).unique().sort()
+	Joi.array()
+		.items(Joi.number().integer().min(1).max(FREQUENCY_RULES[frequency].maxCount))
+		.max(LIMITS.maxPlans)
+		.unique()
+		.sort()
 
 // Only the shop's own pictures, so that a buyer's phone never calls another host.
 const ownImage = (value) => (/^\/media\/[0-9a-f]{32}\.webp$/.test(value) ? { value } : refused('image_not_uploaded'))

@@ -1,12 +1,10 @@
+import { FREQUENCIES, FREQUENCY_RULES, isKnownFrequency } from './frequencies.js'
 import { LIMITS } from './limits.js'
 import { addPercent, percentRoundedUp } from './money.js'
 
-/** How often installments can fall. */
-export const FREQUENCIES = ['daily', 'monthly']
-
 /** The durations a product allows at that frequency. */
 export const countsOf = (product, frequency) =>
-	frequency === 'daily' ? product.allowedDailyDays : product.allowedMonthlyMonths
+	isKnownFrequency(frequency) ? product[FREQUENCY_RULES[frequency].productField] : []
 
 /** The price of a quantity paid at once. */
 export const cashTotalOf = (product, qty) => product.cashPrice * qty

@@ -4,7 +4,7 @@ import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths'
 import { format } from 'date-fns/format'
 import { enUS } from 'date-fns/locale/en-US'
 import { fr } from 'date-fns/locale/fr'
-import { DAY, HOUR, MINUTE } from './limits.js'
+import { DAY, MINUTE } from './limits.js'
 
 // A day is a UTC calendar day written YYYY-MM-DD. A moment is a Date, an ISO string or epoch milliseconds.
 const LOCALES = { fr, en: enUS }
@@ -19,17 +19,14 @@ export const after = (moment, milliseconds) => new Date(timeOf(moment) + millise
 /** The calendar day on which a moment falls in Côte d'Ivoire. */
 export const dayOf = (moment) => new Date(moment).toISOString().slice(0, 10)
 
-/** Due date number `index`. Months count from the start each time, so February shortens only itself. */
-export const dueDateOf = (startDay, frequency, index) =>
-	dayOf(frequency === 'daily' ? after(startDay, index * DAY) : addMonths(inUtc(startDay), index))
+/** The same day so many months later, or that month's last day. */
+export const monthsAfter = (day, count) => addMonths(inUtc(day), count)
 
-/** How many due dates fall on or before a day, without walking the schedule. */
-export const dueDatesThrough = (startDay, frequency, day) => {
-	if (day <= startDay) return 0
-	if (frequency === 'daily') return (timeOf(day) - timeOf(startDay)) / DAY
-	const months = differenceInCalendarMonths(inUtc(day), inUtc(startDay))
-	return dueDateOf(startDay, frequency, months) <= day ? months : months - 1
-}
+/** How many days the second day is after the first. */
+export const daysBetween = (first, second) => (timeOf(second) - timeOf(first)) / DAY
+
+/** How many months the second day's month is after the first's. */
+export const monthsBetween = (first, second) => differenceInCalendarMonths(inUtc(second), inUtc(first))
 
 const LATE_AFTER = DAY - MINUTE
 
@@ -38,9 +35,6 @@ export const lateMomentOf = (dueDate) => after(dueDate, LATE_AFTER)
 
 /** The latest due date that is already late at that moment. */
 export const lastLateDay = (now) => dayOf(after(now, -LATE_AFTER))
-
-/** 08:00 on a daily due date, or on the eve of a monthly one. */
-export const reminderMomentOf = (dueDate, frequency) => after(dueDate, 8 * HOUR - (frequency === 'daily' ? 0 : DAY))
 
 /** "6 févr. 2027" or "6 Feb 2027", whatever the device's time zone. */
 export const formatDay = (day, language) => format(inUtc(day), 'd MMM yyyy', { locale: LOCALES[language] })

@@ -6,11 +6,12 @@ export const LIMITS = {
 	maxMarkupPct: 300,
 	maxAmount: 2_000_000_000,
 	maxStock: 1_000_000,
-	maxCount: { daily: 730, monthly: 60 },
 	maxPlans: 20,
 	maxImages: 10,
 	minFinanced: 1000,
 	minPayment: 500,
+	// A mobile money wallet may hold no more.
+	maxPayment: 2_000_000,
 	maxUnpaidOrders: 3,
 	maxAddresses: 50,
 	maxMessageLength: 2000,

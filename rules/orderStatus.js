@@ -28,13 +28,21 @@ export const isConfirmed = (order) => DELIVERY_STEPS.includes(order.status)
 /** What the buyer pays in all. */
 export const totalOf = (order) => order.creditTotal ?? order.cashTotal
 
-/** What is left to pay. */
+/** Whether the buyer cancelled the order, or the shop did. */
+export const isCancelled = (order) => order.status === 'cancelled'
+
+/** What is left to pay. Nothing is, once the order is cancelled, returned or written off. */
 export const balanceOf = (order) =>
-	order.status === 'cancelled' ? 0 : totalOf(order) - order.paidTotal - order.writtenOff
+	isCancelled(order) || order.closedAs ? 0 : totalOf(order) - order.paidTotal - order.writtenOff
+
+/** Whether the order still asks for money. Only such an order can be due, late or reminded. */
+export const isBilling = (order) => balanceOf(order) > 0
+
+/** Whether the order's units are out of the shop's stock. */
+export const holdsStock = (order) => !isCancelled(order) && !order.restocked
 
 /** The moment at which an order that is still unpaid is cancelled. */
 export const reservationEndOf = (order) => after(order.createdAt, RESERVATION_TIME)
 
 /** History holds what needs nothing more from anyone. */
-export const isHistory = (order) =>
-	order.status === 'cancelled' || (order.status === 'delivered' && balanceOf(order) === 0)
+export const isHistory = (order) => isCancelled(order) || (order.status === 'delivered' && !isBilling(order))

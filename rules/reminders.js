@@ -1,5 +1,11 @@
-import { dueDateOf, lateMomentOf, reminderMomentOf, timeOf } from './dates.js'
-import { elapsedCountOf, nextDueDateOf, paidCountOf, shareOf } from './schedule.js'
+import { after, dayOf, lastLateDay, lateMomentOf, timeOf } from './dates.js'
+import { dueDateOf, reminderMomentOf } from './frequencies.js'
+import { DAY, HOUR, MINUTE } from './limits.js'
+import { elapsedCountOf, paidCountOf, shareOf } from './schedule.js'
+import { arrearsOf, nextDueDateOf } from './standing.js'
+
+const WEEK = 7 * DAY
+const SMS_HOURS = { from: 9 * HOUR, until: 18 * HOUR }
 
 const firstOpenIndex = (order, now) => Math.max(paidCountOf(order), elapsedCountOf(order, now)) + 1
 
@@ -26,8 +32,19 @@ export const reminderStateOf = (order, now) => {
 	return { due: isDue ? first : null, nextAt: (isDue ? second : first)?.at ?? null }
 }
 
-/** The next moment at which another installment turns late if nothing is paid, or null. */
+/** When a late notice is next due if nothing is paid: as an installment turns late, and weekly while one is. */
 export const nextLateMomentOf = (order, now) => {
-	const [first] = remindersOf(order, now, 1)
-	return first ? lateMomentOf(first.dueDate) : null
+	const [next] = remindersOf(order, now, 1)
+	const inAWeek = arrearsOf(order, now).amount > 0 && dayOf(after(lastLateDay(now), WEEK))
+	const [day] = [next?.dueDate, inAWeek].filter(Boolean).sort()
+	return day ? lateMomentOf(day) : null
 }
+
+/** The hours, as `{ from, until }`, in which a late buyer can next get an SMS. They may have begun already. */
+export const lateSmsHoursAt = (now) => {
+	const day = dayOf(after(now, DAY - SMS_HOURS.until))
+	return { from: after(day, SMS_HOURS.from), until: after(day, SMS_HOURS.until) }
+}
+
+/** When the SMS after this one may go. The seconds are dropped, or each week's would go a minute later. */
+export const nextLateSmsMomentOf = (sentAt) => after(sentAt, WEEK - (timeOf(sentAt) % MINUTE))

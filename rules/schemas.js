@@ -1,6 +1,6 @@
 import Joi from 'joi'
-import { FREQUENCIES } from './creditPlan.js'
 import { amountField, idField, operatorField, parsedBy, phoneField, textField } from './fields.js'
+import { FREQUENCIES, FREQUENCY_RULES } from './frequencies.js'
 import { LANGUAGES } from './languages.js'
 import { LIMITS } from './limits.js'
 import { OPERATORS, parsePhone, parseWallet } from './phone.js'
@@ -74,7 +74,7 @@ export const orderSchema = Joi.object({
 	mode: Joi.string().valid('cash', 'credit').required(),
 	expectedTotal: anyAmount.required(),
 	frequency: creditOnly(Joi.string().valid(...FREQUENCIES)),
-	count: creditOnly(Joi.number().integer().min(1).max(LIMITS.maxCount.daily)),
+	count: creditOnly(Joi.number().integer().min(1).max(FREQUENCY_RULES.daily.maxCount)),
 	downPayment: creditOnly(anyAmount),
 })
 

@@ -1,39 +1,44 @@
 import { LIMITS } from './limits.js'
-import { balanceOf, isConfirmed } from './orderStatus.js'
-import { arrearsOf, paidCountOf, shareOf } from './schedule.js'
+import { balanceOf, isBilling, isCancelled, isConfirmed } from './orderStatus.js'
+import { paidCountOf, shareOf } from './schedule.js'
+import { arrearsOf } from './standing.js'
 
 /** What a payment can be for. */
 export const PAYMENT_KINDS = ['cash_full', 'down_payment', 'installment']
 
 /** The payment that the order asks for next, as `{ kind, amount }`, or null when nothing is owed. */
 export const nextPaymentOf = (order) => {
-	if (balanceOf(order) === 0) return null
+	if (!isBilling(order)) return null
 	if (order.mode === 'cash') return { kind: 'cash_full', amount: order.cashTotal }
 	if (!isConfirmed(order)) return { kind: 'down_payment', amount: order.downPayment }
 	const { amount, paidAmount } = shareOf(order, paidCountOf(order) + 1)
 	return { kind: 'installment', amount: amount - paidAmount }
 }
 
+/** Why no wallet could make the first payment on these terms, or null when one can. */
+export const firstPaymentProblemOf = ({ cashTotal, downPayment }) =>
+	(downPayment ?? cashTotal) > LIMITS.maxPayment
+		? { code: downPayment ? 'down_payment_above_limit' : 'total_above_limit', max: LIMITS.maxPayment }
+		: null
+
 /** Why the order cannot be asked to take that payment, or null when it can. */
 export const paymentProblemOf = (order, { kind, amount }) => {
-	if (order.status === 'cancelled') return { code: 'order_cancelled' }
+	if (isCancelled(order)) return { code: 'order_cancelled' }
 	const next = nextPaymentOf(order)
 	if (!next) return { code: 'nothing_owed' }
 	if (kind !== next.kind) return { code: 'wrong_payment_kind', expected: next.kind }
-	if (amount === next.amount) return null
-	if (kind !== 'installment') return { code: 'wrong_amount', expected: next.amount }
+	if (kind !== 'installment' && amount !== next.amount) return { code: 'wrong_amount', expected: next.amount }
 	const balance = balanceOf(order)
 	if (amount > balance) return { code: 'amount_above_balance', balance }
-	// The exact balance always passes, so that the minimum never strands a debt.
-	const min = Math.min(LIMITS.minPayment, balance)
-	return amount < min ? { code: 'amount_below_minimum', min } : null
+	if (amount > LIMITS.maxPayment) return { code: 'amount_above_limit', max: LIMITS.maxPayment }
+	if (kind !== 'installment' || amount >= LIMITS.minPayment) return null
+	// The minimum is for partial payments, so whatever is due can be paid to the franc.
+	const { completed, partial } = previewSettling(order, amount)
+	return completed && !partial ? null : { code: 'amount_below_minimum', min: Math.min(LIMITS.minPayment, balance) }
 }
 
-/** The smallest accepted payment that clears the arrears, or 0 when nothing is late. */
-export const catchUpAmountOf = (order, now) => {
-	const { amount } = arrearsOf(order, now)
-	return amount && (paymentProblemOf(order, { kind: 'installment', amount })?.min ?? amount)
-}
+/** The payment that clears the arrears, or 0 when nothing is late. */
+export const catchUpAmountOf = (order, now) => arrearsOf(order, now).amount
 
 /**
  * Splits money that an operator has taken into what the order takes and what goes back. The order may have moved
@@ -48,7 +53,8 @@ export const settle = (order, { kind, amount }) => {
 /** What an installment payment would do: the run it completes, the one it leaves partial, and the new balance. */
 export const previewSettling = (order, amount) => {
 	const settled = { ...order, paidTotal: settle(order, { kind: 'installment', amount }).paidTotal }
-	const [first, last] = [paidCountOf(order) + 1, paidCountOf(settled)]
+	const first = paidCountOf(order) + 1
+	const last = paidCountOf(settled)
 	const following = last < order.count ? { index: last + 1, ...shareOf(settled, last + 1) } : null
 	return {
 		completed: last >= first ? { first, last } : null,

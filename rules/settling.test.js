@@ -2,14 +2,16 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
 import {
-	arrearsOf,
+	after,
 	balanceOf,
-	catchUpAmountOf,
+	DAY,
+	firstPaymentProblemOf,
 	nextPaymentOf,
 	paymentProblemOf,
 	previewSettling,
 	scheduleOf,
 	settle,
+	standingOf,
 } from './index.js'
 import { anyCredit, creditOrder, holds } from './testing/arbitraries.js'
 
@@ -42,14 +44,25 @@ test('any split of the same sum settles alike, oldest first, and no franc goes m
 	})
 })
 
-test('the next installment, the balance and the catch-up amount are always accepted', () => {
-	holds(anyCredit.filter(balanceOf), (order) => {
-		const catchUp = catchUpAmountOf(order, '2029-06-01')
-		assert.ok(catchUp >= arrearsOf(order, '2029-06-01').amount)
-		for (const amount of [nextPaymentOf(order).amount, balanceOf(order), catchUp].filter(Boolean)) {
-			assert.equal(problemOf(order, amount), undefined)
+test('the next installment, the arrears, what is due now and the balance can each be paid to the franc', () => {
+	holds(anyCredit.filter(balanceOf), fc.nat(800), (order, days) => {
+		const { arrears, dueNow } = standingOf(order, after(order.deliveredOn, days * DAY))
+		for (const amount of [nextPaymentOf(order).amount, arrears, dueNow, balanceOf(order)].filter(Boolean)) {
+			assert.equal(problemOf(order, amount), amount > 2_000_000 ? 'amount_above_limit' : undefined)
 		}
 	})
+})
+
+test('under 500, only whole installments are accepted', () => {
+	const order = creditOrder({ creditTotal: 28_710, frequency: 'daily', count: 30 })
+	const accepted = Array.from({ length: 499 }, (_, below) => below + 1).filter((amount) => !problemOf(order, amount))
+	assert.deepEqual(accepted, [157, 314, 471])
+})
+
+test('a first payment that no wallet can hold is refused, with what to change', () => {
+	assert.equal(firstPaymentProblemOf({ cashTotal: 2_600_000 }).code, 'total_above_limit')
+	assert.equal(firstPaymentProblemOf({ cashTotal: 9_000_000, downPayment: 2_000_001 }).code, 'down_payment_above_limit')
+	assert.equal(firstPaymentProblemOf({ cashTotal: 9_000_000, downPayment: 2_000_000 }), null)
 })
 
 test('the minimum strands no debt', () => {

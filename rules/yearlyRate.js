@@ -1,4 +1,5 @@
-const PERIODS_A_YEAR = { daily: 365, monthly: 12 }
+import { FREQUENCY_RULES } from './frequencies.js'
+
 const HALVINGS = 100
 
 /**
@@ -13,12 +14,13 @@ export const yearlyRateOf = ({ cashTotal, downPayment, frequency, count, install
 		for (let index = 1; index < count; index++) value = (value + installment) / (1 + rate)
 		return value
 	}
-	let [low, high] = [0, financed / borrowed]
+	let low = 0
+	let high = financed / borrowed
 	for (let step = 0; step < HALVINGS; step++) {
 		const middle = (low + high) / 2
 		if (presentValue(middle) > borrowed) low = middle
 		else high = middle
 	}
-	const periods = PERIODS_A_YEAR[frequency]
+	const periods = FREQUENCY_RULES[frequency].periodsAYear
 	return { nominal: low * periods * 100, compounded: ((1 + low) ** periods - 1) * 100 }
 }

@@ -33,16 +33,22 @@ export default {
 		price_range: 'The maximum price is below the minimum.',
 		percent_precision: 'A percentage has at most two decimals.',
 		image_not_uploaded: 'Upload the picture to the shop first.',
+		version_format: 'Write the version as three numbers, like 0.3.0.',
 		offer_dates: 'An offer must end after it starts.',
 		credit_not_offered: 'This product is not sold on credit.',
 		plan_not_offered: 'This duration is not offered for this product.',
 		down_payment_too_low: ({ min }) => `Minimum ${amount(min)}`,
 		down_payment_too_high: ({ max }) => `Maximum ${amount(max)}`,
 		order_cancelled: 'This order is cancelled and cannot be paid.',
-		nothing_owed: 'This order is already fully paid.',
+		nothing_owed: 'There is nothing left to pay on this order.',
 		wrong_payment_kind: ({ expected }) => `This order is waiting for ${KINDS[expected]}.`,
 		wrong_amount: ({ expected }) => `The amount to pay is exactly ${money(expected)}.`,
 		amount_above_balance: ({ balance }) => `That is more than the balance of ${money(balance)}.`,
+		amount_above_limit: ({ max }) => `One payment is at most ${money(max)}. Pay in several parts.`,
+		total_above_limit: ({ max }) =>
+			`A wallet can pay at most ${money(max)} at once. Lower the quantity, or buy on credit.`,
+		down_payment_above_limit: ({ max }) =>
+			`A wallet can pay at most ${money(max)} at once. Lower the down payment or the quantity.`,
 		amount_below_minimum: ({ min }) => `The minimum payment is ${money(min)}.`,
 	},
 	failures: {
