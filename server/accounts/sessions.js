@@ -1,5 +1,4 @@
 import { after, DAY, MINUTE } from '#rules'
-import { prepareOne } from '../db/prepared.js'
 import { transact } from '../db/transaction.js'
 import { digest, newToken } from '../db/values.js'
 import { Refusal } from '../http/refusal.js'
@@ -17,19 +16,19 @@ export const openSession = async ({ db, now }, userId) => {
 	return token
 }
 
-const selectUser = prepareOne((db, $) =>
+const findUser = (db, tokenHash) =>
 	db
 		.selectFrom('sessions')
 		.innerJoin('users', 'users.id', 'sessions.userId')
 		.selectAll('users')
 		.select('lastUsedAt')
-		.where('tokenHash', '=', $.tokenHash),
-)
+		.where('tokenHash', '=', tokenHash)
+		.executeTakeFirst()
 
 /** The buyer whose token this is, or a 401. */
 export const userOfToken = async ({ db, clock }, token) => {
 	const [tokenHash, now] = [digest(token), clock.now()]
-	const user = await selectUser(db, { tokenHash })
+	const user = await findUser(db, tokenHash)
 	if (!user || user.deletionRequestedAt || user.lastUsedAt <= after(now, -SESSION_LIFE)) {
 		throw new Refusal(401, 'unauthorized')
 	}

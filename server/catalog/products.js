@@ -1,6 +1,5 @@
 import { sql } from 'kysely'
 import { pageOf } from '../db/paging.js'
-import { prepareOne } from '../db/prepared.js'
 import { asId } from '../db/values.js'
 import { found, Refusal } from '../http/refusal.js'
 import { matchesWords } from './searchWords.js'
@@ -31,18 +30,15 @@ export const findProduct = async (db, id, { withHidden = false, locked = false }
 	return found(await (locked ? query.forNoKeyUpdate() : query).executeTakeFirst(), 'product')
 }
 
-const takeUnits = prepareOne((db, $) =>
-	db
-		.updateTable('products')
-		.set({ stock: sql`stock - ${$.qty}` })
-		.where('id', '=', $.id)
-		.where(sql`active and stock >= ${$.qty}`)
-		.returning(COLUMNS),
-)
-
 /** Takes units for an order and gives the product as it is at that instant. A rollback puts them back. */
 export const reserveStock = async (db, id, qty) => {
-	const reserved = await takeUnits(db, { id: asId(id), qty })
+	const reserved = await db
+		.updateTable('products')
+		.set({ stock: sql`stock - ${qty}` })
+		.where('id', '=', asId(id))
+		.where(sql`active and stock >= ${qty}`)
+		.returning(COLUMNS)
+		.executeTakeFirst()
 	if (reserved) return reserved
 	throw new Refusal(409, 'out_of_stock', { stock: (await findProduct(db, id)).stock })
 }

@@ -1,19 +1,17 @@
 import { Refusal } from '../http/refusal.js'
-import { prepareOne } from './prepared.js'
-
-const selectLocked = prepareOne((db, $) =>
-	db
-		.selectFrom('users')
-		.select('id')
-		.where('id', '=', $.userId)
-		.where('deletionRequestedAt', 'is', null)
-		.forNoKeyUpdate(),
-)
 
 /**
- * Makes one buyer's changes take turns, and refuses those that lost a race with the account's deletion.
+ * Locks a buyer's row and returns it. Refuses a request that lost a race with the account's deletion.
  * Locks are always taken in this order: buyer, order, product.
  */
 export const lockBuyer = async (db, userId) => {
-	if (!(await selectLocked(db, { userId }))) throw new Refusal(401, 'unauthorized')
+	const buyer = await db
+		.selectFrom('users')
+		.selectAll()
+		.where('id', '=', userId)
+		.where('deletionRequestedAt', 'is', null)
+		.forNoKeyUpdate()
+		.executeTakeFirst()
+	if (!buyer) throw new Refusal(401, 'unauthorized')
+	return buyer
 }

@@ -1,81 +1,76 @@
 import pg from 'pg'
-import postgres from 'postgres'
 import { SECOND } from '#rules'
-import { Database, TYPE_PARSERS } from './kysely.js'
+import { createKysely, TYPE_PARSERS } from './kysely.js'
 
-const PATIENCE_IN_SECONDS = 10
+const POOL_SIZE = 12
+// This covers both the wait for a free connection and the opening of a new one.
+const CONNECTION_TIMEOUT = 20 * SECOND
 
 const ignore = () => {}
 
-const TYPES = Object.fromEntries(
-	Object.entries(TYPE_PARSERS).map(([oid, parse]) => [oid, { from: [Number(oid)], parse }]),
-)
+const types = new pg.TypeOverrides()
+for (const [oid, parse] of Object.entries(TYPE_PARSERS)) types.setTypeParser(Number(oid), parse)
 
-// Each statement stays prepared on its connection. SQL text must therefore never vary with input.
-const queryOn = (sql) => async (text, values) => {
-	const rows = await sql.unsafe(text, values, { prepare: true }).execute()
-	return { rows, rowCount: rows.count, command: rows.command }
+/** A client that closes itself when a query times out. `pg` would put it back in the pool, still stuck. */
+class SelfClosingClient extends pg.Client {
+	#fatalError
+
+	async query(text, values) {
+		// The rollback that follows must report the first error, not "Client was closed".
+		if (this.#fatalError) throw this.#fatalError
+		try {
+			return await super.query(text, values)
+		} catch (error) {
+			if (error.message === 'Query read timeout') {
+				this.#fatalError = error
+				this.end()
+			}
+			throw error
+		}
+	}
 }
 
-const poolOver = (sql) => ({
-	query: queryOn(sql),
-	connect: async () => {
-		const reserved = await sql.reserve()
-		return { query: queryOn(reserved), release: reserved.release }
-	},
-})
+const openPool = (url, options) => {
+	const pool = new pg.Pool({
+		connectionString: url,
+		connectionTimeoutMillis: CONNECTION_TIMEOUT,
+		keepAlive: true,
+		...options,
+	})
+	// A dropped connection fails its own query. With no listener, its error event would also end the process.
+	return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore))
+}
 
 /**
- * Socket.IO's adapter takes only a `pg` pool. It keeps one connection for good and never gives back a dropped one,
- * so that one is made apart: each database restart would otherwise shrink the pool.
+ * The pool for Socket.IO's adapter. The adapter keeps one connection to LISTEN on and never gives back a dropped one,
+ * so that connection is made outside the pool: each database restart would otherwise shrink the pool.
  */
 const openRelayPool = (url) => {
-	const settings = { connectionString: url, connectionTimeoutMillis: PATIENCE_IN_SECONDS * SECOND, keepAlive: true }
-	const pool = new pg.Pool({ ...settings, max: 1 })
-	pool.on('error', ignore).on('connect', (client) => client.on('error', ignore))
+	const pool = openPool(url, { max: 1 })
 	let listener
 	const connect = async () => {
 		if (pool.ending) return new Promise(ignore)
-		const client = (listener = new pg.Client(settings).on('error', ignore))
+		const client = new pg.Client(pool.options).on('error', ignore)
+		listener = client
 		await client.connect()
 		return Object.assign(client, { release: () => client.end() })
 	}
 	return { connect, query: (...args) => pool.query(...args), end: () => Promise.all([pool.end(), listener?.end()]) }
 }
 
-/** `pg` reads the address for both drivers. So any `sslmode` that encrypts also checks the certificate. */
-const readAddress = (url) => {
-	const client = new pg.Client(url)
-	const { host, port, user, password, database, ssl } = client
-	return {
-		host,
-		port,
-		user,
-		password,
-		database,
-		// `pg` hides a client's private key from copies.
-		ssl: ssl?.key ? { ...ssl, key: ssl.key } : ssl,
-		connection: { idle_in_transaction_session_timeout: 60 * SECOND, ...client.getStartupConf() },
-	}
-}
-
 /**
  * Connects to a PostgreSQL server. A dropped connection fails its own query and is replaced. With `longestQuery`, in
  * milliseconds, so is one that falls silent.
  */
-export const openPostgres = (url, { longestQuery = 0 } = {}) => {
-	const sql = postgres({
-		...readAddress(url),
-		max: 12,
-		query_timeout: longestQuery / SECOND,
-		// By default it waits up to 20 seconds between tries, and fails every query meanwhile.
-		backoff: 0.2,
-		connect_timeout: PATIENCE_IN_SECONDS,
-		queue_timeout: 2 * PATIENCE_IN_SECONDS,
-		types: TYPES,
-		transform: { undefined: null },
-		onnotice: ignore,
+export const openPostgres = (url, { longestQuery } = {}) => {
+	const pool = openPool(url, {
+		Client: SelfClosingClient,
+		max: POOL_SIZE,
+		idleTimeoutMillis: 60 * SECOND,
+		idle_in_transaction_session_timeout: 60 * SECOND,
+		query_timeout: longestQuery,
+		types,
 	})
 	const relayPool = openRelayPool(url)
-	return { db: new Database(poolOver(sql)), relayPool, close: () => Promise.all([sql.end(), relayPool.end()]) }
+	return { db: createKysely(pool), relayPool, close: () => Promise.all([pool.end(), relayPool.end()]) }
 }

@@ -9,11 +9,8 @@ export const NO_ID = '00000000-0000-0000-0000-000000000000'
 /** Outside text as an id. What cannot be one becomes an id that matches nothing, instead of a type error. */
 export const asId = (text) => (UUID.test(text) ? text.toLowerCase() : NO_ID)
 
-/** JSON text, or its place in a prepared query, as jsonb. The two engines encode objects differently. */
-export const jsonb = (text) => sql`${text}::text::jsonb`
-
-/** A value for a jsonb column. */
-export const asJson = (value) => jsonb(JSON.stringify(value))
+/** A value for a jsonb column. It goes as text, because the two engines encode objects and arrays differently. */
+export const asJson = (value) => sql`${JSON.stringify(value)}::text::jsonb`
 
 /** The one-way form in which tokens, codes and limit keys are stored. */
 export const digest = (content) => createHash('sha256').update(content).digest('hex')

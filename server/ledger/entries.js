@@ -1,5 +1,3 @@
-import { prepare, slotsFor } from '../db/prepared.js'
-
 /** The shop's currency. Only held money, and its refund, can be in another. */
 export const CURRENCY = 'XOF'
 
@@ -37,10 +35,9 @@ export const sourceOf = ({ operator, operatorRef, currency, orderId, paymentId, 
 	holdId: holdId ?? null,
 })
 
-const insertEntry = prepare((db) =>
-	db.insertInto('ledger').values(slotsFor('at', 'kind', 'amount', 'refundId', ...Object.keys(sourceOf({})))),
-)
-
 /** Appends an entry. The database refuses the same entry twice, and any change to one. */
 export const addEntry = ({ db, now }, kind, amount, source, refundId = null) =>
-	insertEntry(db, { at: now, kind, amount, refundId, ...sourceOf(source) })
+	db
+		.insertInto('ledger')
+		.values({ at: now, kind, amount, refundId, ...sourceOf(source) })
+		.execute()

@@ -1,6 +1,5 @@
 import { sql } from 'kysely'
-import { prepare } from '../db/prepared.js'
-import { jsonb } from '../db/values.js'
+import { asJson } from '../db/values.js'
 import { notificationView } from './views.js'
 
 const pushOf = (row) => {
@@ -8,12 +7,12 @@ const pushOf = (row) => {
 	return { ...view, silent: view.type === 'order_status' && !row.notifyOrders }
 }
 
-const insertNotices = prepare(
-	(db, $) => sql`
+const insertNotices = (db, notices, now) =>
+	sql`
 		with made as (
 			insert into notifications (user_id, kind, details, order_id, tag, created_at)
-			select buyer.id, kind, details, "orderId", tag, ${$.now}
-			from jsonb_to_recordset(${jsonb($.notices)}) as notice ("userId" uuid, kind text, details jsonb, "orderId" uuid, tag text),
+			select buyer.id, kind, details, "orderId", tag, ${now}
+			from jsonb_to_recordset(${asJson(notices)}) as notice ("userId" uuid, kind text, details jsonb, "orderId" uuid, tag text),
 				lateral (select * from users where id = "userId" limit 1) as buyer
 			where deletion_requested_at is null
 				and case kind when 'reminder' then notify_reminders when 'offer' then notify_offers else true end
@@ -22,8 +21,7 @@ const insertNotices = prepare(
 		)
 		select made.*, language, notify_orders
 		from made, lateral (select * from users where id = made.user_id limit 1) as buyer
-		where push_token is not null`,
-)
+		where push_token is not null`.execute(db)
 
 /**
  * Puts notices `{ userId, kind, details, orderId?, tag? }` in their inboxes, and pushes them after the commit.
@@ -31,7 +29,7 @@ const insertNotices = prepare(
  */
 export const notify = async ({ db, now, announce }, notices) => {
 	if (notices.length === 0) return
-	const rows = await insertNotices(db, { now, notices: JSON.stringify(notices) })
+	const { rows } = await insertNotices(db, notices, now)
 	if (rows.length > 0) announce('pushes', rows.map(pushOf))
 }
 

@@ -1,7 +1,5 @@
 import { sql } from 'kysely'
 import { scheduleOf } from '#rules'
-import { prepareOne } from '../db/prepared.js'
-import { asId } from '../db/values.js'
 import { found } from '../http/refusal.js'
 import { orderQuery } from './store.js'
 import { orderView, paymentView } from './views.js'
@@ -29,19 +27,14 @@ export const detailView = ({ payments = [], paymentCount = 0, refunds = [], ...o
 	refunds: refunds.map(refundView),
 })
 
-const prepareDetail = (payments) =>
-	prepareOne((db, $) =>
-		orderQuery(db, $).select([
-			newestFirst(payments).as('payments'),
-			newestFirst(sql`select * from refunds where order_id = orders.id`).as('refunds'),
-			sql`(select count(*) from payments where order_id = orders.id)`.as('paymentCount'),
-		]),
-	)
-
-const [selectWhole, selectBrief] = [allPayments, briefPayments].map(prepareDetail)
-
 /** Reads an order's detail in one statement, so that its totals and its payments are of the same instant. */
 export const readDetail = async ({ db, clock }, id, { userId, isBrief = false } = {}) => {
-	const order = await (isBrief ? selectBrief : selectWhole)(db, { id: asId(id), userId })
+	const order = await orderQuery(db, { id, userId })
+		.select([
+			newestFirst(isBrief ? briefPayments : allPayments).as('payments'),
+			newestFirst(sql`select * from refunds where order_id = orders.id`).as('refunds'),
+			sql`(select count(*) from payments where order_id = orders.id)`.as('paymentCount'),
+		])
+		.executeTakeFirst()
 	return detailView(found(order, 'order'), clock.now(), isBrief)
 }

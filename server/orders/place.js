@@ -3,9 +3,8 @@ import { sql } from 'kysely'
 import { cashTotalOf, LIMITS, quoteCredit, totalOf } from '#rules'
 import { reserveStock } from '../catalog/products.js'
 import { lockBuyer } from '../db/buyerLock.js'
-import { prepare, prepareOne, slotsFor } from '../db/prepared.js'
 import { transact } from '../db/transaction.js'
-import { asId, jsonb } from '../db/values.js'
+import { asId, asJson } from '../db/values.js'
 import { found, Refusal, refuseProblem } from '../http/refusal.js'
 import { replayed } from './idempotency.js'
 import { lockOrder } from './store.js'
@@ -31,47 +30,39 @@ const termsOf = (product, request) => {
 	return { cashTotal, creditTotal, downPayment, frequency, count }
 }
 
-const selectKeyedOrUnpaid = prepare(
-	(db, $) => sql`
-		select id, idempotency_key from orders where user_id = ${$.userId} and idempotency_key = ${$.idempotencyKey}
+const findKeyedOrUnpaid = async (db, userId, idempotencyKey) => {
+	const { rows } = await sql`
+		select id, idempotency_key from orders where user_id = ${userId} and idempotency_key = ${idempotencyKey}
 		union all
-		select id, idempotency_key from orders where user_id = ${$.userId} and status = 'awaiting_payment'`,
-)
+		select id, idempotency_key from orders where user_id = ${userId} and status = 'awaiting_payment'`.execute(db)
+	return rows
+}
 
-const selectAddress = prepareOne((db, $) =>
+const findAddress = (db, userId, id) =>
 	db
 		.selectFrom('addresses')
 		.select(['label', 'city', 'commune', 'landmark', 'phone', 'lat', 'lng'])
-		.where('id', '=', $.addressId)
-		.where('userId', '=', $.userId),
-)
+		.where('id', '=', id)
+		.where('userId', '=', userId)
+		.executeTakeFirst()
 
-const insertUnlessRefTaken = prepareOne((db, $) =>
-	db
+const insertOrder = async (db, values) => {
+	const order = await db
 		.insertInto('orders')
-		.values({
-			...slotsFor('ref', 'userId', 'idempotencyKey', 'addressId', 'status', 'createdAt'),
-			...slotsFor('productId', 'productName', 'productImageUrl', 'unitPrice', 'qty'),
-			...slotsFor('mode', 'cashTotal', 'creditTotal', 'downPayment', 'frequency', 'count'),
-			addressSnapshot: jsonb($.addressSnapshot),
-			timeline: jsonb($.timeline),
-		})
+		.values({ ...values, ref: newRef() })
 		.onConflict((conflict) => conflict.column('ref').doNothing())
-		.returningAll(),
-)
-
-const insertOrder = async (db, values) =>
-	(await insertUnlessRefTaken(db, { ...values, ref: newRef() })) ?? insertOrder(db, values)
+		.returningAll()
+		.executeTakeFirst()
+	// The random reference was taken, so draw another.
+	return order ?? insertOrder(db, values)
+}
 
 /** Reserves the stock and makes the order, or gives back the one that this key already made. */
 export const placeOrder = (shop, userId, body, idempotencyKey = null) =>
 	transact(shop, async ({ db, now }) => {
 		const request = { ...body, productId: asId(body.productId), addressId: asId(body.addressId) }
-		const [, earlier, address] = await Promise.all([
-			lockBuyer(db, userId),
-			selectKeyedOrUnpaid(db, { userId, idempotencyKey }),
-			selectAddress(db, { userId, addressId: request.addressId }),
-		])
+		await lockBuyer(db, userId)
+		const earlier = await findKeyedOrUnpaid(db, userId, idempotencyKey)
 		const keyed = idempotencyKey && earlier.find((order) => order.idempotencyKey === idempotencyKey)
 		if (keyed) {
 			const first = await lockOrder(db, keyed.id)
@@ -79,7 +70,7 @@ export const placeOrder = (shop, userId, body, idempotencyKey = null) =>
 		}
 		if (earlier.length >= LIMITS.maxUnpaidOrders) throw new Refusal(409, 'too_many_unpaid_orders')
 
-		const addressSnapshot = JSON.stringify(found(address, 'address'))
+		const address = found(await findAddress(db, userId, request.addressId), 'address')
 		const product = await reserveStock(db, request.productId, request.qty)
 		const order = await insertOrder(db, {
 			userId,
@@ -91,9 +82,9 @@ export const placeOrder = (shop, userId, body, idempotencyKey = null) =>
 			qty: request.qty,
 			mode: request.mode,
 			addressId: request.addressId,
-			addressSnapshot,
+			addressSnapshot: asJson(address),
 			status: 'awaiting_payment',
-			timeline: JSON.stringify([{ status: 'awaiting_payment', at: now }]),
+			timeline: asJson([{ status: 'awaiting_payment', at: now }]),
 			createdAt: now,
 			...termsOf(product, request),
 		})

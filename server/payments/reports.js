@@ -1,6 +1,5 @@
 import { sql } from 'kysely'
 import { after, balanceOf, MINUTE, settle } from '#rules'
-import { prepareOne } from '../db/prepared.js'
 import { updateRow } from '../db/rows.js'
 import { transact } from '../db/transaction.js'
 import { asId } from '../db/values.js'
@@ -15,40 +14,35 @@ import { findPayment, storedHandle } from './store.js'
 // An operator can take a while to know of a request that it has accepted.
 const UNKNOWN_MEANS_EXPIRED_AFTER = 10 * MINUTE
 
-const keepFirstDetails = prepareOne((db, $) =>
+const keepFirstDetails = (db, { id, operator, handle, actionUrl = null }) =>
 	db
 		.updateTable('payments')
 		.set({
-			handle: sql`coalesce(handle, ${$.handle})`,
+			handle: sql`coalesce(handle, ${handle})`,
 			// A page belongs to its handle: one from a second start would take money that we could not ask about.
-			actionUrl: sql`coalesce(action_url, case when coalesce(handle = ${$.handle}, true) then ${$.actionUrl} end)`,
+			actionUrl: sql`coalesce(action_url, case when coalesce(handle = ${handle}, true) then ${actionUrl} end)`,
 		})
-		.where('id', '=', $.id)
-		.where('operator', '=', $.operator)
-		.returningAll(),
-)
+		.where('id', '=', id)
+		.where('operator', '=', operator)
+		.returningAll()
+		.executeTakeFirst()
 
-const lockOrderOfPayment = prepareOne((db, $) =>
+const lockOrderOfPayment = (db, { id, operator }) =>
 	db
 		.selectFrom('orders')
 		.selectAll()
-		.where('id', '=', sql`(select order_id from payments where id = ${$.id} and operator = ${$.operator})`)
-		.forNoKeyUpdate(),
-)
+		.where('id', '=', sql`(select order_id from payments where id = ${id} and operator = ${operator})`)
+		.forNoKeyUpdate()
+		.executeTakeFirst()
 
-const markSuccess = prepareOne((db, $) =>
-	db
-		.updateTable('payments')
-		.set({
-			status: sql.lit('success'),
-			failureReason: null,
-			nextCheckAt: null,
-			transactionId: $.transactionId,
-			handle: sql`coalesce(handle, ${$.handle})`,
-		})
-		.where('id', '=', $.id)
-		.returningAll(),
-)
+const markSuccess = (db, id, { transactionId, handle }) =>
+	updateRow(db, 'payments', id, {
+		status: 'success',
+		failureReason: null,
+		nextCheckAt: null,
+		transactionId,
+		handle: sql`coalesce(handle, ${handle})`,
+	})
 
 const fail = async (tx, order, payment, status, reason) => {
 	if (payment.status !== 'pending') return payment
@@ -58,22 +52,18 @@ const fail = async (tx, order, payment, status, reason) => {
 	return updateRow(tx.db, 'payments', payment.id, { status, failureReason: reason, nextCheckAt })
 }
 
-const applyMoney = (tx, order, { applied, paidTotal, status }, source) => {
+const applyMoney = async (tx, order, { applied, paidTotal, status }, source) => {
 	const kind = status === order.status ? 'payment_received' : 'confirmed'
-	return Promise.all([
-		saveOrder(tx, order, { paidTotal, status }),
-		addEntry(tx, 'applied', applied, source),
-		notify(tx, [noticeOf(order, kind, { amount: applied, balance: balanceOf({ ...order, paidTotal, status }) })]),
-	])
+	const saved = await saveOrder(tx, order, { paidTotal, status })
+	await addEntry(tx, 'applied', applied, source)
+	await notify(tx, [noticeOf(order, kind, { amount: applied, balance: balanceOf(saved) })])
 }
 
 const succeed = async (tx, order, payment, { transactionId, handle }) => {
 	const settling = settle(order, payment)
 	const source = { operator: payment.operator, operatorRef: transactionId, orderId: order.id, paymentId: payment.id }
-	const [succeeded] = await Promise.all([
-		markSuccess(tx.db, { id: payment.id, transactionId, handle }),
-		settling.applied > 0 && applyMoney(tx, order, settling, source),
-	])
+	const succeeded = await markSuccess(tx.db, payment.id, { transactionId, handle })
+	if (settling.applied > 0) await applyMoney(tx, order, settling, source)
 	if (settling.surplus > 0) {
 		await oweRefund(tx, 'surplus', settling.surplus, source)
 		await notify(tx, [noticeOf(order, 'refund_owed', { amount: settling.surplus })])
@@ -121,12 +111,13 @@ export const recordReport = async (shop, operator, report) => {
 		return keepFirstDetails(shop.db, { id, operator, handle: storedHandle(report), actionUrl: report.actionUrl })
 	}
 	return transact(shop, async (tx) => {
-		const [order, payment] = await Promise.all([lockOrderOfPayment(tx.db, { id, operator }), findPayment(tx.db, id)])
+		const order = await lockOrderOfPayment(tx.db, { id, operator })
 		if (!order) {
 			if (report.status === 'success')
 				await holdMoney(tx, { ...moneyOf(operator, report), reason: 'unknown_reference' })
 			return undefined
 		}
+		const payment = await findPayment(tx.db, id)
 		if (report.status === 'success') return takeMoney(tx, order, payment, report)
 		if (report.status === 'failed') return fail(tx, order, payment, 'failed', report.reason ?? 'operator_refused')
 		if (report.status === 'expired') return fail(tx, order, payment, 'expired', report.reason ?? 'timed_out')

@@ -1,8 +1,7 @@
 import { sql } from 'kysely'
 import { after, APPROVAL_TIME, maskWallet, MINUTE, paymentProblemOf, reservationEndOf } from '#rules'
-import { prepare, prepareOne, slotsFor } from '../db/prepared.js'
 import { consumeRateLimit } from '../db/rateWindows.js'
-import { updateRow } from '../db/rows.js'
+import { insertRow, updateRow } from '../db/rows.js'
 import { transact } from '../db/transaction.js'
 import { asId } from '../db/values.js'
 import { Refusal, refuseProblem } from '../http/refusal.js'
@@ -23,40 +22,33 @@ const checkPayable = ({ now, operators }, order, request, pending) => {
 	if (!operators[request.operator]) throw new Refusal(400, 'operator_not_offered', { field: 'operator' })
 }
 
-const selectKeyedOrPending = prepare(
-	(db, $) => sql`
+const findKeyedOrPending = async (db, { userId, idempotencyKey, orderId }) => {
+	const { rows } = await sql`
 		select id, idempotency_key, created_at from payments
-		where user_id = ${$.userId} and idempotency_key = ${$.idempotencyKey}
+		where user_id = ${userId} and idempotency_key = ${idempotencyKey}
 		union all
-		select id, idempotency_key, created_at from payments where order_id = ${$.orderId} and status = 'pending'`,
-)
-
-const insertPayment = prepareOne((db) =>
-	db
-		.insertInto('payments')
-		.values({
-			...slotsFor('orderId', 'installmentId', 'kind', 'amount', 'operator', 'walletNumber'),
-			...slotsFor('userId', 'idempotencyKey', 'nextCheckAt', 'createdAt'),
-		})
-		.returning(['id', 'operator', 'amount', 'handle', 'createdAt']),
-)
+		select id, idempotency_key, created_at from payments where order_id = ${orderId} and status = 'pending'`.execute(db)
+	return rows
+}
 
 const storePayment = (shop, userId, request, idempotencyKey) =>
 	transact(shop, async (tx) => {
-		const [order, earlier] = await Promise.all([
-			lockOrder(tx.db, request.orderId, userId),
-			selectKeyedOrPending(tx.db, { userId, idempotencyKey, orderId: request.orderId }),
-		])
+		const order = await lockOrder(tx.db, request.orderId, userId)
+		const earlier = await findKeyedOrPending(tx.db, { userId, idempotencyKey, orderId: order.id })
 		const keyed = idempotencyKey && earlier.find((payment) => payment.idempotencyKey === idempotencyKey)
 		if (keyed) return { payment: replayed(await findPayment(tx.db, keyed.id), request), isReplay: true }
 
 		checkPayable(tx, order, request, earlier)
 		if (earlier.length > 0) await abandonPendingPayments(tx, order.id)
 		const nextCheckAt = nextCheckOf({ status: 'pending', createdAt: tx.now }, tx.now)
-		const [, payment] = await Promise.all([
-			consumeRateLimit(tx, PAYMENTS_OF_A_BUYER, userId),
-			insertPayment(tx.db, { userId, idempotencyKey, nextCheckAt, createdAt: tx.now, ...request }),
-		])
+		await consumeRateLimit(tx, PAYMENTS_OF_A_BUYER, userId)
+		const payment = await insertRow(tx.db, 'payments', {
+			userId,
+			idempotencyKey,
+			nextCheckAt,
+			createdAt: tx.now,
+			...request,
+		})
 		return { payment, isReplay: false }
 	})
 

@@ -1,10 +1,8 @@
-import { prepareOne } from '../db/prepared.js'
 import { asId } from '../db/values.js'
 
-const selectPayment = prepareOne((db, $) => db.selectFrom('payments').selectAll().where('id', '=', $.id))
-
 /** One payment, or undefined. */
-export const findPayment = (db, id) => selectPayment(db, { id: asId(id) })
+export const findPayment = (db, id) =>
+	db.selectFrom('payments').selectAll().where('id', '=', asId(id)).executeTakeFirst()
 
 /** A payment as an operator's adapter is shown it. */
 export const forAdapter = ({ id, amount, createdAt, handle }) => ({ id, amount, createdAt, handle: JSON.parse(handle) })
