@@ -1,4 +1,4 @@
-import { canCancel } from '@installment-shopping/rules'
+import { canCancel, isConfirmed } from '@installment-shopping/rules'
 import { useState } from 'react'
 import { toast } from 'sonner-native'
 import { useCancelOrderMutation } from '../../api/ordersApi'
@@ -8,7 +8,7 @@ import ConfirmDialog from '../../ui/ConfirmDialog'
 import MoneyButton from '../../ui/MoneyButton'
 import Notice from '../../ui/Notice'
 
-/** Cancels an order, after a question that names the refund. */
+/** Cancels an order, after a question that names the refund. If the order leaves meanwhile, it says so. */
 const CancelOrder = ({ order }) => {
 	const { t, failure } = useI18n()
 	const [isAsking, setIsAsking] = useState(false)
@@ -29,13 +29,20 @@ const CancelOrder = ({ order }) => {
 				<MoneyButton variant="danger" title={t('orders.cancel.action')} onPress={() => setIsAsking(true)} />
 			) : null}
 			<ConfirmDialog
-				visible={isAsking && order.status !== 'cancelled'}
+				visible={isAsking && isConfirmed(order) && !canCancel(order)}
+				title={t('orders.cancel.tooLate', { ref: order.ref })}
+				text={t('orders.cancel.hasLeft')}
+				dismissTitle={t('common.close')}
+				onDismiss={close}
+			/>
+			<ConfirmDialog
+				visible={isAsking && canCancel(order)}
 				title={t('orders.cancel.question', { ref: order.ref })}
 				text={
 					order.paidTotal > 0 ? t('orders.cancel.refund', { amount: order.paidTotal }) : t('orders.cancel.nothingPaid')
 				}
 				failure={error && failure(error)}
-				confirm={canCancel(order) && { title: t('orders.cancel.confirm'), loading: isLoading, onPress: cancel }}
+				confirm={{ title: t('orders.cancel.confirm'), loading: isLoading, onPress: cancel }}
 				dismissTitle={t('orders.cancel.keep')}
 				onDismiss={close}
 			>

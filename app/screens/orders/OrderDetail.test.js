@@ -1,5 +1,5 @@
 import { after, DAY, lateMomentOf, MINUTE } from '@installment-shopping/rules'
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { CREDIT, ok } from '../../../server/testing/driver.js'
 import { openApp, openTab, restartApp, see, setAppState, tap } from '../../testing/phone'
 import { deliveredCredit, onlyOrderOf, openCheckout, openOrder, rowOf, WALLETS } from '../../testing/purchases'
@@ -76,6 +76,34 @@ test('an order that went out for delivery meanwhile is not cancelled, and the bu
 
 	await tap('Yes, cancel it')
 	await see(body.error.message)
+})
+
+test('an order that leaves while its cancel dialog is open promises no refund', async () => {
+	const [buyer, product] = await newBuyerAndProduct()
+	const order = await buyer.buy(product)
+	await openOrder(buyer, order)
+	await tap('Cancel order')
+	await see(/will be refunded/)
+	await shop.setStatus(order.id, 'preparing')
+	await shop.setStatus(order.id, 'out_for_delivery')
+	await setAppState('active')
+
+	await see(`${order.ref} can no longer be cancelled`)
+	await waitFor(() => expect(screen.queryByText(/will be refunded/)).toBeNull())
+})
+
+test('offline, an order whose payment has started does not ask to be paid', async () => {
+	const [buyer, product] = await newBuyerAndProduct()
+	const order = await ok(buyer.order(product))
+	await ok(buyer.startPayment(order))
+	await openApp({ session: buyer })
+	await openTab('Orders')
+	await see(new RegExp(order.ref))
+
+	shop.line.cut()
+	await restartApp({ link: `orders/${order.id}` })
+	await see(/If you approved a payment, do not pay again/)
+	expect(screen.queryByText(/^Pay within/)).toBeNull()
 })
 
 test('an unpaid order moves from Current to History when it is cancelled', async () => {

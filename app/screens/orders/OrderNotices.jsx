@@ -16,6 +16,9 @@ const OrderNotices = ({ order, now }) => {
 	const pending = pendingPaymentOf(order)
 	const arrears = arrearsOf(order, now)
 	const minutes = minutesReserved(order, now)
+	// A payment may have started since this copy was read, and a copy from the disk lists none.
+	const knowsPayments = isOnline && Boolean(order.payments)
+	const unpaidText = knowsPayments ? t('orders.reserved', { minutes }) : t('orders.unpaidWhenLastRead')
 	const catchUp = () =>
 		navigation.navigate(ROUTES.PAY, { orderId: order.id, amount: catchUpAmountOf(order, now), editable: true })
 
@@ -23,11 +26,7 @@ const OrderNotices = ({ order, now }) => {
 		<>
 			<Notice tone="accent" text={order.cancelReason && t(`orders.cancelled.${order.cancelReason}`)} />
 			<PendingNotice order={order} payment={pending} now={now} />
-			<Notice
-				tone="warning"
-				icon="clock"
-				text={order.status === 'awaiting_payment' && !pending && t('orders.reserved', { minutes })}
-			/>
+			<Notice tone="warning" icon="clock" text={order.status === 'awaiting_payment' && !pending && unpaidText} />
 			<Notice
 				text={arrears.amount > 0 && t('orders.arrears', arrears)}
 				action={{ title: t('orders.payArrears'), disabled: !isOnline, onPress: catchUp }}
