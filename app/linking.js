@@ -1,4 +1,4 @@
-import { Platform } from 'react-native'
+import { Linking, Platform } from 'react-native'
 import { ROUTES } from './routes'
 
 const PLAN_NUMBERS = { qty: Number, count: Number, downPayment: Number, creditTotal: Number }
@@ -6,6 +6,8 @@ const PLAN_NUMBERS = { qty: Number, count: Number, downPayment: Number, creditTo
 /** Deep links on a phone, and the address bar of the web build, which is served under /app/. */
 const linking = {
 	prefixes: ['installmentshopping://'],
+	// The default gives up after 150 ms, so a slow start would lose the link.
+	getInitialURL: () => Linking.getInitialURL(),
 	config: {
 		path: Platform.select({ web: 'app' }),
 		initialRouteName: ROUTES.TABS,

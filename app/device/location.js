@@ -2,7 +2,13 @@ import Geolocation from 'react-native-geolocation-service'
 import { askForLocation } from './locationPermission'
 
 const PERMISSION_DENIED = 1
-const ONE_READING = { enableHighAccuracy: true, timeout: 15_000, maximumAge: 10_000 }
+const ONE_READING = {
+	enableHighAccuracy: true,
+	timeout: 15_000,
+	maximumAge: 10_000,
+	// Use the GPS even if the buyer declines Google's offer of better accuracy.
+	forceRequestLocation: true,
+}
 
 /** Reads the position once. Gives `{ position: { lat, lng } }` or `{ problem: 'denied' | 'failed' }`, and never throws. */
 export const readPosition = async () => {

@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict'
-import { existsSync, readdirSync } from 'node:fs'
+import { existsSync, readdirSync, readFileSync } from 'node:fs'
 import path from 'node:path'
 import { test } from 'node:test'
+import { strFromU8, unzipSync } from 'fflate'
 import { ANDROID_MAIN, APP, packageFolder, readText, readXml } from './project.mjs'
+
+const REACT_SOURCES = path.join(packageFolder('react-native'), 'ReactAndroid/src/main/java/com/facebook/react')
 
 const { manifest } = readXml(ANDROID_MAIN, 'AndroidManifest.xml')
 const { activity } = manifest.application
@@ -66,11 +69,65 @@ test('a deep link returns to the running app', () => {
 	assert.ok(activity['intent-filter'].some(({ data }) => data?.scheme === 'installmentshopping'))
 })
 
-test('the app asks for the network, location and notifications, and nothing more', () => {
-	assert.deepEqual(
-		manifest['uses-permission'].map(({ name }) => name.replace('android.permission.', '')),
-		['INTERNET', 'ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'POST_NOTIFICATIONS'],
+test('a link that arrives before JavaScript runs is kept for it', () => {
+	assert.match(
+		readText(sources, 'MainActivity.kt'),
+		/fun onNewIntent\(intent: Intent\) \{\s+setIntent\(intent\)\s+super\.onNewIntent\(intent\)/,
 	)
+	assert.match(readText(REACT_SOURCES, 'modules/intent/IntentModule.kt'), /val intent = currentActivity\.intent/)
+})
+
+test('a restored launch does not follow its old link or alert again', () => {
+	const [beforeStart] = readText(sources, 'MainActivity.kt').split('super.onCreate')
+	assert.match(beforeStart, /isFromRecents = .+FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY/)
+	assert.match(
+		beforeStart,
+		/if \(savedInstanceState != null \|\| isFromRecents\) \{\s+intent\.data = null\s+intent\.removeExtra\(/,
+	)
+})
+
+test('the HTTP client pings its connections, and is set before React Native starts', () => {
+	const [beforeStart] = readText(sources, 'MainApplication.kt').split('loadReactNative(this)')
+	assert.match(beforeStart, /\.pingInterval\([^]+setOkHttpClientFactory/)
+	const provider = readText(REACT_SOURCES, 'modules/network/OkHttpClientProvider.kt')
+	for (const [, method] of beforeStart.matchAll(/OkHttpClientProvider\.(\w+)/g)) {
+		assert.ok(provider.includes(`public fun ${method}(`), method)
+	}
+})
+
+/** The manifests that Gradle merges into ours: each library's, and the one in Notifee's prebuilt core. */
+const readLibraryManifests = () => {
+	const inSource = Object.keys(JSON.parse(readText('package.json')).dependencies)
+		.map((name) => path.join(packageFolder(name), 'android/src/main/AndroidManifest.xml'))
+		.filter((file) => existsSync(file))
+		.map((file) => readText(file))
+	const libs = path.join(packageFolder('@notifee/react-native'), 'android/libs')
+	const core = readdirSync(libs, { recursive: true }).find((file) => file.endsWith('.aar'))
+	return [...inSource, strFromU8(unzipSync(readFileSync(path.join(libs, core)))['AndroidManifest.xml'])]
+}
+
+test('with its libraries, the app asks only for the permissions that it uses', () => {
+	const own = manifest['uses-permission']
+	const removed = own.filter(({ node }) => node === 'remove').map(({ name }) => name)
+	const fromLibraries = [
+		...readLibraryManifests()
+			.join()
+			.matchAll(/<uses-permission\s+android:name="(.+?)"/g),
+	]
+	const merged = new Set([...own.map(({ name }) => name), ...fromLibraries.map(([, name]) => name)])
+	const asked = [...merged].filter((name) => !removed.includes(name)).map((name) => name.split('.').at(-1))
+	assert.deepEqual(asked.sort(), [
+		'ACCESS_COARSE_LOCATION',
+		'ACCESS_FINE_LOCATION',
+		'ACCESS_NETWORK_STATE',
+		'ACCESS_WIFI_STATE',
+		'BROADCAST_CLOSE_SYSTEM_DIALOGS',
+		'INTERNET',
+		'POST_NOTIFICATIONS',
+		'RECEIVE_BOOT_COMPLETED',
+		'VIBRATE',
+		'WAKE_LOCK',
+	])
 })
 
 test('edge-to-edge, the keyboard and restored screens are set up as their libraries ask', () => {

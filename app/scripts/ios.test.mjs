@@ -85,3 +85,15 @@ test('the icon is one that the App Store accepts, and the launch colour exists',
 	assert.deepEqual({ width, height, hasAlpha }, { width: 1024, height: 1024, hasAlpha: false })
 	assert.ok(existsSync(path.join(catalog, `${infoPlist.UILaunchScreen.UIColorName}.colorset/Contents.json`)))
 })
+
+test('every pod target is raised to the oldest iOS that React Native supports, resource bundles included', () => {
+	const [, afterReactNative] = readText('ios/Podfile').split('react_native_post_install(')
+	assert.match(
+		afterReactNative,
+		/installer\.pods_project\.targets[^]+\['IPHONEOS_DEPLOYMENT_TARGET'\] = min_ios_version_supported/,
+	)
+	assert.match(
+		readText(packageFolder('react-native'), 'scripts/react_native_pods.rb'),
+		/^def min_ios_version_supported$/m,
+	)
+})

@@ -85,3 +85,11 @@ test('a release is signed with the upload key or not at all, and Git ignores key
 test('an iOS release asks for a source map, as the measured bundles do', () => {
 	assert.match(buildSettingsOf('Release').SOURCEMAP_FILE, /\.map$/)
 })
+
+test('Android and iOS carry the version in package.json, which the app compares with the shop’s minimum', () => {
+	const { version } = JSON.parse(readText('package.json'))
+	assert.match(version, /^\d{1,3}\.\d{1,3}\.\d{1,3}$/)
+	assert.match(gradle, /def appVersion = .+file\("\.\.\/\.\.\/package\.json"\)\)\.version$/m)
+	assert.match(gradle, /versionName = appVersion$/m)
+	for (const name of ['Debug', 'Release']) assert.equal(buildSettingsOf(name).MARKETING_VERSION, version)
+})

@@ -1,5 +1,7 @@
-import { ScrollView } from 'react-native'
+import { useEffect } from 'react'
+import { Keyboard, ScrollView, useWindowDimensions } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useI18n } from '../hooks/useI18n'
 import { RADIUS, SPACE, themedStyles } from '../theme'
 import Button from './atoms/Button'
@@ -10,13 +12,23 @@ import Notice from './Notice'
 const ConfirmDialog = ({ visible, title, text, failure, confirm, dismissTitle, onDismiss, children }) => {
 	const styles = useStyles()
 	const { t } = useI18n()
+	const { height } = useWindowDimensions()
+	const { top, bottom } = useSafeAreaInsets()
+	// In points: on iOS, Paper wraps the dialog in a view of the dialog's own height, so a percentage would cut it.
+	const maxHeight = height - top - bottom - 2 * SPACE.md
+
+	// Paper's dialog does not avoid the keyboard.
+	useEffect(() => {
+		if (visible) Keyboard.dismiss()
+	}, [visible])
+
 	return (
 		<Portal>
 			<Modal
 				visible={visible}
 				onDismiss={onDismiss}
 				overlayAccessibilityLabel={t('common.close')}
-				contentContainerStyle={styles.dialog}
+				contentContainerStyle={[styles.dialog, { maxHeight }]}
 			>
 				<ScrollView role="dialog" aria-label={title} contentContainerStyle={styles.content}>
 					<Text role="heading" variant="title">
@@ -36,7 +48,6 @@ const ConfirmDialog = ({ visible, title, text, failure, confirm, dismissTitle, o
 const useStyles = themedStyles(({ colors, surface }) => ({
 	dialog: {
 		...surface,
-		maxHeight: '90%',
 		margin: SPACE.md,
 		borderRadius: RADIUS.md,
 		backgroundColor: colors.background,

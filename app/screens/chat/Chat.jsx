@@ -16,8 +16,9 @@ import MessageBubble from './MessageBubble'
 import OlderMessages from './OlderMessages'
 
 const BUYER = { _id: 'buyer' }
-// The chat starts under our header, which Gifted Chat's own offset does not count.
-const KEYBOARD = { automaticOffset: true, keyboardVerticalOffset: 0 }
+// The chat starts under our header, which Gifted Chat's own offset does not count. Its default behavior moves the
+// view, which is then measured wrongly if a banner appears while the keyboard is open.
+const KEYBOARD = { behavior: 'padding', automaticOffset: true, keyboardVerticalOffset: 0 }
 
 // The client id is the key, so a bubble stays in place when the server confirms it.
 const rowOf = (message) => ({ ...message, _id: `${message.author}:${message.clientId}`, user: { _id: message.author } })
