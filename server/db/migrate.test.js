@@ -22,7 +22,7 @@ const rowsOf = ({ name, columns }) =>
 	db
 		.withoutPlugins()
 		.selectFrom(name)
-		.select(columns.map((column) => column.name))
+		.select(columns.map((column) => column.name).filter((column) => column !== 'idempotency_key'))
 		.orderBy(sql`1, 2`)
 		.execute()
 

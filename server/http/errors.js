@@ -1,14 +1,8 @@
 import { Refusal } from './refusal.js'
 import { languageOf } from './request.js'
 
-const UNIQUE_VIOLATION = '23505'
-
 const asRefusal = (error, request) => {
 	if (error instanceof Refusal) return error
-	// Two different requests raced with one key, and the database let the other one win.
-	if (error.code === UNIQUE_VIOLATION && error.constraint?.endsWith('_idempotency')) {
-		return new Refusal(409, 'idempotency_mismatch')
-	}
 	if (error.statusCode === 413) return new Refusal(413, 'request_too_large', { limit: request.routeOptions.bodyLimit })
 	if (error.statusCode >= 400 && error.statusCode < 500) return new Refusal(error.statusCode, 'unreadable_request')
 	request.log.error({ err: error }, 'request failed')

@@ -1,13 +1,11 @@
 import { randomInt } from 'node:crypto'
-import { sql } from 'kysely'
-import { cashTotalOf, LIMITS, quoteCredit, totalOf } from '#rules'
+import { cashTotalOf, firstPaymentProblemOf, LIMITS, quoteCredit, totalOf } from '#rules'
 import { reserveStock } from '../catalog/products.js'
 import { lockBuyer } from '../db/buyerLock.js'
+import { runOnce } from '../db/idempotency.js'
 import { transact } from '../db/transaction.js'
 import { asId, asJson } from '../db/values.js'
 import { found, Refusal, refuseProblem } from '../http/refusal.js'
-import { replayed } from './idempotency.js'
-import { lockOrder } from './store.js'
 
 // No 0, O, 1, I or L: a reference gets read out over the phone.
 const REF_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ'
@@ -30,12 +28,14 @@ const termsOf = (product, request) => {
 	return { cashTotal, creditTotal, downPayment, frequency, count }
 }
 
-const findKeyedOrUnpaid = async (db, userId, idempotencyKey) => {
-	const { rows } = await sql`
-		select id, idempotency_key from orders where user_id = ${userId} and idempotency_key = ${idempotencyKey}
-		union all
-		select id, idempotency_key from orders where user_id = ${userId} and status = 'awaiting_payment'`.execute(db)
-	return rows
+const countUnpaidOrders = async (db, userId) => {
+	const { count } = await db
+		.selectFrom('orders')
+		.select(db.fn.countAll().as('count'))
+		.where('userId', '=', userId)
+		.where('status', '=', 'awaiting_payment')
+		.executeTakeFirst()
+	return count
 }
 
 const findAddress = (db, userId, id) =>
@@ -57,36 +57,42 @@ const insertOrder = async (db, values) => {
 	return order ?? insertOrder(db, values)
 }
 
-/** Reserves the stock and makes the order, or gives back the one that this key already made. */
-export const placeOrder = (shop, userId, body, idempotencyKey = null) =>
-	transact(shop, async ({ db, now }) => {
-		const request = { ...body, productId: asId(body.productId), addressId: asId(body.addressId) }
-		await lockBuyer(db, userId)
-		const earlier = await findKeyedOrUnpaid(db, userId, idempotencyKey)
-		const keyed = idempotencyKey && earlier.find((order) => order.idempotencyKey === idempotencyKey)
-		if (keyed) {
-			const first = await lockOrder(db, keyed.id)
-			return { order: replayed(first, request, { expectedTotal: totalOf(first) }), isReplay: true }
-		}
-		if (earlier.length >= LIMITS.maxUnpaidOrders) throw new Refusal(409, 'too_many_unpaid_orders')
-
-		const address = found(await findAddress(db, userId, request.addressId), 'address')
-		const product = await reserveStock(db, request.productId, request.qty)
-		const order = await insertOrder(db, {
-			userId,
-			idempotencyKey,
-			productId: product.id,
-			productName: product.name,
-			productImageUrl: product.imageUrls[0],
-			unitPrice: product.cashPrice,
-			qty: request.qty,
-			mode: request.mode,
-			addressId: request.addressId,
-			addressSnapshot: asJson(address),
-			status: 'awaiting_payment',
-			timeline: asJson([{ status: 'awaiting_payment', at: now }]),
-			createdAt: now,
-			...termsOf(product, request),
-		})
-		return { order, isReplay: false }
+const createOrder = async (tx, { id, userId }, request) => {
+	const { db, now } = tx
+	await lockBuyer(db, userId)
+	if ((await countUnpaidOrders(db, userId)) >= LIMITS.maxUnpaidOrders) throw new Refusal(409, 'too_many_unpaid_orders')
+	const address = found(await findAddress(db, userId, request.addressId), 'address')
+	// The terms come from the locked product, so no price change can slip in. A refusal rolls the reservation back.
+	const product = await reserveStock(db, request.productId, request.qty)
+	const terms = termsOf(product, request)
+	refuseProblem(firstPaymentProblemOf(terms))
+	return insertOrder(db, {
+		id,
+		userId,
+		productId: product.id,
+		productName: product.name,
+		productImageUrl: product.imageUrls[0],
+		unitPrice: product.cashPrice,
+		qty: request.qty,
+		mode: request.mode,
+		addressId: request.addressId,
+		addressSnapshot: asJson(address),
+		status: 'awaiting_payment',
+		timeline: asJson([{ status: 'awaiting_payment', at: now }]),
+		createdAt: now,
+		...terms,
 	})
+}
+
+/** Reserves the stock and makes the order. A repeat under the same key returns only the first order's id. */
+export const placeOrder = async (shop, userId, body, key) => {
+	const request = { ...body, productId: asId(body.productId), addressId: asId(body.addressId) }
+	const { isReplay = false, ...order } = await transact(shop, (tx) =>
+		runOnce(
+			tx.db,
+			{ owner: userId, scope: 'order', key, body: request },
+			{ run: (id) => createOrder(tx, { id, userId }, request), replay: (id) => ({ id, isReplay: true }) },
+		),
+	)
+	return { order, isReplay }
+}

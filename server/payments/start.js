@@ -1,12 +1,11 @@
-import { sql } from 'kysely'
 import { after, APPROVAL_TIME, maskWallet, MINUTE, paymentProblemOf, reservationEndOf } from '#rules'
+import { runOnce } from '../db/idempotency.js'
 import { consumeRateLimit } from '../db/rateWindows.js'
 import { insertRow, updateRow } from '../db/rows.js'
 import { transact } from '../db/transaction.js'
 import { asId } from '../db/values.js'
 import { Refusal, refuseProblem } from '../http/refusal.js'
 import { abandonPendingPayments } from '../orders/cancel.js'
-import { replayed } from '../orders/idempotency.js'
 import { lockOrder } from '../orders/store.js'
 import { nextCheckOf } from './checkTimes.js'
 import { recordReport } from './reports.js'
@@ -22,35 +21,18 @@ const checkPayable = ({ now, operators }, order, request, pending) => {
 	if (!operators[request.operator]) throw new Refusal(400, 'operator_not_offered', { field: 'operator' })
 }
 
-const findKeyedOrPending = async (db, { userId, idempotencyKey, orderId }) => {
-	const { rows } = await sql`
-		select id, idempotency_key, created_at from payments
-		where user_id = ${userId} and idempotency_key = ${idempotencyKey}
-		union all
-		select id, idempotency_key, created_at from payments where order_id = ${orderId} and status = 'pending'`.execute(db)
-	return rows
+const findPendingPayments = (db, orderId) =>
+	db.selectFrom('payments').selectAll().where('orderId', '=', orderId).where('status', '=', 'pending').execute()
+
+const createPayment = async (tx, { id, user }, request) => {
+	const order = await lockOrder(tx.db, request.orderId, user.id)
+	const pending = await findPendingPayments(tx.db, order.id)
+	checkPayable(tx, order, request, pending)
+	if (pending.length > 0) await abandonPendingPayments(tx, order.id)
+	await consumeRateLimit(tx, PAYMENTS_OF_A_BUYER, user.phone)
+	const nextCheckAt = nextCheckOf({ status: 'pending', createdAt: tx.now }, tx.now)
+	return insertRow(tx.db, 'payments', { ...request, id, userId: user.id, nextCheckAt, createdAt: tx.now })
 }
-
-const storePayment = (shop, userId, request, idempotencyKey) =>
-	transact(shop, async (tx) => {
-		const order = await lockOrder(tx.db, request.orderId, userId)
-		const earlier = await findKeyedOrPending(tx.db, { userId, idempotencyKey, orderId: order.id })
-		const keyed = idempotencyKey && earlier.find((payment) => payment.idempotencyKey === idempotencyKey)
-		if (keyed) return { payment: replayed(await findPayment(tx.db, keyed.id), request), isReplay: true }
-
-		checkPayable(tx, order, request, earlier)
-		if (earlier.length > 0) await abandonPendingPayments(tx, order.id)
-		const nextCheckAt = nextCheckOf({ status: 'pending', createdAt: tx.now }, tx.now)
-		await consumeRateLimit(tx, PAYMENTS_OF_A_BUYER, userId)
-		const payment = await insertRow(tx.db, 'payments', {
-			userId,
-			idempotencyKey,
-			nextCheckAt,
-			createdAt: tx.now,
-			...request,
-		})
-		return { payment, isReplay: false }
-	})
 
 const askToStart = async (shop, payment, payer) => {
 	try {
@@ -66,15 +48,21 @@ const askToStart = async (shop, payment, payer) => {
  * Stores a payment, commits, and only then calls the operator, so that a crash at any point leaves a record to
  * reconcile. The full wallet number goes to that call and nowhere else.
  */
-export const startPayment = async (shop, user, body, idempotencyKey = null) => {
+export const startPayment = async (shop, user, body, key) => {
 	const request = {
 		...body,
 		orderId: asId(body.orderId),
 		installmentId: body.installmentId ?? null,
 		walletNumber: maskWallet(body.walletNumber),
 	}
-	const { payment, isReplay } = await storePayment(shop, user.id, request, idempotencyKey)
-	if (isReplay) return payment
+	const payment = await transact(shop, (tx) =>
+		runOnce(
+			tx.db,
+			{ owner: user.id, scope: 'payment', key, body: request },
+			{ run: (id) => createPayment(tx, { id, user }, request), replay: (id) => ({ id, isReplay: true }) },
+		),
+	)
+	if (payment.isReplay) return findPayment(shop.db, payment.id)
 	const report = await askToStart(shop, payment, { walletNumber: body.walletNumber, language: user.language })
 	const recorded = report && (await recordReport(shop, payment.operator, { reference: payment.id, ...report }))
 	// A refused start leaves the operator nothing to be asked about.
