@@ -24,7 +24,7 @@ const SERVER_LAYERS = [
 	['staff', 'jobs', 'accounts'],
 	['payments'],
 	['orders'],
-	['ledger', 'catalog', 'notifications', 'chat'],
+	['ledger', 'catalog', 'notifications', 'chat', 'settings'],
 	['db', 'http'],
 ]
 

@@ -22,6 +22,7 @@ import { notificationRoutes } from './notifications/routes.js'
 import { orderRoutes } from './orders/routes.js'
 import { operatorRoutes } from './payments/operatorRoutes.js'
 import { paymentRoutes } from './payments/routes.js'
+import { shopRoutes } from './settings/routes.js'
 import { attachSockets } from './sockets.js'
 import { staffRoutes } from './staff/routes.js'
 
@@ -71,7 +72,7 @@ const api = async (scope, { shop }) => {
 		await sql`select 1`.execute(shop.db)
 		return { status: 'ok' }
 	})
-	for (const routes of [signInRoutes, catalogRoutes, operatorRoutes, buyerRoutes, staffRoutes]) {
+	for (const routes of [signInRoutes, shopRoutes, catalogRoutes, operatorRoutes, buyerRoutes, staffRoutes]) {
 		scope.register(routes, { shop })
 	}
 }

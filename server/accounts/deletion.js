@@ -61,7 +61,7 @@ const cancelAll = async (tx, orders) => {
 const erase = async (tx, userId) => {
 	const { db } = tx
 	await cancelAll(tx, (await currentOrders(db, userId).forNoKeyUpdate().execute()).filter(isUnderWay))
-	for (const table of ['addresses', 'conversations', 'chatMessages', 'notifications', 'sessions']) {
+	for (const table of ['addresses', 'conversations', 'chatMessages', 'notifications', 'smsQueue', 'sessions']) {
 		await db.deleteFrom(table).where('userId', '=', userId).execute()
 	}
 	await db.updateTable('orders').set({ addressSnapshot: null }).where('userId', '=', userId).execute()

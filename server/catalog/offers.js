@@ -4,6 +4,7 @@ import { transact } from '../db/transaction.js'
 import { asId } from '../db/values.js'
 import { checked } from '../http/input.js'
 import { found } from '../http/refusal.js'
+import { withdrawOffer } from '../notifications/inbox.js'
 import { requireImages } from './images.js'
 import { findProduct } from './products.js'
 
@@ -43,6 +44,13 @@ export const changeOffer = (shop, id, changes) =>
 		return updateRow(db, 'offers', offer.id, checked(offerSchema, { ...offer, ...changes }))
 	})
 
-/** Deletes an offer. */
-export const removeOffer = async ({ db }, id) =>
-	found(await db.deleteFrom('offers').where('id', '=', asId(id)).returningAll().executeTakeFirst(), 'offer')
+/** Deletes an offer, and takes it out of the inboxes that it has reached. */
+export const removeOffer = (shop, id) =>
+	transact(shop, async ({ db }) => {
+		const offer = found(
+			await db.deleteFrom('offers').where('id', '=', asId(id)).returningAll().executeTakeFirst(),
+			'offer',
+		)
+		await withdrawOffer(db, offer.id)
+		return offer
+	})

@@ -3,37 +3,41 @@ import { updateRow } from '../db/rows.js'
 import { BATCH, sweep } from '../db/sweep.js'
 import { transact } from '../db/transaction.js'
 import { NO_ID } from '../db/values.js'
+import { offerTag } from '../notifications/inbox.js'
 import { notify } from '../notifications/notify.js'
 
-// The tag makes a second pass harmless, whether by another process or after a crash.
-const publish = async (shop, offer) => {
-	let lastId = NO_ID
-	await sweep(shop, async () => {
-		const buyers = await shop.db
-			.selectFrom('users')
-			.select('id')
-			.where('id', '>', lastId)
-			.orderBy('id')
-			.limit(BATCH)
-			.execute()
-		const notice = { kind: 'offer', details: { title: offer.title }, tag: `offer:${offer.id}` }
-		await transact(shop, (tx) =>
-			notify(
-				tx,
-				buyers.map(({ id }) => ({ ...notice, userId: id })),
-			),
-		)
-		lastId = buyers.at(-1)?.id
-		if (buyers.length < BATCH) await updateRow(shop.db, 'offers', offer.id, { publishedAt: shop.clock.now() })
-		return buyers.length
-	})
+const unpublished = (db, now) => runningOffers(db, now).where('publishedAt', 'is', null)
+
+/** Tells the next buyers after `lastId`, and gives them. The tag makes a second pass harmless. */
+const tellNextBuyers = async (tx, offerId, lastId) => {
+	// Read for each batch, since staff may edit, end or delete it meanwhile. The lock makes a deletion wait.
+	const offer = await unpublished(tx.db, tx.now)
+		.where('offers.id', '=', offerId)
+		.forKeyShare('offers')
+		.executeTakeFirst()
+	if (!offer) return []
+	const buyers = await tx.db
+		.selectFrom('users')
+		.select('id')
+		.where('id', '>', lastId)
+		.orderBy('id')
+		.limit(BATCH)
+		.execute()
+	const notice = { kind: 'offer', details: { title: offer.title, productId: offer.productId }, tag: offerTag(offerId) }
+	const notices = buyers.map(({ id }) => ({ ...notice, userId: id }))
+	await notify(tx, notices)
+	if (buyers.length < BATCH) await updateRow(tx.db, 'offers', offerId, { publishedAt: tx.now })
+	return buyers
 }
 
 /** Tells buyers of each offer that has started. */
 export const publishOffers = async (shop) => {
-	const offers = await runningOffers(shop.db, shop.clock.now())
-		.where('publishedAt', 'is', null)
-		.orderBy('offers.seq')
-		.execute()
-	for (const offer of offers) await publish(shop, offer)
+	for (const offer of await unpublished(shop.db, shop.clock.now()).orderBy('offers.seq').execute()) {
+		let lastId = NO_ID
+		await sweep(shop, async () => {
+			const buyers = await transact(shop, (tx) => tellNextBuyers(tx, offer.id, lastId))
+			lastId = buyers.at(-1)?.id
+			return buyers.length
+		})
+	}
 }

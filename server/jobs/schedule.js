@@ -2,12 +2,13 @@ import { setTimeout } from 'node:timers/promises'
 import { Cron } from 'croner'
 import { OPERATORS, SECOND } from '#rules'
 import { eraseDeletedAccounts } from '../accounts/deletion.js'
-import { ringAlarms } from '../orders/alarms.js'
+import { sendReminders } from '../orders/reminders.js'
 import { cancelUnpaidOrders } from '../orders/cancel.js'
 import { askBeforeCancelling, reconcilePayments } from '../payments/reconcile.js'
 import { sendRefunds } from '../payments/sendRefunds.js'
 import { publishOffers } from './publishOffers.js'
 import { purgeExpired } from './purge.js'
+import { sendQueuedSms } from './sendSms.js'
 
 // Every job is a sweep over what is due, so any number of processes can run it, and it catches up after downtime.
 const OPERATOR_NAMES = Object.keys(OPERATORS)
@@ -26,8 +27,9 @@ const closeUnpaidOrders = async (shop) => {
 
 const MINUTE_JOBS = {
 	closeUnpaidOrders,
-	reminders: (shop) => ringAlarms(shop, 'reminder'),
-	lateNotices: (shop) => ringAlarms(shop, 'late'),
+	reminders: (shop) => sendReminders(shop, 'reminder'),
+	lateNotices: (shop) => sendReminders(shop, 'late'),
+	sendQueuedSms,
 	publishOffers,
 	eraseDeletedAccounts,
 }
@@ -51,5 +53,6 @@ export const startJobs = (shop) => {
 	for (const [name, job] of Object.entries(MINUTE_JOBS)) every('* * * * *', name, () => job(shop))
 	every('30 * * * *', 'purge', () => purgeExpired(shop))
 	shop.events.on('operatorWork', (operator) => shop.tasks.run(operator, () => talkToOperator(shop, operator)))
+	shop.events.on('smsQueued', () => shop.tasks.run('sendQueuedSms', () => sendQueuedSms(shop)))
 	shop.events.on('offerSaved', () => shop.tasks.run('publishOffers', () => publishOffers(shop)))
 }

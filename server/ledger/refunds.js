@@ -7,6 +7,9 @@ export const refundReplySchema = record({
 	id: text,
 	paymentId: nullable(text),
 	amount: integer,
+	operator: nullable(text),
+	// The number given for the payment. Anyone can pay an Orange link, so another wallet may have paid.
+	walletNumber: nullable(text),
 	status: oneOf(['owed', 'sent']),
 	reason: oneOf(['cancelled', 'surplus', 'held']),
 	createdAt: dateTime,
@@ -47,7 +50,7 @@ export const markRefundSent = async (tx, id, { transferId = null }) => {
 	await addEntry(tx, 'refund_sent', refund.amount, { ...refund, operatorRef: transferId }, refund.id)
 	const orders = await tx.db
 		.selectFrom('orders')
-		.select(['id', 'userId', 'ref'])
+		.select(['id', 'userId', 'ref', 'productName'])
 		.where('id', '=', refund.orderId)
 		.execute()
 	await notify(

@@ -38,6 +38,6 @@ export const noticeOf = (order, kind, details, tag) => ({
 	userId: order.userId,
 	orderId: order.id,
 	kind,
-	details: { ref: order.ref, ...details },
+	details: { ref: order.ref, product: order.productName, ...details },
 	tag,
 })

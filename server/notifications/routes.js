@@ -1,17 +1,19 @@
 import Joi from 'joi'
+import { idField } from '#rules'
 import { pageOf } from '../db/paging.js'
 import { asId } from '../db/values.js'
 import { found } from '../http/refusal.js'
 import { cursorQuery, routeSchema, extend, nothing, page, integer } from '../http/schemas.js'
+import { markingRead } from './inbox.js'
 import { notificationReplySchema, notificationView } from './views.js'
 
 const inboxReplySchema = extend(page(notificationReplySchema), { unread: integer })
 const readSchema = Joi.object({ read: Joi.boolean().required() })
+const readManySchema = Joi.object({ orderId: idField })
 
 /** A buyer's inbox. */
 export const notificationRoutes = async (app, { shop: { db } }) => {
 	const inboxOf = (user) => db.selectFrom('notifications').where('userId', '=', user.id)
-	const marking = (user, read) => db.updateTable('notifications').set({ read }).where('userId', '=', user.id)
 
 	app.get(
 		'/notifications',
@@ -28,12 +30,24 @@ export const notificationRoutes = async (app, { shop: { db } }) => {
 		'/notifications/:id',
 		routeSchema('Mark a notification', notificationReplySchema, { body: readSchema }),
 		async ({ user, params, body }) => {
-			const row = await marking(user, body.read).where('id', '=', asId(params.id)).returningAll().executeTakeFirst()
+			const row = await db
+				.updateTable('notifications')
+				.set({ read: body.read })
+				.where('userId', '=', user.id)
+				.where('id', '=', asId(params.id))
+				.returningAll()
+				.executeTakeFirst()
 			return notificationView(found(row, 'notification'), user.language)
 		},
 	)
 
-	app.post('/notifications/read', routeSchema('Mark all as read', nothing, { status: 204 }), async ({ user }) => {
-		await marking(user, true).where('read', '=', false).execute()
-	})
+	app.post(
+		'/notifications/read',
+		routeSchema('Mark all as read, or those of one order', nothing, { body: readManySchema, status: 204 }),
+		async ({ user, body: { orderId } }) => {
+			await markingRead(db, user.id)
+				.$if(orderId !== undefined, (query) => query.where('orderId', '=', asId(orderId)))
+				.execute()
+		},
+	)
 }

@@ -1,9 +1,9 @@
-import { dayOf, hasSchedule, nextStatusesOf } from '#rules'
+import { dayOf, nextStatusesOf } from '#rules'
 import { transact } from '../db/transaction.js'
 import { Refusal } from '../http/refusal.js'
 import { noticeOf, notify } from '../notifications/notify.js'
-import { setFirstAlarms } from './alarms.js'
 import { cancelOrder } from './cancel.js'
+import { scheduleReminders } from './reminders.js'
 import { lockOrder, saveOrder } from './store.js'
 
 /** Moves an order one step for staff. Delivery dates the schedule. Repeating a step changes nothing. */
@@ -16,6 +16,6 @@ export const moveOrder = (shop, id, status) =>
 			throw new Refusal(409, 'status_not_allowed', { from: order.status, to: status })
 		}
 		const moved = await saveOrder(tx, order, { status, deliveredOn: status === 'delivered' ? dayOf(tx.now) : null })
-		if (moved.deliveredOn && hasSchedule(moved)) await setFirstAlarms(tx, moved)
+		await scheduleReminders(tx, moved)
 		await notify(tx, [noticeOf(moved, status, { nextDueOn: moved.nextDueOn })])
 	})

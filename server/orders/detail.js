@@ -10,6 +10,9 @@ const allPayments = sql`select * from payments where order_id = orders.id`
 const briefPayments = sql`(${allPayments} order by seq desc limit ${sql.lit(BRIEF_PAYMENTS)})
 	union (${allPayments} and status = 'pending')`
 
+const allRefunds = sql`select refunds.*, payments.wallet_number
+	from refunds left join payments on payments.id = payment_id where refunds.order_id = orders.id`
+
 const newestFirst = (rows) => sql`(select coalesce(json_agg(item order by seq desc), '[]') from (${rows}) as item)`
 
 const refundView = (refund) => ({
@@ -32,7 +35,7 @@ export const readDetail = async ({ db, clock }, id, { userId, isBrief = false } 
 	const order = await orderQuery(db, { id, userId })
 		.select([
 			newestFirst(isBrief ? briefPayments : allPayments).as('payments'),
-			newestFirst(sql`select * from refunds where order_id = orders.id`).as('refunds'),
+			newestFirst(allRefunds).as('refunds'),
 			sql`(select count(*) from payments where order_id = orders.id)`.as('paymentCount'),
 		])
 		.executeTakeFirst()

@@ -1,6 +1,7 @@
 import { isHistory, nextDueDateOf } from '#rules'
 import { asId, asJson } from '../db/values.js'
 import { found } from '../http/refusal.js'
+import { markPaidRemindersRead } from '../notifications/inbox.js'
 
 /** The query for one order. With a `userId`, it finds only that buyer's order. */
 export const orderQuery = (db, { id, userId }) => {
@@ -22,5 +23,7 @@ export const saveOrder = async ({ db, now }, order, changes) => {
 		.set({ ...changes, ...derived, timeline: asJson(saved.timeline) })
 		.where('id', '=', order.id)
 		.execute()
+	if (order.nextDueOn && order.nextDueOn !== derived.nextDueOn)
+		await markPaidRemindersRead(db, { ...saved, ...derived })
 	return { ...saved, ...derived }
 }

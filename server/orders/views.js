@@ -1,4 +1,4 @@
-import { balanceOf, creditStatusOf, FREQUENCIES, OPERATORS, ORDER_STATUSES, PAYMENT_KINDS } from '#rules'
+import { balanceOf, creditStatusOf, FREQUENCIES, OPERATORS, ORDER_STATUSES, PAYMENT_KINDS, standingOf } from '#rules'
 import { extend, listOf, dateTime, number, oneOf, nullable, record, text, integer } from '../http/schemas.js'
 import { refundReplySchema } from '../ledger/refunds.js'
 
@@ -50,6 +50,12 @@ export const orderReplySchema = record({
 	writtenOff: integer,
 	balance: integer,
 	creditStatus: nullable(oneOf(['active', 'late', 'completed'])),
+	closedAs: nullable(oneOf(['returned', 'written_off'])),
+	arrears: integer,
+	dueNow: integer,
+	daysLate: integer,
+	nextDueOn: nullable(text),
+	lastDueOn: nullable(text),
 	deliveredOn: nullable(text),
 	timeline: listOf(record({ status: oneOf(ORDER_STATUSES), at: dateTime })),
 	createdAt: dateTime,
@@ -75,6 +81,8 @@ export const orderDetailReplySchema = extend(orderReplySchema, {
 /** An order as it stands at that moment, whether or not a job has run. */
 export const orderView = (order, now) => ({
 	...order,
+	...standingOf(order, now),
+	closedAs: order.closedAs ?? null,
 	balance: balanceOf(order),
 	creditStatus: creditStatusOf(order, now),
 })

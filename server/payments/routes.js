@@ -2,6 +2,7 @@ import { paymentSchema } from '#rules'
 import { found } from '../http/refusal.js'
 import { routeSchema, idempotentHeaders } from '../http/schemas.js'
 import { paymentReplySchema, paymentView } from '../orders/views.js'
+import { paymentReceiptReplySchema, readPaymentReceipt } from './receipts.js'
 import { startPayment } from './start.js'
 import { findPayment } from './store.js'
 
@@ -21,4 +22,10 @@ export const paymentRoutes = async (app, { shop }) => {
 		const payment = await findPayment(shop.db, params.id)
 		return paymentView(found(payment?.userId === user.id && payment, 'payment'))
 	})
+
+	app.get(
+		'/payments/:id/receipt',
+		routeSchema('A successful payment’s receipt', paymentReceiptReplySchema),
+		({ user, params }) => readPaymentReceipt(shop.db, params.id, user.id),
+	)
 }

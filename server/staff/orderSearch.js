@@ -1,23 +1,18 @@
 import { sql } from 'kysely'
-import { arrearsOf, isConfirmed, lastLateDay, parsePhone } from '#rules'
+import { isConfirmed, lastLateDay, parsePhone } from '#rules'
 import { pageOf } from '../db/paging.js'
 import { refuseProblem } from '../http/refusal.js'
-import { extend, listOf, nullable, text, integer } from '../http/schemas.js'
+import { extend, listOf } from '../http/schemas.js'
 import { readDetail } from '../orders/detail.js'
 import { orderDetailReplySchema, orderReplySchema, orderView } from '../orders/views.js'
 import { BUYER_COLUMNS, buyerOf, buyerReplySchema } from './buyers.js'
 
-const standing = { arrears: integer, nextDueOn: nullable(text) }
-
-export const staffOrderReplySchema = extend(orderReplySchema, { ...standing, buyer: buyerReplySchema })
+export const staffOrderReplySchema = extend(orderReplySchema, { buyer: buyerReplySchema })
 
 export const staffOrderDetailReplySchema = extend(orderDetailReplySchema, {
-	...standing,
 	buyer: buyerReplySchema,
-	otherCredits: listOf(extend(orderReplySchema, standing)),
+	otherCredits: listOf(orderReplySchema),
 })
-
-const withArrears = (order, now) => ({ ...orderView(order, now), arrears: arrearsOf(order, now).amount })
 
 const matching = (typed) => {
 	const ref = /^(?:cmd\W*)?([a-z0-9]{6})$/i.exec(typed.replace(/\s/g, ''))?.[1]
@@ -41,7 +36,7 @@ export const searchOrders = ({ db, clock }, { q, status, late, cursor }) => {
 		.$if(q !== undefined, (orders) => orders.where(matching(q)))
 		.$if(status !== undefined, (orders) => orders.where('status', '=', sql.lit(status)))
 		.$if(late === true, (orders) => orders.where('nextDueOn', '<=', lastLateDay(now)))
-	return pageOf(query, cursor, { view: (row) => ({ ...withArrears(row, now), buyer: buyerOf(row) }) })
+	return pageOf(query, cursor, { view: (row) => ({ ...orderView(row, now), buyer: buyerOf(row) }) })
 }
 
 /** An order with its buyer and the buyer's other credits, which staff weigh before preparing it. */
@@ -58,8 +53,8 @@ export const readStaffOrder = async (shop, id) => {
 		.orderBy('seq', 'desc')
 		.execute()
 	return {
-		...withArrears(order, clock.now()),
+		...order,
 		buyer: buyerOf(user),
-		otherCredits: others.filter(isConfirmed).map((other) => withArrears(other, clock.now())),
+		otherCredits: others.filter(isConfirmed).map((other) => orderView(other, clock.now())),
 	}
 }

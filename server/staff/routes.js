@@ -9,6 +9,7 @@ import { catalogRoutes } from './catalogRoutes.js'
 import { chatRoutes } from './chatRoutes.js'
 import { moneyRoutes } from './moneyRoutes.js'
 import { orderRoutes } from './orderRoutes.js'
+import { settingsRoutes } from './settingsRoutes.js'
 
 const credentialsSchema = Joi.object({
 	username: textField(64).lowercase().required(),
@@ -45,7 +46,8 @@ const guardedRoutes = async (app, { shop }) => {
 			}),
 	)
 
-	for (const routes of [catalogRoutes, orderRoutes, moneyRoutes, chatRoutes]) app.register(routes, { shop })
+	for (const routes of [catalogRoutes, orderRoutes, moneyRoutes, chatRoutes, settingsRoutes])
+		app.register(routes, { shop })
 }
 
 /** Everything under `/staff`. Only signing in needs no staff token. */

@@ -33,6 +33,7 @@ export default {
 	status_not_allowed: ({ from, to }) => `An order cannot go from ${from} to ${to}.`,
 	order_expired: 'This order was not paid within 30 minutes. Please order again.',
 	payment_pending: 'A payment for this order is still waiting for your confirmation.',
+	no_receipt: 'Only a payment that has succeeded has a receipt.',
 	too_many_payments: tryAgain('Too many payments were started.'),
 	operator_not_offered: 'This shop does not take payments by that operator.',
 	operator_unreachable: 'The operator did not answer. Try again later.',

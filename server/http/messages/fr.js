@@ -49,6 +49,7 @@ export default {
 	status_not_allowed: ({ from, to }) => `Une commande ne peut pas passer de ${from} à ${to}.`,
 	order_expired: 'Cette commande n’a pas été payée dans les 30 minutes. Veuillez commander à nouveau.',
 	payment_pending: 'Un paiement pour cette commande attend encore votre confirmation.',
+	no_receipt: 'Seul un paiement réussi a un reçu.',
 	too_many_payments: tryAgain('Trop de paiements ont été lancés.'),
 	operator_not_offered: 'Cette boutique n’accepte pas les paiements par cet opérateur.',
 	operator_unreachable: 'L’opérateur n’a pas répondu. Réessayez plus tard.',

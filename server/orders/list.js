@@ -1,0 +1,38 @@
+import { sql } from 'kysely'
+import { pageOf } from '../db/paging.js'
+import { dateTime, extend, integer, nullable, record } from '../http/schemas.js'
+import { orderReplySchema, orderView, paymentReplySchema } from './views.js'
+
+const { id, kind, amount, operator, status, failureReason } = paymentReplySchema.properties
+
+/** An order in a list, with just enough of its money to show what needs the buyer's attention. */
+export const orderRowReplySchema = extend(orderReplySchema, {
+	lastPayment: nullable(record({ id, kind, amount, operator, status, failureReason, createdAt: dateTime })),
+	refundOwed: integer,
+})
+
+const newestPayment = (condition) =>
+	sql`(select to_json(payments) from payments where order_id = orders.id and ${condition} order by seq desc limit 1)`
+
+const rowView = ({ lastPayment, ...order }, now) => ({
+	...orderView(order, now),
+	lastPayment: lastPayment && { ...lastPayment, createdAt: new Date(lastPayment.createdAt) },
+})
+
+/** A page of a buyer's orders, newest first. A pending payment counts as the last one, even after a newer failure. */
+export const listOrders = ({ db, clock }, userId, { scope, cursor }) =>
+	pageOf(
+		db
+			.selectFrom('orders')
+			.selectAll()
+			.select([
+				sql`coalesce(${newestPayment(sql`status = 'pending'`)}, ${newestPayment(sql`true`)})`.as('lastPayment'),
+				sql`(select coalesce(sum(amount), 0) from refunds where order_id = orders.id and status = 'owed')`.as(
+					'refundOwed',
+				),
+			])
+			.where('userId', '=', userId)
+			.$if(scope !== undefined, (orders) => orders.where('inHistory', '=', scope === 'history')),
+		cursor,
+		{ view: (order) => rowView(order, clock.now()) },
+	)
