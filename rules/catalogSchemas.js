@@ -8,12 +8,15 @@ import { refused } from './typedText.js'
 const twoDecimals = (value) => (toBasisPoints(value) / 100 === value ? { value } : refused('percent_precision'))
 const percentField = Joi.number().custom(parsedBy(twoDecimals))
 
+// Not Joi's own sort, which runs before typed text becomes numbers and so gives 12, 3, 6.
+const ascending = (counts) => [...counts].sort((a, b) => a - b)
+
 const countsField = (frequency) =>
 	Joi.array()
 		.items(Joi.number().integer().min(1).max(FREQUENCY_RULES[frequency].maxCount))
 		.max(LIMITS.maxPlans)
 		.unique()
-		.sort()
+		.custom(ascending)
 
 // Only the shop's own pictures, so that a buyer's phone never calls another host.
 const ownImage = (value) => (/^\/media\/[0-9a-f]{32}\.webp$/.test(value) ? { value } : refused('image_not_uploaded'))
@@ -47,15 +50,21 @@ export const productChangeSchema = Joi.object({
 	active: Joi.boolean(),
 })
 
-/** A whole product. */
-export const productSchema = requiring(productChangeSchema, [
-	'categoryId',
-	'name',
-	'cashPrice',
-	'creditMarkupPct',
-	'minDownPct',
-	'stock',
-])
+/** The terms of a product that was given none. They leave nothing to finance, so no credit is offered. */
+export const CASH_ONLY_TERMS = { creditMarkupPct: 0, minDownPct: 100 }
+
+const REQUIRED_WITH_A_PLAN = { is: Joi.array().min(1).required(), then: Joi.required() }
+
+const creditTerm = (cashOnlyValue) => (field) =>
+	Object.values(FREQUENCY_RULES).reduce(
+		(term, { productField }) => term.when(productField, REQUIRED_WITH_A_PLAN),
+		field.default(cashOnlyValue),
+	)
+
+/** A whole product. It needs credit terms only if it has a plan. */
+export const productSchema = requiring(productChangeSchema, ['categoryId', 'name', 'cashPrice', 'stock'])
+	.fork('creditMarkupPct', creditTerm(CASH_ONLY_TERMS.creditMarkupPct))
+	.fork('minDownPct', creditTerm(CASH_ONLY_TERMS.minDownPct))
 
 // Joi reads a time with no zone in the machine's own.
 const inShopTime = (moment, { original }) =>

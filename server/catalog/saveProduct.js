@@ -2,7 +2,6 @@ import { sql } from 'kysely'
 import { insertRow, updateRow } from '../db/rows.js'
 import { transact } from '../db/transaction.js'
 import { asJson } from '../db/values.js'
-import { Refusal } from '../http/refusal.js'
 import { findCategory } from './categories.js'
 import { requireImages } from './images.js'
 import { findProduct } from './products.js'
@@ -25,16 +24,21 @@ export const addProduct = async ({ db }, fields) =>
 		searchWords: searchWordsOf(fields),
 	})
 
-/** Edits a product. Stock moves by the difference from `stockSeen`, so what orders reserved meanwhile stays theirs. */
+// Stock moves by the difference from `stockSeen`, so what orders reserved meanwhile stays theirs. Zero means sold out.
+const stockAfterEdit = (current, { stock, stockSeen = current }) => {
+	if (stock === undefined || stock === stockSeen) return current
+	return stock === 0 ? 0 : Math.max(0, current + stock - stockSeen)
+}
+
+/** Edits a product. */
 export const changeProduct = (shop, id, changes) =>
 	transact(shop, async ({ db }) => {
 		const product = await findProduct(db, id, { withHidden: true, locked: true })
-		const added = changes.stock === undefined ? 0 : changes.stock - (changes.stockSeen ?? product.stock)
-		if (product.stock + added < 0) throw new Refusal(409, 'stock_reserved', { stock: product.stock })
+		const stock = stockAfterEdit(product.stock, changes)
 		return updateRow(db, 'products', product.id, {
 			...(await checkedColumns(db, changes)),
-			stock: product.stock + added,
-			stockSupplied: sql`stock_supplied + ${added}`,
+			stock,
+			stockSupplied: sql`stock_supplied + ${stock - product.stock}`,
 			searchWords: searchWordsOf({ ...product, ...changes }),
 		})
 	})

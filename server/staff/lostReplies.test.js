@@ -44,7 +44,7 @@ test('another change under a used key is refused, with what the key saved', asyn
 
 test('a refused save does not use up its key', async () => {
 	const [product, send] = [await shop.addProduct({ stock: 1 }), underOneKey()]
-	await refused(send('PATCH', `products/${product.id}`, { stock: 0, stockSeen: 5 }), 409, 'stock_reserved')
+	await refused(send('PATCH', `products/${product.id}`, { categoryId: 'none' }), 404, 'not_found')
 	assert.equal((await ok(send('PATCH', `products/${product.id}`, { stock: 3, stockSeen: 1 }))).stock, 3)
 })
 

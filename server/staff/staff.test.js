@@ -69,9 +69,9 @@ test('saving a product never overwrites stock that orders reserved meanwhile', a
 	const save = (body) => staff.call('PATCH', `/staff/products/${opened.id}`, { body })
 	await ok((await shop.signIn()).order(opened, { qty: 3, expectedTotal: 300_000 }))
 	assert.equal((await ok(save({ ...opened, name: 'Renommé' }))).stock, 7)
-	await refused(save({ ...opened, stock: 2 }), 409, 'stock_reserved')
 	assert.equal((await ok(save({ ...opened, stock: 15 }))).stock, 12)
 	assert.equal((await ok(save({ stock: 4 }))).stock, 4)
+	assert.equal((await ok(save({ ...opened, stock: 2 }))).stock, 0)
 })
 
 test('a phone’s photo is stored upright and without its metadata; other files are refused', async () => {
