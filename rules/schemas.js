@@ -66,7 +66,7 @@ export const searchSchema = Joi.object({
 const creditOnly = (field) =>
 	field.when('mode', { is: 'credit', then: Joi.required(), otherwise: Joi.allow(null).strip() })
 
-/** Placing an order. */
+/** Placing an order. `replaces` names an unpaid order of the same product, which is then cancelled. */
 export const orderSchema = Joi.object({
 	productId: idField.required(),
 	qty: Joi.number().integer().min(1).max(LIMITS.maxQty).required(),
@@ -76,19 +76,20 @@ export const orderSchema = Joi.object({
 	frequency: creditOnly(Joi.string().valid(...FREQUENCIES)),
 	count: creditOnly(Joi.number().integer().min(1).max(FREQUENCY_RULES.daily.maxCount)),
 	downPayment: creditOnly(anyAmount),
+	replaces: idField,
 })
 
 const parseFormWallet = (input, { operator }) =>
 	Object.keys(OPERATORS).includes(operator) ? parseWallet(input, operator) : parsePhone(input)
 
-/** The operator and the wallet that pays. */
+/** The operator and the wallet that pays, as a form holds them. The server may offer an operator newer than the app. */
 export const walletSchema = Joi.object({
-	operator: operatorField.required(),
+	operator: idField.required(),
 	walletNumber: Joi.string().max(64).custom(parsedBy(parseFormWallet)).required(),
 })
 
-/** Starting a payment. */
-export const paymentSchema = walletSchema.keys({
+/** A payment as its form holds it. */
+export const paymentFormSchema = walletSchema.keys({
 	orderId: idField.required(),
 	installmentId: idField.allow(null),
 	kind: Joi.string()
@@ -96,6 +97,9 @@ export const paymentSchema = walletSchema.keys({
 		.required(),
 	amount: amountField(1, LIMITS.maxAmount).required(),
 })
+
+/** Starting a payment. */
+export const paymentSchema = paymentFormSchema.keys({ operator: operatorField.required() })
 
 /** A chat message. The client's own id makes a resend harmless. */
 export const messageSchema = Joi.object({
