@@ -6,7 +6,9 @@ import { isBilling, isCancelled } from './orderStatus.js'
 // Money always settles the oldest installment first, so the whole schedule follows from an order's terms and its
 // paid total. Nothing here walks the schedule: a 730-day plan costs what a 3-month one does.
 
-const financedOf = (order) => order.creditTotal - order.downPayment
+/** What the installments add up to. */
+export const financedOf = (order) => order.creditTotal - order.downPayment
+
 const splitOf = (order) => splitFinanced(financedOf(order), order.count)
 const repaidOf = (order) => Math.max(0, order.paidTotal - order.downPayment)
 const sumThrough = (order, index) => (index >= order.count ? financedOf(order) : splitOf(order).installment * index)

@@ -62,6 +62,3 @@ export const previewSettling = (order, amount) => {
 		balance: balanceOf(settled),
 	}
 }
-
-/** Staff may forgive a balance too small for some operators to carry. */
-export const canWriteOff = (order) => isConfirmed(order) && balanceOf(order) > 0 && balanceOf(order) < LIMITS.minPayment

@@ -36,11 +36,20 @@ export default {
 		version_format: 'Write the version as three numbers, like 0.3.0.',
 		offer_dates: 'An offer must end after it starts.',
 		credit_not_offered: 'This product is not sold on credit.',
+		credit_late: ({ arrears }) => `You are late by ${money(arrears)}. Pay it to buy on credit again, or buy for cash.`,
+		credit_ceiling: ({ available, downPayment }) => {
+			if (available === 0) return 'You cannot take more credit for now. You can still buy for cash.'
+			const advice = downPayment ? `Pay at least ${money(downPayment)} down` : 'Choose a smaller purchase'
+			return `You have ${money(available)} of credit available. ${advice}, or buy for cash.`
+		},
 		plan_not_offered: 'This duration is not offered for this product.',
 		down_payment_too_low: ({ min }) => `Minimum ${amount(min)}`,
 		down_payment_too_high: ({ max }) => `Maximum ${amount(max)}`,
 		order_cancelled: 'This order is cancelled and cannot be paid.',
 		nothing_owed: 'There is nothing left to pay on this order.',
+		order_closed: ({ closedAs }) =>
+			`This order is closed for good: ${closedAs === 'returned' ? 'it was returned' : 'its balance was written off'}.`,
+		not_a_confirmed_credit: 'A direct payment is only for a credit whose down payment is made.',
 		wrong_payment_kind: ({ expected }) => `This order is waiting for ${KINDS[expected]}.`,
 		wrong_amount: ({ expected }) => `The amount to pay is exactly ${money(expected)}.`,
 		amount_above_balance: ({ balance }) => `That is more than the balance of ${money(balance)}.`,

@@ -37,11 +37,21 @@ export default {
 		version_format: 'Écrivez la version en trois nombres, par exemple 0.3.0.',
 		offer_dates: 'Une offre doit finir après son début.',
 		credit_not_offered: 'Ce produit n’est pas vendu à crédit.',
+		credit_late: ({ arrears }) =>
+			`Vous avez ${money(arrears)} de retard. Réglez ce montant pour acheter à nouveau à crédit, ou achetez au comptant.`,
+		credit_ceiling: ({ available, downPayment }) => {
+			if (available === 0) return 'Vous ne pouvez pas prendre de crédit pour le moment. L’achat au comptant reste possible.'
+			const advice = downPayment ? `Versez un acompte d’au moins ${money(downPayment)}` : 'Choisissez un achat moins cher'
+			return `Il vous reste ${money(available)} de crédit disponible. ${advice}, ou achetez au comptant.`
+		},
 		plan_not_offered: 'Cette durée n’est pas proposée pour ce produit.',
 		down_payment_too_low: ({ min }) => `Minimum ${amount(min)}`,
 		down_payment_too_high: ({ max }) => `Maximum ${amount(max)}`,
 		order_cancelled: 'Cette commande est annulée et ne peut plus être payée.',
 		nothing_owed: 'Il n’y a plus rien à payer sur cette commande.',
+		order_closed: ({ closedAs }) =>
+			`Cette commande est définitivement close : ${closedAs === 'returned' ? 'elle a été retournée' : 'son solde a été abandonné'}.`,
+		not_a_confirmed_credit: 'Un paiement direct n’est possible que sur un crédit dont l’acompte est payé.',
 		wrong_payment_kind: ({ expected }) => `Cette commande attend ${KINDS[expected]}.`,
 		wrong_amount: ({ expected }) => `Le montant à payer est exactement ${money(expected)}.`,
 		amount_above_balance: ({ balance }) => `Ce montant dépasse le reste à payer de ${money(balance)}.`,
