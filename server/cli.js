@@ -10,8 +10,8 @@ const USAGE = `Usage: installment-shopping COMMAND
       The live shop, configured by the environment (see docs/going-live.md).
   audit [--data DIR | --database-url URL]
       Checks the books. Exits 1 and names each order that is off.
-  staff add|reset|disable NAME [--password-stdin] [--data DIR | --database-url URL]
-      Manages the console's accounts.`
+  staff add|change|reset|disable NAME [--role owner|clerk] [--password-stdin] [--data DIR | --database-url URL]
+      Manages the console's accounts. A new one is an owner's unless --role says otherwise.`
 
 const text = { type: 'string' }
 const database = { data: text, 'database-url': text }
@@ -23,7 +23,7 @@ const COMMANDS = {
 	audit: { module: './commands/audit.js', options: database },
 	staff: {
 		module: './commands/staff.js',
-		options: { ...database, 'password-stdin': { type: 'boolean' } },
+		options: { ...database, role: text, 'password-stdin': { type: 'boolean' } },
 		allowPositionals: true,
 	},
 }

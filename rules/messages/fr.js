@@ -40,8 +40,11 @@ export default {
 		credit_late: ({ arrears }) =>
 			`Vous avez ${money(arrears)} de retard. Réglez ce montant pour acheter à nouveau à crédit, ou achetez au comptant.`,
 		credit_ceiling: ({ available, downPayment }) => {
-			if (available === 0) return 'Vous ne pouvez pas prendre de crédit pour le moment. L’achat au comptant reste possible.'
-			const advice = downPayment ? `Versez un acompte d’au moins ${money(downPayment)}` : 'Choisissez un achat moins cher'
+			if (available === 0)
+				return 'Vous ne pouvez pas prendre de crédit pour le moment. L’achat au comptant reste possible.'
+			const advice = downPayment
+				? `Versez un acompte d’au moins ${money(downPayment)}`
+				: 'Choisissez un achat moins cher'
 			return `Il vous reste ${money(available)} de crédit disponible. ${advice}, ou achetez au comptant.`
 		},
 		plan_not_offered: 'Cette durée n’est pas proposée pour ce produit.',

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto'
 import { text } from 'node:stream/consumers'
+import { ROLES } from '#rules'
 import { migrate, modeOf } from '../db/migrate.js'
 import { transact } from '../db/transaction.js'
 import { UsageError } from '../db/usageError.js'
@@ -9,18 +10,23 @@ import { logAction } from '../staff/auditLog.js'
 import { hashPassword } from '../staff/passwords.js'
 import { withDatabase } from './database.js'
 
+const USAGE = 'Use: staff add NAME [--role ROLE], staff change NAME --role ROLE, or staff reset|disable NAME'
+
 const ACTIONS = {
-	add: { change: addStaff, done: 'Added', refusal: 'already exists. Use "staff reset" for a new password' },
+	add: {
+		change: (tx, name, { passwordHash, role }) => addStaff(tx, name, passwordHash, role),
+		setsPassword: true,
+		setsRole: true,
+		done: 'Added',
+		refusal: 'already exists. Use "staff reset" for a new password',
+	},
+	change: { change: (tx, name, { role }) => changeStaff(tx, name, { role }), setsRole: true, done: 'Changed' },
 	reset: {
-		change: (tx, name, passwordHash) => changeStaff(tx, name, { passwordHash, disabledAt: null }),
+		change: (tx, name, { passwordHash }) => changeStaff(tx, name, { passwordHash, disabledAt: null }),
+		setsPassword: true,
 		done: 'Reset',
-		refusal: 'does not exist',
 	},
-	disable: {
-		change: (tx, name) => changeStaff(tx, name, { disabledAt: tx.now }),
-		done: 'Disabled',
-		refusal: 'does not exist',
-	},
+	disable: { change: (tx, name) => changeStaff(tx, name, { disabledAt: tx.now }), done: 'Disabled' },
 }
 
 const readPassword = async () => {
@@ -29,22 +35,26 @@ const readPassword = async () => {
 	return password
 }
 
-/** `staff add|reset|disable NAME`. A password comes from standard input, or is made up and printed once. */
+/** `staff add|change|reset|disable NAME`. A password comes from standard input, or is made up and printed once. */
 export const run = async (options, [verb, typedName = '', ...extra]) => {
 	const username = typedName.toLowerCase()
-	if (!Object.hasOwn(ACTIONS, verb) || extra.length > 0) throw new UsageError('Use: staff add|reset|disable NAME')
+	if (!Object.hasOwn(ACTIONS, verb) || extra.length > 0) throw new UsageError(USAGE)
 	if (!/^[a-z0-9][a-z0-9._@-]{0,63}$/.test(username))
 		throw new UsageError('A name has 1 to 64 letters, digits or . _ @ - with no accents.')
+	const { change, setsPassword, setsRole, done, refusal = 'does not exist' } = ACTIONS[verb]
+	const role = options.role?.toLowerCase() ?? (verb === 'add' ? 'owner' : undefined)
+	if (setsRole && !ROLES.includes(role)) throw new UsageError(`--role is one of: ${ROLES.join(', ')}.`)
+	if (!setsRole && role !== undefined) throw new UsageError(USAGE)
 	const isGiven = options['password-stdin']
-	const password = verb !== 'disable' && (isGiven ? await readPassword() : randomBytes(15).toString('base64url'))
+	const password = setsPassword && (isGiven ? await readPassword() : randomBytes(15).toString('base64url'))
 	const passwordHash = password && (await hashPassword(password))
-	const { change, done, refusal } = ACTIONS[verb]
 	await withDatabase(options, async (db) => {
 		await migrate(db, (await modeOf(db)) ?? 'live')
 		await transact({ db, clock: systemClock }, async (tx) => {
-			if (!(await change(tx, username, passwordHash))) throw new UsageError(`${username} ${refusal}.`)
-			await logAction(tx, { author: '(command line)', action: `staff.${verb}`, target: username })
+			if (!(await change(tx, username, { passwordHash, role }))) throw new UsageError(`${username} ${refusal}.`)
+			await logAction(tx, { author: '(command line)', action: `staff.${verb}`, target: username, details: { role } })
 		})
 	})
-	console.log(`${done} ${username}.${password && !isGiven ? ` Password, shown only now: ${password}` : ''}`)
+	const roleText = role ? ` Role: ${role}.` : ''
+	console.log(`${done} ${username}.${roleText}${password && !isGiven ? ` Password, shown only now: ${password}` : ''}`)
 }

@@ -1,4 +1,4 @@
-import { balanceOf, canWriteOff } from '#rules'
+import { balanceOf, canWriteOff, isSmallWriteOff } from '#rules'
 import { transact } from '../db/transaction.js'
 import { Refusal } from '../http/refusal.js'
 import { addEntry } from '../ledger/entries.js'
@@ -9,7 +9,7 @@ import { lockOrder, saveOrder } from './store.js'
 export const writeOffBalance = (shop, id) =>
 	transact(shop, async (tx) => {
 		const order = await lockOrder(tx.db, id)
-		if (!canWriteOff(order)) throw new Refusal(409, 'cannot_write_off')
+		if (!canWriteOff(order) || !isSmallWriteOff(order)) throw new Refusal(409, 'cannot_write_off')
 		const amount = balanceOf(order)
 		await saveOrder(tx, order, { writtenOff: amount })
 		await addEntry(tx, 'written_off', amount, { orderId: order.id })

@@ -13,9 +13,11 @@ const TRIES_OF_AN_ADDRESS = { code: 'too_many_sign_ins', max: 100, window: 15 * 
 
 /** Opens a session for a member of staff. */
 export const openStaffSession = async ({ db, clock }, username, life = SESSION_LIFE) => {
-	const [token, expiresAt] = [newToken(), after(clock.now(), life)]
+	const token = newToken()
+	const expiresAt = after(clock.now(), life)
 	await insertRow(db, 'staffSessions', { tokenHash: digest(token), username, expiresAt })
-	return { token, username, expiresAt }
+	const { role } = await db.selectFrom('staff').select('role').where('username', '=', username).executeTakeFirst()
+	return { token, username, role, expiresAt }
 }
 
 /** Checks a name and password. The try is counted first, so parallel guesses gain nothing. */
@@ -39,7 +41,7 @@ export const staffOfToken = async ({ db, clock }, token) => {
 	const member = await db
 		.selectFrom('staffSessions')
 		.innerJoin('staff', 'staff.username', 'staffSessions.username')
-		.select(['staff.username', 'expiresAt'])
+		.select(['staff.username', 'role', 'expiresAt'])
 		.where('tokenHash', '=', digest(token))
 		.where('expiresAt', '>', clock.now())
 		.where('disabledAt', 'is', null)
@@ -54,17 +56,17 @@ export const signOutStaff = async ({ db }, token) => {
 }
 
 /** Creates an account. False if the name is taken. */
-export const addStaff = async ({ db, clock }, username, passwordHash) =>
+export const addStaff = async ({ db, clock }, username, passwordHash, role = 'owner') =>
 	Boolean(
 		await db
 			.insertInto('staff')
-			.values({ username, passwordHash, createdAt: clock.now() })
+			.values({ username, passwordHash, role, createdAt: clock.now() })
 			.onConflict((conflict) => conflict.doNothing())
 			.returning('username')
 			.executeTakeFirst(),
 	)
 
-/** Changes an account's password or disables it, and ends its sessions. False if there is no such account. */
+/** Changes an account's password or role or disables it, and ends its sessions. False if there is no such account. */
 export const changeStaff = async ({ db }, username, changes) => {
 	await db.deleteFrom('staffSessions').where('username', '=', username).execute()
 	return Boolean(

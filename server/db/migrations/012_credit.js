@@ -87,7 +87,7 @@ const ledger = [
 		drop constraint ledger_kind_check,
 		add constraint ledger_kind_check check (kind in (
 			'applied', 'surplus', 'cancelled', 'held', 'hold_corrected', 'hold_refunded', 'refund_sent', 'written_off',
-			'direct', 'direct_reversed', 'direct_replaced', 'replacement', 'refund_withdrawn', 'returned', 'return_refund'
+			'direct', 'direct_reversed', 'refund_withdrawn', 'returned', 'return_refund'
 		)),
 		drop constraint ledger_amount_check,
 		add constraint ledger_amount_check check (amount > 0 or (kind = 'returned' and amount = 0))`,
