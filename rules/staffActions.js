@@ -23,7 +23,7 @@ export const directPaymentProblemOf = (order, amount) => {
 	if (order.mode !== 'credit' || !isConfirmed(order)) return { code: 'not_a_confirmed_credit' }
 	if (!isBilling(order)) return { code: 'nothing_owed' }
 	const balance = balanceOf(order)
-	return amount > balance ? { code: 'amount_above_balance', field: 'amount', balance } : null
+	return amount > balance ? { code: 'amount_above_balance', balance } : null
 }
 
 /** A balance too small for some operators to carry. Any member of staff may waive it, also before delivery. */

@@ -19,6 +19,7 @@ import { found, Refusal } from './http/refusal.js'
 import { tokenOf } from './http/request.js'
 import { routeSchema, record, text } from './http/schemas.js'
 import { notificationRoutes } from './notifications/routes.js'
+import { creditRoutes } from './orders/creditLimit.js'
 import { orderRoutes } from './orders/routes.js'
 import { operatorRoutes } from './payments/operatorRoutes.js'
 import { paymentRoutes } from './payments/routes.js'
@@ -58,7 +59,15 @@ const buyerRoutes = async (scope, { shop }) => {
 	guardRoutes(scope, 'buyer', async (request) => {
 		request.user = await userOfToken(shop, tokenOf(request))
 	})
-	for (const routes of [profileRoutes, addressRoutes, orderRoutes, paymentRoutes, notificationRoutes, chatRoutes]) {
+	for (const routes of [
+		profileRoutes,
+		addressRoutes,
+		creditRoutes,
+		orderRoutes,
+		paymentRoutes,
+		notificationRoutes,
+		chatRoutes,
+	]) {
 		scope.register(routes, { shop })
 	}
 }

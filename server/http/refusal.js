@@ -22,7 +22,14 @@ export class Refusal extends Error {
 	}
 }
 
-const CONFLICTS = new Set(['order_cancelled', 'nothing_owed'])
+const CONFLICTS = new Set([
+	'order_cancelled',
+	'order_closed',
+	'nothing_owed',
+	'not_a_confirmed_credit',
+	'credit_late',
+	'credit_ceiling',
+])
 
 /** Throws a problem that the rules found, if there is one. */
 export const refuseProblem = (problem) => {

@@ -1,11 +1,12 @@
 import { randomInt } from 'node:crypto'
-import { cashTotalOf, firstPaymentProblemOf, LIMITS, quoteCredit, totalOf } from '#rules'
+import { cashTotalOf, creditProblemOf, firstPaymentProblemOf, LIMITS, quoteCredit, totalOf } from '#rules'
 import { reserveStock } from '../catalog/products.js'
 import { lockBuyer } from '../db/buyerLock.js'
 import { runOnce } from '../db/idempotency.js'
 import { transact } from '../db/transaction.js'
 import { asId, asJson } from '../db/values.js'
 import { found, Refusal, refuseProblem } from '../http/refusal.js'
+import { readCredit } from './creditLimit.js'
 
 // No 0, O, 1, I or L: a reference gets read out over the phone.
 const REF_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ'
@@ -21,11 +22,11 @@ const termsOf = (product, request) => {
 		checkTotal(terms, request.expectedTotal)
 		return terms
 	}
-	const { cashTotal, creditTotal, downPayment, frequency, count, problem } = quoteCredit(product, request)
+	const quote = quoteCredit(product, request)
 	// A new price moves the bounds too, and is the cause that the buyer needs to hear.
-	if (creditTotal) checkTotal({ creditTotal }, request.expectedTotal)
-	refuseProblem(problem)
-	return { cashTotal, creditTotal, downPayment, frequency, count }
+	if (quote.creditTotal) checkTotal(quote, request.expectedTotal)
+	refuseProblem(quote.problem)
+	return quote
 }
 
 const countUnpaidOrders = async (db, userId) => {
@@ -59,16 +60,19 @@ const insertOrder = async (db, values) => {
 
 const createOrder = async (tx, { id, userId }, request) => {
 	const { db, now } = tx
-	await lockBuyer(db, userId)
+	const buyer = await lockBuyer(db, userId)
 	if ((await countUnpaidOrders(db, userId)) >= LIMITS.maxUnpaidOrders) throw new Refusal(409, 'too_many_unpaid_orders')
 	const address = found(await findAddress(db, userId, request.addressId), 'address')
+	const credit = request.mode === 'credit' && (await readCredit(tx, buyer))
 	// The terms come from the locked product, so no price change can slip in. A refusal rolls the reservation back.
 	const product = await reserveStock(db, request.productId, request.qty)
 	const terms = termsOf(product, request)
 	refuseProblem(firstPaymentProblemOf(terms))
+	if (credit) refuseProblem(creditProblemOf(credit, terms))
 	return insertOrder(db, {
 		id,
 		userId,
+		buyerName: buyer.fullName,
 		productId: product.id,
 		productName: product.name,
 		productImageUrl: product.imageUrls[0],
@@ -80,7 +84,11 @@ const createOrder = async (tx, { id, userId }, request) => {
 		status: 'awaiting_payment',
 		timeline: asJson([{ status: 'awaiting_payment', at: now }]),
 		createdAt: now,
-		...terms,
+		cashTotal: terms.cashTotal,
+		creditTotal: terms.creditTotal,
+		downPayment: terms.downPayment,
+		frequency: terms.frequency,
+		count: terms.count,
 	})
 }
 

@@ -1,5 +1,5 @@
 import { balanceOf, creditStatusOf, FREQUENCIES, OPERATORS, ORDER_STATUSES, PAYMENT_KINDS, standingOf } from '#rules'
-import { extend, listOf, dateTime, number, oneOf, nullable, record, text, integer } from '../http/schemas.js'
+import { boolean, extend, listOf, dateTime, number, oneOf, nullable, record, text, integer } from '../http/schemas.js'
 import { refundReplySchema } from '../ledger/refunds.js'
 
 export const placeReplySchema = record({
@@ -31,6 +31,7 @@ export const orderReplySchema = record({
 	id: text,
 	ref: text,
 	userId: text,
+	buyerName: nullable(text),
 	productId: text,
 	productName: text,
 	productImageUrl: nullable(text),
@@ -51,6 +52,7 @@ export const orderReplySchema = record({
 	balance: integer,
 	creditStatus: nullable(oneOf(['active', 'late', 'completed'])),
 	closedAs: nullable(oneOf(['returned', 'written_off'])),
+	restocked: boolean,
 	arrears: integer,
 	dueNow: integer,
 	daysLate: integer,
@@ -82,7 +84,6 @@ export const orderDetailReplySchema = extend(orderReplySchema, {
 export const orderView = (order, now) => ({
 	...order,
 	...standingOf(order, now),
-	closedAs: order.closedAs ?? null,
 	balance: balanceOf(order),
 	creditStatus: creditStatusOf(order, now),
 })

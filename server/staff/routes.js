@@ -1,12 +1,12 @@
 import Joi from 'joi'
-import { textField } from '#rules'
-import { pageOf } from '../db/paging.js'
+import { ROLES, textField } from '#rules'
 import { guardRoutes } from '../http/openapi.js'
 import { tokenOf } from '../http/request.js'
-import { cursorQuery, routeSchema, extend, dateTime, nothing, nullable, page, record, text } from '../http/schemas.js'
+import { dateTime, extend, nothing, oneOf, record, routeSchema, text } from '../http/schemas.js'
 import { signInStaff, signOutStaff, staffOfToken } from './accounts.js'
 import { catalogRoutes } from './catalogRoutes.js'
 import { chatRoutes } from './chatRoutes.js'
+import { logRoutes } from './logRoutes.js'
 import { moneyRoutes } from './moneyRoutes.js'
 import { orderRoutes } from './orderRoutes.js'
 import { settingsRoutes } from './settingsRoutes.js'
@@ -15,15 +15,7 @@ const credentialsSchema = Joi.object({
 	username: textField(64).lowercase().required(),
 	password: Joi.string().max(256).required(),
 })
-const memberReplySchema = record({ username: text, expiresAt: dateTime })
-const logEntryReplySchema = record({
-	id: text,
-	at: dateTime,
-	author: text,
-	action: text,
-	target: nullable(text),
-	details: { type: 'object', additionalProperties: true },
-})
+const memberReplySchema = record({ username: text, role: oneOf(ROLES), expiresAt: dateTime })
 
 const guardedRoutes = async (app, { shop }) => {
 	app.decorateRequest('staff', null)
@@ -37,16 +29,7 @@ const guardedRoutes = async (app, { shop }) => {
 		signOutStaff(shop, tokenOf(request)),
 	)
 
-	app.get(
-		'/audit-log',
-		routeSchema('What staff changed', page(logEntryReplySchema), { querystring: cursorQuery }),
-		({ query }) =>
-			pageOf(shop.db.selectFrom('auditLog').selectAll(), query.cursor, {
-				view: (entry) => ({ ...entry, id: String(entry.seq) }),
-			}),
-	)
-
-	for (const routes of [catalogRoutes, orderRoutes, moneyRoutes, chatRoutes, settingsRoutes])
+	for (const routes of [catalogRoutes, orderRoutes, moneyRoutes, chatRoutes, logRoutes, settingsRoutes])
 		app.register(routes, { shop })
 }
 

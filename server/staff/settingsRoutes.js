@@ -2,6 +2,7 @@ import { settingsChangeSchema } from '#rules'
 import { routeSchema } from '../http/schemas.js'
 import { changeSettings, readSettings, settingsReplySchema } from '../settings/settings.js'
 import { logged } from './auditLog.js'
+import { ownerOnly } from './roles.js'
 
 /** The shop's settings. */
 export const settingsRoutes = async (app, { shop }) => {
@@ -9,7 +10,7 @@ export const settingsRoutes = async (app, { shop }) => {
 
 	app.patch(
 		'/settings',
-		routeSchema('Change the shop’s settings', settingsReplySchema, { body: settingsChangeSchema }),
-		logged(shop, 'settings.change', ({ db }, { body }) => changeSettings(db, body)),
+		ownerOnly(routeSchema('Change the shop’s settings', settingsReplySchema, { body: settingsChangeSchema })),
+		logged(shop, 'settings.change', ({ db }, { body }) => changeSettings(db, body), { before: readSettings }),
 	)
 }

@@ -74,6 +74,7 @@ export const driveShop = (url, live = {}) => {
 		live.codeFor ?? (async (phone) => (await visitor.get(`/demo/sms?phone=${encodeURIComponent(phone)}`)).code)
 	const staffToken = live.staffToken ?? (async () => (await visitor.post('/demo/staff-session')).token)
 	const staff = once(async () => callerWith(call, await staffToken()))
+	const clerk = once(async () => callerWith(call, (await visitor.post('/demo/staff-session', { role: 'clerk' })).token))
 	const categoryId = once(async () => {
 		const [first] = (await visitor.get('/categories')).items
 		return (first ?? (await (await staff()).post('/staff/categories', { name: 'Électronique' }))).id
@@ -129,6 +130,7 @@ export const driveShop = (url, live = {}) => {
 		codeFor,
 		signIn,
 		staff,
+		clerk,
 		decide,
 		setStatus,
 		addProduct: async (fields) =>

@@ -54,7 +54,6 @@ const directPayments = [
 		channel text not null,
 		reference text not null,
 		recorded_by text not null references staff,
-		idempotency_key text,
 		created_at timestamptz not null,
 		reversed_at timestamptz,
 		-- True when the operator's own report of the same transfer reversed it.
@@ -63,7 +62,6 @@ const directPayments = [
 	`create unique index direct_payments_once on direct_payments (reference_key(reference), channel)
 		where reversed_at is null`,
 	`create index direct_payments_reference on direct_payments (reference_key(reference))`,
-	`create unique index direct_payments_idempotency on direct_payments (recorded_by, idempotency_key)`,
 	`create index direct_payments_order on direct_payments (order_id, seq)`,
 	`create index direct_payments_at on direct_payments (created_at)`,
 	// A return's refund belongs to no payment, so it has no operator.
@@ -87,6 +85,7 @@ const ledger = [
 		drop constraint ledger_kind_check,
 		add constraint ledger_kind_check check (kind in (
 			'applied', 'surplus', 'cancelled', 'held', 'hold_corrected', 'hold_refunded', 'refund_sent', 'written_off',
+			'shortfall', 'shortfall_corrected', 'hold_withdrawn',
 			'direct', 'direct_reversed', 'refund_withdrawn', 'returned', 'return_refund'
 		)),
 		drop constraint ledger_amount_check,

@@ -1,4 +1,4 @@
-import { formatMoney, LIMITS } from '#rules'
+import { formatMoney, LIMITS, STATUS_LABELS } from '#rules'
 import { waitText } from './waitText.js'
 
 const money = (amount) => formatMoney(amount, 'en')
@@ -30,9 +30,10 @@ export default {
 	price_changed: ({ total }) => `The price has changed. The total is now ${money(total)}.`,
 	too_many_unpaid_orders: `You have ${LIMITS.maxUnpaidOrders} orders awaiting payment. Pay or cancel one first.`,
 	cannot_cancel: 'This order has left for delivery and can no longer be cancelled.',
-	status_not_allowed: ({ from, to }) => `An order cannot go from ${from} to ${to}.`,
+	status_not_allowed: ({ from, to }) =>
+		`An order cannot go from “${STATUS_LABELS.en.order[from]}” to “${STATUS_LABELS.en.order[to]}”.`,
 	order_expired: 'This order was not paid within 30 minutes. Please order again.',
-	payment_pending: 'A payment for this order is still waiting for your confirmation.',
+	payment_pending: 'A payment for this order is still waiting to be confirmed.',
 	no_receipt: 'Only a payment that has succeeded has a receipt.',
 	too_many_payments: tryAgain('Too many payments were started.'),
 	operator_not_offered: 'This shop does not take payments by that operator.',
@@ -41,8 +42,19 @@ export default {
 	wrong_credentials: 'The user name or the password is wrong.',
 	too_many_sign_ins: tryAgain('Too many sign-in attempts from this network.'),
 	order_search: 'Search by an order’s reference, like CMD-7K4M2X, or by the buyer’s phone number.',
-	cannot_write_off: `Only a balance under ${money(LIMITS.minPayment)} on a confirmed order can be written off.`,
-	refund_not_queued: 'This refund is already sent, or the shop is sending it automatically.',
+	owner_only: 'Only an owner may do this.',
+	order_moved: ({ status }) => `This order has moved on. It is now: ${STATUS_LABELS.en.order[status]}.`,
+	amount_changed: ({ paidTotal, balance }) =>
+		`The amounts have changed: ${money(paidTotal)} is paid and ${money(balance)} remains. Check them and try again.`,
+	reference_used: ({ orderRef }) =>
+		`This reference is already counted, ${orderRef ? `on order ${orderRef}` : 'as held money'}.`,
+	refund_already_sent: 'This payment has already been refunded, so it cannot be reversed.',
+	cannot_write_off: `A write-off needs a balance on a delivered order, or one under ${money(LIMITS.minPayment)} on a confirmed order.`,
+	cannot_return: 'Only a delivered order can be returned. Before delivery, cancel it.',
+	refund_above_paid: ({ paidTotal }) => `The refund cannot be more than the ${money(paidTotal)} that was paid.`,
+	phone_in_use: 'This number has another account, which has orders.',
+	account_deleted: 'The buyer has deleted this account.',
+	refund_not_queued: 'This refund is already sent or withdrawn, or the shop is sending it automatically.',
 	refund_taken: ({ takenBy }) =>
 		`${takenBy} has taken this refund, so do not pay it. If you already have, tell them at once, then take it over.`,
 	hold_settled: 'This money is no longer held.',

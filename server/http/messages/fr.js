@@ -1,4 +1,4 @@
-import { formatMoney, LIMITS } from '#rules'
+import { formatMoney, LIMITS, STATUS_LABELS } from '#rules'
 import { waitText } from './waitText.js'
 
 const money = (amount) => formatMoney(amount, 'fr')
@@ -46,9 +46,10 @@ export default {
 	price_changed: ({ total }) => `Le prix a changé. Le total est maintenant de ${money(total)}.`,
 	too_many_unpaid_orders: `Vous avez ${LIMITS.maxUnpaidOrders} commandes en attente de paiement. Payez-en ou annulez-en une d’abord.`,
 	cannot_cancel: 'Cette commande est partie en livraison et ne peut plus être annulée.',
-	status_not_allowed: ({ from, to }) => `Une commande ne peut pas passer de ${from} à ${to}.`,
+	status_not_allowed: ({ from, to }) =>
+		`Une commande ne peut pas passer de « ${STATUS_LABELS.fr.order[from]} » à « ${STATUS_LABELS.fr.order[to]} ».`,
 	order_expired: 'Cette commande n’a pas été payée dans les 30 minutes. Veuillez commander à nouveau.',
-	payment_pending: 'Un paiement pour cette commande attend encore votre confirmation.',
+	payment_pending: 'Un paiement pour cette commande attend encore sa confirmation.',
 	no_receipt: 'Seul un paiement réussi a un reçu.',
 	too_many_payments: tryAgain('Trop de paiements ont été lancés.'),
 	operator_not_offered: 'Cette boutique n’accepte pas les paiements par cet opérateur.',
@@ -57,8 +58,20 @@ export default {
 	wrong_credentials: 'L’identifiant ou le mot de passe est incorrect.',
 	too_many_sign_ins: tryAgain('Trop de tentatives de connexion depuis ce réseau.'),
 	order_search: 'Cherchez par référence de commande, comme CMD-7K4M2X, ou par numéro de téléphone.',
-	cannot_write_off: `Seul un reste de moins de ${money(LIMITS.minPayment)} sur une commande confirmée peut être abandonné.`,
-	refund_not_queued: 'Ce remboursement est déjà envoyé, ou la boutique l’envoie automatiquement.',
+	owner_only: 'Seul un propriétaire peut faire cela.',
+	order_moved: ({ status }) =>
+		`Cette commande a changé d’état. Elle est maintenant : ${STATUS_LABELS.fr.order[status]}.`,
+	amount_changed: ({ paidTotal, balance }) =>
+		`Les montants ont changé : ${money(paidTotal)} sont payés et il reste ${money(balance)}. Vérifiez-les, puis réessayez.`,
+	reference_used: ({ orderRef }) =>
+		`Cette référence est déjà comptée, ${orderRef ? `sur la commande ${orderRef}` : 'comme somme retenue'}.`,
+	refund_already_sent: 'Ce paiement a déjà été remboursé : il ne peut plus être annulé.',
+	cannot_write_off: `On ne peut abandonner que le solde d’une commande livrée, ou un reste de moins de ${money(LIMITS.minPayment)} sur une commande confirmée.`,
+	cannot_return: 'Seule une commande livrée peut être retournée. Avant la livraison, annulez-la.',
+	refund_above_paid: ({ paidTotal }) => `Le remboursement ne peut pas dépasser les ${money(paidTotal)} payés.`,
+	phone_in_use: 'Ce numéro a un autre compte, qui a des commandes.',
+	account_deleted: 'Le client a supprimé ce compte.',
+	refund_not_queued: 'Ce remboursement est déjà envoyé ou retiré, ou la boutique l’envoie automatiquement.',
 	refund_taken: ({ takenBy }) =>
 		`${takenBy} se charge de ce remboursement : ne le payez pas. Si c’est déjà fait, prévenez cette personne tout de suite, puis reprenez-le.`,
 	hold_settled: 'Cette somme n’est plus retenue.',

@@ -1,4 +1,4 @@
-import { canWriteOff, nextStatusesOf } from '#rules'
+import { canWriteOff, isSmallWriteOff, nextStatusesOf } from '#rules'
 import { ok } from '../../testing/driver.js'
 import { payQueuedRefunds, refundHeldMoney } from '../testing/backOffice.js'
 import { openOrder } from './buyers.js'
@@ -7,7 +7,7 @@ import { decide, recentPayment } from './payers.js'
 const moveOrder = async (world) => {
 	const order = await openOrder(world)
 	if (!order) return
-	if (canWriteOff(order) && world.random.chance(0.5)) {
+	if (canWriteOff(order) && isSmallWriteOff(order) && world.random.chance(0.5)) {
 		world.count('staff: write-off')
 		await ok(world.asStaff('POST', `/orders/${order.id}/write-off`, {}))
 		return
