@@ -1,3 +1,4 @@
+import { sql } from 'kysely'
 import { LIMITS, offerSchema } from '#rules'
 import { insertRow, updateRow } from '../db/rows.js'
 import { transact } from '../db/transaction.js'
@@ -22,16 +23,23 @@ export const runningOffers = (db, now) =>
 export const listOffers = (db, now) =>
 	runningOffers(db, now).orderBy('offers.seq', 'desc').limit(LIMITS.pageSize).execute()
 
+/** The query for every offer, running or not. Nobody sees one whose product is hidden. */
+export const allOffers = (db) =>
+	db
+		.selectFrom('offers')
+		.selectAll()
+		.select(sql`exists (select from products where id = offers.product_id and not active)`.as('productHidden'))
+
 /** One offer, running or not, or a 404. */
 export const findOffer = async (db, id) =>
-	found(await db.selectFrom('offers').selectAll().where('id', '=', asId(id)).executeTakeFirst(), 'offer')
+	found(await allOffers(db).where('id', '=', asId(id)).executeTakeFirst(), 'offer')
 
 const saveOffer = (shop, fields, write) =>
 	transact(shop, async ({ db, announce }) => {
 		if (fields.productId) await findProduct(db, fields.productId, { withHidden: true })
 		if (fields.imageUrl) await requireImages(db, [fields.imageUrl])
 		announce('offerSaved')
-		return write(db)
+		return findOffer(db, (await write(db)).id)
 	})
 
 /** Adds an offer. Buyers hear of it once it starts. */

@@ -1,4 +1,4 @@
-import { MINUTE } from '#rules'
+import { dayOf, MINUTE } from '#rules'
 import { pageOf } from '../db/paging.js'
 import { consumeRateLimit } from '../db/rateWindows.js'
 import { insertRow } from '../db/rows.js'
@@ -6,6 +6,7 @@ import { transact } from '../db/transaction.js'
 import { asId } from '../db/values.js'
 import { found } from '../http/refusal.js'
 import { dateTime, oneOf, nullable, record, text as textReplySchema } from '../http/schemas.js'
+import { notify } from '../notifications/notify.js'
 
 const PAGE_SIZE = 50
 const MESSAGES_OF_A_BUYER = { code: 'too_many_messages', max: 120, window: MINUTE }
@@ -56,8 +57,27 @@ const requireOwnOrder = async (db, userId, ref) =>
 		'order',
 	)
 
-/** Stores a message and then announces it. A client id that is sent again gives the first message back. */
-export const addMessage = (shop, userId, author, { clientId, text, orderRef = null }) =>
+// A buyer who waits for no answer has no reason to open the chat, so the inbox tells them, once a day.
+const notifyIfUnexpected = async (tx, userId) => {
+	const state = await tx.db.selectFrom('conversations').selectAll().where('userId', '=', userId).executeTakeFirst()
+	if (!state?.unanswered) await notify(tx, [{ userId, kind: 'chat', details: {}, tag: `chat:${dayOf(tx.now)}` }])
+}
+
+const updateConversation = async (tx, { userId, seq, author }) => {
+	if (author === 'agent') await notifyIfUnexpected(tx, userId)
+	const state = { lastMessageSeq: seq, unanswered: author === 'buyer' }
+	await tx.db
+		.insertInto('conversations')
+		.values({ userId, ...state })
+		.onConflict((conflict) => conflict.column('userId').doUpdateSet(state))
+		.execute()
+}
+
+/**
+ * Stores a message and then announces it. A client id that is sent again gives the first message back. An automatic
+ * reply leaves the conversation unanswered.
+ */
+export const addMessage = (shop, userId, author, { clientId, text, orderRef = null }, { isAutomatic = false } = {}) =>
 	transact(shop, async (tx) => {
 		const { db, now } = tx
 		await lockConversation(db, userId)
@@ -69,12 +89,7 @@ export const addMessage = (shop, userId, author, { clientId, text, orderRef = nu
 		if (author === 'buyer') await consumeRateLimit(tx, MESSAGES_OF_A_BUYER, userId)
 		if (orderRef) await requireOwnOrder(db, userId, orderRef)
 		const row = await insertRow(db, 'chatMessages', { userId, author, clientId, text, orderRef, createdAt: now })
-		const state = { lastMessageSeq: row.seq, unanswered: author === 'buyer' }
-		await db
-			.insertInto('conversations')
-			.values({ userId, ...state })
-			.onConflict((conflict) => conflict.column('userId').doUpdateSet(state))
-			.execute()
+		if (!isAutomatic) await updateConversation(tx, row)
 		tx.announce('chatMessage', messageView(row))
 		return messageView(row)
 	})

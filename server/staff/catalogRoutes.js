@@ -9,7 +9,7 @@ import {
 } from '#rules'
 import { addCategory, changeCategory, findCategory, listCategories, removeCategory } from '../catalog/categories.js'
 import { cleanUpload, storeImage } from '../catalog/images.js'
-import { addOffer, changeOffer, findOffer, removeOffer } from '../catalog/offers.js'
+import { addOffer, allOffers, changeOffer, findOffer, removeOffer } from '../catalog/offers.js'
 import { findProduct, searchProducts } from '../catalog/products.js'
 import { productQuery } from '../catalog/routes.js'
 import { addProduct, changeProduct } from '../catalog/saveProduct.js'
@@ -17,6 +17,7 @@ import { categoryReplySchema, offerReplySchema, productReplySchema } from '../ca
 import { pageOf, wholeList } from '../db/paging.js'
 import { Refusal } from '../http/refusal.js'
 import {
+	boolean,
 	cursorQuery,
 	routeSchema,
 	extend,
@@ -56,9 +57,9 @@ const RESOURCES = {
 	},
 	offer: {
 		path: '/offers',
-		replySchema: extend(offerReplySchema, { publishedAt: nullable(dateTime) }),
+		replySchema: extend(offerReplySchema, { publishedAt: nullable(dateTime), productHidden: boolean }),
 		schemas: { create: offerSchema, change: offerChangeSchema, list: cursorQuery },
-		list: (db, { cursor }) => pageOf(db.selectFrom('offers').selectAll(), cursor),
+		list: (db, { cursor }) => pageOf(allOffers(db), cursor),
 		find: findOffer,
 		add: addOffer,
 		change: changeOffer,

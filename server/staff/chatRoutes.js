@@ -3,7 +3,7 @@ import { addMessage, messageReplySchema, messagesOf } from '../chat/messages.js'
 import { pageOf } from '../db/paging.js'
 import { asId } from '../db/values.js'
 import { found } from '../http/refusal.js'
-import { cursorQuery, routeSchema, boolean, dateTime, page, record, text } from '../http/schemas.js'
+import { cursorQuery, routeSchema, boolean, dateTime, nullable, page, record, text } from '../http/schemas.js'
 import { logged } from './auditLog.js'
 import { BUYER_COLUMNS, buyerOf, buyerReplySchema } from './buyers.js'
 
@@ -11,8 +11,8 @@ const conversationReplySchema = record({
 	id: text,
 	buyer: buyerReplySchema,
 	unanswered: boolean,
-	lastText: text,
-	lastAt: dateTime,
+	lastText: nullable(text),
+	lastAt: nullable(dateTime),
 })
 
 const conversations = (db) =>
@@ -30,6 +30,14 @@ const conversations = (db) =>
 
 const view = (row) => ({ ...row, id: row.buyerId, buyer: buyerOf(row) })
 
+// Staff can write first, so a buyer who has never written has an empty conversation.
+const findConversation = async (db, userId) => {
+	const started = await conversations(db).where('users.id', '=', userId).executeTakeFirst()
+	if (started) return view(started)
+	const buyer = await db.selectFrom('users').select(BUYER_COLUMNS).where('id', '=', userId).executeTakeFirst()
+	return view({ ...found(buyer, 'account'), unanswered: false, lastText: null, lastAt: null })
+}
+
 /** Support's side of the chat. A conversation's id is its buyer's. */
 export const chatRoutes = async (app, { shop }) => {
 	const { db } = shop
@@ -39,8 +47,8 @@ export const chatRoutes = async (app, { shop }) => {
 		pageOf(conversations(db), query.cursor, { column: 'conversations.seq', view }),
 	)
 
-	app.get('/chats/:id', routeSchema('One conversation', conversationReplySchema), async ({ params }) =>
-		view(found(await conversations(db).where('users.id', '=', asId(params.id)).executeTakeFirst(), 'account')),
+	app.get('/chats/:id', routeSchema('One conversation', conversationReplySchema), ({ params }) =>
+		findConversation(db, asId(params.id)),
 	)
 
 	app.get(
@@ -51,7 +59,7 @@ export const chatRoutes = async (app, { shop }) => {
 
 	app.post(
 		'/chats/:id/messages',
-		routeSchema('Reply', messageReplySchema, { body: messageSchema, status: 201 }),
+		routeSchema('Write to the buyer', messageReplySchema, { body: messageSchema, status: 201 }),
 		logged(shop, 'chat.reply', (tx, { params, body }) => addMessage(tx, params.id, 'agent', body), { details: {} }),
 	)
 }

@@ -47,7 +47,9 @@ const keptAsText = (reference) => (/^\d/.test(reference ?? '') ? `'${reference}`
 const rowOf = (entry) => {
 	const totals = totalsOf([entry])
 	const at = entry.at.toISOString().slice(0, 19).replace('T', ' ')
-	const { seq, kind, ref, operator, operatorRef, paymentId, currency } = entry
+	const { seq, kind, ref, operator, paymentId, currency } = entry
+	// Staff can correct a transfer's id on its refund, but the ledger never changes.
+	const operatorRef = kind === 'refund_sent' ? entry.transferId : entry.operatorRef
 	return [
 		seq,
 		at,
@@ -67,8 +69,9 @@ async function* rowsOf(db, { from, to }, language) {
 		const entries = await db
 			.selectFrom('ledger')
 			.leftJoin('orders', 'orders.id', 'ledger.orderId')
+			.leftJoin('refunds', 'refunds.id', 'ledger.refundId')
 			.selectAll('ledger')
-			.select('ref')
+			.select(['ref', 'transferId'])
 			.where(sql`(at, ledger.seq) > (${last.at}, ${last.seq})`)
 			.where('at', '<', after(to, DAY))
 			.orderBy('at')

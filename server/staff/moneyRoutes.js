@@ -20,7 +20,7 @@ import {
 	staffRefundReplySchema,
 	takenRefundReplySchema,
 } from './moneyLists.js'
-import { giveRefundBack, recordTransfer, takeRefund } from './refundQueue.js'
+import { correctTransfer, giveRefundBack, recordTransfer, takeRefund } from './refundQueue.js'
 
 const scoped = (scopes) => ({
 	querystring: cursorQuery.keys({
@@ -36,7 +36,8 @@ const parseRange = (value) =>
 const rangeQuery = Joi.object({ from: Joi.string().required(), to: Joi.string().required() }).custom(
 	parsedBy(parseRange),
 )
-const transferSchema = Joi.object({ transferId: textField(100).required() })
+const transferSchema = Joi.object({ transferId: textField(100).required(), isShared: Joi.boolean() })
+const correctionSchema = transferSchema.keys({ from: textField(100).required() })
 const takingSchema = Joi.object({ from: textField(64) })
 
 const askAgain = async (shop, { params, staff }) => {
@@ -75,9 +76,13 @@ export const moneyRoutes = async (app, { shop }) => {
 	app.post(
 		'/refunds/:id/sent',
 		routeSchema('Record a refund sent by hand', refundReplySchema, { body: transferSchema }),
-		logged(shop, 'refund.sent', (tx, { params, staff, body }) =>
-			recordTransfer(tx, params.id, staff.username, body.transferId),
-		),
+		logged(shop, 'refund.sent', (tx, { params, staff, body }) => recordTransfer(tx, params.id, staff.username, body)),
+	)
+
+	app.post(
+		'/refunds/:id/correct',
+		routeSchema('Correct the id of a transfer sent by hand', refundReplySchema, { body: correctionSchema }),
+		logged(shop, 'refund.correct', (tx, { params, body }) => correctTransfer(tx, params.id, body)),
 	)
 
 	app.get(

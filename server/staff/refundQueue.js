@@ -1,12 +1,17 @@
+import { sql } from 'kysely'
 import { updateRow } from '../db/rows.js'
 import { asId } from '../db/values.js'
 import { found, Refusal } from '../http/refusal.js'
 import { markRefundSent } from '../ledger/refunds.js'
 
+const lockRefund = async (db, id) => {
+	const query = db.selectFrom('refunds').selectAll().where('id', '=', asId(id)).forNoKeyUpdate()
+	return found(await query.executeTakeFirst(), 'refund')
+}
+
 /** Locks a refund that staff must send, provided that nobody has it but one of those names. */
 const lockQueued = async (db, id, names) => {
-	const query = db.selectFrom('refunds').selectAll().where('id', '=', asId(id)).forNoKeyUpdate()
-	const refund = found(await query.executeTakeFirst(), 'refund')
+	const refund = await lockRefund(db, id)
 	const { status, queueReason, takenBy } = refund
 	if (status !== 'owed' || !queueReason) throw new Refusal(409, 'refund_not_queued')
 	if (takenBy && !names.includes(takenBy)) throw new Refusal(409, 'refund_taken', { takenBy })
@@ -23,6 +28,37 @@ export const takeRefund = async ({ db, now }, id, username, from) => {
 export const giveRefundBack = async ({ db }, id, username) =>
 	updateRow(db, 'refunds', (await lockQueued(db, id, [username])).id, { takenBy: null, takenAt: null })
 
+// The same expression as the index `refunds_transfer`.
+const comparable = (transferId) => sql`upper(regexp_replace(${transferId}, '\\s', '', 'g'))`
+
+/** Refuses an id that another refund has, unless staff say that one transfer paid both (`isShared`). */
+const requireNewTransfer = async (db, refund, { transferId, isShared }) => {
+	// Two colleagues may record one id at the same moment.
+	await sql`select pg_advisory_xact_lock(hashtextextended(${comparable(transferId)}, 0))`.execute(db)
+	if (isShared) return
+	const other = await db
+		.selectFrom('refunds')
+		.leftJoin('orders', 'orders.id', 'refunds.orderId')
+		.select(['refunds.amount', 'orders.ref as orderRef'])
+		.where(comparable(sql.ref('transferId')), '=', comparable(transferId))
+		.where('refunds.id', '<>', refund.id)
+		.executeTakeFirst()
+	if (other) throw new Refusal(409, 'transfer_used', { field: 'transferId', ...other })
+}
+
 /** Books a refund that this member of staff sent by hand. */
-export const recordTransfer = async (tx, id, username, transferId) =>
-	markRefundSent(tx, (await lockQueued(tx.db, id, [username])).id, { transferId })
+export const recordTransfer = async (tx, id, username, transfer) => {
+	const refund = await lockQueued(tx.db, id, [username])
+	await requireNewTransfer(tx.db, refund, transfer)
+	return markRefundSent(tx, refund.id, { transferId: transfer.transferId })
+}
+
+/** Replaces a mistyped transfer id. `from` is the id that staff saw, so a colleague's correction is not overwritten. */
+export const correctTransfer = async ({ db }, id, { from, ...transfer }) => {
+	const refund = await lockRefund(db, id)
+	if (refund.status !== 'sent' || !refund.queueReason) throw new Refusal(409, 'refund_not_sent_by_hand')
+	if (refund.transferId === transfer.transferId) return refund
+	if (refund.transferId !== from) throw new Refusal(409, 'transfer_changed', { transferId: refund.transferId })
+	await requireNewTransfer(db, refund, transfer)
+	return updateRow(db, 'refunds', refund.id, { transferId: transfer.transferId })
+}

@@ -9,6 +9,7 @@ import { chatRoutes } from './chatRoutes.js'
 import { logRoutes } from './logRoutes.js'
 import { moneyRoutes } from './moneyRoutes.js'
 import { orderRoutes } from './orderRoutes.js'
+import { countWaitingWork, waitingWorkReplySchema } from './waitingWork.js'
 import { settingsRoutes } from './settingsRoutes.js'
 
 const credentialsSchema = Joi.object({

@@ -58,7 +58,11 @@ export default {
 	refund_taken: ({ takenBy }) =>
 		`${takenBy} has taken this refund, so do not pay it. If you already have, tell them at once, then take it over.`,
 	hold_settled: 'This money is no longer held.',
-	stock_reserved: ({ stock }) => `Orders have reserved stock meanwhile: only ${stock} can be taken out.`,
+	transfer_used: ({ amount, orderRef }) =>
+		`This id is already recorded on a refund of ${money(amount)}${orderRef ? ` for ${orderRef}` : ''}. Check it.`,
+	transfer_changed: ({ transferId }) => `A colleague has just changed this id to ${transferId}.`,
+	refund_not_sent_by_hand: 'Only the id of a refund that staff recorded as sent can be corrected.',
+	category_name_used: ({ name }) => `There is already a category named “${name}”.`,
 	category_in_use: 'This category still has products. Move them first.',
 	image_unreadable: 'This file is not a readable JPEG, PNG, WebP or AVIF picture of at most 110 megapixels.',
 	date_range: 'Give two dates as YYYY-MM-DD, the first not after the second.',

@@ -75,7 +75,11 @@ export default {
 	refund_taken: ({ takenBy }) =>
 		`${takenBy} se charge de ce remboursement : ne le payez pas. Si c’est déjà fait, prévenez cette personne tout de suite, puis reprenez-le.`,
 	hold_settled: 'Cette somme n’est plus retenue.',
-	stock_reserved: ({ stock }) => `Des commandes ont réservé du stock entre-temps : on ne peut en retirer que ${stock}.`,
+	transfer_used: ({ amount, orderRef }) =>
+		`Cet identifiant est déjà noté sur un remboursement de ${money(amount)}${orderRef ? ` pour ${orderRef}` : ''}. Vérifiez-le.`,
+	transfer_changed: ({ transferId }) => `Quelqu’un vient de remplacer cet identifiant par ${transferId}.`,
+	refund_not_sent_by_hand: 'Seul l’identifiant d’un remboursement noté à la main peut être corrigé.',
+	category_name_used: ({ name }) => `Une catégorie s’appelle déjà « ${name} ».`,
 	category_in_use: 'Cette catégorie contient encore des produits. Déplacez-les d’abord.',
 	image_unreadable: 'Ce fichier n’est pas une image JPEG, PNG, WebP ou AVIF lisible de 110 mégapixels au plus.',
 	date_range: 'Donnez deux dates au format AAAA-MM-JJ, la première pas après la seconde.',

@@ -35,6 +35,7 @@ export default {
 		'Payment late',
 		`${money(amount)} is late on ${order}. Pay it when you can: there is no fee.`,
 	],
+	chat: () => ['Message from the shop', 'We have written to you. Open Chat to read it.'],
 	offer: ({ title }) => ['New offer', title],
 }
 

@@ -38,6 +38,7 @@ export default {
 		'Paiement en retard',
 		`${money(amount)} sont en retard sur ${order}. Payez dès que possible : il n’y a pas de frais.`,
 	],
+	chat: () => ['Message de la boutique', 'Nous vous avons écrit. Ouvrez le chat pour le lire.'],
 	offer: ({ title }) => ['Nouvelle offre', title],
 }
 
