@@ -32,6 +32,15 @@ export const formatPhone = (phone) => COUNTRY_CODE + nationalNumber(phone).repla
 /** Whether a parsed number can be a wallet of that operator. */
 export const fitsOperator = (phone, operator) => nationalNumber(phone).startsWith(OPERATORS[operator].prefix)
 
+const MOBILE_PREFIXES = ['01', '05', '07']
+
+/** Like `parsePhone`, for a number that must be able to receive an SMS. */
+export const parseMobile = (input) => {
+	const parsed = parsePhone(input)
+	if (parsed.problem) return parsed
+	return MOBILE_PREFIXES.includes(nationalNumber(parsed.value).slice(0, 2)) ? parsed : refused('phone_not_mobile')
+}
+
 /** Like `parsePhone`, with the operator's prefix check. */
 export const parseWallet = (input, operator) => {
 	const parsed = parsePhone(input)
