@@ -90,7 +90,7 @@ const resourceRoutes = (
 	app.patch(
 		`${path}/:id`,
 		routeSchema(`Edit: ${name}`, replySchema, { body: schemas.change, headers: idempotentHeaders }),
-		changing('change', (tx, { params, body }) => change(tx, params.id, body), { readAgain: read }),
+		changing('change', (tx, { params, body }) => change(tx, params.id, body), { readAgain: read, before: find }),
 	)
 	if (!remove) return
 	app.delete(

@@ -71,7 +71,37 @@ test('a refund is taken over by naming who has it, even a disabled account, and 
 })
 
 test('a refund that nobody took can be recorded, and one that the shop is sending cannot be taken', async () => {
-	assert.equal((await ok(depot('sent', await queuedRefund(), TRANSFER))).status, 'sent')
+	assert.equal((await ok(depot('sent', await queuedRefund(), { transferId: 'MP2701.A2' }))).status, 'sent')
 	await refused(depot('take', await owedRefund()), 409, 'refund_not_queued')
 	await refused(depot('take', { id: 'none' }), 404, 'not_found')
+})
+
+test('one transfer id on two refunds is refused, even at once, unless staff say that it paid both', async () => {
+	const refunds = [await queuedRefund(), await queuedRefund()]
+	const replies = await Promise.all([
+		caisse('sent', refunds[0], { transferId: 'MP2701.B1' }),
+		depot('sent', refunds[1], { transferId: 'mp 2701.b1' }),
+	])
+	const second = replies.findIndex(({ status }) => status !== 200)
+	const { message } = await refused(replies[second], 409, 'transfer_used')
+	assert.match(message, /100,000\sFCFA for CMD-/)
+	await ok(depot('sent', refunds[second], { transferId: 'MP2701.B1', isShared: true }))
+})
+
+test('a mistyped transfer id is corrected in the list and the ledger’s file, and the log keeps the old one', async () => {
+	const refund = await queuedRefund()
+	const other = await queuedRefund()
+	const correction = { from: 'MP2701.WRONG', transferId: 'MP2701.C1' }
+	await refused(depot('correct', refund, correction), 409, 'refund_not_sent_by_hand')
+	await ok(caisse('sent', refund, { transferId: 'MP2701.WRONG' }))
+	await ok(caisse('sent', other, { transferId: 'MP2701.C2' }))
+	await refused(depot('correct', refund, { ...correction, transferId: 'MP2701.C2' }), 409, 'transfer_used')
+	for (let tries = 0; tries < 2; tries++) await ok(depot('correct', refund, correction))
+	await refused(caisse('correct', refund, { ...correction, transferId: 'MP2701.C3' }), 409, 'transfer_changed')
+
+	const sent = (await staff.get('/staff/refunds?scope=sent')).items.find(({ id }) => id === refund.id)
+	assert.equal(sent.transferId, 'MP2701.C1')
+	const csv = await staff.get('/staff/ledger.csv?from=2027-01-01&to=2027-12-31')
+	assert.deepEqual([csv.includes('MP2701.C1'), csv.includes('WRONG')], [true, false])
+	assert.deepEqual((await staff.get('/staff/audit-log')).items[0].details, correction)
 })

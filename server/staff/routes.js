@@ -9,8 +9,8 @@ import { chatRoutes } from './chatRoutes.js'
 import { logRoutes } from './logRoutes.js'
 import { moneyRoutes } from './moneyRoutes.js'
 import { orderRoutes } from './orderRoutes.js'
-import { countWaitingWork, waitingWorkReplySchema } from './waitingWork.js'
 import { settingsRoutes } from './settingsRoutes.js'
+import { waitingWorkRoutes } from './waitingWork.js'
 
 const credentialsSchema = Joi.object({
 	username: textField(64).lowercase().required(),
@@ -30,7 +30,15 @@ const guardedRoutes = async (app, { shop }) => {
 		signOutStaff(shop, tokenOf(request)),
 	)
 
-	for (const routes of [catalogRoutes, orderRoutes, moneyRoutes, chatRoutes, logRoutes, settingsRoutes])
+	for (const routes of [
+		catalogRoutes,
+		orderRoutes,
+		moneyRoutes,
+		chatRoutes,
+		logRoutes,
+		settingsRoutes,
+		waitingWorkRoutes,
+	])
 		app.register(routes, { shop })
 }
 

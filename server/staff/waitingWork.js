@@ -1,6 +1,6 @@
 import { sql } from 'kysely'
 import { after } from '#rules'
-import { integer, record } from '../http/schemas.js'
+import { integer, record, routeSchema } from '../http/schemas.js'
 import { ASKING_TIME } from '../payments/checkTimes.js'
 
 // The console asks every few seconds, and shows "99+" for more.
@@ -8,7 +8,7 @@ const MAX_COUNT = 100
 // `conversations.seq` starts here for the unanswered ones, and has an index.
 const FIRST_UNANSWERED_SEQ = 1_000_000_000_000_000
 
-export const waitingWorkReplySchema = record({
+const waitingWorkReplySchema = record({
 	orders: integer,
 	chats: integer,
 	refunds: integer,
@@ -18,8 +18,7 @@ export const waitingWorkReplySchema = record({
 
 const count = (rows) => sql`(select count(*)::int from (select from ${rows} limit ${sql.lit(MAX_COUNT)}) as waiting)`
 
-/** How many orders to prepare, unanswered chats, refunds to send, unresolved payments and held sums wait for staff. */
-export const countWaitingWork = ({ db, clock }) => {
+const countWaitingWork = ({ db, clock }) => {
 	const unresolvedBefore = after(clock.now(), -ASKING_TIME)
 	return db
 		.selectNoFrom([
@@ -30,4 +29,11 @@ export const countWaitingWork = ({ db, clock }) => {
 			count(sql`holds where status = 'held'`).as('holds'),
 		])
 		.executeTakeFirst()
+}
+
+/** The menu's counts: orders to prepare, unanswered chats, refunds to send, unresolved payments and held money. */
+export const waitingWorkRoutes = async (app, { shop }) => {
+	app.get('/waiting', routeSchema('How much work waits for staff', waitingWorkReplySchema), () =>
+		countWaitingWork(shop),
+	)
 }
