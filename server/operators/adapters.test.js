@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { describe, test } from 'node:test'
 import { inspect } from 'node:util'
-import { HOUR } from '#rules'
-import { OutcomeUnknown } from './errors.js'
+import { HOUR, MINUTE, SECOND } from '#rules'
+import { NotSent, OutcomeUnknown } from './errors.js'
 import { benchAdapter, walletOf } from './testing/adapterBench.js'
 
 const hasNoWallet = (value, operator) => !inspect(value, { depth: 9 }).includes(walletOf(operator).slice(-8))
@@ -43,9 +43,43 @@ for (const operator of ['wave', 'mtn', 'orange'])
 		})
 
 		test('an operator that hangs is given up on', async (t) => {
-			const { mock, newPayment, start } = await benchAdapter(t, operator, { common: { timeout: 50 } })
-			mock.faultFor = () => 'hang'
-			await assert.rejects(start(newPayment()), /did not answer within 50 ms/)
+			const deadline = new AbortController()
+			const { mock, newPayment, start } = await benchAdapter(t, operator, {
+				common: { startTimer: () => deadline.signal },
+			})
+			mock.failNext('hang', 'start')
+			mock.onHang = () => deadline.abort()
+			await assert.rejects(start(newPayment()), /^OutcomeUnknown: \w+ did not answer within 10000 ms/)
+		})
+
+		test('a call that cannot connect is known not to have been sent', async (t) => {
+			const { mock, newPayment, start } = await benchAdapter(t, operator)
+			mock.stop()
+			await assert.rejects(start(newPayment()), /^NotSent: .*No connection to \w+ ECONNREFUSED$/)
+		})
+
+		test('400 starts are open at once, as at 50 a second that take 8 seconds each, and one over the limit is not sent', async (t) => {
+			const { mock, newPayment, start } = await benchAdapter(t, operator, {
+				common: { maxOpenCalls: 400, startTimer: () => new AbortController().signal },
+			})
+			const waiting = []
+			const allOpen = new Promise((resolve) => {
+				mock.onStart = () => new Promise((answer) => waiting.push(answer) === 400 && resolve())
+			})
+			const starts = Array.from({ length: 400 }, () => start(newPayment()))
+			await allOpen
+			await assert.rejects(start(newPayment()), NotSent)
+			waiting.forEach((answer) => answer())
+			assert.ok((await Promise.all(starts)).every(({ status }) => status === 'pending'))
+			assert.equal(mock.counts.start, 400)
+		})
+
+		test('a 429 passes on the pause that the operator asks for', async (t) => {
+			const { mock, newPayment, start, started, status } = await benchAdapter(t, operator)
+			const { payment } = await started()
+			mock.faultFor = () => [429, '', { 'retry-after': '7' }]
+			await assert.rejects(status(payment), { name: 'RateLimited', retryAfter: 7 * SECOND })
+			assert.equal((await start(newPayment())).retryAfter, 7 * SECOND)
 		})
 
 		test('an oversized reply is cut off', async (t) => {
@@ -99,14 +133,30 @@ for (const operator of ['mtn', 'orange'])
 			assert.equal(mock.counts.start, 2)
 		})
 
-		test('without a token a start fails, a status is unknown, and the next call tries again', async (t) => {
+		test('without a token no call is sent, and after an outage the next call tries again', async (t) => {
 			const { mock, newPayment, start, started, status, wait } = await benchAdapter(t, operator)
 			mock.failNext('error', 'token')
-			assert.match((await start(newPayment())).note, /^No access token: \w+ answered 503$/)
+			await assert.rejects(start(newPayment()), /^NotSent: No access token: \w+ answered 503$/)
 			assert.equal(mock.counts.start, 0)
 			const { payment } = await started()
 			wait(HOUR)
 			mock.failNext([404, { code: 'RESOURCE_NOT_FOUND' }], 'token')
-			await assert.rejects(status(payment), OutcomeUnknown)
+			await assert.rejects(status(payment), NotSent)
 		})
+
+		for (const route of ['token', 'start'])
+			test(`keys refused at the ${route} call are tried less and less often, until they work again`, async (t) => {
+				const { mock, newPayment, start, wait } = await benchAdapter(t, operator)
+				mock.faultFor = ({ name }) => name === route && [401, { error: 'invalid_client' }]
+				let lastError
+				for (let second = 0; second < 600; second += 1) {
+					await start(newPayment()).catch((error) => (lastError = error))
+					wait(SECOND)
+				}
+				assert.ok(mock.counts.token <= 16, `${mock.counts.token} token calls`)
+				assert.match(String(lastError), /^NotSent: No access token: \w+ answered 401 invalid_client$/)
+				mock.faultFor = () => undefined
+				wait(5 * MINUTE)
+				assert.equal((await start(newPayment())).status, 'pending')
+			})
 	})

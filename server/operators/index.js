@@ -1,10 +1,12 @@
 import { createMtn, MTN_REFUND_SETTINGS, MTN_SETTINGS } from './mtn.js'
 import { createOrange, MAX_PUBLIC_URL_LENGTH, ORANGE_SETTINGS } from './orange.js'
+import { realTimer } from './pacing.js'
 import { readSettings } from './settings.js'
 import { createWave, WAVE_SETTINGS } from './wave.js'
 
 const readMtn = (env) => {
-	const [payments, refunds] = [readSettings(env, MTN_SETTINGS), readSettings(env, MTN_REFUND_SETTINGS)]
+	const payments = readSettings(env, MTN_SETTINGS)
+	const refunds = readSettings(env, MTN_REFUND_SETTINGS)
 	const problems = [...payments.problems, ...refunds.problems]
 	if (refunds.settings && !payments.settings && problems.length === 0)
 		problems.push('The MTN_REFUND_ keys also need MTN_SUBSCRIPTION_KEY, MTN_API_USER and MTN_API_KEY.')
@@ -24,6 +26,11 @@ const ADAPTERS = {
 	wave: { read: (env) => readSettings(env, WAVE_SETTINGS), create: createWave },
 }
 
+const withPace = (create, settings) => ({
+	...create(settings),
+	pace: { callsPerSecond: settings.callsPerSecond, timer: settings.timer ?? realTimer },
+})
+
 /**
  * The operators that the environment configures, and what is wrong with any that it half configures. `common` holds
  * `publicUrl`, and may set `timeout`.
@@ -36,7 +43,9 @@ export const configureOperators = (env, common) => {
 	}))
 	const ready = found.filter(({ settings, problems }) => settings && problems.length === 0)
 	return {
-		operators: Object.fromEntries(ready.map(({ id, create, settings }) => [id, create({ ...settings, ...common })])),
+		operators: Object.fromEntries(
+			ready.map(({ id, create, settings }) => [id, withPace(create, { ...settings, ...common })]),
+		),
 		problems: found.flatMap(({ problems }) => problems),
 	}
 }

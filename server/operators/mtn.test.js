@@ -22,6 +22,8 @@ test("MTN's reasons, as text or as an object, become the buyer's", async (t) => 
 	const cases = [
 		['NOT_ENOUGH_FUNDS', 'failed', 'insufficient_funds'],
 		[{ code: 'APPROVAL_REJECTED', message: 'Rejected' }, 'failed', 'declined'],
+		['PAYMENT_NOT_APPROVED', 'failed', 'declined'],
+		['TRANSACTION_CANCELED', 'failed', 'declined'],
 		['PAYER_NOT_FOUND', 'failed', 'wallet_not_found'],
 		['PAYER_LIMIT_REACHED', 'failed', 'limit_reached'],
 		['COULD_NOT_PERFORM_TRANSACTION', 'expired', 'timed_out'],
@@ -40,7 +42,7 @@ test("a callback's body is never believed", async (t) => {
 	assert.equal((await read({ ...callback, body: callback.body.replace('PENDING', 'SUCCESSFUL') })).status, 'pending')
 })
 
-test('a callback to an address that the shop never gave out costs no call to MTN', async (t) => {
+test('a callback to a URL that the shop never gave out costs no call to MTN', async (t) => {
 	const { mock, paid, read } = await bench(t)
 	const { payment, charge } = await paid()
 	const callback = mock.callbackOf(charge)
@@ -92,15 +94,45 @@ test('a partial refund is paid once through lost replies and tries at once', asy
 
 test('a refund is refused when MTN fails it or turns down the first try, and unknown otherwise', async (t) => {
 	const { mock, paid, refundOf } = await bench(t)
-	const [failing, other] = [await paid(), await paid()]
+	const failing = await paid()
+	const other = await paid()
 	failing.charge.refusesRefunds = true
-	assert.equal((await refundOf(failing.payment)()).status, 'refused')
+	const note = 'MTN failed the refund NOT_ENOUGH_FUNDS'
+	assert.deepEqual(await refundOf(failing.payment)(), { status: 'refused', reason: 'shop_balance', note })
 	mock.faultFor = ({ name }) => name === 'refund' && [403]
 	assert.equal((await refundOf(other.payment)()).status, 'refused')
 	const refund = refundOf(other.payment)
 	mock.failNext('drop', 'refund')
 	await assert.rejects(refund(), OutcomeUnknown)
 	await assert.rejects(refund(), /403/)
+})
+
+test('the four refusals that come as HTTP 500 fail a start and refuse a refund, and no other 500 does', async (t) => {
+	const { mock, newPayment, start, paid, refundOf } = await bench(t)
+	const { payment } = await paid()
+	const answer500 = (code) => (mock.faultFor = ({ name }) => name !== 'token' && [500, { code }])
+	for (const code of [
+		'NOT_ALLOWED',
+		'NOT_ALLOWED_TARGET_ENVIRONMENT',
+		'INVALID_CALLBACK_URL_HOST',
+		'INVALID_CURRENCY',
+	]) {
+		answer500(code)
+		const note = `MTN answered 500 ${code}`
+		const { reference, ...report } = await start(newPayment())
+		assert.deepEqual(report, { status: 'failed', reason: 'operator_unavailable', note })
+		assert.deepEqual(await refundOf(payment)(), { status: 'refused', reason: 'not_allowed', note })
+	}
+	answer500('INTERNAL_PROCESSING_ERROR')
+	await assert.rejects(start(newPayment()), OutcomeUnknown)
+	await assert.rejects(refundOf(payment)(), OutcomeUnknown)
+})
+
+test('a refund that fails with INTERNAL_PROCESSING_ERROR may have gone', async (t) => {
+	const { paid, refundOf } = await bench(t)
+	const { payment, charge } = await paid()
+	charge.refundError = 'INTERNAL_PROCESSING_ERROR'
+	assert.equal((await refundOf(payment)()).status, 'unconfirmed')
 })
 
 test('refunds need the Disbursements keys, and partial ones can be turned off', async (t) => {

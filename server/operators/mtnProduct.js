@@ -28,9 +28,9 @@ export const createProduct = (http, { product, resource, subscriptionKey, apiUse
 	})
 
 	return {
-		create: (context, { id, amount }, { note, callbackUrl, ...fields }) =>
+		create: ({ id, amount }, { now, note, callbackUrl, ...fields }) =>
 			send({
-				...context,
+				now,
 				method: 'POST',
 				path,
 				headers: {
@@ -50,8 +50,8 @@ export const createProduct = (http, { product, resource, subscriptionKey, apiUse
 			}),
 
 		/** The transaction, or null when MTN knows none. A bare 404 may come from its gateway, and proves nothing. */
-		async find(context, id) {
-			const reply = await send({ ...context, path: `${path}/${id}`, headers })
+		async find(id, now) {
+			const reply = await send({ now, path: `${path}/${id}`, headers })
 			if (reply.status === 404 && reply.body?.code === 'RESOURCE_NOT_FOUND') return null
 			return readReply(reply, transactionSchema)
 		},

@@ -1,11 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto'
 import Joi from 'joi'
-import { after, APPROVAL_TIME, MINUTE } from '#rules'
+import { after, APPROVAL_TIME, MINUTE, OPERATORS } from '#rules'
 import { ForgedCallback, OutcomeUnknown } from './errors.js'
-import { basicAuthorization, createHttp, jsonIn } from './http.js'
-import { callbackUrlOf, isReference, returnUrlOf } from './references.js'
+import { basicAuthorization, createHttp, parseJson } from './http.js'
+import { callsPerSecondField } from './pacing.js'
+import { buildCallbackUrl, isReference, buildReturnUrl } from './references.js'
 import { isRefusal, readReply, refusedStart, REPLY_FIELDS, unexpected } from './replies.js'
-import { digestOf, isSameSecret } from './secrets.js'
+import { sha256, isSameSecret } from './secrets.js'
 import { addressField, keyField } from './settings.js'
 import { withTokens } from './tokens.js'
 
@@ -20,12 +21,13 @@ export const ORANGE_SETTINGS = {
 	merchantKey: ['ORANGE_MERCHANT_KEY', keyField.required()],
 	merchantName: ['ORANGE_MERCHANT_NAME', Joi.string().max(30).default('Petit a Petit')],
 	environment: ['ORANGE_ENVIRONMENT', Joi.string().valid('ci', 'dev').default('ci')],
-	pageMinutes: ['ORANGE_PAGE_MINUTES', Joi.number().integer().min(1).max(1440).default(10)],
+	pageMinutes: ['ORANGE_PAGE_MINUTES', Joi.number().integer().min(1).max(1440).default(OPERATORS.orange.pageMinutes)],
+	callsPerSecond: ['ORANGE_CALLS_PER_SECOND', callsPerSecondField.default(20)],
 	baseUrl: ['ORANGE_BASE_URL', addressField.default('https://api.orange.com')],
 }
 
-/** The longest public address whose callback addresses Orange accepts. */
-export const MAX_PUBLIC_URL_LENGTH = MAX_URL_LENGTH - callbackUrlOf('', 'orange', randomUUID()).length
+/** The longest public URL whose callback URLs Orange accepts. */
+export const MAX_PUBLIC_URL_LENGTH = MAX_URL_LENGTH - buildCallbackUrl('', 'orange', randomUUID()).length
 
 const pageSchema = Joi.object({
 	pay_token: REPLY_FIELDS.id.required(),
@@ -57,16 +59,13 @@ export const createOrange = (settings) => {
 	})
 
 	const call = (name, json, now) =>
-		http.inTime((signal) =>
-			send({
-				method: 'POST',
-				path: `/orange-money-webpay/${environment}/v1/${name}`,
-				headers: { accept: 'application/json', 'content-type': 'application/json' },
-				body: JSON.stringify(json),
-				signal,
-				now,
-			}),
-		)
+		send({
+			method: 'POST',
+			path: `/orange-money-webpay/${environment}/v1/${name}`,
+			headers: { accept: 'application/json', 'content-type': 'application/json' },
+			body: JSON.stringify(json),
+			now,
+		})
 
 	const openPage = async (payment, { language = 'fr', now }, onRefusal) => {
 		const orderId = newOrderId(payment)
@@ -75,9 +74,9 @@ export const createOrange = (settings) => {
 			currency: environment === 'dev' ? 'OUV' : 'XOF',
 			order_id: orderId,
 			amount: payment.amount,
-			return_url: returnUrlOf(publicUrl, payment),
-			cancel_url: returnUrlOf(publicUrl, payment),
-			notif_url: callbackUrlOf(publicUrl, 'orange', payment.id),
+			return_url: buildReturnUrl(publicUrl, payment),
+			cancel_url: buildReturnUrl(publicUrl, payment),
+			notif_url: buildCallbackUrl(publicUrl, 'orange', payment.id),
 			lang: language,
 			reference: merchantName,
 		}
@@ -87,20 +86,22 @@ export const createOrange = (settings) => {
 		const handle = {
 			orderId,
 			payToken: page.pay_token,
-			notifDigest: digestOf(page.notif_token),
+			notifDigest: sha256(page.notif_token),
 			openedAt: now.toJSON(),
 		}
-		return { reference: payment.id, status: 'pending', actionUrl: page.payment_url, handle }
+		const actionExpiresAt = after(now, pageMinutes * MINUTE)
+		return { reference: payment.id, status: 'pending', actionUrl: page.payment_url, actionExpiresAt, handle }
 	}
 
-	// A page whose reply was lost cannot be asked about, but nobody has its address, so nobody can pay it.
+	// A page whose reply was lost cannot be asked about, but nobody has its URL, so nobody can pay it.
 	const recover = async (payment, now) => {
-		if (now >= after(payment.createdAt, APPROVAL_TIME)) return { reference: payment.id, status: 'not_found' }
+		if (payment.closeRequested || now >= after(payment.createdAt, APPROVAL_TIME))
+			return { reference: payment.id, status: 'expired', reason: 'operator_unavailable' }
 		// The first call may yet bring back a page, so a refusal of this one fails nothing.
 		return openPage(payment, { now }, (reply) => Promise.reject(unexpected(reply)))
 	}
 
-	const outcomeOf = ({ status, txnid }, { amount, handle }, now) => {
+	const readOutcome = ({ status, txnid }, { amount, handle }, now) => {
 		// Orange states no amount: it answers only for the order, token and amount asked about together.
 		if (status === 'SUCCESS') return { status: 'success', amount, currency: 'XOF', transactionId: txnid }
 		if (status === 'FAILED') return { status: 'failed', reason: 'operator_refused' }
@@ -118,15 +119,15 @@ export const createOrange = (settings) => {
 		)
 		const transaction = readReply(reply, statusSchema)
 		if ((transaction.order_id ?? orderId) !== orderId) throw new OutcomeUnknown('Orange answered about another order')
-		return { reference: payment.id, ...outcomeOf(transaction, payment, now) }
+		return { reference: payment.id, ...readOutcome(transaction, payment, now) }
 	}
 
-	const readCallback = async ({ rawBody, segment, now, findPayment }) => {
-		const token = jsonIn(rawBody)?.notif_token
+	const readCallback = async ({ rawBody, segment, now, findPayment, paced }) => {
+		const token = parseJson(rawBody)?.notif_token
 		const payment = typeof token === 'string' && isReference(segment) ? await findPayment(segment) : null
-		if (!payment?.handle?.notifDigest || !isSameSecret(digestOf(token), payment.handle.notifDigest))
+		if (!payment?.handle?.notifDigest || !isSameSecret(sha256(token), payment.handle.notifDigest))
 			throw new ForgedCallback('The Orange notification token is not that of this payment')
-		return status(payment, { now })
+		return paced(() => status(payment, { now }))
 	}
 
 	const start = (payment, options) => openPage(payment, options, (reply) => refusedStart(payment, reply))

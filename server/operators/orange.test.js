@@ -7,9 +7,10 @@ import { benchAdapter } from './testing/adapterBench.js'
 
 const bench = (t, options) => benchAdapter(t, 'orange', options)
 
-test('after a lost reply a young payment gets a new page, and an old one is not found', async (t) => {
+test('after a lost reply a young payment gets a new page, and an old or replaced one expires', async (t) => {
 	const { mock, newPayment, start, status, wait } = await bench(t)
-	const [young, old] = [newPayment(), newPayment()]
+	const young = newPayment()
+	const old = newPayment()
 	mock.failNext('lose_reply', 'start')
 	await assert.rejects(start(young))
 	mock.failNext([429], 'start')
@@ -17,8 +18,9 @@ test('after a lost reply a young payment gets a new page, and an old one is not 
 	assert.equal((await status(young)).status, 'pending')
 	mock.approve(mock.chargeOf(young))
 	assert.equal((await status(young)).status, 'success')
+	assert.equal((await status({ ...old, closeRequested: true })).status, 'expired')
 	wait(APPROVAL_TIME)
-	assert.equal((await status(old)).status, 'not_found')
+	assert.equal((await status(old)).status, 'expired')
 	assert.equal(mock.charges.size, 2)
 })
 
@@ -35,7 +37,8 @@ test('an untouched page expires a minute after its life, but one that Orange is 
 
 test("a notification needs that payment's token, and even then its status is not believed", async (t) => {
 	const { mock, started, read } = await bench(t)
-	const [mine, other] = [await started(), await started()]
+	const mine = await started()
+	const other = await started()
 	const callback = mock.callbackOf(mine.charge)
 	for (const body of ['', 'null', '{"notif_token":{}}', mock.callbackOf(other.charge).body])
 		await assert.rejects(read({ ...callback, body }), ForgedCallback)
@@ -43,6 +46,13 @@ test("a notification needs that payment's token, and even then its status is not
 	assert.equal(mock.counts.status, 0)
 	assert.equal((await read({ ...callback, body: callback.body.replace('INITIATED', 'SUCCESS') })).status, 'pending')
 	assert.ok(!JSON.stringify(mine.payment.handle).includes(mine.charge.notifToken))
+})
+
+test('a numeric error code reaches the log, unless it is long enough to be a wallet number', async (t) => {
+	const { mock, newPayment, start } = await bench(t, { env: { ORANGE_MERCHANT_KEY: 'wrong' } })
+	assert.equal((await start(newPayment())).note, 'Orange answered 403 50')
+	mock.failNext([403, { code: 712345678 }], 'start')
+	assert.equal((await start(newPayment())).note, 'Orange answered 403')
 })
 
 test('a failed payment is reported', async (t) => {
@@ -53,7 +63,7 @@ test('a failed payment is reported', async (t) => {
 	assert.deepEqual(await read(mock.callbackOf(charge)), expected)
 })
 
-test('the longest public address allowed fits, in the sandbox too', async (t) => {
+test('the longest public URL allowed fits, in the sandbox too', async (t) => {
 	const { paid, status } = await bench(t, {
 		common: { publicUrl: 'https://shop.invalid/'.padEnd(MAX_PUBLIC_URL_LENGTH, 'x') },
 		env: { ORANGE_ENVIRONMENT: 'dev' },

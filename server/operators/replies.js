@@ -1,5 +1,6 @@
 import Joi from 'joi'
-import { OutcomeUnknown } from './errors.js'
+import { SECOND } from '#rules'
+import { OutcomeUnknown, RateLimited } from './errors.js'
 import { loggableCode } from './http.js'
 import { addressField } from './settings.js'
 
@@ -15,12 +16,17 @@ export const REPLY_FIELDS = {
 	page: addressField,
 }
 
-/** A reply in words that are safe to log. */
-export const describeReply = ({ service, status, body, note }) =>
-	note ?? `${service} answered ${status} ${loggableCode(body?.code)}`.trim()
+/** A reply as text that is safe to log. A token call names its error in `error`, and the others in `code`. */
+export const describeReply = ({ service, status, body }) =>
+	`${service} answered ${status} ${loggableCode(body?.code ?? body?.error)}`.trim()
+
+const readRetryAfter = ({ headers }) => (Number(headers['retry-after']) || 0) * SECOND
 
 /** The error for a reply that settles nothing. */
-export const unexpected = (reply) => new OutcomeUnknown(describeReply(reply))
+export const unexpected = (reply) =>
+	reply.status === 429
+		? new RateLimited(describeReply(reply), readRetryAfter(reply))
+		: new OutcomeUnknown(describeReply(reply))
 
 /** Whether the operator turned the request down without acting on it. */
 export const isRefusal = (reply) => REFUSALS.includes(reply.status)
@@ -49,5 +55,13 @@ export const refusedStart = (payment, reply, reason) => ({
 	reference: payment.id,
 	status: 'failed',
 	reason: reason ?? ([400, 422].includes(reply.status) ? 'operator_refused' : 'operator_unavailable'),
+	note: describeReply(reply),
+	...(reply.status === 429 && { retryAfter: readRetryAfter(reply) }),
+})
+
+/** The outcome of a refund call that the operator turned down. `reason` and `note` tell staff why. */
+export const refusedRefund = (reply, reason) => ({
+	status: 'refused',
+	reason: reason ?? (reply.status === 403 ? 'not_allowed' : 'other'),
 	note: describeReply(reply),
 })

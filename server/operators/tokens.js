@@ -1,6 +1,10 @@
 import Joi from 'joi'
 import { MINUTE, SECOND } from '#rules'
-import { readReply } from './replies.js'
+import { NotSent } from './errors.js'
+import { describeReply, isRefusal, readReply } from './replies.js'
+
+const FIRST_PAUSE = 5 * SECOND
+const LONGEST_PAUSE = 5 * MINUTE
 
 const tokenSchema = Joi.object({
 	access_token: Joi.string().required(),
@@ -9,36 +13,54 @@ const tokenSchema = Joi.object({
 
 /**
  * Sends calls with a bearer token that `tokenRequest` fetches. Callers share one fetch, and a 401 gets one retry with
- * a new token. Without a token the call never leaves, which is reported as a 401: the operator has done nothing.
+ * a new token. When the keys are refused, no token is asked for during a pause that doubles each time: an operator
+ * may revoke a key that keeps failing.
  */
 export const withTokens = (http, tokenRequest) => {
-	let held = null
+	let current = null
 	let fetching = null
+	let pause = null
+
+	const startPause = (reply, now) => {
+		if (pause && now < pause.until) return
+		const length = pause ? Math.min(2 * pause.length, LONGEST_PAUSE) : FIRST_PAUSE
+		pause = { length, until: now.getTime() + length, reason: describeReply(reply) }
+	}
 
 	const fetchToken = async (now) => {
 		try {
-			const reply = await http.inTime((signal) => http.send({ ...tokenRequest, method: 'POST', signal }))
+			const reply = await http.send({ ...tokenRequest, method: 'POST' })
+			if (isRefusal(reply)) startPause(reply, now)
 			const { access_token: token, expires_in: seconds } = readReply(reply, tokenSchema)
 			const life = seconds * SECOND
-			held = { token, renewAt: now.getTime() + life - Math.min(MINUTE, life / 2) }
-			return held
+			current = { token, renewAt: now.getTime() + life - Math.min(MINUTE, life / 2) }
+			return token
 		} catch (error) {
-			return { refusal: { status: 401, note: `No access token: ${error.message}` } }
+			throw new NotSent(`No access token: ${error.message}`)
 		} finally {
 			fetching = null
 		}
 	}
 
+	const getToken = (now) => {
+		if (current && now < current.renewAt) return current.token
+		if (pause && now < pause.until) throw new NotSent(`No access token: ${pause.reason}`)
+		return (fetching ??= fetchToken(now))
+	}
+
 	const sendOnce = async ({ now, headers, ...request }) => {
-		const grant = held && now.getTime() < held.renewAt ? held : await (fetching ??= fetchToken(now))
-		if (grant.refusal) return grant.refusal
-		const reply = await http.send({ ...request, headers: { ...headers, authorization: `Bearer ${grant.token}` } })
-		if (reply.status === 401 && held === grant) held = null
+		const token = await getToken(now)
+		const reply = await http.send({ ...request, headers: { ...headers, authorization: `Bearer ${token}` } })
+		if (reply.status !== 401) pause = null
+		else if (current?.token === token) current = null
 		return reply
 	}
 
 	return async (request) => {
-		const reply = await sendOnce(request)
-		return reply.status === 401 && !reply.note ? sendOnce(request) : reply
+		const first = await sendOnce(request)
+		if (first.status !== 401) return first
+		const second = await sendOnce(request)
+		if (second.status === 401) startPause(second, request.now)
+		return second
 	}
 }

@@ -1,11 +1,13 @@
 import Joi from 'joi'
+import { canOperatorRefund } from '#rules'
 import { ForgedCallback } from './errors.js'
-import { createHttp, jsonIn } from './http.js'
-import { isReference, returnUrlOf } from './references.js'
-import { describeReply, isAccepted, isLastingRefusal, isRefusal } from './replies.js'
-import { readFields, readReply, refusedStart, unexpected } from './replies.js'
+import { createHttp, parseJson } from './http.js'
+import { callsPerSecondField } from './pacing.js'
+import { buildReturnUrl, isReference } from './references.js'
+import { isAccepted, isLastingRefusal, isRefusal, readFields, readReply } from './replies.js'
+import { refusedRefund, refusedStart, unexpected } from './replies.js'
 import { addressField, keyField } from './settings.js'
-import { isOpenAfterFailure, isPaid, reportOf, searchSchema, sessionSchema } from './waveSession.js'
+import { eventDataSchema, isOpenAfterFailure, isPaid, searchSchema, sessionSchema, toReport } from './waveSession.js'
 import { isSignedBody, signBody } from './waveSignature.js'
 
 const SESSIONS = '/v1/checkout/sessions'
@@ -18,103 +20,113 @@ export const WAVE_SETTINGS = {
 	signingSecret: ['WAVE_SIGNING_SECRET', keyField],
 	separator: ['WAVE_SIGNATURE_SEPARATOR', Joi.string().valid('.').default('')],
 	refundsRepeatSafely: ['WAVE_REFUND_IS_IDEMPOTENT', Joi.boolean().default(false)],
+	callsPerSecond: ['WAVE_CALLS_PER_SECOND', callsPerSecondField.default(50)],
 	baseUrl: ['WAVE_BASE_URL', addressField.default('https://api.wave.com')],
 }
 
-const pathOf = (sessionId) => `${SESSIONS}/${encodeURIComponent(sessionId)}`
+const sessionPath = (sessionId) => `${SESSIONS}/${encodeURIComponent(sessionId)}`
 
 /** Wave Checkout. The payer approves on Wave's page, and Wave signs its callbacks. */
 export const createWave = (settings) => {
 	const { apiKey, webhookSecret, signingSecret, separator, refundsRepeatSafely, publicUrl } = settings
 	const http = createHttp('Wave', settings)
 
-	const call = ({ signal, now }, method, path, json) => {
+	const call = (now, method, path, json) => {
 		const body = json && JSON.stringify(json)
 		const headers = {
 			authorization: `Bearer ${apiKey}`,
 			'content-type': body && 'application/json',
 			'wave-signature': signingSecret && signBody({ secret: signingSecret, separator }, body ?? '', now),
 		}
-		return http.send({ method, path, headers, body, signal })
+		return http.send({ method, path, headers, body })
 	}
 
-	const readSession = async (context, id) => readReply(await call(context, 'GET', pathOf(id)), sessionSchema)
+	const readSession = async (id, now) => readReply(await call(now, 'GET', sessionPath(id)), sessionSchema)
 
 	// Creating a session takes no idempotency key, so after a lost reply it is looked up, never created again.
-	const findSession = async (context, payment) => {
-		if (payment.handle) return readSession(context, payment.handle.sessionId)
-		const reply = await call(context, 'GET', `${SESSIONS}/search?client_reference=${payment.id}`)
+	const findSession = async (payment, now) => {
+		if (payment.handle) return readSession(payment.handle.sessionId, now)
+		const reply = await call(now, 'GET', `${SESSIONS}/search?client_reference=${payment.id}`)
 		const sessions = readReply(reply, searchSchema).result.filter((found) => found.client_reference === payment.id)
 		return sessions.find(isPaid) ?? sessions[0]
 	}
 
-	const sessionIdOf = async (context, payment) => payment.handle?.sessionId ?? (await findSession(context, payment))?.id
+	const findSessionId = async (payment, now) => payment.handle?.sessionId ?? (await findSession(payment, now))?.id
 
-	const expire = async (context, id) => {
-		const reply = await call(context, 'POST', `${pathOf(id)}/expire`)
+	const expire = async (id, now) => {
+		const reply = await call(now, 'POST', `${sessionPath(id)}/expire`)
 		if (!isAccepted(reply) && reply.status !== 409) throw unexpected(reply)
 	}
 
-	const status = async (context, payment) => {
-		const session = await findSession(context, payment)
-		if (!session) return { reference: payment.id, status: 'not_found' }
-		if (!isOpenAfterFailure(session)) return reportOf(session, payment.id)
-		// The buyer hears of a failure only once the session can no longer be paid. It may be paid meanwhile.
-		await expire(context, session.id)
-		const closed = await readSession(context, session.id)
-		return reportOf({ last_payment_error: session.last_payment_error, ...closed }, payment.id)
+	// The buyer hears of a failure only once the session can no longer be paid. It may be paid meanwhile.
+	const closeIfFailed = async (session, now) => {
+		if (!isOpenAfterFailure(session)) return session
+		await expire(session.id, now)
+		return { last_payment_error: session.last_payment_error, ...(await readSession(session.id, now)) }
 	}
 
-	const start = async (context, payment, walletNumber) => {
-		const reply = await call(context, 'POST', SESSIONS, {
+	const start = async (payment, { walletNumber, now }) => {
+		const reply = await call(now, 'POST', SESSIONS, {
 			amount: String(payment.amount),
 			currency: 'XOF',
 			client_reference: payment.id,
 			restrict_payer_mobile: walletNumber,
-			success_url: returnUrlOf(publicUrl, payment),
-			error_url: returnUrlOf(publicUrl, payment),
+			success_url: buildReturnUrl(publicUrl, payment),
+			error_url: buildReturnUrl(publicUrl, payment),
 		})
-		return isRefusal(reply) ? refusedStart(payment, reply) : reportOf(readReply(reply, sessionSchema), payment.id)
+		return isRefusal(reply) ? refusedStart(payment, reply) : toReport(readReply(reply, sessionSchema), payment.id)
 	}
 
-	const close = async (context, payment) => {
-		const id = await sessionIdOf(context, payment)
-		if (id) await expire(context, id)
+	const status = async (payment, { now }) => {
+		const session = await findSession(payment, now)
+		if (!session) return { reference: payment.id, status: 'not_found' }
+		return toReport(await closeIfFailed(session, now), payment.id)
 	}
 
-	// A session is refunded whole, so at most once. A refusal of a repeat may only mean that an earlier try worked.
-	const refund = async (context, { attempt }, payment) => {
-		const id = await sessionIdOf(context, payment)
-		if (!id) return { status: 'refused', note: 'Wave has no session with this reference' }
-		const reply = await call(context, 'POST', `${pathOf(id)}/refund`)
+	const close = async (payment, { now }) => {
+		const id = await findSessionId(payment, now)
+		if (id) await expire(id, now)
+	}
+
+	// A session is refunded whole, so at most once. If a repeat is refused, an earlier attempt may have worked.
+	const refund = async ({ attempt }, payment, { now }) => {
+		const id = await findSessionId(payment, now)
+		if (!id) return { status: 'refused', reason: 'other', note: 'Wave has no session with this reference' }
+		const reply = await call(now, 'POST', `${sessionPath(id)}/refund`)
 		// Nothing can be read back to confirm a refund, so a 200 that holds some gateway's page must not pass for one.
 		if (isAccepted(reply) && (reply.isEmpty || reply.body)) return { status: 'sent', transferId: id }
 		const neverRefunded = attempt === 1 || (refundsRepeatSafely && reply.body?.code === 'checkout-refund-failed')
-		if (isLastingRefusal(reply) && neverRefunded) return { status: 'refused', note: describeReply(reply) }
+		if (isLastingRefusal(reply) && neverRefunded) return refusedRefund(reply)
 		throw unexpected(reply)
 	}
 
-	const inTime = (now, work, ...details) => http.inTime((signal) => work({ signal, now }, ...details))
-
-	const readCallback = async ({ headers, rawBody, now, findPayment }) => {
-		if (!isSignedBody({ secret: webhookSecret, separator }, headers['wave-signature'], rawBody, now))
-			throw new ForgedCallback('The Wave signature is wrong or too old')
-		const event = jsonIn(rawBody)
-		if (event && !EVENTS.includes(event.type)) return null
-		const session = readFields('Wave', sessionSchema, event?.data)
+	const reportSession = async (session, { now, findPayment }) => {
 		const payment = isReference(session.client_reference) ? await findPayment(session.client_reference) : null
 		const isOurs = Boolean(payment) && (payment.handle?.sessionId ?? session.id) === session.id
+		if (isOurs) return toReport(await closeIfFailed(session, now), payment.id)
 		// Another system's references may repeat or name a payer, so its money goes by the session's id.
-		if (isPaid(session)) return reportOf(session, isOurs ? payment.id : session.id)
-		return isOurs ? inTime(now, status, { ...payment, handle: { sessionId: session.id } }) : null
+		return isPaid(session) ? toReport(session, session.id) : null
 	}
 
-	return {
-		start: (payment, { walletNumber, now }) => inTime(now, start, payment, walletNumber),
-		status: (payment, { now }) => inTime(now, status, payment),
-		close: (payment, { now }) => inTime(now, close, payment),
-		refund: (owed, payment, { now }) => inTime(now, refund, owed, payment),
-		canRefund: (amount, paidAmount) => amount === paidAmount,
-		readCallback,
+	const fetchAndReportSession = async (id, context) => {
+		const reply = await call(context.now, 'GET', sessionPath(id))
+		// The portal's test event names no real session. Wave would repeat it for three days unless it is acknowledged.
+		if (reply.body?.code === 'checkout-session-not-found') return null
+		return reportSession(readReply(reply, sessionSchema), context)
 	}
+
+	const readCallback = async ({ headers, rawBody, paced, ...context }) => {
+		if (!isSignedBody({ secret: webhookSecret, separator }, headers['wave-signature'], rawBody, context.now))
+			throw new ForgedCallback('The Wave signature is wrong or too old')
+		const event = parseJson(rawBody)
+		if (event && !EVENTS.includes(event.type)) return null
+		const { id } = readFields('Wave', eventDataSchema, event?.data)
+		const { value: session, error } = sessionSchema.validate(event.data, { stripUnknown: true })
+		if (!error && isPaid(session)) return reportSession(session, context)
+		return paced(() => fetchAndReportSession(id, context))
+	}
+
+	const canRefund = (amount, paidAmount) => canOperatorRefund('wave', amount, paidAmount)
+
+	return { start, status, close, refund, readCallback, canRefund }
 }

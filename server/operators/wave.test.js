@@ -13,7 +13,8 @@ test('only the wallet that was entered may pay', async (t) => {
 
 test('a session whose reply was lost is found by its reference, and one never made is not', async (t) => {
 	const { mock, newPayment, start, status } = await bench(t)
-	const [made, neverMade] = [newPayment(), newPayment()]
+	const made = newPayment()
+	const neverMade = newPayment()
 	mock.failNext('lose_reply')
 	await assert.rejects(start(made))
 	assert.equal((await status(made)).actionUrl, mock.chargeOf(made).page)
@@ -30,6 +31,17 @@ test('a failure is reported only once the session can no longer be paid', async 
 	const report = await read(mock.callbackOf(charge))
 	assert.deepEqual([report.status, report.reason], ['failed', 'wallet_mismatch'])
 	assert.equal(mock.approve(charge), false)
+})
+
+test('the event of a failure holds only the session’s id, and one about no session is acknowledged', async (t) => {
+	const { mock, started, read } = await bench(t)
+	const { payment, charge } = await started()
+	mock.decline(charge)
+	const callback = mock.callbackOf(charge)
+	assert.doesNotMatch(callback.body, /amount|client_reference/)
+	const { reference, status, reason } = await read(callback)
+	assert.deepEqual([reference, status, reason], [payment.id, 'failed', 'insufficient_funds'])
+	assert.equal(await read(mock.callbackOf({ ...charge, key: 'cos-test' })), null)
 })
 
 test('a payer whose second try beats the closing has paid', async (t) => {
@@ -95,7 +107,8 @@ test('a whole payment is refunded once, however often it is tried', async (t) =>
 
 test('a refusal counts on the first try, and not after a try that may have worked', async (t) => {
 	const { mock, paid, refundOf } = await bench(t, { mock: { repeatsRefunds: false } })
-	const [refused, doubtful] = [await paid(), await paid()]
+	const refused = await paid()
+	const doubtful = await paid()
 	refused.charge.refusesRefunds = true
 	assert.equal((await refundOf(refused.payment)()).status, 'refused')
 	const refund = refundOf(doubtful.payment)

@@ -19,30 +19,35 @@ export const sessionSchema = Joi.object({
 	client_reference: Joi.string().empty([null, '']),
 	transaction_id: REPLY_FIELDS.id.empty([null, '']),
 	wave_launch_url: REPLY_FIELDS.page.empty(null),
+	when_expires: Joi.date().iso().failover(null),
 	last_payment_error: Joi.object({ code: Joi.string() }).empty(null),
 })
 
 /** The reply to a search by reference. */
 export const searchSchema = Joi.object({ result: Joi.array().items(sessionSchema).required() })
 
+/** What every event about a session holds. That of a failed payment has no amount and no reference. */
+export const eventDataSchema = Joi.object({ id: REPLY_FIELDS.id.required() })
+
 /** Whether Wave has taken the money. */
 export const isPaid = (session) => session.checkout_status === 'complete' && session.payment_status === 'succeeded'
 
-/** Whether a try has failed and the payer could still make another. */
+/** Whether an attempt has failed and the payer could still make another. */
 export const isOpenAfterFailure = (session) => session.checkout_status === 'open' && Boolean(session.last_payment_error)
 
-const outcomeOf = (session) => {
+const readOutcome = (session) => {
 	const { amount, currency, checkout_status: checkout, last_payment_error: error } = session
 	if (isPaid(session)) return { status: 'success', amount, currency, transactionId: session.transaction_id }
-	if (checkout === 'open') return { status: 'pending', actionUrl: session.wave_launch_url }
+	if (checkout === 'open')
+		return { status: 'pending', actionUrl: session.wave_launch_url, actionExpiresAt: session.when_expires }
 	if (checkout === 'complete' && session.payment_status !== 'cancelled') return { status: 'pending' }
 	if (checkout === 'expired' && !error) return { status: 'expired', reason: 'timed_out' }
 	return { status: 'failed', reason: REASONS.get(error?.code) ?? 'operator_refused' }
 }
 
 /** A session as a report on that reference. */
-export const reportOf = (session, reference) => ({
+export const toReport = (session, reference) => ({
 	reference,
 	handle: { sessionId: session.id },
-	...outcomeOf(session),
+	...readOutcome(session),
 })

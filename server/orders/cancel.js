@@ -1,7 +1,6 @@
 import { sql } from 'kysely'
-import { after, canCancel, RESERVATION_TIME } from '#rules'
+import { canCancel } from '#rules'
 import { releaseStock } from '../catalog/products.js'
-import { BATCH, sweep } from '../db/sweep.js'
 import { transact } from '../db/transaction.js'
 import { Refusal } from '../http/refusal.js'
 import { refundApplied } from '../ledger/refunds.js'
@@ -37,22 +36,3 @@ export const cancelOrder = (shop, id, userId) =>
 		if (!canCancel(order)) throw new Refusal(409, 'cannot_cancel')
 		await cancelLocked(tx, order, userId ? 'buyer' : 'staff')
 	})
-
-const cancelOneUnpaid = (shop) =>
-	transact(shop, async (tx) => {
-		const order = await tx.db
-			.selectFrom('orders')
-			.selectAll()
-			.where(sql`status = 'awaiting_payment'`)
-			.where('createdAt', '<=', after(tx.now, -RESERVATION_TIME))
-			.orderBy('seq')
-			.limit(1)
-			.forNoKeyUpdate()
-			.skipLocked()
-			.executeTakeFirst()
-		if (order) await cancelLocked(tx, order, 'unpaid')
-		return order ? BATCH : 0
-	})
-
-/** Cancels the orders whose 30 minutes are up. Each has its own transaction, which locks a single product. */
-export const cancelUnpaidOrders = (shop) => sweep(shop, () => cancelOneUnpaid(shop))

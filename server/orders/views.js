@@ -24,6 +24,8 @@ export const paymentReplySchema = record({
 	status: oneOf(['pending', 'success', 'failed', 'expired']),
 	failureReason: nullable(text),
 	actionUrl: nullable(text),
+	actionExpiresAt: nullable(dateTime),
+	startUnanswered: boolean,
 	createdAt: dateTime,
 })
 
@@ -92,6 +94,7 @@ export const orderView = (order, now) => ({
 export const paymentView = (payment) => ({
 	...payment,
 	providerRef: payment.transactionId ?? payment.id,
-	actionUrl: payment.status === 'pending' ? payment.actionUrl : null,
+	actionUrl: payment.status === 'pending' && !payment.closeRequested ? payment.actionUrl : null,
+	actionExpiresAt: payment.actionExpiresAt && new Date(payment.actionExpiresAt),
 	createdAt: new Date(payment.createdAt),
 })

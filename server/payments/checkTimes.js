@@ -15,5 +15,5 @@ const afterFailure = backingOff(5 * MINUTE, 12 * HOUR)
 export const nextCheckOf = ({ status, createdAt }, now) =>
 	(status === 'pending' ? whilePending : afterFailure)(createdAt, now)
 
-/** When to try a refund again, which is always after a try in progress has timed out. */
+/** When to try a refund again. */
 export const nextTryOf = ({ createdAt }, now) => backingOff(30 * SECOND, HOUR)(createdAt, now)

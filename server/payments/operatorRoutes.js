@@ -6,10 +6,11 @@ import { found, Refusal } from '../http/refusal.js'
 import { languageOf } from '../http/request.js'
 import { routeSchema, boolean, page, record, text } from '../http/schemas.js'
 import { ForgedCallback } from '../operators/errors.js'
+import { callSoon } from '../operators/pacing.js'
 import { recordReport } from './reports.js'
 import { findPayment, forAdapter } from './store.js'
 
-// All of an operator's callbacks come from a few addresses.
+// All of an operator's callbacks come from a few IP addresses.
 const CALLBACKS_A_MINUTE = 120_000
 
 const RETURN_TEXTS = {
@@ -37,6 +38,7 @@ const readCallback = async (shop, request) => {
 			segment,
 			now: shop.clock.now(),
 			findPayment: findOwnPayment,
+			paced: (call) => callSoon(shop, operator, call),
 		})
 	} catch (err) {
 		if (err instanceof ForgedCallback) throw new Refusal(401, 'forged_callback')

@@ -1,43 +1,61 @@
 import { sql } from 'kysely'
-import pMap from 'p-map'
-import { after, RESERVATION_TIME } from '#rules'
+import { after } from '#rules'
 import { updateRow } from '../db/rows.js'
+import { BATCH } from '../db/sweep.js'
+import { callSoon } from '../operators/pacing.js'
 import { ASKING_TIME, nextCheckOf } from './checkTimes.js'
-import { CALLS_AT_ONCE, forEachDue } from './claim.js'
+import { forEachDue } from './claim.js'
+import { recordExpiryCheck } from './expiry.js'
 import { recordReport } from './reports.js'
 import { forAdapter } from './store.js'
 
-/** Asks the operator about one payment and records the answer. Throws when there is none. */
-export const askAbout = async (shop, payment) => {
-	const [operator, now] = [shop.operators[payment.operator], shop.clock.now()]
+const fetchReport = async (shop, payment, now) => {
+	const adapter = shop.operators[payment.operator]
 	if (payment.closeRequested && payment.status === 'pending') {
-		await operator.close?.(forAdapter(payment), { now }).catch((err) => shop.log.warn({ err }, 'payment not closed'))
+		await adapter.close?.(forAdapter(payment), { now }).catch((err) => shop.log.warn({ err }, 'payment not closed'))
 	}
-	const report = await operator.status(forAdapter(payment), { now })
+	return adapter.status(forAdapter(payment), { now })
+}
+
+const checkPayment = async (shop, payment) => {
+	const askedAt = shop.clock.now()
+	const report = await fetchReport(shop, payment, askedAt).catch(async (error) => {
+		await recordExpiryCheck(shop, payment, { askedAt, isAnswered: false })
+		throw error
+	})
 	await recordReport(shop, payment.operator, { reference: payment.id, ...report })
+	await recordExpiryCheck(shop, payment, { askedAt, isAnswered: true })
 	// Only an answer ends the asking, so an outage across the last hour loses nothing.
-	if (after(payment.createdAt, ASKING_TIME) <= now)
+	if (after(payment.createdAt, ASKING_TIME) <= askedAt)
 		await updateRow(shop.db, 'payments', payment.id, { nextCheckAt: null })
 }
 
-/** Asks one operator about its payments that are due, which recovers lost callbacks and lost start calls. */
-export const reconcilePayments = async (shop, operator) => {
-	if (!shop.operators[operator]) return
-	const due = { table: 'payments', column: 'nextCheckAt', operator, nextTimeOf: nextCheckOf }
-	await forEachDue(shop, due, (payment) => askAbout(shop, payment))
+/** Asks the operator about one payment now, and records the answer. Throws when there is none. */
+export const askAbout = (shop, payment) => callSoon(shop, payment.operator, () => checkPayment(shop, payment))
+
+/** The payments of unpaid orders come first, the order nearest to being cancelled at the head. */
+const findDuePayments = async (db, operator, now) => {
+	const due = db
+		.selectFrom('payments')
+		.select(['payments.id', 'payments.status', 'payments.createdAt'])
+		.where('operator', '=', operator)
+		.where('nextCheckAt', '<=', now)
+		.limit(sql.lit(BATCH))
+	const oldest = await due.orderBy('nextCheckAt').execute()
+	if (oldest.length === 0) return oldest
+	const urgent = await due
+		.innerJoin('orders', 'orders.id', 'payments.orderId')
+		.where(sql`payments.status = 'pending' and orders.status = 'awaiting_payment'`)
+		.orderBy('orders.seq')
+		.execute()
+	const others = oldest.filter(({ id }) => !urgent.some((payment) => payment.id === id))
+	return [...urgent, ...others].slice(0, BATCH)
 }
 
-/** Asks about the pending payments of orders that are about to be cancelled, whether or not their turn has come. */
-export const askBeforeCancelling = async (shop, operator) => {
-	if (!shop.operators[operator]) return
-	const payments = await shop.db
-		.selectFrom('payments')
-		.innerJoin('orders', 'orders.id', 'payments.orderId')
-		.selectAll('payments')
-		.where(sql`payments.status = 'pending' and orders.status = 'awaiting_payment'`)
-		.where('operator', '=', operator)
-		.where('orders.createdAt', '<=', after(shop.clock.now(), -RESERVATION_TIME))
-		.execute()
-	const ask = (payment) => askAbout(shop, payment).catch((err) => shop.log.warn({ err, id: payment.id }, 'no answer'))
-	await pMap(payments, ask, { concurrency: CALLS_AT_ONCE })
+const PAYMENT_QUEUE = { table: 'payments', column: 'nextCheckAt', nextTime: nextCheckOf, findDue: findDuePayments }
+
+/** Asks one operator about its payments that are due, which recovers lost callbacks and lost start calls. */
+export const reconcilePayments = async (shop, operator) => {
+	if (shop.operators[operator])
+		await forEachDue(shop, operator, PAYMENT_QUEUE, (payment) => checkPayment(shop, payment))
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely'
 import { after, DAY } from '#rules'
+import { BATCH } from '../db/sweep.js'
 import { transact } from '../db/transaction.js'
 import { CURRENCY } from '../ledger/entries.js'
 import { markRefundSent } from '../ledger/refunds.js'
@@ -10,7 +11,7 @@ import { findPayment, forAdapter } from './store.js'
 const TRIES_BEFORE_STAFF = 10
 
 /** The money that a refund returns, as the operator knows it. */
-const originOf = async (db, refund) => {
+const findOrigin = async (db, refund) => {
 	const payment = refund.paymentId && (await findPayment(db, refund.paymentId))
 	if (!refund.holdId) return payment
 	const hold = await db.selectFrom('holds').selectAll().where('id', '=', refund.holdId).executeTakeFirst()
@@ -22,16 +23,20 @@ const originOf = async (db, refund) => {
 const stillAutomatic = (db, refund) =>
 	db.updateTable('refunds').where('id', '=', refund.id).where('nextTryAt', 'is not', null)
 
-// Not once another try has begun: its outcome is still open.
-const handToStaff = (db, refund, queueReason) =>
-	stillAutomatic(db, refund).where('tries', '=', refund.tries).set({ queueReason, nextTryAt: null }).execute()
+// Skip if another attempt has started: it may still succeed.
+const handToStaff = (db, refund, queueReason, { reason = null, note = null } = {}) =>
+	stillAutomatic(db, refund)
+		.where('tries', '=', refund.tries)
+		.set({ queueReason, refusalReason: reason, operatorNote: note, nextTryAt: null })
+		.execute()
 
 const trySending = async (shop, refund) => {
 	const { db, clock } = shop
-	const [operator, origin] = [shop.operators[refund.operator], await originOf(db, refund)]
+	const adapter = shop.operators[refund.operator]
+	const origin = await findOrigin(db, refund)
 	// Some operators refund a transaction whole, so the earlier refund may have taken the remainder with it.
 	if (origin?.reason === 'understated') return handToStaff(db, refund, 'unconfirmed')
-	if (!operator || !origin || refund.currency !== CURRENCY || !operator.canRefund(refund.amount, origin.amount)) {
+	if (!adapter || !origin || refund.currency !== CURRENCY || !adapter.canRefund(refund.amount, origin.amount)) {
 		return handToStaff(db, refund, refund.tries > 0 ? 'unconfirmed' : 'unsupported')
 	}
 	if (refund.tries >= TRIES_BEFORE_STAFF && after(refund.createdAt, DAY) <= clock.now()) {
@@ -44,16 +49,26 @@ const trySending = async (shop, refund) => {
 		.executeTakeFirst()
 	if (!counted) return undefined
 	const { id, amount, createdAt, tries: attempt } = counted
-	const { status, transferId, note } = await operator.refund({ id, amount, createdAt, attempt }, forAdapter(origin), {
-		now: clock.now(),
-	})
-	if (note) shop.log.warn({ refundId: id }, note)
-	if (status === 'refused') return handToStaff(db, counted, 'refused')
-	return status === 'sent' && transact(shop, (tx) => markRefundSent(tx, id, { transferId }))
+	const outcome = await adapter.refund({ id, amount, createdAt, attempt }, forAdapter(origin), { now: clock.now() })
+	if (outcome.note) shop.log.warn({ refundId: id }, outcome.note)
+	if (outcome.status === 'pending') return undefined
+	if (outcome.status === 'sent')
+		return transact(shop, (tx) => markRefundSent(tx, id, { transferId: outcome.transferId }))
+	return handToStaff(db, counted, outcome.status, outcome)
 }
+
+const findDueRefunds = (db, operator, now) =>
+	db
+		.selectFrom('refunds')
+		.select(['id', 'createdAt'])
+		.where('operator', '=', operator)
+		.where('nextTryAt', '<=', now)
+		.orderBy('nextTryAt')
+		.limit(sql.lit(BATCH))
+		.execute()
+
+const REFUND_QUEUE = { table: 'refunds', column: 'nextTryAt', nextTime: nextTryOf, findDue: findDueRefunds }
 
 /** Sends one operator's refunds that are due. A refund is the job's or staff's, never both, so it goes once. */
 export const sendRefunds = (shop, operator) =>
-	forEachDue(shop, { table: 'refunds', column: 'nextTryAt', operator, nextTimeOf: nextTryOf }, (refund) =>
-		trySending(shop, refund),
-	)
+	forEachDue(shop, operator, REFUND_QUEUE, (refund) => trySending(shop, refund))

@@ -1,22 +1,22 @@
-import { after, APPROVAL_TIME, maskWallet, MINUTE, paymentProblemOf, reservationEndOf } from '#rules'
+import { maskWallet, MINUTE, paymentProblemOf, reservationEndOf, retryAtOf } from '#rules'
 import { runOnce } from '../db/idempotency.js'
 import { consumeRateLimit } from '../db/rateWindows.js'
-import { insertRow, updateRow } from '../db/rows.js'
+import { insertRow } from '../db/rows.js'
 import { transact } from '../db/transaction.js'
 import { asId } from '../db/values.js'
 import { Refusal, refuseProblem } from '../http/refusal.js'
 import { abandonPendingPayments } from '../orders/cancel.js'
 import { lockOrder } from '../orders/store.js'
 import { nextCheckOf } from './checkTimes.js'
-import { recordReport } from './reports.js'
-import { findPayment, forAdapter } from './store.js'
+import { sendToOperator } from './startCall.js'
+import { findPayment } from './store.js'
 
 const PAYMENTS_OF_A_BUYER = { code: 'too_many_payments', max: 10, window: 10 * MINUTE }
 
 const checkPayable = ({ now, operators }, order, request, pending) => {
 	refuseProblem(paymentProblemOf(order, request))
 	if (order.status === 'awaiting_payment' && reservationEndOf(order) <= now) throw new Refusal(409, 'order_expired')
-	const fresh = pending.find((payment) => payment.createdAt > after(now, -APPROVAL_TIME))
+	const fresh = pending.find((payment) => retryAtOf(payment) > now)
 	if (fresh) throw new Refusal(409, 'payment_pending', { paymentId: fresh.id })
 	if (!operators[request.operator]) throw new Refusal(400, 'operator_not_offered', { field: 'operator' })
 }
@@ -32,16 +32,6 @@ const createPayment = async (tx, { id, user }, request) => {
 	await consumeRateLimit(tx, PAYMENTS_OF_A_BUYER, user.phone)
 	const nextCheckAt = nextCheckOf({ status: 'pending', createdAt: tx.now }, tx.now)
 	return insertRow(tx.db, 'payments', { ...request, id, userId: user.id, nextCheckAt, createdAt: tx.now })
-}
-
-const askToStart = async (shop, payment, payer) => {
-	try {
-		return await shop.operators[payment.operator].start(forAdapter(payment), { ...payer, now: shop.clock.now() })
-	} catch (err) {
-		// Unknown is not failed: the operator may have the request, so the payment stays pending and is asked about.
-		shop.log.warn({ err, paymentId: payment.id }, 'start call had no answer')
-		return null
-	}
 }
 
 /**
@@ -63,11 +53,5 @@ export const startPayment = async (shop, user, body, key) => {
 		),
 	)
 	if (payment.isReplay) return findPayment(shop.db, payment.id)
-	const report = await askToStart(shop, payment, { walletNumber: body.walletNumber, language: user.language })
-	const recorded = report && (await recordReport(shop, payment.operator, { reference: payment.id, ...report }))
-	// A refused start leaves the operator nothing to be asked about.
-	if (recorded?.status === 'failed' && report.status === 'failed' && !recorded.handle) {
-		return updateRow(shop.db, 'payments', payment.id, { nextCheckAt: null })
-	}
-	return recorded ?? findPayment(shop.db, payment.id)
+	return sendToOperator(shop, payment, { walletNumber: body.walletNumber, language: user.language })
 }

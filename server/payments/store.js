@@ -5,7 +5,13 @@ export const findPayment = (db, id) =>
 	db.selectFrom('payments').selectAll().where('id', '=', asId(id)).executeTakeFirst()
 
 /** A payment as an operator's adapter is shown it. */
-export const forAdapter = ({ id, amount, createdAt, handle }) => ({ id, amount, createdAt, handle: JSON.parse(handle) })
+export const forAdapter = ({ id, amount, createdAt, closeRequested, handle }) => ({
+	id,
+	amount,
+	createdAt,
+	closeRequested,
+	handle: JSON.parse(handle),
+})
 
 /** An adapter's handle as it is stored. */
 export const storedHandle = (report) => (report.handle ? JSON.stringify(report.handle) : null)

@@ -22,6 +22,8 @@ export const staffRefundReplySchema = extend(takenRefundReplySchema, {
 	transactionId: nullable(text),
 	walletNumber: nullable(text),
 	transferId: nullable(text),
+	refusalReason: nullable(oneOf(['shop_balance', 'wallet_unavailable', 'not_allowed', 'other'])),
+	operatorNote: nullable(text),
 })
 
 export const staffPaymentReplySchema = extend(paymentReplySchema, owner)

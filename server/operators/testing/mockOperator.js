@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { request } from 'undici'
-import { HOUR } from '#rules'
+import { HOUR, SECOND } from '#rules'
 
 /** An operator's own record of what it was asked, what it took and what it gave back. */
 export const createRecord = (now) => {
@@ -30,7 +30,31 @@ export const createTokens = (now) => {
 	}
 }
 
-/** Whether a value is an address that an operator would accept from a merchant. */
+/**
+ * A rate limit over any one second. Change `max` to change it. It runs on real time, whatever the shop's clock says,
+ * unless `timer` is replaced.
+ */
+export const createRateLimit = (max = Infinity) => {
+	let recent = []
+	return {
+		max,
+		timer: Date,
+		/** How many calls it has refused. */
+		refused: 0,
+		/** Counts a call. False if it is one too many. */
+		accept() {
+			if (this.max === Infinity) return true
+			const now = this.timer.now()
+			recent = recent.filter((time) => time > now - SECOND)
+			const hasRoom = recent.length < this.max
+			if (hasRoom) recent.push(now)
+			else this.refused += 1
+			return hasRoom
+		},
+	}
+}
+
+/** Whether a value is a URL that an operator would accept from a merchant. */
 export const isHttps = (value, maxLength = Infinity) => /^https:\/\/\S+$/.test(value) && value.length <= maxLength
 
 /**
@@ -52,7 +76,7 @@ export const withPayers = (mock, { charges }, { chargeOf, isPayable, fail, callb
 		/** Replace it to act on a new charge. The start call's reply waits for it. */
 		onStart: () => {},
 
-		/** Callbacks go to this loopback address in place of the shop's public one. */
+		/** Callbacks go to this loopback URL in place of the shop's public one. */
 		sendCallbacksTo(url) {
 			if (new URL(url).hostname !== '127.0.0.1') throw new Error('A mock calls 127.0.0.1 only')
 			shopUrl = url
@@ -66,7 +90,12 @@ export const withPayers = (mock, { charges }, { chargeOf, isPayable, fail, callb
 			return true
 		},
 
-		/** Fails the payer's try with one of the operator's own codes. */
+		/** States another amount for money already taken, as an operator does after its own mistake. */
+		correct(charge, amount) {
+			charge.taken = amount
+		},
+
+		/** Fails the payer's attempt with one of the operator's own codes. */
 		decline(charge, code) {
 			if (!isPayable(charge)) return false
 			fail(charge, code)
@@ -75,9 +104,9 @@ export const withPayers = (mock, { charges }, { chargeOf, isPayable, fail, callb
 
 		/** Sends a callback, which may have been made long before. Gives the shop's status, or 0 if it gave none. */
 		async deliver({ method, url, headers, body }) {
-			const address = new URL(new URL(url).pathname, shopUrl)
+			const target = new URL(new URL(url).pathname, shopUrl)
 			try {
-				const reply = await request(address, { method, headers: headers(), body })
+				const reply = await request(target, { method, headers: headers(), body })
 				await reply.body.dump()
 				return reply.statusCode
 			} catch {

@@ -1,13 +1,13 @@
 import { once } from 'node:events'
 import { createServer } from 'node:http'
 import { text } from 'node:stream/consumers'
-import { jsonIn } from '../http.js'
+import { parseJson } from '../http.js'
 
-const write = (response, [status, body = '']) =>
-	response.writeHead(status).end(typeof body === 'string' ? body : JSON.stringify(body))
+const write = (response, [status, body = '', headers]) =>
+	response.writeHead(status, headers).end(typeof body === 'string' ? body : JSON.stringify(body))
 
-const echoOf = (call, reply) => `Could not handle ${call.url.search} ${call.text} ${JSON.stringify(reply)}`
-const outage = (response, call, reply) => write(response, [503, { code: call.text, message: echoOf(call, reply) }])
+const quoteCall = (call, reply) => `Could not handle ${call.url.search} ${call.text} ${JSON.stringify(reply)}`
+const outage = (response, call, reply) => write(response, [503, { code: call.text, message: quoteCall(call, reply) }])
 const cut = (response) => response.destroy()
 const silence = () => {}
 
@@ -19,7 +19,7 @@ const FAULTS = {
 	lose_reply: { acts: true, answer: cut },
 	error: { acts: false, answer: outage },
 	error_after: { acts: true, answer: outage },
-	garble: { acts: true, answer: (response, call, reply) => write(response, [200, `<p>${echoOf(call, reply)}`]) },
+	garble: { acts: true, answer: (response, call, reply) => write(response, [200, `<p>${quoteCall(call, reply)}`]) },
 }
 
 /** The ways in which a call can go wrong. The error and garbled replies quote the request, wallet number included. */
@@ -49,17 +49,17 @@ export const startMockServer = async (routes, guard = () => null) => {
 
 	const handle = async (request, response) => {
 		const url = new URL(request.url, mock.url)
-		const line = `${request.method} ${url.pathname}`
-		const [name, [pattern, route] = []] = Object.entries(routes).find(([, [path]]) => path.test(line)) ?? []
+		const requestLine = `${request.method} ${url.pathname}`
+		const [name, [pattern, route] = []] = Object.entries(routes).find(([, [path]]) => path.test(requestLine)) ?? []
 		if (!name) return write(response, [404, 'No such route'])
 		const body = await text(request).catch(() => null)
 		if (body === null) return cut(response)
-		const call = { name, url, headers: request.headers, text: body, json: jsonIn(body) }
+		const call = { name, url, headers: request.headers, text: body, json: parseJson(body) }
 		mock.counts[name] += 1
 		const fault = takePlanned(call) ?? (await mock.faultFor(call))
 		if (Array.isArray(fault)) return write(response, fault)
 		const { acts = true, answer } = FAULTS[fault] ?? {}
-		const reply = acts ? (guard(call) ?? (await route(call, ...pattern.exec(line).slice(1)))) : null
+		const reply = acts ? (guard(call) ?? (await route(call, ...pattern.exec(requestLine).slice(1)))) : null
 		if (answer === silence) mock.onHang(call)
 		return answer ? answer(response, call, reply) : write(response, reply)
 	}

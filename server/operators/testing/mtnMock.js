@@ -1,19 +1,21 @@
 import { MINUTE } from '#rules'
-import { createRecord, createTokens, isHttps, withPayers } from './mockOperator.js'
+import { createRateLimit, createRecord, createTokens, isHttps, withPayers } from './mockOperator.js'
 import { startMockServer } from './mockServer.js'
 
 const APPROVAL_LIFE = 5 * MINUTE
+const STATUS_CALLS_A_SECOND = 10
 const UUID_V4 = /^[0-9a-f]{8}-[0-9a-f]{4}-4[0-9a-f]{3}-[89ab][0-9a-f]{3}-[0-9a-f]{12}$/
 
-const keysOf = (product) => ({
+const keysFor = (product) => ({
 	subscription: `${product}-subscription`,
 	user: `${product}-user`,
 	key: `${product}-key`,
 })
 const refusal = (status, code) => [status, { code, message: code }]
+const TOO_MANY_CALLS = [429, { statusCode: 429, message: 'Rate limit is exceeded' }, { 'retry-after': '1' }]
 const isValidNote = (note) => typeof note === 'string' && note.length <= 160 && !/['&]/.test(note)
 
-const envOf = (prefix, { subscription, user, key }) => ({
+const toEnv = (prefix, { subscription, user, key }) => ({
 	[`${prefix}_SUBSCRIPTION_KEY`]: subscription,
 	[`${prefix}_API_USER`]: user,
 	[`${prefix}_API_KEY`]: key,
@@ -25,24 +27,28 @@ export const startMtnMock = async ({
 	environment = 'mtnivorycoast',
 	currency = 'XOF',
 } = {}) => {
-	const [record, tokens, refunds] = [createRecord(now), createTokens(now), new Map()]
+	const record = createRecord(now)
+	const tokens = createTokens(now)
+	const rateLimit = createRateLimit(STATUS_CALLS_A_SECOND)
+	const refunds = new Map()
 	const isPayable = (charge) => charge.state === 'open' && now() - charge.openedAt < APPROVAL_LIFE
 
-	const statusOf = (charge) => {
+	const showStatus = (charge) => {
 		if (charge.state === 'paid') return { status: 'SUCCESSFUL', financialTransactionId: charge.transactionId }
 		return isPayable(charge) ? { status: 'PENDING' } : { status: 'FAILED', reason: charge.error ?? 'EXPIRED' }
 	}
 
-	const transactionOf = (charge) => ({
+	const showTransaction = (charge) => ({
 		amount: String(charge.taken || charge.amount),
 		currency,
 		externalId: charge.reference,
 		payer: { partyIdType: 'MSISDN', partyId: charge.wallet },
-		...statusOf(charge),
+		...showStatus(charge),
 	})
 
 	const creating = (existing, create) => (call) => {
-		const [key, body] = [call.headers['x-reference-id'], call.json]
+		const key = call.headers['x-reference-id']
+		const body = call.json
 		const hasAmount = typeof body?.amount === 'string' && /^[1-9]\d*$/.test(body.amount)
 		if (!UUID_V4.test(key) || !hasAmount || ![body.payerMessage, body.payeeNote].every(isValidNote)) return [400]
 		if (body.currency !== currency) return refusal(500, 'INVALID_CURRENCY')
@@ -60,16 +66,17 @@ export const startMtnMock = async ({
 	// Nothing stops refunds that add up to more than was taken: not paying twice is the shop's job.
 	const refund = (key, amount, { json }) => {
 		const charge = record.charges.get(json.referenceIdToRefund)
-		const outcome =
-			charge?.taken >= amount && !charge.refusesRefunds
-				? { status: 'SUCCESSFUL', financialTransactionId: `R${refunds.size + 1}` }
-				: { status: 'FAILED', reason: 'NOT_ALLOWED' }
-		if (outcome.status === 'SUCCESSFUL') charge.refunded += amount
-		refunds.set(key, { ...json, ...outcome, readyAt: now().getTime() + mock.refundTime })
+		const isSent = charge?.taken >= amount && !charge.refusesRefunds
+		if (isSent) charge.refunded += amount
+		const reason = charge?.refundError ?? (isSent ? undefined : 'NOT_ENOUGH_FUNDS')
+		const outcome = reason
+			? { status: 'FAILED', reason }
+			: { status: 'SUCCESSFUL', financialTransactionId: `R${refunds.size + 1}` }
+		refunds.set(key, { ...json, ...outcome, isSent, readyAt: now().getTime() + mock.refundTime })
 		return [202]
 	}
 
-	const refundOf = ({ readyAt, ...transaction }) => (now() < readyAt ? { status: 'PENDING' } : transaction)
+	const showRefund = ({ readyAt, isSent, ...transaction }) => (now() < readyAt ? { status: 'PENDING' } : transaction)
 
 	const reading = (existing, show) => (call, key) =>
 		existing.has(key) ? [200, show(existing.get(key))] : refusal(404, 'RESOURCE_NOT_FOUND')
@@ -77,22 +84,23 @@ export const startMtnMock = async ({
 	const guard = (call) => {
 		const { headers } = call
 		const product = call.url.pathname.split('/')[1]
-		const { subscription, user, key } = keysOf(product)
+		const { subscription, user, key } = keysFor(product)
 		if (headers['ocp-apim-subscription-key'] !== subscription) return [401, { message: 'Access denied' }]
 		if (call.name === 'token') {
 			if (headers['content-length'] !== '0') return [411]
 			return headers.authorization === `Basic ${btoa(`${user}:${key}`)}` ? null : [401, { error: 'login_failed' }]
 		}
 		if (!tokens.accepts(product, call)) return [401]
+		if (call.name === 'status' && !rateLimit.accept()) return TOO_MANY_CALLS
 		return headers['x-target-environment'] === environment ? null : refusal(500, 'NOT_ALLOWED_TARGET_ENVIRONMENT')
 	}
 
 	const routes = {
 		token: [/^POST \/(collection|disbursement)\/token\/$/, (call, product) => tokens.issue(product)],
 		start: [/^POST \/collection\/v1_0\/requesttopay$/, creating(record.charges, start)],
-		status: [/^GET \/collection\/v1_0\/requesttopay\/([\w-]+)$/, reading(record.charges, transactionOf)],
+		status: [/^GET \/collection\/v1_0\/requesttopay\/([\w-]+)$/, reading(record.charges, showTransaction)],
 		refund: [/^POST \/disbursement\/v1_0\/refund$/, creating(refunds, refund)],
-		refundStatus: [/^GET \/disbursement\/v1_0\/refund\/([\w-]+)$/, reading(refunds, refundOf)],
+		refundStatus: [/^GET \/disbursement\/v1_0\/refund\/([\w-]+)$/, reading(refunds, showRefund)],
 	}
 
 	const mock = withPayers(await startMockServer(routes, guard), record, {
@@ -103,17 +111,18 @@ export const startMtnMock = async ({
 			method: charge.amount % 2 ? 'PUT' : 'POST',
 			url: charge.callbackUrl,
 			headers: () => ({ 'content-type': 'application/json' }),
-			body: JSON.stringify(transactionOf(charge)),
+			body: JSON.stringify(showTransaction(charge)),
 		}),
 	})
 
 	return Object.assign(mock, {
 		env: {
 			MTN_BASE_URL: mock.url,
-			...envOf('MTN', keysOf('collection')),
-			...envOf('MTN_REFUND', keysOf('disbursement')),
+			...toEnv('MTN', keysFor('collection')),
+			...toEnv('MTN_REFUND', keysFor('disbursement')),
 		},
 		revokeTokens: tokens.revokeAll,
+		rateLimit,
 		/** Every refund asked for, by its reference. */
 		refunds,
 		/** How long a new refund reads as pending. */

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto'
 import { MINUTE } from '#rules'
-import { createRecord, createTokens, isHttps, withPayers } from './mockOperator.js'
+import { createRateLimit, createRecord, createTokens, isHttps, withPayers } from './mockOperator.js'
 import { startMockServer } from './mockServer.js'
 
-const [CLIENT_ID, CLIENT_SECRET, MERCHANT_KEY] = ['orange-mock-client', 'orange-mock-secret', 'orange-mock-merchant']
+const CLIENT_ID = 'orange-mock-client'
+const CLIENT_SECRET = 'orange-mock-secret'
+const MERCHANT_KEY = 'orange-mock-merchant'
 const PAGE_LIFE = 10 * MINUTE
 // An abandoned page stays INITIATED for ever.
 const STATUSES = { open: 'INITIATED', paid: 'SUCCESS', failed: 'FAILED', closed: 'EXPIRED' }
@@ -13,7 +15,10 @@ const isShortText = (value) => typeof value === 'string' && value.length > 0 && 
 
 /** Orange Money Web Payment on loopback. */
 export const startOrangeMock = async ({ now = () => new Date(), environment = 'ci' } = {}) => {
-	const [record, tokens, byPage] = [createRecord(now), createTokens(now), new Map()]
+	const record = createRecord(now)
+	const tokens = createTokens(now)
+	const rateLimit = createRateLimit()
+	const byPage = new Map()
 
 	const isValidRequest = (body) =>
 		body?.currency === (environment === 'dev' ? 'OUV' : 'XOF') &&
@@ -27,7 +32,8 @@ export const startOrangeMock = async ({ now = () => new Date(), environment = 'c
 		if (!isValidRequest(json)) return refusal(400, 23, 'Missing or invalid body field')
 		if (json.merchant_key !== MERCHANT_KEY) return refusal(403, 50, 'Access denied')
 		if (record.charges.has(json.order_id)) return refusal(403, 50, 'Order already exists')
-		const [payToken, notifToken] = [randomUUID(), randomUUID()]
+		const payToken = randomUUID()
+		const notifToken = randomUUID()
 		const page = `${mock.url}/payment/pay_token/${payToken}`
 		const { amount, notif_url: callbackUrl } = json
 		const reference = callbackUrl.split('/').at(-1)
@@ -50,14 +56,15 @@ export const startOrangeMock = async ({ now = () => new Date(), environment = 'c
 			return isClient && call.text === 'grant_type=client_credentials' ? null : [401, { error: 'invalid_client' }]
 		}
 		if (!tokens.accepts('webpay', call)) return refusal(401, 42, 'Expired credentials')
+		if (call.name === 'status' && !rateLimit.accept()) return refusal(429, 53, 'Too many requests')
 		return call.headers.accept === 'application/json' ? null : refusal(406, 62, 'Not acceptable')
 	}
 
-	const routeOf = (name) => new RegExp(`^POST /orange-money-webpay/${environment}/v1/${name}$`)
+	const webpayRoute = (name) => new RegExp(`^POST /orange-money-webpay/${environment}/v1/${name}$`)
 	const routes = {
 		token: [/^POST \/oauth\/v3\/token$/, () => tokens.issue('webpay')],
-		start: [routeOf('webpayment'), start],
-		status: [routeOf('transactionstatus'), status],
+		start: [webpayRoute('webpayment'), start],
+		status: [webpayRoute('transactionstatus'), status],
 	}
 
 	const mock = withPayers(await startMockServer(routes, guard), record, {
@@ -80,5 +87,6 @@ export const startOrangeMock = async ({ now = () => new Date(), environment = 'c
 			ORANGE_MERCHANT_KEY: MERCHANT_KEY,
 		},
 		revokeTokens: tokens.revokeAll,
+		rateLimit,
 	})
 }

@@ -1,9 +1,10 @@
 import { createHmac, randomUUID } from 'node:crypto'
 import { MINUTE } from '#rules'
-import { createRecord, isHttps, withPayers } from './mockOperator.js'
+import { createRateLimit, createRecord, isHttps, withPayers } from './mockOperator.js'
 import { startMockServer } from './mockServer.js'
 
-const [API_KEY, WEBHOOK_SECRET] = ['wave-mock-key', 'wave-mock-webhook-secret']
+const API_KEY = 'wave-mock-key'
+const WEBHOOK_SECRET = 'wave-mock-webhook-secret'
 const SESSION_LIFE = 30 * MINUTE
 
 const refusal = (status, code) => [status, { code, message: code }]
@@ -21,26 +22,36 @@ const isValidRequest = (body) =>
 /** Wave Checkout on loopback. `repeatsRefunds: false` refuses a second refund call where the default accepts it. */
 export const startWaveMock = async ({ now = () => new Date(), signingSecret, repeatsRefunds = true } = {}) => {
 	const record = createRecord(now)
+	const rateLimit = createRateLimit()
 	const byReference = new Map()
 	const isPayable = (charge) => charge.state === 'open' && now() - charge.openedAt < SESSION_LIFE
 
-	const statusesOf = (charge) => {
+	const showStatuses = (charge) => {
 		if (charge.state === 'paid') return { checkout_status: 'complete', payment_status: 'succeeded' }
 		return isPayable(charge)
 			? { checkout_status: 'open', payment_status: 'processing' }
 			: { checkout_status: 'expired', payment_status: 'cancelled' }
 	}
 
-	const sessionOf = (charge) => ({
+	const showSession = (charge) => ({
 		id: charge.key,
 		amount: String(charge.taken || charge.amount),
 		currency: 'XOF',
 		client_reference: charge.reference ?? null,
 		restrict_payer_mobile: charge.wallet,
 		wave_launch_url: charge.page,
+		when_expires: new Date(charge.openedAt + SESSION_LIFE),
 		transaction_id: charge.transactionId ?? null,
 		last_payment_error: charge.error ? { code: charge.error, message: `${charge.wallet}: ${charge.error}` } : null,
-		...statusesOf(charge),
+		...showStatuses(charge),
+	})
+
+	// The event of a failed payment holds no amount, currency or reference.
+	const showFailure = (charge) => ({
+		id: charge.key,
+		payment_status: 'failed',
+		checkout_status: 'failed',
+		last_payment_error: showSession(charge).last_payment_error,
 	})
 
 	const open = (fields) => {
@@ -54,7 +65,7 @@ export const startWaveMock = async ({ now = () => new Date(), signingSecret, rep
 		if (!isValidRequest(json)) return [400, { code: 'request-validation-error', message: text }]
 		const { amount, client_reference: reference, restrict_payer_mobile: wallet } = json
 		const charge = open({ reference, wallet, amount: Number(amount) })
-		const session = sessionOf(charge)
+		const session = showSession(charge)
 		await mock.onStart(charge)
 		return [200, session]
 	}
@@ -74,14 +85,15 @@ export const startWaveMock = async ({ now = () => new Date(), signingSecret, rep
 
 	const search = ({ url }) => [
 		200,
-		{ result: (byReference.get(url.searchParams.get('client_reference')) ?? []).map(sessionOf) },
+		{ result: (byReference.get(url.searchParams.get('client_reference')) ?? []).map(showSession) },
 	]
 
 	const onSession = (act) => (call, key) =>
 		record.charges.has(key) ? act(record.charges.get(key)) : refusal(404, 'checkout-session-not-found')
 
-	const guard = ({ headers, text }) => {
+	const guard = ({ name, headers, text }) => {
 		if (headers.authorization !== `Bearer ${API_KEY}`) return refusal(401, 'no-matching-api-key')
+		if (name === 'status' && !rateLimit.accept()) return refusal(429, 'too-many-requests')
 		if (!signingSecret) return null
 		const [, seconds, signature] = /^t=(\d+),v1=(\w+)$/.exec(headers['wave-signature']) ?? []
 		return signature === sign(signingSecret, seconds, text) ? null : refusal(401, 'invalid-signature')
@@ -90,14 +102,17 @@ export const startWaveMock = async ({ now = () => new Date(), signingSecret, rep
 	const routes = {
 		start: [/^POST \/v1\/checkout\/sessions$/, start],
 		search: [/^GET \/v1\/checkout\/sessions\/search$/, search],
-		status: [/^GET \/v1\/checkout\/sessions\/([\w-]+)$/, onSession((charge) => [200, sessionOf(charge)])],
+		status: [/^GET \/v1\/checkout\/sessions\/([\w-]+)$/, onSession((charge) => [200, showSession(charge)])],
 		expire: [/^POST \/v1\/checkout\/sessions\/([\w-]+)\/expire$/, onSession(expire)],
 		refund: [/^POST \/v1\/checkout\/sessions\/([\w-]+)\/refund$/, onSession(refund)],
 	}
 
 	const callbackOf = (charge) => {
-		const type = `checkout.session.${charge.state === 'paid' ? 'completed' : 'payment_failed'}`
-		const body = JSON.stringify({ id: `EV_${randomUUID()}`, type, data: sessionOf(charge) })
+		const event =
+			charge.state === 'paid'
+				? { type: 'checkout.session.completed', data: showSession(charge) }
+				: { type: 'checkout.session.payment_failed', data: showFailure(charge) }
+		const body = JSON.stringify({ id: `EV_${randomUUID()}`, ...event })
 		const headers = () => {
 			const seconds = Math.floor(now() / 1000)
 			const signature = `t=${seconds},v1=${sign(WEBHOOK_SECRET, seconds, body)}`
@@ -108,7 +123,7 @@ export const startWaveMock = async ({ now = () => new Date(), signingSecret, rep
 
 	const mock = withPayers(await startMockServer(routes, guard), record, {
 		chargeOf: (payment) => byReference.get(payment.id)?.[0],
-		// A failed try leaves the session payable.
+		// A failed attempt leaves the session payable.
 		fail: (charge, code = 'insufficient-funds') => Object.assign(charge, { error: code }),
 		isPayable,
 		callbackOf,
@@ -118,5 +133,6 @@ export const startWaveMock = async ({ now = () => new Date(), signingSecret, rep
 		env: { WAVE_BASE_URL: mock.url, WAVE_API_KEY: API_KEY, WAVE_WEBHOOK_SECRET: WEBHOOK_SECRET },
 		/** A session that another system opened on the shop's wallet: `{ reference, amount }`. */
 		openForeign: open,
+		rateLimit,
 	})
 }

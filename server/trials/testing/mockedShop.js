@@ -19,9 +19,17 @@ export const createClock = (start = '2027-01-06T09:00:00Z') => {
 	return { now: () => now, advance: (time) => (now = after(now, time)) }
 }
 
-/** One real adapter on its mock. */
-export const adapterOn = (mocks, operator, settings) =>
-	configureOperators(mocks[operator].env, { publicUrl: PUBLIC_URL, ...settings }).operators[operator]
+/** Time for rate limits that passes only by sleeping, so that pacing costs a trial no real time. */
+export const createVirtualTimer = () => {
+	let now = Date.now()
+	return { now: () => now, sleep: async (time) => void (now += time) }
+}
+
+/** One real adapter on its mock. The adapter's pace and the mock's rate limit share one timer. */
+export const adapterOn = (mocks, operator, { timer = createVirtualTimer(), ...settings } = {}) => {
+	mocks[operator].rateLimit.timer = timer
+	return configureOperators(mocks[operator].env, { publicUrl: PUBLIC_URL, timer, ...settings }).operators[operator]
+}
 
 /** Calls the routes with no socket between, which is faster. A crash fails the trial. */
 const injectInto =
