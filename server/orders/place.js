@@ -7,6 +7,7 @@ import { transact } from '../db/transaction.js'
 import { asId, asJson } from '../db/values.js'
 import { found, Refusal, refuseProblem } from '../http/refusal.js'
 import { readCredit } from './creditLimit.js'
+import { cancelReplacedOrder } from './replace.js'
 
 // No 0, O, 1, I or L: a reference gets read out over the phone.
 const REF_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ'
@@ -61,6 +62,7 @@ const insertOrder = async (db, values) => {
 const createOrder = async (tx, { id, userId }, request) => {
 	const { db, now } = tx
 	const buyer = await lockBuyer(db, userId)
+	if (request.replaces) await cancelReplacedOrder(tx, userId, request)
 	if ((await countUnpaidOrders(db, userId)) >= LIMITS.maxUnpaidOrders) throw new Refusal(409, 'too_many_unpaid_orders')
 	const address = found(await findAddress(db, userId, request.addressId), 'address')
 	const credit = request.mode === 'credit' && (await readCredit(tx, buyer))

@@ -48,7 +48,7 @@ export const orderReplySchema = record({
 	frequency: nullable(oneOf(FREQUENCIES)),
 	count: nullable(integer),
 	status: oneOf(ORDER_STATUSES),
-	cancelReason: nullable(oneOf(['buyer', 'staff', 'unpaid', 'account_deleted'])),
+	cancelReason: nullable(oneOf(['buyer', 'staff', 'unpaid', 'replaced', 'account_deleted'])),
 	paidTotal: integer,
 	writtenOff: integer,
 	balance: integer,

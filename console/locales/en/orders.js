@@ -18,6 +18,7 @@ export default {
 			buyer: 'Cancelled by the buyer.',
 			staff: 'Cancelled by staff.',
 			unpaid: 'Cancelled because it was not paid within 30 minutes.',
+			replaced: 'Unpaid, and replaced by a new order of the buyer’s.',
 			account_deleted: 'Cancelled when the account was deleted.',
 		},
 		moved: '%{ref}: %{status}',

@@ -18,6 +18,7 @@ export default {
 			buyer: 'Annulée par le client.',
 			staff: 'Annulée par la boutique.',
 			unpaid: 'Annulée faute de paiement dans les 30 minutes.',
+			replaced: 'Non payée, et remplacée par une nouvelle commande du client.',
 			account_deleted: 'Annulée à la suppression du compte.',
 		},
 		moved: '%{ref} : %{status}',
