@@ -1,13 +1,12 @@
 import { sql } from 'kysely'
 import { pageOf } from '../db/paging.js'
-import { dateTime, extend, integer, nullable, record } from '../http/schemas.js'
-import { orderReplySchema, orderView, paymentReplySchema } from './views.js'
-
-const { id, kind, amount, operator, status, failureReason } = paymentReplySchema.properties
+import { extend, integer, nullable } from '../http/schemas.js'
+import { orderReplySchema, orderView, paymentReplySchema, paymentView } from './views.js'
 
 /** An order in a list, with just enough of its money to show what needs the buyer's attention. */
 export const orderRowReplySchema = extend(orderReplySchema, {
-	lastPayment: nullable(record({ id, kind, amount, operator, status, failureReason, createdAt: dateTime })),
+	lastPayment: nullable(paymentReplySchema),
+	paymentCount: integer,
 	refundOwed: integer,
 })
 
@@ -16,7 +15,7 @@ const newestPayment = (condition) =>
 
 const rowView = ({ lastPayment, ...order }, now) => ({
 	...orderView(order, now),
-	lastPayment: lastPayment && { ...lastPayment, createdAt: new Date(lastPayment.createdAt) },
+	lastPayment: lastPayment && paymentView(lastPayment),
 })
 
 /** A page of a buyer's orders, newest first. A pending payment counts as the last one, even after a newer failure. */
@@ -27,6 +26,7 @@ export const listOrders = ({ db, clock }, userId, { scope, cursor }) =>
 			.selectAll()
 			.select([
 				sql`coalesce(${newestPayment(sql`status = 'pending'`)}, ${newestPayment(sql`true`)})`.as('lastPayment'),
+				sql`(select count(*) from payments where order_id = orders.id)`.as('paymentCount'),
 				sql`(select coalesce(sum(amount), 0) from refunds where order_id = orders.id and status = 'owed')`.as(
 					'refundOwed',
 				),

@@ -6,9 +6,10 @@ import { found } from '../http/refusal.js'
 import { cursorQuery, routeSchema, idempotentHeaders, page } from '../http/schemas.js'
 import { cancelOrder } from './cancel.js'
 import { detailView, readDetail } from './detail.js'
+import { listOrders, orderRowReplySchema } from './list.js'
 import { placeOrder } from './place.js'
 import { orderQuery } from './store.js'
-import { orderDetailReplySchema, orderReplySchema, orderView, paymentReplySchema, paymentView } from './views.js'
+import { orderDetailReplySchema, paymentReplySchema, paymentView } from './views.js'
 
 const listQuery = cursorQuery.keys({ scope: Joi.string().valid('current', 'history') })
 const querystring = Joi.object({ view: Joi.string().valid('brief') })
@@ -35,17 +36,8 @@ export const orderRoutes = async (app, { shop }) => {
 
 	app.get(
 		'/orders',
-		routeSchema('The orders, newest first', page(orderReplySchema), { querystring: listQuery }),
-		({ user, query }) =>
-			pageOf(
-				db
-					.selectFrom('orders')
-					.selectAll()
-					.where('userId', '=', user.id)
-					.$if(query.scope !== undefined, (orders) => orders.where('inHistory', '=', query.scope === 'history')),
-				query.cursor,
-				{ view: (order) => orderView(order, clock.now()) },
-			),
+		routeSchema('The orders, newest first', page(orderRowReplySchema), { querystring: listQuery }),
+		({ user, query }) => listOrders(shop, user.id, query),
 	)
 
 	app.get('/orders/:id', routeSchema('One order with its money', orderDetailReplySchema, { querystring }), (request) =>
