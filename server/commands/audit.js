@@ -15,6 +15,8 @@ export const run = async (options) => {
 		`Received ${money('received')} = applied ${money('applied')} + held ${money('held')}`,
 		`+ refunds owed ${money('refundOwed')} + refunds sent ${money('refundSent')}`,
 	)
+	if (totals.shortfall > 0)
+		console.log(`Of that, operators have since taken back ${money('shortfall')} by corrections.`)
 	for (const finding of findings) console.log(finding)
 	console.log(
 		`Orders checked: ${orderCount}. ${findings.length ? `Differences: ${findings.length}.` : 'The books are clean.'}`,

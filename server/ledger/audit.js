@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util'
 import { sql } from 'kysely'
 import { jsonArrayFrom } from 'kysely/helpers/postgres'
 import { hasSchedule, isConfirmed, isHistory, nextDueDateOf, paidCountOf, totalOf } from '#rules'
-import { totalsOf } from './entries.js'
+import { CURRENCY, totalsOf } from './entries.js'
 
 const ORDERS_AT_A_TIME = 500
 const RELATED = ['ledger', 'payments', 'refunds', 'holds']
@@ -18,6 +18,7 @@ const asideChecks = ({ refunds, holds }, totals) => [
 	['the total of refunds owed', sumOf(refunds, 'owed'), totals.refundOwed],
 	['the total of refunds sent', sumOf(refunds, 'sent'), totals.refundSent],
 	['the money held', sumOf(holds, 'held'), totals.held],
+	['the shortfall', sumOf(holds, 'short'), totals.shortfall],
 ]
 
 const paymentCheck = (payment, ledger) => [
@@ -75,6 +76,26 @@ const auditUnmatchedMoney = async (db) => {
 	return differences(asideChecks({ refunds, holds }, totalsOf(ledger))).map((text) => `Money of no order: ${text}`)
 }
 
+/** Every franc that an operator last stated must be in a payment or a hold. Other checks tie those to the ledger. */
+const auditStatements = async (db) => {
+	const { rows } = await sql`
+		select stated.*, orders.id as order_id, ref, coalesce(payments.amount, 0) + coalesce(aside.amount, 0) as booked
+		from statements as stated
+		left join payments on payments.id = payment_id and payments.status = 'success' and currency = ${CURRENCY}
+			and payments.transaction_id is not distinct from stated.transaction_id
+		left join orders on orders.id = (select order_id from payments where id = stated.payment_id)
+		cross join lateral (
+			select sum(case status when 'short' then -amount else amount end) as amount from holds
+			where (operator, reference, currency) = (stated.operator, stated.reference, stated.currency)
+				and transaction_id is not distinct from stated.transaction_id and status <> 'corrected'
+		) as aside
+		where stated.amount <> coalesce(payments.amount, 0) + coalesce(aside.amount, 0)`.execute(db)
+	return rows.map(({ ref, orderId, operator, reference, transactionId, amount, booked }) => {
+		const owner = ref ? `Order ${ref} (${orderId})` : 'Money of no order'
+		return `${owner}: ${operator} states ${amount} for ${transactionId ?? reference}, but the books hold ${booked}`
+	})
+}
+
 const auditStock = async (db) => {
 	const { rows } = await sql`
 		select id, name, stock, stock_supplied - coalesce(taken, 0) as expected
@@ -93,7 +114,7 @@ export const auditBooks = (outerDb) =>
 		.transaction()
 		.setIsolationLevel('repeatable read')
 		.execute(async (db) => {
-			const findings = [...(await auditUnmatchedMoney(db)), ...(await auditStock(db))]
+			const findings = [...(await auditUnmatchedMoney(db)), ...(await auditStatements(db)), ...(await auditStock(db))]
 			const orderCount = await auditOrders(db, findings)
 			const sums = await db
 				.selectFrom('ledger')

@@ -11,7 +11,15 @@ const { buyer, product, order } = await shop.deliveredCredit()
 const cancelled = await buyer.post(`/orders/${(await buyer.buy(product)).id}/cancel`)
 
 test('the audit adds up the books', async () => {
-	const totals = { received: 124_000, applied: 24_000, held: 0, refundOwed: 100_000, refundSent: 0, writtenOff: 0 }
+	const totals = {
+		received: 124_000,
+		applied: 24_000,
+		held: 0,
+		refundOwed: 100_000,
+		refundSent: 0,
+		writtenOff: 0,
+		shortfall: 0,
+	}
 	assert.deepEqual(await auditBooks(shop.db), { orderCount: 2, totals, findings: [] })
 })
 

@@ -1,8 +1,11 @@
 /** The shop's currency. Only held money, and its refund, can be in another. */
 export const CURRENCY = 'XOF'
 
-/** The ledger's accounts. At all times, received = applied + held + refundOwed + refundSent. */
-export const ACCOUNTS = ['received', 'applied', 'held', 'refundOwed', 'refundSent', 'writtenOff']
+/**
+ * The ledger's accounts. At all times, received = applied + held + refundOwed + refundSent. The last two are losses
+ * and stand apart. A shortfall is money that the shop applied or refunded, and that its operator now says never came.
+ */
+export const ACCOUNTS = ['received', 'applied', 'held', 'refundOwed', 'refundSent', 'writtenOff', 'shortfall']
 
 /** What each kind of entry does to the accounts. Every row keeps the equation above. */
 const MOVEMENTS = {
@@ -12,6 +15,9 @@ const MOVEMENTS = {
 	held: { received: 1, held: 1 },
 	hold_corrected: { received: -1, held: -1 },
 	hold_refunded: { held: -1, refundOwed: 1 },
+	hold_withdrawn: { received: -1, refundOwed: -1 },
+	shortfall: { shortfall: 1 },
+	shortfall_corrected: { shortfall: -1 },
 	refund_sent: { refundOwed: -1, refundSent: 1 },
 	written_off: { writtenOff: 1 },
 }

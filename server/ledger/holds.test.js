@@ -68,7 +68,7 @@ test('held money that was refunded is not applied as well, and the rest of a cor
 	const { balance, refunds } = await read()
 	assert.deepEqual([balance, refunds.map(({ amount }) => amount)], [96_000, [15_000]])
 
-	const [rest, ...others] = await holdsOf(`${reference}/rest`)
+	const [rest, ...others] = await holdsOf(reference)
 	assert.deepEqual([rest.amount, rest.reason, rest.paymentId, others], [1000, 'understated', reference, []])
 	await staff.post(`/staff/holds/${rest.id}/refund`)
 	await shop.skip(1)

@@ -11,7 +11,8 @@ const briefPayments = sql`(${allPayments} order by seq desc limit ${sql.lit(BRIE
 	union (${allPayments} and status = 'pending')`
 
 const allRefunds = sql`select refunds.*, payments.wallet_number
-	from refunds left join payments on payments.id = payment_id where refunds.order_id = orders.id`
+	from refunds left join payments on payments.id = payment_id
+	where refunds.order_id = orders.id and refunds.status <> 'withdrawn'`
 
 const newestFirst = (rows) => sql`(select coalesce(json_agg(item order by seq desc), '[]') from (${rows}) as item)`
 

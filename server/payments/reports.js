@@ -3,9 +3,9 @@ import { after, balanceOf, MINUTE, settle } from '#rules'
 import { updateRow } from '../db/rows.js'
 import { transact } from '../db/transaction.js'
 import { asId } from '../db/values.js'
-import { addEntry, CURRENCY } from '../ledger/entries.js'
-import { correctHold, findHold, holdMoney, holdRemainder } from '../ledger/holds.js'
+import { addEntry } from '../ledger/entries.js'
 import { oweRefund } from '../ledger/refunds.js'
+import { bookStatement, matchesPayment } from '../ledger/statements.js'
 import { noticeOf, notify } from '../notifications/notify.js'
 import { saveOrder } from '../orders/store.js'
 import { nextCheckOf } from './checkTimes.js'
@@ -71,33 +71,31 @@ const succeed = async (tx, order, payment, { transactionId, handle }) => {
 	return succeeded
 }
 
-const moneyOf = (operator, report) => {
+const readStatement = (operator, report) => {
 	if (!Number.isSafeInteger(report.amount) || report.amount <= 0) throw new Error('A success came with no whole amount')
 	const { reference, transactionId = null, amount, currency } = report
 	return { operator, reference: String(reference), transactionId, amount, currency, handle: storedHandle(report) }
 }
 
+/** A success for a payment that has already ended: a repeat, a late success, a correction or a second transaction. */
+const takeLaterStatement = async (tx, order, ended, statement) => {
+	const gainsId = ended.status === 'success' && !ended.transactionId && statement.transactionId
+	const payment = gainsId ? await markSuccess(tx.db, ended.id, statement) : ended
+	const { transactionId, shouldApply, hasChanged } = await bookStatement(tx, statement, payment)
+	const booked = shouldApply ? await succeed(tx, order, payment, { ...statement, transactionId }) : payment
+	// A correction looks the same as an old callback that came late, so the operator is asked which amount is true.
+	return hasChanged ? updateRow(tx.db, 'payments', payment.id, { nextCheckAt: tx.now }) : booked
+}
+
 const takeMoney = async (tx, order, payment, report) => {
-	const money = {
-		...moneyOf(payment.operator, report),
-		reference: payment.id,
-		orderId: order.id,
-		paymentId: payment.id,
-	}
-	if (payment.status === 'success') {
-		const isOtherMoney = money.transactionId && payment.transactionId && money.transactionId !== payment.transactionId
-		if (isOtherMoney) await holdMoney(tx, { ...money, reason: 'paid_twice' })
-		return payment
-	}
-	if (money.amount !== payment.amount || money.currency !== CURRENCY) {
-		await holdMoney(tx, { ...money, reason: 'amount_mismatch' })
+	const ours = { reference: payment.id, orderId: order.id, paymentId: payment.id }
+	const statement = { ...readStatement(payment.operator, report), ...ours }
+	if (payment.status === 'pending') {
+		if (matchesPayment(statement, payment)) return succeed(tx, order, payment, statement)
+		await bookStatement(tx, statement, payment)
 		return fail(tx, order, payment, 'failed', 'amount_mismatch')
 	}
-	// This money may already be held, under an amount that the operator has now corrected.
-	const hold = payment.status !== 'pending' && (await findHold(tx.db, money))
-	if (!hold || (await correctHold(tx, hold.id))) return succeed(tx, order, payment, money)
-	await holdRemainder(tx, hold, money)
-	return payment
+	return takeLaterStatement(tx, order, payment, statement)
 }
 
 /**
@@ -113,8 +111,7 @@ export const recordReport = async (shop, operator, report) => {
 	return transact(shop, async (tx) => {
 		const order = await lockOrderOfPayment(tx.db, { id, operator })
 		if (!order) {
-			if (report.status === 'success')
-				await holdMoney(tx, { ...moneyOf(operator, report), reason: 'unknown_reference' })
+			if (report.status === 'success') await bookStatement(tx, readStatement(operator, report))
 			return undefined
 		}
 		const payment = await findPayment(tx.db, id)

@@ -22,6 +22,7 @@ const HEADINGS = {
 		'À rembourser',
 		'Remboursé',
 		'Abandonné',
+		'Manquant',
 	],
 	en: [
 		'No.',
@@ -38,6 +39,7 @@ const HEADINGS = {
 		'Refunds owed',
 		'Refunds sent',
 		'Written off',
+		'Shortfall',
 	],
 }
 

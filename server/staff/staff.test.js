@@ -162,9 +162,9 @@ test('the ledger’s CSV suits a French spreadsheet, covers whole days, and keep
 	assert.deepEqual(
 		rows.map((row) => row.replace(/^\d+;[\d :-]+;/, '')),
 		[
-			`held;;mtn;"'=1+1;""x""";;XOF;700;0;700;0;0;0`,
-			`held;;mtn;'00123456789012345678;;XOF;700;0;700;0;0;0`,
-			`hold_refunded;;mtn;'00123456789012345678;;XOF;0;0;-700;700;0;0`,
+			`held;;mtn;"'=1+1;""x""";;XOF;700;0;700;0;0;0;0`,
+			`held;;mtn;'00123456789012345678;;XOF;700;0;700;0;0;0;0`,
+			`hold_refunded;;mtn;'00123456789012345678;;XOF;0;0;-700;700;0;0;0`,
 		],
 	)
 	for (const range of [

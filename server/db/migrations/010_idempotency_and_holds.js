@@ -1,4 +1,4 @@
-export default [
+const idempotencyKeys = [
 	`create table idempotency_keys (
 		-- A buyer's id, or a staff member's username.
 		owner text not null,
@@ -32,3 +32,38 @@ export default [
 	`alter table payments drop column idempotency_key`,
 	`alter table audit_log drop column idempotency_key`,
 ]
+
+const corrections = [
+	`create table statements (
+		operator text not null,
+		reference text not null,
+		transaction_id text,
+		payment_id uuid references payments,
+		amount bigint not null,
+		currency text not null
+	)`,
+	`create unique index statements_once on statements (operator, reference, coalesce(transaction_id, ''))`,
+	// A transaction may now have many holds, so the rest of a corrected amount needs no reference of its own.
+	`drop index holds_once`,
+	`update holds set reference = regexp_replace(reference, '/rest$', '') where reason = 'understated'`,
+	`create index holds_reference on holds (operator, reference)`,
+	`create unique index holds_one_open on holds (operator, reference, coalesce(transaction_id, ''), currency)
+		where status in ('held', 'short')`,
+	`alter table holds
+		drop constraint holds_status_check,
+		add constraint holds_status_check check (status in ('held', 'refunded', 'short', 'corrected')),
+		drop constraint holds_reason_check,
+		add constraint holds_reason_check
+			check (reason in ('unknown_reference', 'amount_mismatch', 'paid_twice', 'understated', 'overstated'))`,
+	`alter table refunds
+		drop constraint refunds_status_check,
+		add constraint refunds_status_check check (status in ('owed', 'sent', 'withdrawn')),
+		drop constraint one_sender,
+		add constraint one_sender check (status <> 'owed' or num_nonnulls(queue_reason, next_try_at) = 1)`,
+	`alter table ledger drop constraint ledger_kind_check, add constraint ledger_kind_check check (kind in (
+		'applied', 'surplus', 'cancelled', 'held', 'hold_corrected', 'hold_refunded', 'refund_sent', 'written_off',
+		'hold_withdrawn', 'shortfall', 'shortfall_corrected'
+	))`,
+]
+
+export default [...idempotencyKeys, ...corrections]

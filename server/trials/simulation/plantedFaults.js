@@ -8,9 +8,9 @@ export const PLANTED_FAULTS = [
 	},
 	{
 		name: 'A wrong amount is applied as if it were the right one',
-		file: 'payments/reports.js',
-		find: /money\.amount !== payment\.amount/,
-		put: 'false',
+		file: 'ledger/statements.js',
+		find: /statement\.amount === payment\.amount/,
+		put: 'true',
 	},
 	{
 		name: 'A start call with no answer counts as failed',
