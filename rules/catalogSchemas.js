@@ -39,6 +39,7 @@ export const productChangeSchema = Joi.object({
 	categoryId: idField,
 	name: textField(200),
 	description: textField(5000).allow(''),
+	keywords: textField(500).allow(''),
 	imageUrls: Joi.array().items(imageField).max(LIMITS.maxImages),
 	cashPrice: amountField(LIMITS.minCashPrice, LIMITS.maxCashPrice),
 	creditMarkupPct: percentField.min(0).max(LIMITS.maxMarkupPct),

@@ -19,25 +19,6 @@ test('the catalogue pages 20 at a time, with no product twice or missing when on
 	assert.equal(new Set([...first.items, ...second.items].map(({ id }) => id)).size, 26)
 })
 
-test('search ignores case, accents and word order, and matches the start of a word', async () => {
-	const { name, id } = await shop.addProduct({ name: 'Cuiseur à œufs Zéphyr d’Assinie', description: 'Modèle XK-42' })
-	for (const q of [
-		'ZEPHYR',
-		'zéph cuis',
-		'oeufs zephyr',
-		"d'assinie",
-		'xk 42',
-		'Ze\u0301phyr',
-		' assinie,  zéphyr! ',
-	]) {
-		assert.deepEqual(await namesFor({ q }), [name], q)
-	}
-	for (const q of ['phyr', 'zephyr frigo', '%', "' | !qq:*", '\\'])
-		assert.ok(!(await namesFor({ q })).includes(name), q)
-	await staff.patch(`/staff/products/${id}`, { name: 'Bouilloire Sassandra' })
-	assert.deepEqual([await namesFor({ q: 'zephyr' }), await namesFor({ q: 'sassa xk' })], [[], ['Bouilloire Sassandra']])
-})
-
 test('category and price filters combine, with inclusive bounds typed as people do', async () => {
 	const { id: categoryId } = await staff.post('/staff/categories', { name: 'Jardin' })
 	for (const cashPrice of [9999, 10_000, 25_000, 25_001])

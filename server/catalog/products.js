@@ -2,27 +2,26 @@ import { sql } from 'kysely'
 import { pageOf } from '../db/paging.js'
 import { asId } from '../db/values.js'
 import { found, Refusal } from '../http/refusal.js'
-import { matchesWords } from './searchWords.js'
 import { productReplySchema } from './schemas.js'
+import { searchPage } from './search.js'
 
 const COLUMNS = ['seq', ...Object.keys(productReplySchema.properties)]
 
+// Buyers search by keywords but never see them, so they are not sent over a buyer's data.
 const products = (db, { withHidden }) =>
 	db
 		.selectFrom('products')
 		.select(COLUMNS)
-		.$if(!withHidden, (query) => query.where(sql`active`))
+		.$call((query) => (withHidden ? query.select('keywords') : query.where(sql`active`)))
 
-/** A page of the catalogue, newest first. Only staff see hidden products. */
-export const searchProducts = (db, { q, categoryId, minPrice, maxPrice, cursor, withHidden }) =>
-	pageOf(
-		products(db, { withHidden })
-			.$if(q !== undefined, (query) => query.where(matchesWords(q)))
-			.$if(categoryId !== undefined, (query) => query.where('categoryId', '=', asId(categoryId)))
-			.$if(minPrice !== undefined, (query) => query.where('cashPrice', '>=', minPrice))
-			.$if(maxPrice !== undefined, (query) => query.where('cashPrice', '<=', maxPrice)),
-		cursor,
-	)
+/** A page of the catalogue: newest first, or best first for a search. Only staff see hidden products. */
+export const searchProducts = (db, { q, categoryId, minPrice, maxPrice, cursor, withHidden }) => {
+	const filtered = products(db, { withHidden })
+		.$if(categoryId !== undefined, (query) => query.where('categoryId', '=', asId(categoryId)))
+		.$if(minPrice !== undefined, (query) => query.where('cashPrice', '>=', minPrice))
+		.$if(maxPrice !== undefined, (query) => query.where('cashPrice', '<=', maxPrice))
+	return q === undefined ? pageOf(filtered, cursor) : searchPage(db, filtered, q, cursor)
+}
 
 /** One product, or a 404. */
 export const findProduct = async (db, id, { withHidden = false, locked = false } = {}) => {

@@ -5,7 +5,6 @@ import { asJson } from '../db/values.js'
 import { findCategory } from './categories.js'
 import { requireImages } from './images.js'
 import { findProduct } from './products.js'
-import { searchWordsOf } from './searchWords.js'
 
 const LIST_COLUMNS = ['imageUrls', 'allowedDailyDays', 'allowedMonthlyMonths']
 
@@ -21,7 +20,6 @@ export const addProduct = async ({ db }, fields) =>
 	insertRow(db, 'products', {
 		...(await checkedColumns(db, fields)),
 		stockSupplied: fields.stock,
-		searchWords: searchWordsOf(fields),
 	})
 
 // Stock moves by the difference from `stockSeen`, so what orders reserved meanwhile stays theirs. Zero means sold out.
@@ -39,6 +37,5 @@ export const changeProduct = (shop, id, changes) =>
 			...(await checkedColumns(db, changes)),
 			stock,
 			stockSupplied: sql`stock_supplied + ${stock - product.stock}`,
-			searchWords: searchWordsOf({ ...product, ...changes }),
 		})
 	})

@@ -46,7 +46,7 @@ const RESOURCES = {
 	},
 	product: {
 		path: '/products',
-		replySchema: extend(productReplySchema, { stockSeen: integer }),
+		replySchema: extend(productReplySchema, { keywords: text, stockSeen: integer }),
 		// A record that is read, edited and sent back whole then leaves newly reserved stock alone.
 		view: (product) => ({ ...product, stockSeen: product.stock }),
 		schemas: { create: productSchema, change: productChangeSchema, list: productQuery },
