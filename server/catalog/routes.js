@@ -4,7 +4,7 @@ import { wholeList } from '../db/paging.js'
 import { cacheForever } from '../http/pages.js'
 import { cursorField, routeSchema, page } from '../http/schemas.js'
 import { listCategories } from './categories.js'
-import { IMAGE_WIDTHS, imageOfWidth } from './images.js'
+import { createImageReader, IMAGE_WIDTHS } from './images.js'
 import { listOffers } from './offers.js'
 import { findProduct, searchProducts } from './products.js'
 import { categoryReplySchema, offerReplySchema, productReplySchema } from './schemas.js'
@@ -21,6 +21,7 @@ const imageQuery = Joi.object({
 /** The public catalogue. */
 export const catalogRoutes = async (app, { shop }) => {
 	const { db, clock } = shop
+	const readImage = createImageReader(db)
 
 	app.get('/categories', routeSchema('The categories', page(categoryReplySchema)), async () =>
 		wholeList(await listCategories(db)),
@@ -43,7 +44,7 @@ export const catalogRoutes = async (app, { shop }) => {
 		// Pictures have a count of their own, since one screen asks for many.
 		{ schema: { summary: 'A picture as WebP', querystring: imageQuery }, config: { rateLimit: { max: 30_000 } } },
 		async ({ params, query }, reply) => {
-			const bytes = await imageOfWidth(db, params.file, query.w)
+			const bytes = await readImage(params.file, query.w)
 			return cacheForever(reply).type('image/webp').send(bytes)
 		},
 	)
