@@ -3,7 +3,7 @@ import { amountField, idField, operatorField, parsedBy, phoneField, textField } 
 import { FREQUENCIES, FREQUENCY_RULES } from './frequencies.js'
 import { LANGUAGES } from './languages.js'
 import { LIMITS } from './limits.js'
-import { OPERATORS, parsePhone, parseWallet } from './phone.js'
+import { OPERATORS, parseMobile, parsePhone, parseWallet } from './phone.js'
 import { PAYMENT_KINDS } from './settling.js'
 import { plainText, refused } from './typedText.js'
 
@@ -14,8 +14,11 @@ const parseCode = (input) => {
 	return /^\d+$/.test(value) && value.length === LIMITS.codeLength ? { value } : refused('code_length')
 }
 
+/** A number that an account can have. */
+export const mobileField = Joi.string().max(64).custom(parsedBy(parseMobile))
+
 /** Asking for a sign-in code. */
-export const codeRequestSchema = Joi.object({ phone: phoneField.required() })
+export const codeRequestSchema = Joi.object({ phone: mobileField.required() })
 
 /** Answering with the code. */
 export const codeAnswerSchema = codeRequestSchema.keys({

@@ -27,6 +27,7 @@ export default {
 		phone_unreadable: 'A phone number holds only digits.',
 		phone_foreign: 'Only Côte d’Ivoire numbers (+225) are accepted.',
 		phone_old_format: 'This is an old 8-digit number. Add 01, 05 or 07 in front to make 10 digits.',
+		phone_not_mobile: 'Use a mobile number: it starts with 01, 05 or 07.',
 		phone_length: 'The number must have 10 digits after +225.',
 		wallet_prefix: ({ operator }) => `${OPERATORS[operator].name} numbers start with ${OPERATORS[operator].prefix}.`,
 		code_length: 'The code has 6 digits.',

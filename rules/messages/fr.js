@@ -27,6 +27,7 @@ export default {
 		phone_unreadable: 'Un numéro ne contient que des chiffres.',
 		phone_foreign: 'Seuls les numéros de Côte d’Ivoire (+225) sont acceptés.',
 		phone_old_format: 'C’est un ancien numéro à 8 chiffres. Ajoutez 01, 05 ou 07 devant pour faire 10 chiffres.',
+		phone_not_mobile: 'Utilisez un numéro mobile : il commence par 01, 05 ou 07.',
 		phone_length: 'Le numéro doit avoir 10 chiffres après +225.',
 		wallet_prefix: ({ operator }) =>
 			`Un numéro ${OPERATORS[operator].name} commence par ${OPERATORS[operator].prefix}.`,

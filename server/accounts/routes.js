@@ -2,7 +2,7 @@ import { codeAnswerSchema, codeRequestSchema, LANGUAGES, profileChangeSchema, RE
 import { lockBuyer } from '../db/buyerLock.js'
 import { updateRow } from '../db/rows.js'
 import { transact } from '../db/transaction.js'
-import { languageOf, tokenOf } from '../http/request.js'
+import { languageOf, tokenOf, toNetwork } from '../http/request.js'
 import {
 	routeSchema,
 	boolean,
@@ -17,7 +17,8 @@ import {
 } from '../http/schemas.js'
 import { openMattersOf, requestDeletion } from './deletion.js'
 import { signOut } from './sessions.js'
-import { sendCode, verifyCode } from './signIn.js'
+import { verifyCode } from './signIn.js'
+import { sendCode } from './signInCodes.js'
 
 const userReplySchema = record({
 	id: text,
@@ -41,13 +42,15 @@ const openMattersReplySchema = record({
 	refunds: matters,
 })
 
+const readSignIn = (request) => ({ ...request.body, network: toNetwork(request.ip), language: languageOf(request) })
+
 /** The two public calls that open a session. */
 export const signInRoutes = async (app, { shop }) => {
 	app.post(
 		'/auth/code',
 		routeSchema('Send a sign-in code by SMS', record({ resendIn: integer }), { body: codeRequestSchema }),
 		async (request) => {
-			await sendCode(shop, { phone: request.body.phone, address: request.ip, language: languageOf(request) })
+			await sendCode(shop, readSignIn(request))
 			return { resendIn: RESEND_TIME / SECOND }
 		},
 	)
@@ -57,7 +60,7 @@ export const signInRoutes = async (app, { shop }) => {
 		routeSchema('Trade a code for a session', record({ token: text, user: userReplySchema, isNew: boolean }), {
 			body: codeAnswerSchema,
 		}),
-		(request) => verifyCode(shop, { ...request.body, language: languageOf(request) }),
+		(request) => verifyCode(shop, readSignIn(request)),
 	)
 }
 

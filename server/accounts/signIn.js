@@ -1,48 +1,13 @@
-import { randomInt } from 'node:crypto'
-import { after, DAY, HOUR, LIMITS, MINUTE, RESEND_TIME } from '#rules'
-import { restoreRateLimit, consumeRateLimit } from '../db/rateWindows.js'
+import { HOUR } from '#rules'
+import { consumeRateLimit, restoreRateLimit } from '../db/rateWindows.js'
 import { transact } from '../db/transaction.js'
-import { digest } from '../db/values.js'
 import { Refusal } from '../http/refusal.js'
 import { openSession } from './sessions.js'
+import { deleteCodes, hashCode, selectLiveCodes } from './signInCodes.js'
 
-const CODE_LIFE = 5 * MINUTE
-const CODES_OF_A_NUMBER = [
-	{ code: 'too_many_codes', max: 10, window: DAY },
-	{ code: 'code_too_soon', max: 1, window: RESEND_TIME },
-]
-const CODES_OF_AN_ADDRESS = { code: 'too_many_network_codes', max: 600, window: HOUR }
-const WRONG_TRIES = { code: 'too_many_tries', max: 5, window: HOUR }
-
-// Only letters of the 7-bit SMS alphabet, so that each text is one message on any phone.
-const SMS_TEXTS = {
-	fr: (code) => `${code} est votre code Petit à Petit. Il expire dans 5 minutes. Ne le donnez à personne.`,
-	en: (code) => `${code} is your Petit à Petit code. It expires in 5 minutes. Never share it.`,
-}
-
-const newCode = () => String(randomInt(10 ** LIMITS.codeLength)).padStart(LIMITS.codeLength, '0')
-
-/** Sends a new code, which replaces the number's last one. */
-export const sendCode = async (shop, { phone, address, language }) => {
-	const code = newCode()
-	await transact(shop, async (tx) => {
-		for (const limit of CODES_OF_A_NUMBER) await consumeRateLimit(tx, limit, phone)
-		await consumeRateLimit(tx, CODES_OF_AN_ADDRESS, address)
-		const fresh = { codeHash: digest(phone + code), expiresAt: after(tx.now, CODE_LIFE) }
-		await tx.db
-			.insertInto('signInCodes')
-			.values({ phoneKey: digest(phone), ...fresh })
-			.onConflict((conflict) => conflict.column('phoneKey').doUpdateSet(fresh))
-			.execute()
-	})
-	try {
-		await shop.sms.send(phone, SMS_TEXTS[language](code))
-	} catch (err) {
-		shop.log.error({ err }, 'SMS not sent')
-		for (const limit of CODES_OF_A_NUMBER) await restoreRateLimit(shop.db, limit, phone)
-		throw new Refusal(502, 'sms_failed')
-	}
-}
+// Counted by network too, so that one stranger's guesses do not lock the number's owner out.
+const TRIES_FROM_A_NETWORK = { code: 'too_many_tries', max: 5, window: HOUR }
+const TRIES_IN_ALL = { code: 'too_many_tries', max: 15, window: HOUR }
 
 const findOrCreateUser = ({ db, now }, phone, language) =>
 	db
@@ -52,20 +17,22 @@ const findOrCreateUser = ({ db, now }, phone, language) =>
 		.returningAll()
 		.executeTakeFirst()
 
-/** Trades a code for a session. Each try is counted before the code is looked at, so parallel guesses gain nothing. */
-export const verifyCode = async (shop, { phone, code, language }) => {
-	const { refusal, ...session } = await transact(shop, async (tx) => {
-		await consumeRateLimit(tx, WRONG_TRIES, phone)
-		const ofNumber = (query) => query.where('phoneKey', '=', digest(phone))
-		const sent = await ofNumber(tx.db.selectFrom('signInCodes')).selectAll().forUpdate().executeTakeFirst()
+/** Trades a code for a session. Each try is counted before the code is compared, so parallel guesses gain nothing. */
+export const verifyCode = async (shop, { phone, code, network, language }) => {
+	const numberAndNetwork = `${phone} ${network}`
+	const session = await transact(shop, async (tx) => {
+		const liveCodes = await selectLiveCodes(tx.db, phone, tx.now).forUpdate().execute()
+		if (liveCodes.length === 0) throw new Refusal(400, 'code_expired')
+		await consumeRateLimit(tx, TRIES_FROM_A_NETWORK, numberAndNetwork)
+		await consumeRateLimit(tx, TRIES_IN_ALL, phone)
 		// Returned and not thrown, so that the try stays counted.
-		if (!sent || sent.expiresAt <= tx.now) return { refusal: 'code_expired' }
-		if (sent.codeHash !== digest(phone + code)) return { refusal: 'wrong_code' }
-		await restoreRateLimit(tx.db, WRONG_TRIES, phone)
-		await ofNumber(tx.db.deleteFrom('signInCodes')).execute()
+		if (!liveCodes.some(({ codeHash }) => codeHash === hashCode(phone, code))) return null
+		await restoreRateLimit(tx.db, TRIES_FROM_A_NETWORK, numberAndNetwork)
+		await restoreRateLimit(tx.db, TRIES_IN_ALL, phone)
+		await deleteCodes(tx.db, phone).execute()
 		const user = await findOrCreateUser(tx, phone, language)
 		return { token: await openSession(tx, user.id), user, isNew: user.fullName === '' }
 	})
-	if (refusal) throw new Refusal(400, refusal)
+	if (!session) throw new Refusal(400, 'wrong_code')
 	return session
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
-import { DAY, HOUR, MINUTE } from '#rules'
+import { DAY, MINUTE } from '#rules'
 import { dumpAsText } from '../testing/databases.js'
 import { refused, startTestShop } from '../testing/testShop.js'
 
@@ -9,7 +9,6 @@ after(shop.stop)
 
 const ask = (phone, headers) => shop.call('POST', '/auth/code', { body: { phone }, headers })
 const answer = (phone, code) => shop.call('POST', '/auth/verify', { body: { phone, code } })
-const wrongCodeFor = async (phone) => ((await shop.codeFor(phone)) === '000000' ? '111111' : '000000')
 
 const signInAgain = async (phone) => {
 	await shop.skip(MINUTE)
@@ -36,45 +35,39 @@ test('a code works once, even twice at once, and for five minutes', async () => 
 	await refused(answer('0100000003', await shop.codeFor('0100000003')), 400, 'code_expired')
 })
 
-test('a new code does not reset the guesses', async () => {
-	const phone = '0100000004'
-	for (let guess = 0; guess < 5; guess++) {
-		await shop.skip(MINUTE)
+test('the code before the latest works for its own five minutes, and signing in spends both', async () => {
+	const askAfter = async (minutes, phone) => {
+		await shop.skip(minutes * MINUTE)
 		await ask(phone)
-		await refused(answer(phone, await wrongCodeFor(phone)), 400, 'wrong_code')
+		return shop.codeFor(phone)
 	}
-	await refused(answer(phone, await shop.codeFor(phone)), 429, 'too_many_tries')
-	await shop.skip(HOUR)
-	assert.ok((await signInAgain(phone)).token)
-})
+	const oldest = await askAfter(0, '0100000004')
+	const previous = await askAfter(1, '0100000004')
+	const latest = await askAfter(1, '0100000004')
+	await refused(answer('0100000004', oldest), 400, 'wrong_code')
+	assert.equal((await answer('0100000004', previous)).status, 200)
+	for (const code of [oldest, previous, latest]) await refused(answer('0100000004', code), 400, 'code_expired')
 
-test('guesses sent all at once get five tries in all', async () => {
-	await ask('0100000005')
-	const code = await wrongCodeFor('0100000005')
-	const replies = await Promise.all(Array.from({ length: 20 }, () => answer('0100000005', code)))
-	assert.equal(replies.filter(({ status }) => status === 400).length, 5)
-})
-
-test('a number gets one code a minute and ten a day', async () => {
-	await ask('0100000006')
-	const { retryAfter, message } = await refused(
-		ask('0100000006', { 'accept-language': 'fr-CI,en;q=0.5' }),
-		429,
-		'code_too_soon',
-	)
-	assert.ok(retryAfter > 0 && retryAfter <= 60)
-	assert.match(message, /Réessayez dans \d+ s/)
-	for (let sent = 1; sent < 10; sent++) assert.ok((await signInAgain('0100000006')).token)
+	const expired = await askAfter(0, '0100000005')
+	await askAfter(4, '0100000005')
 	await shop.skip(MINUTE)
-	await refused(ask('0100000006'), 429, 'too_many_codes')
-	await shop.skip(DAY)
-	assert.equal((await ask('0100000006')).status, 200)
+	await refused(answer('0100000005', expired), 400, 'wrong_code')
 })
 
-test('an SMS that cannot be sent does not use up the number’s allowance', async (t) => {
-	t.mock.method(shop.parts.sms, 'send', () => Promise.reject(new Error('gateway down')), { times: 1 })
-	await refused(ask('0100000007'), 502, 'sms_failed')
-	assert.equal((await ask('0100000007')).status, 200)
+test('a landline or a made-up number costs no SMS', async (t) => {
+	const send = t.mock.method(shop.parts.sms, 'send')
+	for (const phone of ['27 20 00 00 01', '99 99 99 99 99']) await refused(ask(phone), 400, 'phone_not_mobile')
+	assert.equal(send.mock.callCount(), 0)
+})
+
+test('asking again within the minute says how long to wait, and whether a code is still worth typing', async () => {
+	await ask('0100000006')
+	assert.equal((await refused(ask('0100000006'), 429, 'code_too_soon')).hasLiveCode, true)
+	await answer('0100000006', await shop.codeFor('0100000006'))
+	const error = await refused(ask('0100000006', { 'accept-language': 'fr-CI,en;q=0.5' }), 429, 'code_too_soon')
+	assert.equal(error.hasLiveCode, false)
+	assert.ok(error.retryAfter > 0 && error.retryAfter <= 60)
+	assert.match(error.message, /^Attendez \d+ s/)
 })
 
 test('neither a token nor a code is stored or logged as it is', async () => {

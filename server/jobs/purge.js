@@ -6,7 +6,7 @@ import { purgeInboxes } from '../notifications/inbox.js'
 export const purgeExpired = async (shop) => {
 	const { db, clock } = shop
 	const now = clock.now()
-	for (const table of ['signInCodes', 'rateWindows', 'staffSessions']) {
+	for (const table of ['signInCodes', 'newNumberCodes', 'rateWindows', 'staffSessions']) {
 		await db.deleteFrom(table).where('expiresAt', '<=', now).execute()
 	}
 	await db.deleteFrom('sessions').where('lastUsedAt', '<=', after(now, -SESSION_LIFE)).execute()
