@@ -1,10 +1,9 @@
 import accepts from '@fastify/accepts'
 import compress from '@fastify/compress'
 import helmet from '@fastify/helmet'
-import rateLimit from '@fastify/rate-limit'
 import Fastify, { LogController } from 'fastify'
 import { sql } from 'kysely'
-import { MINUTE, SECOND } from '#rules'
+import { MINUTE } from '#rules'
 import { addressRoutes } from './accounts/addressRoutes.js'
 import { profileRoutes, signInRoutes } from './accounts/routes.js'
 import { userOfToken } from './accounts/sessions.js'
@@ -15,6 +14,7 @@ import { readInputs } from './http/input.js'
 import { logRequest } from './http/log.js'
 import { describeApi, guardRoutes } from './http/openapi.js'
 import { singlePageSite } from './http/pages.js'
+import { limitCalls } from './http/rateLimits.js'
 import { found, Refusal } from './http/refusal.js'
 import { tokenOf } from './http/request.js'
 import { routeSchema, record, text } from './http/schemas.js'
@@ -28,8 +28,6 @@ import { attachSockets } from './sockets.js'
 import { staffRoutes } from './staff/routes.js'
 
 const MAX_BODY_BYTES = 64 * 1024
-// Generous, because carriers put many phones behind one address.
-const CALLS_A_MINUTE = 6000
 
 // A page of a list is compressed in less time than it takes to hand it to another thread.
 const COMPRESSION = { encodings: ['br', 'gzip'], globalDecompression: false, threshold: 512, syncThreshold: 32 * 1024 }
@@ -58,6 +56,7 @@ const buyerRoutes = async (scope, { shop }) => {
 	scope.decorateRequest('user', null)
 	guardRoutes(scope, 'buyer', async (request) => {
 		request.user = await userOfToken(shop, tokenOf(request))
+		scope.rememberBuyer(tokenOf(request), request.user.id)
 	})
 	for (const routes of [
 		profileRoutes,
@@ -87,14 +86,17 @@ const api = async (scope, { shop }) => {
 }
 
 /**
- * The whole HTTP and socket interface of a shop, not yet listening. `trustProxy` lists the proxies' addresses, and
- * `unlimited` picks the requests that no rate limit counts.
+ * The whole HTTP and socket interface of a shop, not yet listening. `trustedProxies` lists those whose
+ * `X-Forwarded-For` is believed, and `unlimited` picks the requests that no rate limit counts.
  */
-export const buildApp = async (shop, { trustProxy = false, unlimited } = {}) => {
+export const buildApp = async (
+	shop,
+	{ trustedProxies = ['loopback'], homePath = '/app/', unlimited = () => false } = {},
+) => {
 	const app = Fastify({
 		loggerInstance: shop.log,
 		logController: new LogController({ disableRequestLogging: true }),
-		trustProxy,
+		trustProxy: trustedProxies,
 		bodyLimit: MAX_BODY_BYTES,
 		requestTimeout: 2 * MINUTE,
 		frameworkErrors: (error, request, reply) =>
@@ -107,20 +109,14 @@ export const buildApp = async (shop, { trustProxy = false, unlimited } = {}) => 
 	await app.register(helmet, { ...SECURITY_HEADERS, global: false })
 	app.addHook('onSend', addSecurityHeaders)
 	await app.register(compress, COMPRESSION)
-	await app.register(rateLimit, {
-		max: CALLS_A_MINUTE,
-		allowList: unlimited,
-		addHeadersOnExceeding: { 'x-ratelimit-limit': false, 'x-ratelimit-reset': false },
-		timeWindow: MINUTE,
-		errorResponseBuilder: (request, { ttl }) =>
-			new Refusal(429, 'too_many_requests', { retryAfter: Math.ceil(ttl / SECOND) }),
-	})
+	await limitCalls(app, unlimited)
 	await describeApi(app)
-	app.setNotFoundHandler(async () => found(null, 'page'))
+	app.setNotFoundHandler({ preHandler: app.rateLimit() }, async () => found(null, 'page'))
+	app.get('/', (request, reply) => reply.redirect(homePath))
 	app.register(api, { shop })
 	app.register(singlePageSite, { prefix: '/app', folder: new URL('../app/dist/', import.meta.url) })
 	app.register(singlePageSite, { prefix: '/console', folder: new URL('../console/dist/', import.meta.url) })
-	attachSockets(app, shop)
+	attachSockets(app, shop, trustedProxies)
 	app.addHook('preClose', async () => shop.stopping.abort())
 	app.addHook('onClose', () => shop.tasks.drain())
 	return app

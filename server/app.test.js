@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
+import { buildApp } from './app.js'
 import en from './http/messages/en.js'
 import fr from './http/messages/fr.js'
 import { dumpAsText } from './testing/databases.js'
@@ -126,16 +127,11 @@ test('an unreadable or oversized request is refused without being echoed', async
 
 test('both languages word every refusal', () => assert.deepEqual(Object.keys(fr), Object.keys(en)))
 
-test('one address makes 6,000 calls a minute, whatever it says it forwards, and the demo’s controls are not counted', async () => {
-	const call = (url, index) =>
-		shop.app.inject({ url, remoteAddress: '127.0.0.9', headers: { 'x-forwarded-for': `127.1.0.${index % 200}` } })
-	for (let index = 0; index < 6000; index++) assert.equal((await call('/operators', index)).statusCode, 200)
-	const over = await call('/operators', 0)
-	assert.deepEqual(
-		[over.statusCode, over.json().error.code, over.headers['retry-after'] > 0],
-		[429, 'too_many_requests', true],
-	)
-	assert.equal((await call('/demo/state', 0)).statusCode, 200)
+test('the root address leads to the app, or in the demo to its page', async (t) => {
+	const live = await buildApp({ ...shop.parts, relayPool: undefined, stopping: new AbortController() })
+	t.after(() => live.close())
+	assert.equal((await live.inject('/')).headers.location, '/app/')
+	assert.equal((await shop.app.inject('/')).headers.location, '/demo/')
 })
 
 test('pages get the full security headers, and JSON only those that apply to it', async () => {

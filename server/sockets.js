@@ -6,25 +6,40 @@ import { userOfToken } from './accounts/sessions.js'
 import { serveChat } from './chat/socket.js'
 import { digest } from './db/values.js'
 import { Refusal } from './http/refusal.js'
+import { createMinuteCounter } from './http/rateLimits.js'
+import { dropConnection, joinAccount, limitSockets, SOCKET_LIMITS } from './http/socketLimits.js'
 import { staffOfToken } from './staff/accounts.js'
 
-const MAX_EVENT_BYTES = 64 * 1024
+// Above the chat's own limit, which only the database can count.
+const CHAT_EVENTS_PER_MINUTE = 240
 // The adapter sends by NOTIFY, whose payload holds 8,000 bytes.
 const PUSHES_A_RELAY = 10
 const RELAY_DELAY = 50
 
-const admit = async (shop, socket) => {
+const signIn = async (shop, socket) => {
 	const { token, language, staff } = socket.handshake.auth
 	socket.data.token = typeof token === 'string' ? token : ''
-	if (staff) return staffOfToken(shop, socket.data.token)
+	if (staff) {
+		socket.data.username = (await staffOfToken(shop, socket.data.token)).username
+		return
+	}
 	const user = await userOfToken(shop, socket.data.token)
-	Object.assign(socket.data, { userId: user.id, language: LANGUAGES.includes(language) ? language : user.language })
+	socket.data.userId = user.id
+	socket.data.language = LANGUAGES.includes(language) ? language : user.language
 }
 
-const refuseConnection = (shop, error) => {
-	if (!(error instanceof Refusal)) shop.log.error({ err: error }, 'socket refused')
-	const code = error instanceof Refusal ? error.code : 'server_error'
-	return Object.assign(new Error(code), { data: { code } })
+/** The middleware that lets a socket in, or tells it why not and drops it. */
+const requireSignIn = (shop) => async (socket, next) => {
+	try {
+		await signIn(shop, socket)
+	} catch (err) {
+		if (!(err instanceof Refusal)) shop.log.error({ err }, 'socket refused')
+		const code = err instanceof Refusal ? err.code : 'server_error'
+		// Socket.IO writes the refusal on the next tick.
+		setImmediate(dropConnection, socket.conn)
+		return next(Object.assign(new Error(code), { data: { code } }))
+	}
+	next()
 }
 
 /** Passes pushes on to the other processes. Each relay costs a commit, so those of one moment go together. */
@@ -53,25 +68,27 @@ const deliverEvents = (io, shop) => {
 }
 
 /** Chat and pushes over Socket.IO. On PostgreSQL, an event reaches its buyer through any process. */
-export const attachSockets = (app, shop) => {
+export const attachSockets = (app, shop, trustedProxies) => {
 	const io = new Server(app.server, {
 		transports: ['websocket'],
 		serveClient: false,
-		maxHttpBufferSize: MAX_EVENT_BYTES,
+		maxHttpBufferSize: SOCKET_LIMITS.eventBytes,
+		connectTimeout: SOCKET_LIMITS.signInTime,
 	})
+	limitSockets(io, app, trustedProxies)
 	const errorHandler = (err) => shop.log.warn({ err }, 'socket relay failed')
 	if (shop.relayPool) io.adapter(createAdapter(shop.relayPool, { tableName: 'socket_attachments', errorHandler }))
-	io.use((socket, next) =>
-		admit(shop, socket).then(
-			() => next(),
-			(error) => next(refuseConnection(shop, error)),
-		),
-	)
+	const isWithinChatEvents = createMinuteCounter(app, CHAT_EVENTS_PER_MINUTE)
+	io.use(requireSignIn(shop))
 	io.on('connection', (socket) => {
-		const { userId, token } = socket.data
-		if (!userId) return socket.join('staff')
-		socket.join([userId, digest(token)])
-		serveChat(shop, socket, () => userOfToken(shop, token))
+		const { userId, username, token } = socket.data
+		socket.join(userId ? digest(token) : 'staff')
+		joinAccount(socket, userId ?? `staff:${username}`)
+		if (!userId) return
+		serveChat(shop, socket, async () => {
+			if (!(await isWithinChatEvents(userId))) throw new Refusal(429, 'too_many_messages', { retryAfter: 60 })
+			await userOfToken(shop, token)
+		})
 	})
 	deliverEvents(io, shop)
 	if (shop.relayPool) relayPushes(io, shop)

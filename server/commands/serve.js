@@ -34,10 +34,7 @@ const SETTINGS = {
 	],
 	HOST: [Joi.string().hostname().default('127.0.0.1'), 'an address to listen on'],
 	PORT: [Joi.number().port().default(3000), 'a port from 0 to 65535'],
-	TRUSTED_PROXIES: [
-		Joi.string().custom(addressList).default(false),
-		'IP addresses or CIDR ranges, with commas between',
-	],
+	TRUSTED_PROXIES: [Joi.string().custom(addressList), 'IP addresses or CIDR ranges, with commas between'],
 	LOG_LEVEL: [Joi.string().valid('error', 'warn', 'info').default('info'), 'error, warn or info'],
 }
 
@@ -74,7 +71,7 @@ export const run = async () => {
 	await withDatabase({ 'database-url': settings.DATABASE_URL }, (db) => migrate(db, 'live'))
 	const database = openPostgres(settings.DATABASE_URL, { longestQuery: LONGEST_QUERY })
 	const shop = createShop({ ...database, clock: systemClock, operators, sms, log })
-	const app = await buildApp(shop, { trustProxy: settings.TRUSTED_PROXIES })
+	const app = await buildApp(shop, { trustedProxies: settings.TRUSTED_PROXIES })
 	const address = await listenUntilSignal(app, database, { host: settings.HOST, port: settings.PORT })
 	startJobs(shop)
 	console.log(JSON.stringify({ msg: 'The shop is open', address, operators: Object.keys(operators) }))

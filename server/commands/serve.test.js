@@ -76,7 +76,7 @@ describe('two live processes, started at once on an empty database', ON_POSTGRES
 		assert.equal((await pushed).type, 'order_status')
 	})
 
-	test('a forwarded address counts only when it comes from a configured proxy', async () => {
+	test('a forwarded address counts only when it comes from a trusted proxy, which by default is loopback', async () => {
 		const usedBySecondCall = async (driver) => {
 			const left = async (address) => {
 				const { headers } = await driver.call('GET', '/categories', { headers: { 'x-forwarded-for': address } })
@@ -84,8 +84,8 @@ describe('two live processes, started at once on an empty database', ON_POSTGRES
 			}
 			return (await left('192.0.2.1')) - (await left('192.0.2.2'))
 		}
-		const proxied = await shop.serve({ TRUSTED_PROXIES: '127.0.0.1' })
-		assert.deepEqual([await usedBySecondCall(shop.servers[1].driver), await usedBySecondCall(proxied.driver)], [1, 0])
+		const proxied = await shop.serve({ TRUSTED_PROXIES: '192.0.2.9' })
+		assert.deepEqual([await usedBySecondCall(shop.servers[1].driver), await usedBySecondCall(proxied.driver)], [0, 1])
 		await proxied.stop()
 	})
 

@@ -28,7 +28,8 @@ export const describeApi = async (app) => {
 
 /** Puts every route of a scope behind one check, and says so in the description. */
 export const guardRoutes = (scope, scheme, authenticate) => {
-	scope.addHook('onRequest', authenticate)
+	// After `onRequest`, where the rate limit counts the call, and before the body is read.
+	scope.addHook('preParsing', authenticate)
 	scope.addHook('onRoute', (route) => {
 		route.schema.security = [{ [scheme]: [] }]
 	})

@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit'
 import { LANGUAGES } from '#rules'
 
 /** The language that the caller's `Accept-Language` prefers. */
@@ -5,3 +6,6 @@ export const languageOf = (request) => request.language(LANGUAGES) || LANGUAGES[
 
 /** The bearer token, or '' without one. */
 export const tokenOf = (request) => /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? ''
+
+/** The network that limits are counted by: an IPv4 address, or an IPv6 /64, which is what one subscriber gets. */
+export const toNetwork = (ip) => normalizeIP(ip, 64)

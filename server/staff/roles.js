@@ -6,4 +6,4 @@ export const requireOwner = (staff) => {
 }
 
 /** A route's options, with the route closed to clerks. They are refused before their input is looked at. */
-export const ownerOnly = (options) => ({ ...options, onRequest: async (request) => requireOwner(request.staff) })
+export const ownerOnly = (options) => ({ ...options, preParsing: async (request) => requireOwner(request.staff) })

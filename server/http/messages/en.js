@@ -14,12 +14,14 @@ export default {
 	idempotency_mismatch: 'This Idempotency-Key was already used for a different request.',
 	forged_callback: 'The callback did not pass the operator’s check.',
 
-	code_too_soon: tryAgain('A code was just sent.'),
+	code_too_soon: ({ retryAfter }) => `Wait ${waitText(retryAfter)} before asking for another code.`,
+	too_many_new_numbers: tryAgain('The shop cannot take more new customers today.'),
 	too_many_codes: tryAgain('Too many codes were sent to this number today.'),
 	too_many_network_codes: tryAgain('Too many codes were asked for from this network.'),
 	too_many_tries: tryAgain('Too many wrong tries.'),
 	wrong_code: 'This code is wrong.',
 	code_expired: 'This code has expired or was already used. Ask for a new one.',
+	sms_delayed: 'SMS messages are delayed. Type the code if it arrives within 5 minutes, or ask for a new one later.',
 	sms_failed: 'We could not send the SMS. Please try again.',
 	too_many_addresses: `You can keep ${LIMITS.maxAddresses} addresses at most. Delete one first.`,
 	credit_outstanding: ({ outstanding }) =>
@@ -64,7 +66,9 @@ export default {
 	refund_not_sent_by_hand: 'Only the id of a refund that staff recorded as sent can be corrected.',
 	category_name_used: ({ name }) => `There is already a category named “${name}”.`,
 	category_in_use: 'This category still has products. Move them first.',
-	image_unreadable: 'This file is not a readable JPEG, PNG, WebP or AVIF picture of at most 110 megapixels.',
+	image_unreadable: 'This file is not a readable JPEG, PNG, WebP or AVIF picture.',
+	image_too_large: ({ megapixels, side }) =>
+		`A picture of this kind can have at most ${megapixels} megapixels, and ${side} pixels a side. Make it smaller.`,
 	date_range: 'Give two dates as YYYY-MM-DD, the first not after the second.',
 	clock_backwards: ({ now }) => `The clock only moves forward. It is now ${now}.`,
 }

@@ -30,12 +30,15 @@ export default {
 	idempotency_mismatch: 'Cette Idempotency-Key a déjà servi pour une autre requête.',
 	forged_callback: 'La notification n’a pas passé le contrôle de l’opérateur.',
 
-	code_too_soon: tryAgain('Un code vient d’être envoyé.'),
+	code_too_soon: ({ retryAfter }) => `Attendez ${waitText(retryAfter)} avant de demander un autre code.`,
+	too_many_new_numbers: tryAgain('La boutique ne peut plus accueillir de nouveaux clients aujourd’hui.'),
 	too_many_codes: tryAgain('Trop de codes ont été envoyés à ce numéro aujourd’hui.'),
 	too_many_network_codes: tryAgain('Trop de codes ont été demandés depuis ce réseau.'),
 	too_many_tries: tryAgain('Trop d’essais incorrects.'),
 	wrong_code: 'Ce code est incorrect.',
 	code_expired: 'Ce code a expiré ou a déjà servi. Demandez-en un nouveau.',
+	sms_delayed:
+		'Les SMS ont du retard. Saisissez le code s’il arrive dans les 5 minutes, ou redemandez-en un plus tard.',
 	sms_failed: 'Nous n’avons pas pu envoyer le SMS. Veuillez réessayer.',
 	too_many_addresses: `Vous pouvez garder ${LIMITS.maxAddresses} adresses au plus. Supprimez-en une d’abord.`,
 	credit_outstanding: ({ outstanding }) =>
@@ -81,7 +84,9 @@ export default {
 	refund_not_sent_by_hand: 'Seul l’identifiant d’un remboursement noté à la main peut être corrigé.',
 	category_name_used: ({ name }) => `Une catégorie s’appelle déjà « ${name} ».`,
 	category_in_use: 'Cette catégorie contient encore des produits. Déplacez-les d’abord.',
-	image_unreadable: 'Ce fichier n’est pas une image JPEG, PNG, WebP ou AVIF lisible de 110 mégapixels au plus.',
+	image_unreadable: 'Ce fichier n’est pas une image JPEG, PNG, WebP ou AVIF lisible.',
+	image_too_large: ({ megapixels, side }) =>
+		`Une image de ce type peut avoir au plus ${megapixels} mégapixels, et ${side} pixels de côté. Réduisez-la.`,
 	date_range: 'Donnez deux dates au format AAAA-MM-JJ, la première pas après la seconde.',
 	clock_backwards: ({ now }) => `L’horloge ne fait qu’avancer. Il est ${now}.`,
 }
