@@ -82,10 +82,11 @@ test('a start that brought no page blocks nothing, and once it is replaced its p
 test('a page that comes late is shown with its end, and then blocks a second payment', async () => {
 	const { buyer, start } = await placeOrder()
 	await setReachable(false)
-	const { id } = await ok(start(ORANGE))
+	const { id, createdAt } = await ok(start(ORANGE))
 	await setReachable(true)
 	await shop.skip(MINUTE)
-	const { actionUrl } = await buyer.get(`/payments/${id}`)
+	const { actionUrl, actionExpiresAt } = await buyer.get(`/payments/${id}`)
 	assert.match(actionUrl, /\/demo\/operator\//)
+	assert.equal(timeOf(actionExpiresAt) - timeOf(createdAt), 10 * MINUTE)
 	await refused(start(), 409, 'payment_pending')
 })

@@ -14,13 +14,14 @@ import { findPayment, storedHandle } from './store.js'
 // An operator can take a while to know of a request that it has accepted.
 const UNKNOWN_MEANS_EXPIRED_AFTER = 10 * MINUTE
 
-const keepFirstDetails = (db, { id, operator, handle, actionUrl = null }) =>
+const keepFirstDetails = (db, { id, operator, handle, actionUrl = null, actionExpiresAt = null }) =>
 	db
 		.updateTable('payments')
 		.set({
 			handle: sql`coalesce(handle, ${handle})`,
 			// A page belongs to its handle: one from a second start would take money that we could not ask about.
 			actionUrl: sql`coalesce(action_url, case when coalesce(handle = ${handle}, true) then ${actionUrl} end)`,
+			actionExpiresAt: sql`coalesce(action_expires_at, ${actionExpiresAt})`,
 		})
 		.where('id', '=', id)
 		.where('operator', '=', operator)
@@ -106,7 +107,7 @@ export const recordReport = async (shop, operator, report) => {
 	if (report.note) shop.log.warn({ operator }, report.note)
 	const id = asId(report.reference)
 	if (report.status === 'pending') {
-		return keepFirstDetails(shop.db, { id, operator, handle: storedHandle(report), actionUrl: report.actionUrl })
+		return keepFirstDetails(shop.db, { ...report, id, operator, handle: storedHandle(report) })
 	}
 	return transact(shop, async (tx) => {
 		const order = await lockOrderOfPayment(tx.db, { id, operator })
