@@ -4,22 +4,27 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Provider, useSelector } from 'react-redux'
+import SessionGate from './auth/SessionGate'
 import { useConnectionWatch } from './hooks/useConnectionWatch'
 import i18n from './locales'
 import RootStack from './navigation/RootStack'
-import { selectIsRestored } from './store/session'
 import { selectLanguage } from './store/settings'
 import ErrorBoundary from './ui/ErrorBoundary'
 import ThemedRoot from './ui/ThemedRoot'
+import UpdatePrompt from './ui/UpdatePrompt'
 
 const Shop = () => {
-	const isRestored = useSelector(selectIsRestored)
 	const language = useSelector(selectLanguage)
 	useConnectionWatch()
 	useLayoutEffect(() => {
 		i18n.changeLanguage(language)
 	}, [language])
-	return isRestored ? <RootStack /> : null
+	return (
+		<SessionGate>
+			<RootStack />
+			<UpdatePrompt />
+		</SessionGate>
+	)
 }
 
 /** The whole app around a store, which is handed in so that a test can restart it. */

@@ -1,5 +1,8 @@
+import { version } from './package.json'
+
 /** The app's settings. `SHOP_URL` is read when the bundle is made; the web build uses its own origin. */
 const config = {
+	version,
 	shopUrl: (process.env.SHOP_URL || (__DEV__ ? 'http://localhost:3000' : '')).replace(/\/+$/, ''),
 	requestTimeout: 15_000,
 	pollInterval: 5000,

@@ -7,9 +7,11 @@ const PUBLISHED_AS_MODULES = [
 	'@reduxjs',
 	'@expo',
 	'immer',
+	'p-limit',
 	'react-redux',
 	'sonner-native',
 	'standard-navigation',
+	'yocto-queue',
 ]
 
 module.exports = {

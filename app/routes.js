@@ -1,7 +1,7 @@
 /** Every screen's name, with the parameters it takes. Parameters reach the address bar, so none is secret. */
 export const ROUTES = {
 	SIGN_IN: 'SignIn',
-	CODE: 'Code', // { phone, resendIn }
+	CODE: 'Code', // { phone, resendAt, warning? }
 	PROFILE_SETUP: 'ProfileSetup',
 
 	TABS: 'Tabs',

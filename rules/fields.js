@@ -1,6 +1,7 @@
 import Joi from 'joi'
 import { parseAmount } from './money.js'
 import { OPERATORS, parsePhone } from './phone.js'
+import { BLANK_TEXT } from './typedText.js'
 
 /** Turns a parser into a Joi rule whose error carries the parser's own problem. */
 export const parsedBy = (parse) => (input, helpers) => {
@@ -14,8 +15,8 @@ const UNSTORABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ud800-\udfff]/u
 
 const storable = (text) => (UNSTORABLE.test(text) ? { problem: { code: 'field_control_characters' } } : { value: text })
 
-/** Free text, trimmed and bounded. */
-export const textField = (max) => Joi.string().trim().max(max).custom(parsedBy(storable))
+/** Free text, trimmed and bounded. A text of only invisible characters counts as empty. */
+export const textField = (max) => Joi.string().replace(BLANK_TEXT, '').trim().max(max).custom(parsedBy(storable))
 
 /** An id. One that names nothing is a 404, not a validation error. */
 export const idField = textField(64)

@@ -13,7 +13,7 @@ export const OPERATORS = {
 
 /** Reads a number as people type or paste it. Gives `{ value }` as +225 and ten digits, or `{ problem }`. */
 export const parsePhone = (input) => {
-	const text = plainText(input).replace(/^tel:|[ ./()\-\u2010-\u2015]/gi, '')
+	const text = plainText(input).replace(/^tel:|[ ./()\p{Dash}]/giu, '')
 	if (text === '') return refused('phone_required')
 	if (!/^\+?\d*$/.test(text)) return refused('phone_unreadable')
 	// No national number starts with 00 or 225, so these can only be a dialling code.

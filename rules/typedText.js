@@ -1,8 +1,14 @@
-/** Undoes what keyboards and pasting add unseen: wide digits, direction marks and odd spaces. */
+// Unicode's own classes for what draws nothing: direction marks, joiners, soft hyphens, variation selectors, fillers.
+const INVISIBLE = /[\p{Cf}\p{Default_Ignorable_Code_Point}]/gu
+
+/** Matches a text in which nothing can be seen. */
+export const BLANK_TEXT = /^[\s\p{Cf}\p{Default_Ignorable_Code_Point}]+$/u
+
+/** Undoes what keyboards and pasting add unseen: wide digits, invisible characters and odd spaces. */
 export const plainText = (text) =>
 	String(text ?? '')
 		.normalize('NFKC')
-		.replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g, '')
+		.replace(INVISIBLE, '')
 		.replace(/\s+/g, ' ')
 		.trim()
 

@@ -1,4 +1,5 @@
 import { HOUR, SECOND } from '@installment-shopping/rules'
+import config from '../config'
 import { baseApi, KEPT } from './baseApi'
 
 /** The seller's details and the oldest app version that the server accepts. They stay on the device. */
@@ -11,3 +12,16 @@ const OPTIONS = { refetchOnMountOrArgChange: HOUR / SECOND, refetchOnFocus: fals
 
 /** `{ sellerName, sellerPhone, sellerAddress, minAppVersion }`. Any field may be empty, also before the first read. */
 export const useShop = () => shopApi.useShopQuery(undefined, OPTIONS).data ?? {}
+
+// Part by part, because 0.10.0 is newer than 0.9.0.
+const isOlder = (version, other) => {
+	const otherParts = other.split('.')
+	const differences = version.split('.').map((part, position) => part - otherParts[position])
+	return differences.find((difference) => difference !== 0) < 0
+}
+
+/** Whether this version is below the shop's minimum. With `refresh`, the minimum is read again at once. */
+export const useNeedsUpdate = ({ refresh = false } = {}) => {
+	const { data } = shopApi.useShopQuery(undefined, refresh ? { refetchOnFocus: false } : OPTIONS)
+	return Boolean(data?.minAppVersion) && isOlder(config.version, data.minAppVersion)
+}

@@ -25,6 +25,7 @@ const ProfileSetup = () => {
 		<Screen
 			title={t('auth.profileTitle')}
 			leave={null}
+			hasData={false}
 			action={<IconButton icon="right-from-bracket" label={t('account.signOut')} onPress={() => dispatch(signOut())} />}
 			footer={<FormFooter form={form} />}
 		>

@@ -1,36 +1,36 @@
 import { SECOND } from '@installment-shopping/rules'
-import { useEffect, useState } from 'react'
+import { useLayoutEffect, useState } from 'react'
+import { useDispatch } from 'react-redux'
 import { useRequestCodeMutation } from '../api/accountApi'
 import { useI18n } from '../hooks/useI18n'
+import { codeSent } from '../store/signIn'
 import Button from '../ui/atoms/Button'
 import Notice from '../ui/Notice'
 
 // It counts towards a moment, since timers stop while the buyer is away reading the SMS.
-const useCountdown = (firstWait) => {
-	const [end, setEnd] = useState(() => Date.now() + firstWait * SECOND)
-	const [seconds, setSeconds] = useState(firstWait)
-	useEffect(() => {
-		const timer = setInterval(() => setSeconds(Math.max(0, Math.ceil((end - Date.now()) / SECOND))), SECOND / 2)
+const useSecondsUntil = (moment) => {
+	const [seconds, setSeconds] = useState(0)
+	useLayoutEffect(() => {
+		const update = () => setSeconds(Math.max(0, Math.ceil((moment - Date.now()) / SECOND)))
+		update()
+		const timer = setInterval(update, SECOND / 2)
 		return () => clearInterval(timer)
-	}, [end])
-	const restart = (wait) => {
-		setEnd(Date.now() + wait * SECOND)
-		setSeconds(wait)
-	}
-	return [seconds, restart]
+	}, [moment])
+	return seconds
 }
 
-/** Asks for another code, once the server's wait is over. `firstWait` is in seconds. */
-const ResendCode = ({ phone, firstWait, onSent }) => {
+/** Asks for another code, once the server's wait is over. `firstWarning` is what the server said of the first code. */
+const ResendCode = ({ phone, firstResendAt, firstWarning, onSent }) => {
 	const { t, failure } = useI18n()
-	const [seconds, restart] = useCountdown(firstWait)
-	const [requestCode, { isLoading, isSuccess, error }] = useRequestCodeMutation()
+	const dispatch = useDispatch()
+	const [resendAt, setResendAt] = useState(firstResendAt)
+	const seconds = useSecondsUntil(resendAt)
+	const [requestCode, { isUninitialized, isLoading, isSuccess, error }] = useRequestCodeMutation()
 	const resend = async () => {
 		const reply = await requestCode({ phone })
-		if (reply.error?.code === 'code_too_soon') restart(reply.error.retryAfter)
-		if (!reply.data) return
-		restart(reply.data.resendIn)
-		onSent()
+		if (reply.data) onSent()
+		const wait = reply.data?.resendIn ?? (reply.error.hasLiveCode && reply.error.retryAfter)
+		if (wait) setResendAt(dispatch(codeSent(phone, wait)).payload.resendAt)
 	}
 	return (
 		<>
@@ -41,6 +41,7 @@ const ResendCode = ({ phone, firstWait, onSent }) => {
 				loading={isLoading}
 				onPress={resend}
 			/>
+			<Notice tone="warning" text={isUninitialized && seconds > 0 && firstWarning} />
 			<Notice tone="success" text={isSuccess && t('auth.resent')} />
 			<Notice text={error && failure(error)} />
 		</>

@@ -1,33 +1,48 @@
 import { codeRequestSchema } from '@installment-shopping/rules'
+import { useEffect } from 'react'
 import { View } from 'react-native'
+import { useSelector, useStore } from 'react-redux'
 import { useRequestCodeMutation } from '../api/accountApi'
 import { useForm } from '../hooks/useForm'
 import { useI18n } from '../hooks/useI18n'
 import { ROUTES } from '../routes'
+import { codeSent, selectAwaitedCode, selectWasDeletionSent } from '../store/signIn'
 import { RADIUS, SPACE, themedStyles } from '../theme'
 import Icon from '../ui/atoms/Icon'
 import PhoneField from '../ui/atoms/PhoneField'
 import Text from '../ui/atoms/Text'
 import FormFooter from '../ui/FormFooter'
+import Notice from '../ui/Notice'
 import Screen from '../ui/Screen'
 
 /** Welcomes, and asks for the number to which the code is sent. */
 const SignIn = ({ navigation }) => {
 	const styles = useStyles()
 	const { t } = useI18n()
+	const store = useStore()
+	const wasDeleted = useSelector(selectWasDeletionSent)
 	const [requestCode] = useRequestCodeMutation()
 	const form = useForm({
 		schema: codeRequestSchema,
-		initialValues: { phone: '' },
+		initialValues: { phone: selectAwaitedCode(store.getState())?.phone ?? '' },
 		onSubmit: async ({ phone }) => {
 			const { data, error } = await requestCode({ phone })
-			// "Too soon" means that a code is on its way: the buyer came back, or the first reply was lost.
-			if (error && error.code !== 'code_too_soon') throw error
-			navigation.navigate(ROUTES.CODE, { phone, resendIn: data?.resendIn ?? error.retryAfter })
+			// A code may be out already: the buyer came back, the first reply was lost, or the SMS is only delayed.
+			if (error && !error.hasLiveCode) throw error
+			const { payload: awaited } = store.dispatch(codeSent(phone, data?.resendIn ?? error.retryAfter))
+			navigation.navigate(ROUTES.CODE, { ...awaited, warning: error?.message })
 		},
 	})
+
+	// Cheap phones kill the app while the buyer reads the SMS.
+	useEffect(() => {
+		const awaited = selectAwaitedCode(store.getState())
+		if (awaited) navigation.navigate(ROUTES.CODE, awaited)
+	}, [navigation, store])
+
 	return (
-		<Screen leave={null} footer={<FormFooter form={form} title={t('auth.sendCode')} />}>
+		<Screen leave={null} hasData={false} footer={<FormFooter form={form} title={t('auth.sendCode')} />}>
+			<Notice tone="success" text={wasDeleted && t('account.delete.done')} />
 			<View style={styles.mark}>
 				<Icon name="bag-shopping" size={30} tone="onPrimary" />
 			</View>

@@ -2,7 +2,7 @@ import { once } from 'node:events'
 import { createServer } from 'node:http'
 import { screen, waitFor } from '@testing-library/react-native'
 import config from '../config'
-import { fill, openApp, see, tap } from '../testing/phone'
+import { fill, findControl, openApp, restartApp, see, storedText, tap, typeKeys } from '../testing/phone'
 import { withShop } from '../testing/shop'
 
 const shop = withShop()
@@ -66,6 +66,47 @@ test('after a lost reply the buyer still reaches the code, and can ask for anoth
 	await see('A new code is on its way.')
 	later.mockRestore()
 	expect(screen.getByRole('button', { name: /New code in/ })).toBeDisabled()
+})
+
+test('killed while the buyer reads the SMS, the app reopens on the code, and the wait goes on', async () => {
+	await openApp()
+	await askForCode('0700000015')
+	await see('Enter your code')
+	await restartApp()
+	await restartApp()
+	await see(/by SMS to \+225\s07\s00\s00\s00\s15/)
+	expect(screen.getByRole('button', { name: /New code in/ })).toBeDisabled()
+	await typeKeys('Code', `${await shop.codeFor('0700000015')}9`)
+	await tap('Sign in')
+	await tap('Sign out')
+	await findControl('Get a code')
+	await waitFor(async () => expect(await storedText()).not.toContain('0700000015'))
+	expect(shop.line.callsTo('POST /auth/code')).toHaveLength(1)
+})
+
+test('a buyer who goes back to change the number is not returned to the code', async () => {
+	await openApp()
+	await askForCode('0700000016')
+	await tap('Back')
+	await restartApp()
+	await findControl('Get a code')
+	expect(screen.queryByText('Enter your code')).toBeNull()
+})
+
+test('just after a sign-out, no code is sent, so the app says to wait and stays on the number', async () => {
+	const buyer = await shop.signIn()
+	await openApp()
+	await askForCode(buyer.phone)
+	await see(/Wait \d+\ss/)
+	expect(screen.queryByText('Enter your code')).toBeNull()
+})
+
+test('offline, sign-in does not claim to show saved data', async () => {
+	shop.line.cut()
+	await openApp()
+	await askForCode('0700000017')
+	await see('You are offline.')
+	expect(screen.queryByText(/saved data/)).toBeNull()
 })
 
 test('a server that does not answer in time gives a spinner, then the retry message', async () => {

@@ -1,7 +1,6 @@
 import { remindersOf, SECOND, timeOf } from '@installment-shopping/rules'
 import { createSlice } from '@reduxjs/toolkit'
 import { scheduleAlert, showAlert, unscheduleAlert, waitingAlertIds } from '../device/alerts'
-import { inTurn } from '../helpers/inTurn'
 import i18n from '../locales'
 import { selectClockOffset, selectLanguage, shopTimeOf } from './settings'
 import { selectUser } from './user'
@@ -26,15 +25,18 @@ export default alerts.reducer
 const wordsOf = (state) => i18n.getFixedT(selectLanguage(state))
 const channelOf = (type, t) => ({ id: type, name: t(`notifications.types.${type}`) })
 
-// Work on alerts waits its turn, so its buyer may have left before it starts or ends.
-const forThisBuyer = (work) => (dispatch, getState) => {
-	const { id } = selectUser(getState()) ?? {}
-	const isStillHere = () => id && selectUser(getState())?.id === id
-	return inTurn(async () => {
-		const taken = isStillHere() && (await work(getState()))
-		if (taken && isStillHere()) dispatch(remindersTaken(taken))
-	})
-}
+// Work on alerts is queued, so that a plan cannot overtake a push or a sign-out. Its buyer may have left before it
+// starts or ends. A failure is only logged: the inbox still has the news.
+const forThisBuyer =
+	(work) =>
+	(dispatch, getState, { alertQueue }) => {
+		const { id } = selectUser(getState()) ?? {}
+		const isStillHere = () => id && selectUser(getState())?.id === id
+		return alertQueue(async () => {
+			const taken = isStillHere() && (await work(getState()))
+			if (taken && isStillHere()) dispatch(remindersTaken(taken))
+		}).catch(console.warn)
+	}
 
 /** Shows a push, unless it is a reminder that the phone has already shown by itself. */
 export const showPush = ({ id, type, title, body, orderId, tag }) =>

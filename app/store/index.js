@@ -1,4 +1,5 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit'
+import pLimit from 'p-limit'
 import { FLUSH, PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist'
 import { createClient } from '../api/client'
 import { baseApi } from '../api/baseApi'
@@ -7,8 +8,9 @@ import chat from './chat'
 import connection, { serverAnswered, wentOffline } from './connection'
 import inbox from './inbox'
 import { persistence } from './persistence'
-import session, { endSession, restoreSession, selectToken, sessionEnded } from './session'
+import session, { endSession, selectToken, sessionEnded } from './session'
 import settings, { selectLanguage } from './settings'
+import signIn from './signIn'
 import user from './user'
 
 const slices = combineReducers({
@@ -19,14 +21,15 @@ const slices = combineReducers({
 	inbox,
 	session,
 	settings,
+	signIn,
 	user,
 })
 
 // Whatever is not named here belongs to the buyer and goes with their session, from memory and so from disk.
-const deviceStateOf = (state) => ({ connection: state.connection, settings: state.settings })
+const deviceStateOf = (state) => ({ connection: state.connection, settings: state.settings, signIn: state.signIn })
 const rootReducer = (state, action) => slices(sessionEnded.match(action) ? deviceStateOf(state) : state, action)
 
-/** The store, which starts at once to restore the cache and the session. A test may add middleware to watch it. */
+/** The store. It starts at once to read the device's cache, and `cacheLoaded` resolves when that is done. */
 export const createStore = (...watchers) => {
 	const send = createClient({
 		getToken: () => selectToken(store.getState()),
@@ -40,11 +43,11 @@ export const createStore = (...watchers) => {
 		devTools: __DEV__,
 		middleware: (defaults) =>
 			defaults({
-				thunk: { extraArgument: { send } },
+				thunk: { extraArgument: { send, alertQueue: pLimit(1) } },
 				serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE], warnAfter: Infinity },
 				immutableCheck: false,
 			}).concat(baseApi.middleware, ...watchers),
 	})
-	persistStore(store, null, () => store.dispatch(restoreSession()))
-	return store
+	const cacheLoaded = new Promise((resolve) => persistStore(store, null, resolve))
+	return { ...store, cacheLoaded }
 }

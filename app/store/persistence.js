@@ -40,7 +40,7 @@ export const persistence = {
 	key: 'shop',
 	version: VERSION,
 	storage: AsyncStorage,
-	whitelist: [baseApi.reducerPath, 'alerts', 'chat', 'settings', 'user'],
+	whitelist: [baseApi.reducerPath, 'alerts', 'chat', 'settings', 'signIn', 'user'],
 	transforms: [
 		createTransform(keptCacheOf, null, { whitelist: [baseApi.reducerPath] }),
 		createTransform(keptChatOf, null, { whitelist: ['chat'] }),

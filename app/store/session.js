@@ -1,9 +1,10 @@
 import { createSlice } from '@reduxjs/toolkit'
 import { baseApi } from '../api/baseApi'
+import { isRefusal } from '../api/client'
 import { clearAlerts } from '../device/alerts'
 import { clearSecret, readSecret, saveSecret } from '../device/keychain'
-import { inTurn } from '../helpers/inTurn'
 import { keepToRevoke, revokeSessions } from './revocation'
+import { deletionSent, signInReset } from './signIn'
 
 const SECRET = 'session'
 
@@ -25,22 +26,27 @@ export default session.reducer
 export const startSession =
 	({ token, user }) =>
 	async (dispatch) => {
-		await saveSecret(SECRET, token)
+		// The code is already spent, so sign in for this run even if the keychain fails.
+		await saveSecret(SECRET, token).catch(console.warn)
 		dispatch(sessionStarted({ token, user }))
+		dispatch(signInReset())
 	}
 
 /** Forgets the buyer on this device: memory, disk, alerts and keychain. */
-export const endSession = () => async (dispatch) => {
-	dispatch(sessionEnded())
-	dispatch(baseApi.util.resetApiState())
-	inTurn(clearAlerts)
-	await clearSecret(SECRET)
-}
+export const endSession =
+	() =>
+	async (dispatch, getState, { alertQueue }) => {
+		dispatch(sessionEnded())
+		dispatch(baseApi.util.resetApiState())
+		alertQueue(clearAlerts).catch(console.warn)
+		await clearSecret(SECRET).catch(console.warn)
+	}
 
 /** Forgets the buyer at once, even offline, and ends their session on the server as soon as it is in reach. */
 export const signOut = () => async (dispatch, getState) => {
 	const token = selectToken(getState())
-	await Promise.all([token && keepToRevoke(token), dispatch(endSession())])
+	dispatch(signInReset())
+	await Promise.all([token && keepToRevoke(token).catch(console.warn), dispatch(endSession())])
 	await dispatch(revokeSessions())
 }
 
@@ -51,14 +57,20 @@ export const signOut = () => async (dispatch, getState) => {
 export const deleteAccount =
 	() =>
 	async (dispatch, getState, { send }) => {
+		dispatch(deletionSent())
 		const { error } = await send({ method: 'DELETE', url: '/me' })
 		if (!error) await dispatch(endSession())
+		// A 401 means that an earlier try worked and its reply was lost.
+		else if (isRefusal(error) && error.status !== 401) dispatch(signInReset())
 		return error
 	}
 
-/** Resumes only a whole session: iOS keeps the keychain of an uninstalled app, and Android can lose its key. */
+/**
+ * Resumes the session if the device has both its user and its token: iOS keeps the keychain of an uninstalled app.
+ * Throws if the keychain cannot be read. That is often a passing error, so nothing is erased.
+ */
 export const restoreSession = () => async (dispatch, getState) => {
-	const token = await readSecret(SECRET).catch(() => null)
 	const { user } = getState()
-	return dispatch(token && user ? sessionStarted({ token, user }) : endSession())
+	const token = user && (await readSecret(SECRET))
+	await dispatch(token ? sessionStarted({ token, user }) : endSession())
 }

@@ -6,9 +6,8 @@ import { toast } from 'sonner-native'
 import { baseApi } from '../api/baseApi'
 import App from '../App'
 import { watchAlertTaps } from '../device/alerts'
-import { inTurn } from '../helpers/inTurn'
 import { createStore } from '../store'
-import { selectIsRestored, startSession } from '../store/session'
+import { startSession } from '../store/session'
 import { keychain } from './keychain'
 import { resetTray } from './tray'
 
@@ -27,10 +26,11 @@ export const openApp = async ({ session, link } = {}) => {
 		actions.push(action)
 		return next(action)
 	})
-	await waitFor(() => expect(selectIsRestored(store.getState())).toBe(true))
+	await store.cacheLoaded
 	if (session) await store.dispatch(startSession(session))
 	Linking.getInitialURL.mockResolvedValue(link ? `installmentshopping://${link}` : null)
 	running = { store, actions, view: render(<App store={store} />) }
+	await pause(0)
 	return running
 }
 
@@ -47,6 +47,7 @@ export const closeApp = async () => {
 	view.unmount()
 	await pause(0)
 	store.dispatch(baseApi.util.resetApiState())
+	await store.dispatch((dispatch, getState, { alertQueue }) => alertQueue(() => {}))
 }
 
 /** Closes the app and opens it again. */
@@ -58,7 +59,7 @@ export const restartApp = async (options) => {
 /** Leaves the device as after a new install. */
 export const wipeDevice = async () => {
 	await closeApp()
-	await Promise.all([AsyncStorage.clear(), keychain.clear(), inTurn(resetTray)])
+	await Promise.all([AsyncStorage.clear(), keychain.clear(), resetTray()])
 }
 
 /** Everything on the device's disk, as one text. */

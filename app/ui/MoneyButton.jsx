@@ -1,7 +1,12 @@
+import { useNeedsUpdate } from '../api/shopApi'
 import { useIsOnline } from '../hooks/useIsOnline'
 import Button from './atoms/Button'
 
-/** A button that buys or pays, and so is disabled offline. Put an `OfflineNotice` above it. */
-const MoneyButton = ({ disabled, ...props }) => <Button disabled={!useIsOnline() || disabled} {...props} />
+/** A button that buys or pays. It is disabled offline and in an outdated app, so put an `OfflineNotice` above it. */
+const MoneyButton = ({ disabled, ...props }) => {
+	const isOnline = useIsOnline()
+	const needsUpdate = useNeedsUpdate()
+	return <Button disabled={!isOnline || needsUpdate || disabled} {...props} />
+}
 
 export default MoneyButton

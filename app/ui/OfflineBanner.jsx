@@ -4,10 +4,11 @@ import { useI18n } from '../hooks/useI18n'
 import { SPACE } from '../theme'
 import Notice from './Notice'
 
-/** Says that what is on show may be old. It leaves by itself. */
-const OfflineBanner = () => {
+/** Says that the app is offline and, if the screen `hasData`, that it may be old. It leaves by itself. */
+const OfflineBanner = ({ hasData }) => {
 	const { t } = useI18n()
-	return useIsOnline() ? null : <Notice tone="warning" icon="wifi" text={t('common.offline')} style={styles.banner} />
+	const text = t(hasData ? 'common.offline' : 'common.offlineNoData')
+	return useIsOnline() ? null : <Notice tone="warning" icon="wifi" text={text} style={styles.banner} />
 }
 
 const styles = StyleSheet.create({

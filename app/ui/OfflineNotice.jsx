@@ -1,11 +1,16 @@
+import { useNeedsUpdate } from '../api/shopApi'
+import { openUpdate } from '../device/appStore'
 import { useIsOnline } from '../hooks/useIsOnline'
 import { useI18n } from '../hooks/useI18n'
+import Button from './atoms/Button'
 import Text from './atoms/Text'
 
-/** Stands above Buy and Pay buttons, to say why they are disabled. */
+/** Stands above Buy and Pay buttons, to say why they are disabled: the app is offline, or too old. */
 const OfflineNotice = () => {
 	const { t } = useI18n()
-	return useIsOnline() ? null : (
+	const isOnline = useIsOnline()
+	if (useNeedsUpdate()) return <Button variant="link" title={t('common.update.toPay')} onPress={openUpdate} />
+	return isOnline ? null : (
 		<Text variant="caption" tone="muted" center>
 			{t('common.offlineMoney')}
 		</Text>

@@ -13,15 +13,26 @@ const ROOM_UNDER_FIELD = 64
 /**
  * Every screen's frame: safe areas, header, offline banner, scrolling content, and a `footer` for the main action,
  * pinned above the keyboard. A tab passes `leave={null}`. A screen that brings its own list passes `scroll={false}`.
+ * One with nothing from the shop on show passes `hasData={false}`.
  */
-const Screen = ({ title, leave = 'back', onLeave, action, footer, scroll = true, refreshControl, children }) => {
+const Screen = ({
+	title,
+	leave = 'back',
+	onLeave,
+	action,
+	footer,
+	scroll = true,
+	hasData = true,
+	refreshControl,
+	children,
+}) => {
 	const styles = useStyles()
 	const { top, bottom, left, right } = useSafeAreaInsets()
 	const [footerHeight, setFooterHeight] = useState(0)
 	return (
 		<View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
 			<Header title={title} leave={leave} onLeave={onLeave} action={action} />
-			<OfflineBanner />
+			<OfflineBanner hasData={hasData} />
 			{scroll ? (
 				<KeyboardAwareScrollView
 					bottomOffset={footerHeight + ROOM_UNDER_FIELD}

@@ -19,6 +19,7 @@ export default {
 		confirm: 'Delete for good',
 		keep: 'Keep my account',
 		done: 'Your account is deleted.',
+		unconfirmed: 'The shop did not answer, so your account may already be deleted. Try again to be sure.',
 		refused: 'Your account cannot be deleted yet',
 		debt: 'You still owe {{outstanding, money}} on credit. Once it is repaid, you can delete your account.',
 		seeOrders: 'See my orders',

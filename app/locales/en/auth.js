@@ -10,9 +10,15 @@ export default {
 	resendIn: 'New code in {{seconds}} s',
 	resent: 'A new code is on its way.',
 	signIn: 'Sign in',
+	locked: {
+		title: 'Your session could not be opened',
+		text: 'The phone’s secure storage did not answer. Your orders and payments are safe with the shop.',
+		signIn: 'Sign in with a new code',
+	},
 	profileTitle: 'Your profile',
 	fullName: 'Full name',
 	operator: 'Preferred mobile money operator',
+	noOperator: 'No preference',
 	consent: 'Send me notifications',
 	consentDetail: 'Orders, payment reminders and offers. You can change this later.',
 }

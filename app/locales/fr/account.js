@@ -19,6 +19,7 @@ export default {
 		confirm: 'Oui, supprimer',
 		keep: 'Garder mon compte',
 		done: 'Votre compte est supprimé.',
+		unconfirmed: 'La boutique n’a pas répondu. Votre compte est peut-être déjà supprimé. Réessayez pour le savoir.',
 		refused: 'Suppression impossible pour le moment',
 		debt: 'Il vous reste {{outstanding, money}} à payer à crédit. Une fois ce montant réglé, vous pourrez supprimer votre compte.',
 		seeOrders: 'Voir mes commandes',

@@ -10,9 +10,15 @@ export default {
 	resendIn: 'Nouveau code dans {{seconds}} s',
 	resent: 'Un nouveau code est en route.',
 	signIn: 'Se connecter',
+	locked: {
+		title: 'Impossible d’ouvrir votre session',
+		text: 'Le stockage sécurisé du téléphone n’a pas répondu. Vos commandes et vos paiements sont conservés par la boutique.',
+		signIn: 'Se connecter avec un nouveau code',
+	},
 	profileTitle: 'Votre profil',
 	fullName: 'Nom complet',
 	operator: 'Opérateur mobile money préféré',
+	noOperator: 'Sans préférence',
 	consent: 'Recevoir des notifications',
 	consentDetail: 'Commandes, rappels de paiement et offres. Modifiable à tout moment.',
 }

@@ -44,6 +44,35 @@ test('acceptance check 11: deletion is refused with a balance, and signs out onc
 	expect((await buyer.call('GET', '/me')).status).toBe(401)
 })
 
+test.each(['at once', 'after a restart'])('a deletion whose reply is lost is still confirmed: %s', async (when) => {
+	const buyer = await shop.signIn()
+	await untilPushesFlow(await openAccount(buyer))
+	await tap('Delete my account')
+	await findControl('Delete for good')
+	shop.line.cut()
+	await tap('Delete for good')
+	await see(/may already be deleted/)
+	expect(screen.queryByText('Keep my account')).toBeNull()
+	// For the app, this is the same as its own request arriving unanswered.
+	await buyer.call('DELETE', '/me')
+
+	if (when === 'after a restart') await restartApp()
+	shop.line.restore()
+	expect(await see('Your account is deleted.')).toBeOnTheScreen()
+})
+
+test('a deletion that never arrived is not announced at sign-out', async () => {
+	await openAccount(await shop.signIn())
+	await tap('Delete my account')
+	shop.line.loseRequest('DELETE /me')
+	await tap('Delete for good')
+	await see(/may already be deleted/)
+	await restartApp({ link: 'account' })
+	await tap('Sign out')
+	await findControl('Get a code')
+	expect(screen.queryByText('Your account is deleted.')).toBeNull()
+})
+
 test('the question lists an open delivery, payment and refund', async () => {
 	const [buyer, product] = await Promise.all([shop.signIn(), shop.addProduct()])
 	const [coming, cancelled] = [

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useDispatch } from 'react-redux'
-import { toast } from 'sonner-native'
 import { useOpenMattersQuery } from '../../api/accountApi'
+import { isRefusal } from '../../api/client'
 import { useI18n } from '../../hooks/useI18n'
 import { ROUTES } from '../../routes'
 import { deleteAccount } from '../../store/session'
@@ -21,9 +21,7 @@ const Question = ({ onDismiss }) => {
 
 	const remove = async () => {
 		setAttempt({ isDeleting: true })
-		const refusal = await dispatch(deleteAccount())
-		if (refusal) setAttempt({ error: refusal })
-		else toast.success(t('account.delete.done'))
+		setAttempt({ error: await dispatch(deleteAccount()) })
 	}
 
 	const outstanding = error?.outstanding ?? matters?.outstanding
@@ -48,18 +46,19 @@ const Question = ({ onDismiss }) => {
 	const isUnknown = !matters && loadError && !isFetching
 	const open = KINDS.flatMap((kind) => matters?.[kind].map((matter) => t(`account.delete.${kind}`, matter)) ?? [])
 	const shownError = isUnknown ? loadError : error
+	const mayBeDeleted = error && !isRefusal(error)
 	return (
 		<ConfirmDialog
 			visible
 			title={t('account.delete.question')}
 			text={t('account.delete.text')}
-			failure={shownError && failure(shownError)}
+			failure={mayBeDeleted ? t('account.delete.unconfirmed') : shownError && failure(shownError)}
 			confirm={
 				isUnknown
 					? { variant: 'secondary', title: t('common.retry'), onPress: () => refetch() }
 					: { title: t('account.delete.confirm'), loading: !matters || isDeleting, onPress: remove }
 			}
-			dismissTitle={t('account.delete.keep')}
+			dismissTitle={t(mayBeDeleted || isDeleting ? 'common.close' : 'account.delete.keep')}
 			onDismiss={onDismiss}
 		>
 			<Notice tone="warning" text={open.length > 0 && [...open, t('account.delete.unfollowed')].join('\n')} />

@@ -51,8 +51,9 @@ test('a second address takes the position that was read, and can become the defa
 	const buyer = await shop.signIn()
 	await buyer.address()
 	Geolocation.requestAuthorization.mockResolvedValue('granted')
-	Geolocation.getCurrentPosition.mockImplementation((succeed) =>
-		succeed({ coords: { latitude: 5.32, longitude: -4.02 } }),
+	// As Android's module does when GPS is on and the buyer declines Google's accuracy dialog.
+	Geolocation.getCurrentPosition.mockImplementation((succeed, fail, { forceRequestLocation }) =>
+		forceRequestLocation ? succeed({ coords: { latitude: 5.32, longitude: -4.02 } }) : fail({ code: 5 }),
 	)
 	await typeNewAddress(buyer)
 	await tap('Use my location')
