@@ -31,6 +31,7 @@ export default {
 	out_of_stock: ({ stock }) => (stock > 0 ? `Only ${stock} left in stock.` : 'This product is sold out.'),
 	price_changed: ({ total }) => `The price has changed. The total is now ${money(total)}.`,
 	too_many_unpaid_orders: `You have ${LIMITS.maxUnpaidOrders} orders awaiting payment. Pay or cancel one first.`,
+	cannot_replace: 'Your earlier order of this product is paid, or its payment is pending. It was not replaced.',
 	cannot_cancel: 'This order has left for delivery and can no longer be cancelled.',
 	status_not_allowed: ({ from, to }) =>
 		`An order cannot go from “${STATUS_LABELS.en.order[from]}” to “${STATUS_LABELS.en.order[to]}”.`,

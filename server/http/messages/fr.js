@@ -48,6 +48,8 @@ export default {
 	out_of_stock: ({ stock }) => (stock > 0 ? `Il n’en reste que ${stock} en stock.` : 'Ce produit est épuisé.'),
 	price_changed: ({ total }) => `Le prix a changé. Le total est maintenant de ${money(total)}.`,
 	too_many_unpaid_orders: `Vous avez ${LIMITS.maxUnpaidOrders} commandes en attente de paiement. Payez-en ou annulez-en une d’abord.`,
+	cannot_replace:
+		'Votre commande précédente de ce produit est payée, ou son paiement est en attente. Elle n’a pas été remplacée.',
 	cannot_cancel: 'Cette commande est partie en livraison et ne peut plus être annulée.',
 	status_not_allowed: ({ from, to }) =>
 		`Une commande ne peut pas passer de « ${STATUS_LABELS.fr.order[from]} » à « ${STATUS_LABELS.fr.order[to]} ».`,
