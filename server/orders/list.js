@@ -1,5 +1,6 @@
 import { sql } from 'kysely'
 import { pageOf } from '../db/paging.js'
+import { asId } from '../db/values.js'
 import { extend, integer, nullable } from '../http/schemas.js'
 import { orderReplySchema, orderView, paymentReplySchema, paymentView } from './views.js'
 
@@ -19,7 +20,7 @@ const rowView = ({ lastPayment, ...order }, now) => ({
 })
 
 /** A page of a buyer's orders, newest first. A pending payment counts as the last one, even after a newer failure. */
-export const listOrders = ({ db, clock }, userId, { scope, cursor }) =>
+export const listOrders = ({ db, clock }, userId, { scope, productId, cursor }) =>
 	pageOf(
 		db
 			.selectFrom('orders')
@@ -32,6 +33,7 @@ export const listOrders = ({ db, clock }, userId, { scope, cursor }) =>
 				),
 			])
 			.where('userId', '=', userId)
+			.$if(productId !== undefined, (orders) => orders.where('productId', '=', asId(productId)))
 			.$if(scope !== undefined, (orders) => orders.where('inHistory', '=', scope === 'history')),
 		cursor,
 		{ view: (order) => rowView(order, clock.now()) },

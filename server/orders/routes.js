@@ -1,5 +1,5 @@
 import Joi from 'joi'
-import { orderSchema } from '#rules'
+import { idField, orderSchema } from '#rules'
 import { pageOf } from '../db/paging.js'
 import { asId } from '../db/values.js'
 import { found } from '../http/refusal.js'
@@ -11,7 +11,7 @@ import { placeOrder } from './place.js'
 import { orderQuery } from './store.js'
 import { orderDetailReplySchema, paymentReplySchema, paymentView } from './views.js'
 
-const listQuery = cursorQuery.keys({ scope: Joi.string().valid('current', 'history') })
+const listQuery = cursorQuery.keys({ scope: Joi.string().valid('current', 'history'), productId: idField })
 const querystring = Joi.object({ view: Joi.string().valid('brief') })
 
 /** A buyer's orders. */
