@@ -76,10 +76,15 @@ const api = async (scope, { shop }) => {
 		reply.header('shop-time', shop.clock.now().toISOString()).header('cache-control', 'no-store')
 		done()
 	})
-	scope.get('/health', routeSchema('Whether the database answers', record({ status: text })), async () => {
-		await sql`select 1`.execute(shop.db)
-		return { status: 'ok' }
-	})
+	scope.get(
+		'/health',
+		routeSchema('Whether the database answers and takes writes', record({ status: text })),
+		async () => {
+			// This changes no row, but a read-only database refuses it.
+			await sql`delete from shop where false`.execute(shop.db)
+			return { status: 'ok' }
+		},
+	)
 	for (const routes of [signInRoutes, shopRoutes, catalogRoutes, operatorRoutes, buyerRoutes, staffRoutes]) {
 		scope.register(routes, { shop })
 	}

@@ -1,4 +1,5 @@
 import { after, DAY, MINUTE } from '#rules'
+import { isReadOnlyError } from '../db/postgres.js'
 import { transact } from '../db/transaction.js'
 import { digest, newToken } from '../db/values.js'
 import { Refusal } from '../http/refusal.js'
@@ -25,6 +26,15 @@ const findUser = (db, tokenHash) =>
 		.where('tokenHash', '=', tokenHash)
 		.executeTakeFirst()
 
+const recordUse = async (db, tokenHash, now) => {
+	try {
+		await db.updateTable('sessions').set({ lastUsedAt: now }).where('tokenHash', '=', tokenHash).execute()
+	} catch (error) {
+		// Buyers can still read their orders while the database is read-only.
+		if (!isReadOnlyError(error)) throw error
+	}
+}
+
 /** The buyer whose token this is, or a 401. */
 export const userOfToken = async ({ db, clock }, token) => {
 	const [tokenHash, now] = [digest(token), clock.now()]
@@ -33,9 +43,7 @@ export const userOfToken = async ({ db, clock }, token) => {
 		throw new Refusal(401, 'unauthorized')
 	}
 	// A write on every call would cost more than the call.
-	if (user.lastUsedAt < after(now, -10 * MINUTE)) {
-		await db.updateTable('sessions').set({ lastUsedAt: now }).where('tokenHash', '=', tokenHash).execute()
-	}
+	if (user.lastUsedAt < after(now, -10 * MINUTE)) await recordUse(db, tokenHash, now)
 	return user
 }
 

@@ -10,12 +10,11 @@ const NAMES = new Intl.Collator('fr', { sensitivity: 'base', ignorePunctuation: 
 export const listCategories = (db) =>
 	db.selectFrom('categories').selectAll().orderBy('sortOrder').orderBy('name').execute()
 
-/** One category, or a 404. Inside a transaction it cannot be deleted until the end. */
-export const findCategory = async (db, id) =>
-	found(
-		await db.selectFrom('categories').selectAll().where('id', '=', asId(id)).forKeyShare().executeTakeFirst(),
-		'category',
-	)
+/** One category, or a 404. With `locked`, it cannot be deleted until the transaction ends. */
+export const findCategory = async (db, id, { locked = false } = {}) => {
+	const query = db.selectFrom('categories').selectAll().where('id', '=', asId(id))
+	return found(await (locked ? query.forKeyShare() : query).executeTakeFirst(), 'category')
+}
 
 // Not a unique index: an older database may hold a name twice, and those categories stay until staff rename them.
 const requireFreeName = async (db, name, ownId) => {

@@ -9,7 +9,7 @@ import { findProduct } from './products.js'
 const LIST_COLUMNS = ['imageUrls', 'allowedDailyDays', 'allowedMonthlyMonths']
 
 const checkedColumns = async (db, fields) => {
-	if (fields.categoryId) await findCategory(db, fields.categoryId)
+	if (fields.categoryId) await findCategory(db, fields.categoryId, { locked: true })
 	await requireImages(db, fields.imageUrls ?? [])
 	const lists = LIST_COLUMNS.filter((name) => fields[name]).map((name) => [name, asJson(fields[name])])
 	return { ...fields, ...Object.fromEntries(lists), stockSeen: undefined }

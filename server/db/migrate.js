@@ -12,15 +12,27 @@ const loadMigration = async (file) => {
 	return [file.replace('.js', ''), { up }]
 }
 
-const provider = {
-	getMigrations: async () => Object.fromEntries(await Promise.all((await readdir(FOLDER)).map(loadMigration))),
+const getMigrations = async () => Object.fromEntries(await Promise.all((await readdir(FOLDER)).map(loadMigration)))
+
+const hasTable = async (db, name) =>
+	(await sql`select to_regclass(${name}) is not null as found`.execute(db)).rows[0].found
+
+/** Refuses a database that a newer release has migrated, since this one would misread it. */
+export const refuseNewerDatabase = async (db) => {
+	if (!(await hasTable(db, 'kysely_migration'))) return
+	const known = await getMigrations()
+	const applied = await db.selectFrom('kyselyMigration').select('name').orderBy('name').execute()
+	const unknown = applied.map(({ name }) => name).filter((name) => !Object.hasOwn(known, name))
+	if (unknown.length === 0) return
+	throw new UsageError(
+		`A newer release of the shop has upgraded this database (${unknown.join(', ')}), and this release cannot use it. ` +
+			'Install the newer release again, or restore a backup from before the upgrade.',
+	)
 }
 
 /** 'demo' or 'live', or undefined for a database that no shop has used. */
-export const modeOf = async (db) => {
-	const { rows } = await sql`select to_regclass('shop') is not null as exists`.execute(db)
-	return rows[0].exists ? (await db.selectFrom('shop').select('mode').executeTakeFirst())?.mode : undefined
-}
+export const modeOf = async (db) =>
+	(await hasTable(db, 'shop')) ? (await db.selectFrom('shop').select('mode').executeTakeFirst())?.mode : undefined
 
 const refuseOtherMode = async (db, mode) => {
 	const marked = await modeOf(db)
@@ -32,7 +44,8 @@ const refuseOtherMode = async (db, mode) => {
 /** Brings the schema up to date and marks a new database. Kysely's lock lets several processes start at once. */
 export const migrate = async (db, mode) => {
 	await refuseOtherMode(db, mode)
-	const { error } = await new Migrator({ db: db.withoutPlugins(), provider }).migrateToLatest()
+	await refuseNewerDatabase(db)
+	const { error } = await new Migrator({ db: db.withoutPlugins(), provider: { getMigrations } }).migrateToLatest()
 	if (error) throw error
 	await sql`insert into shop (mode) values (${mode}) on conflict do nothing`.execute(db)
 	await refuseOtherMode(db, mode)

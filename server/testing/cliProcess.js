@@ -6,7 +6,9 @@ import { join } from 'node:path'
 
 /** Runs the command line in a child process. `finished` gives its exit code and all that it printed. */
 export const spawnCli = (args, { cli = 'server/cli.js', env, input = '' } = {}) => {
-	const child = spawn(process.execPath, [cli, ...args], { env: { ...process.env, DATABASE_URL: '', ...env } })
+	const child = spawn(process.execPath, [cli, ...args], {
+		env: { ...process.env, DATABASE_URL: '', DATABASE_DIRECT_URL: '', ...env },
+	})
 	let output = ''
 	for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk))
 	child.stdin.end(input)

@@ -11,6 +11,7 @@ export default {
 	request_too_large: ({ limit }) => `The request is larger than ${Math.round(limit / 1024)} kB.`,
 	too_many_requests: tryAgain('Too many requests from this network.'),
 	server_error: 'Something went wrong on our side. Please try again.',
+	database_read_only: 'The shop cannot save anything for the moment. Please try again in a few minutes.',
 	idempotency_mismatch: 'This Idempotency-Key was already used for a different request.',
 	forged_callback: 'The callback did not pass the operator’s check.',
 
@@ -30,6 +31,7 @@ export default {
 
 	out_of_stock: ({ stock }) => (stock > 0 ? `Only ${stock} left in stock.` : 'This product is sold out.'),
 	price_changed: ({ total }) => `The price has changed. The total is now ${money(total)}.`,
+	too_many_abandoned_orders: tryAgain('Too many orders were left unpaid in the last 24 hours.'),
 	too_many_unpaid_orders: `You have ${LIMITS.maxUnpaidOrders} orders awaiting payment. Pay or cancel one first.`,
 	cannot_replace: 'Your earlier order of this product is paid, or its payment is pending. It was not replaced.',
 	cannot_cancel: 'This order has left for delivery and can no longer be cancelled.',
@@ -38,6 +40,9 @@ export default {
 	order_expired: 'This order was not paid within 30 minutes. Please order again.',
 	payment_pending: 'A payment for this order is still waiting to be confirmed.',
 	no_receipt: 'Only a payment that has succeeded has a receipt.',
+	too_many_unapproved_payments: tryAgain(
+		'Too many payments from wallets other than your own number were not approved.',
+	),
 	too_many_payments: tryAgain('Too many payments were started.'),
 	operator_not_offered: 'This shop does not take payments by that operator.',
 	operator_unreachable: 'The operator did not answer. Try again later.',

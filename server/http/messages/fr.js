@@ -27,6 +27,7 @@ export default {
 	request_too_large: ({ limit }) => `La requête dépasse ${Math.round(limit / 1024)} ko.`,
 	too_many_requests: tryAgain('Trop de requêtes depuis ce réseau.'),
 	server_error: 'Un problème est survenu de notre côté. Veuillez réessayer.',
+	database_read_only: 'La boutique ne peut rien enregistrer pour le moment. Réessayez dans quelques minutes.',
 	idempotency_mismatch: 'Cette Idempotency-Key a déjà servi pour une autre requête.',
 	forged_callback: 'La notification n’a pas passé le contrôle de l’opérateur.',
 
@@ -47,6 +48,7 @@ export default {
 
 	out_of_stock: ({ stock }) => (stock > 0 ? `Il n’en reste que ${stock} en stock.` : 'Ce produit est épuisé.'),
 	price_changed: ({ total }) => `Le prix a changé. Le total est maintenant de ${money(total)}.`,
+	too_many_abandoned_orders: tryAgain('Trop de commandes sont restées impayées ces dernières 24 heures.'),
 	too_many_unpaid_orders: `Vous avez ${LIMITS.maxUnpaidOrders} commandes en attente de paiement. Payez-en ou annulez-en une d’abord.`,
 	cannot_replace:
 		'Votre commande précédente de ce produit est payée, ou son paiement est en attente. Elle n’a pas été remplacée.',
@@ -56,6 +58,9 @@ export default {
 	order_expired: 'Cette commande n’a pas été payée dans les 30 minutes. Veuillez commander à nouveau.',
 	payment_pending: 'Un paiement pour cette commande attend encore sa confirmation.',
 	no_receipt: 'Seul un paiement réussi a un reçu.',
+	too_many_unapproved_payments: tryAgain(
+		'Trop de paiements depuis d’autres numéros que le vôtre n’ont pas été validés.',
+	),
 	too_many_payments: tryAgain('Trop de paiements ont été lancés.'),
 	operator_not_offered: 'Cette boutique n’accepte pas les paiements par cet opérateur.',
 	operator_unreachable: 'L’opérateur n’a pas répondu. Réessayez plus tard.',
