@@ -1,4 +1,3 @@
-import multipart from '@fastify/multipart'
 import {
 	categoryChangeSchema,
 	categorySchema,
@@ -8,14 +7,12 @@ import {
 	productSchema,
 } from '#rules'
 import { addCategory, changeCategory, findCategory, listCategories, removeCategory } from '../catalog/categories.js'
-import { cleanUpload, storeImage } from '../catalog/images.js'
 import { addOffer, allOffers, changeOffer, findOffer, removeOffer } from '../catalog/offers.js'
 import { findProduct, searchProducts } from '../catalog/products.js'
 import { productQuery } from '../catalog/routes.js'
 import { addProduct, changeProduct } from '../catalog/saveProduct.js'
 import { categoryReplySchema, offerReplySchema, productReplySchema } from '../catalog/schemas.js'
 import { pageOf, wholeList } from '../db/paging.js'
-import { Refusal } from '../http/refusal.js'
 import {
 	boolean,
 	cursorQuery,
@@ -25,13 +22,10 @@ import {
 	dateTime,
 	nullable,
 	page,
-	record,
 	text,
 	integer,
 } from '../http/schemas.js'
-import { logAction, logged } from './auditLog.js'
-
-const MAX_UPLOAD_BYTES = 20 * 1024 * 1024
+import { logged } from './auditLog.js'
 
 const RESOURCES = {
 	category: {
@@ -100,23 +94,7 @@ const resourceRoutes = (
 	)
 }
 
-/** Products, categories, offers and their pictures. A product is hidden, never deleted, since orders name it. */
+/** Products, categories and offers. A product is hidden, never deleted, since orders name it. */
 export const catalogRoutes = async (app, { shop }) => {
 	for (const [name, resource] of Object.entries(RESOURCES)) resourceRoutes(app, shop, name, resource)
-
-	await app.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 0 } })
-	app.post(
-		'/images',
-		{
-			...routeSchema('Upload a picture, as one multipart file', record({ url: text }), { status: 201 }),
-			bodyLimit: MAX_UPLOAD_BYTES,
-		},
-		async (request) => {
-			const file = request.isMultipart() && (await request.file())
-			if (!file) throw new Refusal(400, 'image_unreadable')
-			const url = await storeImage(shop.db, await cleanUpload(await file.toBuffer()))
-			await logAction(shop, { author: request.staff.username, action: 'image.add', target: url })
-			return { url }
-		},
-	)
 }

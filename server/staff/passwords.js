@@ -1,12 +1,16 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto'
 import { promisify } from 'node:util'
+import pLimit from 'p-limit'
 
 // One of OWASP's equivalent settings. Its 32 MB go back to the system after a try; glibc keeps smaller blocks for
 // good, one for each thread.
 const COST = { N: 2 ** 15, r: 8, p: 3 }
 
+// One at a time, so that a burst of tries takes no more memory and leaves threads for other work.
+const queue = pLimit(1)
+
 const derive = (password, salt, cost) =>
-	promisify(scrypt)(password.normalize('NFKC'), salt, 32, { ...cost, maxmem: 2 ** 26 })
+	queue(promisify(scrypt), password.normalize('NFKC'), salt, 32, { ...cost, maxmem: 2 ** 26 })
 
 /** A password as it is stored, with its salt and cost. */
 export const hashPassword = async (password) => {

@@ -1,15 +1,17 @@
 import Joi from 'joi'
 import { ROLES, textField } from '#rules'
 import { guardRoutes } from '../http/openapi.js'
-import { tokenOf } from '../http/request.js'
+import { tokenOf, toNetwork } from '../http/request.js'
 import { dateTime, extend, nothing, oneOf, record, routeSchema, text } from '../http/schemas.js'
-import { signInStaff, signOutStaff, staffOfToken } from './accounts.js'
+import { signOutStaff, staffOfToken } from './accounts.js'
 import { catalogRoutes } from './catalogRoutes.js'
 import { chatRoutes } from './chatRoutes.js'
+import { imageRoutes } from './imageRoutes.js'
 import { logRoutes } from './logRoutes.js'
 import { moneyRoutes } from './moneyRoutes.js'
 import { orderRoutes } from './orderRoutes.js'
 import { settingsRoutes } from './settingsRoutes.js'
+import { signInStaff } from './signIn.js'
 import { waitingWorkRoutes } from './waitingWork.js'
 
 const credentialsSchema = Joi.object({
@@ -32,6 +34,7 @@ const guardedRoutes = async (app, { shop }) => {
 
 	for (const routes of [
 		catalogRoutes,
+		imageRoutes,
 		orderRoutes,
 		moneyRoutes,
 		chatRoutes,
@@ -50,7 +53,7 @@ export const staffRoutes = async (app, { shop }) => {
 			body: credentialsSchema,
 			status: 201,
 		}),
-		({ body, ip }) => signInStaff(shop, { ...body, address: ip }),
+		({ body, ip }) => signInStaff(shop, { ...body, network: toNetwork(ip) }),
 	)
 	app.register(guardedRoutes, { shop, prefix: '/staff' })
 }
