@@ -1,6 +1,7 @@
 import Joi from 'joi'
 import { parseAmount } from './money.js'
-import { OPERATORS, parsePhone } from './phone.js'
+import { OPERATORS } from './operators.js'
+import { parsePhone } from './phone.js'
 import { BLANK_TEXT } from './typedText.js'
 
 /** Turns a parser into a Joi rule whose error carries the parser's own problem. */

@@ -1,15 +1,10 @@
+import { OPERATORS } from './operators.js'
 import { plainText, refused } from './typedText.js'
+
+export { OPERATORS }
 
 /** The country's dialling code, which every stored number starts with. */
 export const COUNTRY_CODE = '+225'
-
-/** The operators a buyer can pay with. Wave serves numbers of any network. */
-export const OPERATORS = {
-	orange: { name: 'Orange Money', prefix: '07' },
-	mtn: { name: 'MTN MoMo', prefix: '05' },
-	moov: { name: 'Moov Money', prefix: '01' },
-	wave: { name: 'Wave', prefix: '' },
-}
 
 /** Reads a number as people type or paste it. Gives `{ value }` as +225 and ten digits, or `{ problem }`. */
 export const parsePhone = (input) => {

@@ -3,7 +3,8 @@ import { amountField, idField, operatorField, parsedBy, phoneField, textField } 
 import { FREQUENCIES, FREQUENCY_RULES } from './frequencies.js'
 import { LANGUAGES } from './languages.js'
 import { LIMITS } from './limits.js'
-import { OPERATORS, parseMobile, parsePhone, parseWallet } from './phone.js'
+import { OPERATORS } from './operators.js'
+import { parseMobile, parsePhone, parseWallet } from './phone.js'
 import { PAYMENT_KINDS } from './settling.js'
 import { plainText, refused } from './typedText.js'
 

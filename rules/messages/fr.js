@@ -1,5 +1,5 @@
 import { formatAmount, formatMoney } from '../money.js'
-import { OPERATORS } from '../phone.js'
+import { OPERATORS } from '../operators.js'
 
 const amount = (value) => formatAmount(value, 'fr').replace('.', ',')
 const money = (value) => formatMoney(value, 'fr')
