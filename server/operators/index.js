@@ -1,12 +1,12 @@
 import { createMtn, MTN_REFUND_SETTINGS, MTN_SETTINGS } from './mtn.js'
 import { createOrange, MAX_PUBLIC_URL_LENGTH, ORANGE_SETTINGS } from './orange.js'
 import { realTimer } from './pacing.js'
-import { readSettings } from './settings.js'
+import { readOptionalVariables } from './settings.js'
 import { createWave, WAVE_SETTINGS } from './wave.js'
 
 const readMtn = (env) => {
-	const payments = readSettings(env, MTN_SETTINGS)
-	const refunds = readSettings(env, MTN_REFUND_SETTINGS)
+	const payments = readOptionalVariables(env, MTN_SETTINGS)
+	const refunds = readOptionalVariables(env, MTN_REFUND_SETTINGS)
 	const problems = [...payments.problems, ...refunds.problems]
 	if (refunds.settings && !payments.settings && problems.length === 0)
 		problems.push('The MTN_REFUND_ keys also need MTN_SUBSCRIPTION_KEY, MTN_API_USER and MTN_API_KEY.')
@@ -14,7 +14,7 @@ const readMtn = (env) => {
 }
 
 const readOrange = (env, publicUrl) => {
-	const { settings, problems } = readSettings(env, ORANGE_SETTINGS)
+	const { settings, problems } = readOptionalVariables(env, ORANGE_SETTINGS)
 	if (settings && publicUrl?.length > MAX_PUBLIC_URL_LENGTH)
 		problems.push(`Orange needs a public address of at most ${MAX_PUBLIC_URL_LENGTH} characters.`)
 	return { settings, problems }
@@ -23,7 +23,7 @@ const readOrange = (env, publicUrl) => {
 const ADAPTERS = {
 	orange: { read: readOrange, create: createOrange },
 	mtn: { read: readMtn, create: createMtn },
-	wave: { read: (env) => readSettings(env, WAVE_SETTINGS), create: createWave },
+	wave: { read: (env) => readOptionalVariables(env, WAVE_SETTINGS), create: createWave },
 }
 
 const withPace = (create, settings) => ({

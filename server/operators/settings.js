@@ -17,17 +17,25 @@ export const keyField = Joi.string()
 	.pattern(/^[\x21-\x7e]+$/)
 	.message('{{#label}} must hold no space or accented letter')
 
+const readText = (env, name) => env[name]?.trim() || undefined
+
 /**
- * Reads `{ setting: [VARIABLE, field] }` from the environment. `settings` is null when no variable is set or one is
- * wrong. A problem names its variable and never quotes the value.
+ * Reads `{ setting: [VARIABLE, field] }` from the environment. `settings` is null when a variable is wrong. A problem
+ * names its variable and never quotes the value.
  */
-export const readSettings = (env, variables) => {
-	const entries = Object.entries(variables).map(([setting, [name, field]]) => {
-		const text = env[name]?.trim() || undefined
-		return { setting, text, ...field.label(name).validate(text, { errors: { wrap: { label: false } } }) }
-	})
-	if (entries.every(({ text }) => text === undefined)) return { settings: null, problems: [] }
-	const problems = entries.filter(({ error }) => error).map(({ error }) => `${error.message}.`)
-	const settings = Object.fromEntries(entries.map(({ setting, value }) => [setting, value]))
+export const readVariables = (env, variables) => {
+	const settings = {}
+	const problems = []
+	for (const [setting, [name, field]] of Object.entries(variables)) {
+		const { value, error } = field.label(name).validate(readText(env, name), { errors: { wrap: { label: false } } })
+		if (error) problems.push(`${error.message}.`)
+		settings[setting] = value
+	}
 	return { settings: problems.length > 0 ? null : settings, problems }
+}
+
+/** The same for a group that may be left out. With none of its variables set, there are no settings and no problems. */
+export const readOptionalVariables = (env, variables) => {
+	const isUsed = Object.values(variables).some(([name]) => readText(env, name))
+	return isUsed ? readVariables(env, variables) : { settings: null, problems: [] }
 }

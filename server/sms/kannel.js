@@ -1,7 +1,7 @@
 import Joi from 'joi'
 import { Pool } from 'undici'
 import { MINUTE, SECOND } from '#rules'
-import { addressField, readSettings } from '../operators/settings.js'
+import { addressField, readVariables } from '../operators/settings.js'
 import { SmsNotSent } from './errors.js'
 
 // The SMS standard has room for 11 letters, or for a longer number.
@@ -60,8 +60,8 @@ const createKannel = ({ baseUrl, ...account }, { timeout = 10 * SECOND } = {}) =
 	}
 }
 
-/** The Kannel gateway that the environment names, if any. */
+/** The Kannel gateway that the environment names, or what is wrong with its settings. */
 export const configureKannel = (env, options) => {
-	const { settings, problems } = readSettings(env, KANNEL_SETTINGS)
+	const { settings, problems } = readVariables(env, KANNEL_SETTINGS)
 	return { sms: settings && createKannel(settings, options), problems }
 }
