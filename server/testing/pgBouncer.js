@@ -1,9 +1,8 @@
-import { spawn } from 'node:child_process'
-import { once } from 'node:events'
 import { chmodSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { freePort } from './postgresCluster.js'
+import { startProgram } from './programs.js'
 
 /** A real PgBouncer in transaction mode, on a free loopback port, in front of one database. `url` leads through it. */
 export const startPgBouncer = async (databaseUrl) => {
@@ -26,20 +25,13 @@ export const startPgBouncer = async (databaseUrl) => {
 	writeFileSync(settingsFile, settings.join('\n'))
 	chmodSync(folder, 0o755)
 
-	// PgBouncer refuses to run as root, and Debian keeps it in /usr/sbin.
+	// PgBouncer refuses to run as root.
 	const args = process.getuid() === 0 ? ['--user=postgres', settingsFile] : [settingsFile]
-	const child = spawn('pgbouncer', args, { env: { PATH: `${process.env.PATH}:/usr/sbin` } })
-	const closed = once(child, 'close')
-	let log = ''
-	await new Promise((resolve, reject) => {
-		child.stderr.on('data', (chunk) => /process up/.test((log += chunk)) && resolve())
-		closed.then(() => reject(new Error(`PgBouncer did not start:\n${log}`)), reject)
-	})
+	const pooler = await startProgram('pgbouncer', args, port)
 
 	url.port = port
 	const stop = async () => {
-		child.kill('SIGQUIT')
-		await closed
+		await pooler.stop()
 		rmSync(folder, { recursive: true })
 	}
 	return { url: url.href, stop }

@@ -3,8 +3,8 @@ import { io } from 'socket.io-client'
 import WebSocket from 'ws'
 
 /** A socket that keeps all it hears. `heard(event, count)` waits until that many have come, and gives them all. */
-export const connectSocket = (t, url, auth) => {
-	const socket = io(url, { transports: ['websocket'], auth, reconnection: false, forceNew: true })
+export const connectSocket = (t, url, auth, options) => {
+	const socket = io(url, { transports: ['websocket'], auth, reconnection: false, forceNew: true, ...options })
 	t.after(() => socket.close())
 	const events = []
 	let wake = () => {}
