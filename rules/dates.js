@@ -19,6 +19,9 @@ export const after = (moment, milliseconds) => new Date(timeOf(moment) + millise
 /** The calendar day on which a moment falls in Côte d'Ivoire. */
 export const dayOf = (moment) => new Date(moment).toISOString().slice(0, 10)
 
+/** Whether a text is a real calendar day of this millennium, written YYYY-MM-DD. */
+export const isDay = (text) => /^2\d{3}-/.test(text) && !Number.isNaN(timeOf(text)) && dayOf(text) === text
+
 /** The same day so many months later, or that month's last day. */
 export const monthsAfter = (day, count) => addMonths(inUtc(day), count)
 

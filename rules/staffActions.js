@@ -1,8 +1,9 @@
 import Joi from 'joi'
-import { amountField, phoneField, textField } from './fields.js'
+import { amountField, textField } from './fields.js'
 import { LIMITS } from './limits.js'
 import { balanceOf, isBilling, isCancelled, isConfirmed, ORDER_STATUSES } from './orderStatus.js'
 import { OPERATORS } from './phone.js'
+import { mobileField } from './schemas.js'
 import { plainText } from './typedText.js'
 
 // What staff may do to a credit after its down payment. The server enforces it, and the console offers only that.
@@ -84,7 +85,11 @@ export const returnSchema = Joi.object({
 
 /** Changing a buyer's number, their ceiling, or both. A null ceiling means the shop's. */
 export const buyerChangeSchema = Joi.object({
-	phone: phoneField,
+	// Only a mobile number can receive a sign-in code.
+	phone: mobileField,
 	creditCeiling: anyAmount.allow(null),
 	reason: reasonField.required(),
 })
+
+export * from './portfolio.js'
+export { plainText } from './typedText.js'

@@ -1,11 +1,11 @@
 import { isDeepStrictEqual } from 'node:util'
 import { sql } from 'kysely'
 import { jsonArrayFrom } from 'kysely/helpers/postgres'
-import { hasSchedule, isConfirmed, isHistory, nextDueDateOf, paidCountOf, totalOf } from '#rules'
-import { CURRENCY, totalsOf } from './entries.js'
+import { hasSchedule, holdsStock, isConfirmed, isHistory, nextDueDateOf, paidCountOf, totalOf } from '#rules'
+import { CURRENCY, replayEntries, totalsOf } from './entries.js'
 
 const ORDERS_AT_A_TIME = 500
-const RELATED = ['ledger', 'payments', 'refunds', 'holds']
+const RELATED = ['ledger', 'payments', 'refunds', 'holds', 'directPayments']
 
 const sumOf = (rows, status) => rows.reduce((sum, row) => sum + (row.status === status ? row.amount : 0), 0)
 
@@ -27,20 +27,31 @@ const paymentCheck = (payment, ledger) => [
 	totalsOf(ledger.filter((entry) => entry.paymentId === payment.id && !entry.holdId)).received,
 ]
 
+const directPaymentCheck = (direct, ledger) => [
+	`the money taken by direct payment ${direct.id}`,
+	direct.reversedAt ? 0 : direct.amount,
+	totalsOf(ledger.filter((entry) => entry.directPaymentId === direct.id)).received,
+]
+
 const orderDifferences = (order) => {
 	const totals = totalsOf(order.ledger)
-	const rebuilt = { ...order, paidTotal: totals.applied, writtenOff: totals.writtenOff }
+	const rebuilt = { ...order, ...replayEntries(order.ledger) }
+	// Staff may have refunded a direct payment before its operator reported a smaller amount.
+	const mayBeOverRefunded = order.directPayments.some((direct) => direct.replaced)
 	const firstPayment = order.downPayment ?? totalOf(order)
 	return differences([
-		['the paid total', order.paidTotal, totals.applied],
+		['the paid total', order.paidTotal, rebuilt.paidTotal],
 		['the amount written off', order.writtenOff, totals.writtenOff],
-		['being paid for and standing', isConfirmed(order), totals.applied >= firstPayment],
-		['holding no money', !isConfirmed(order), totals.applied === 0],
+		['the way it was closed', order.closedAs, rebuilt.closedAs],
+		['having refunded more than it took', false, totals.applied < 0 && !mayBeOverRefunded],
+		['being paid for and standing', isConfirmed(order), rebuilt.paidTotal >= firstPayment],
+		['holding no money', !isConfirmed(order), rebuilt.paidTotal === 0],
 		['being in History', order.inHistory, isHistory(rebuilt)],
 		['the next due date', order.nextDueOn, nextDueDateOf(rebuilt)],
 		...(hasSchedule(order) ? [['the count of paid installments', paidCountOf(order), paidCountOf(rebuilt)]] : []),
 		...asideChecks(order, totals),
 		...order.payments.map((payment) => paymentCheck(payment, order.ledger)),
+		...order.directPayments.map((direct) => directPaymentCheck(direct, order.ledger)),
 	])
 }
 
@@ -97,15 +108,27 @@ const auditStatements = async (db) => {
 }
 
 const auditStock = async (db) => {
-	const { rows } = await sql`
-		select id, name, stock, stock_supplied - coalesce(taken, 0) as expected
+	const { rows: products } = await sql`
+		select id, name, stock, stock_supplied, coalesce(groups, '[]') as groups
 		from products left join (
-			select product_id as id, sum(qty) as taken from orders where status <> 'cancelled' group by 1
-		) as sold using (id)
-		where stock <> stock_supplied - coalesce(taken, 0)`.execute(db)
-	return rows.map(
-		(row) => `Product ${row.name} (${row.id}): the stock is ${row.stock}, but the orders leave ${row.expected}`,
-	)
+			select product_id as id, json_agg(ordered) as groups
+			from (select product_id, status, restocked, sum(qty) as qty from orders group by 1, 2, 3) as ordered group by 1
+		) as sold using (id)`.execute(db)
+	return products.flatMap(({ id, name, stock, stockSupplied, groups }) => {
+		const expected = groups.filter(holdsStock).reduce((left, { qty }) => left - qty, stockSupplied)
+		return stock === expected ? [] : `Product ${name} (${id}): the stock is ${stock}, but the orders leave ${expected}`
+	})
+}
+
+/** A transfer that staff recorded must not also be a payment or held money. */
+const auditDirectReferences = async (db) => {
+	const isSameTransfer = sql`operator = channel and reference_key(transaction_id) = reference_key(direct.reference)`
+	const { rows } = await sql`
+		select direct.reference, order_id, ref from direct_payments as direct join orders on orders.id = order_id
+		where reversed_at is null
+			and (exists (select from payments where ${isSameTransfer}) or exists (select from holds where ${isSameTransfer}))
+		`.execute(db)
+	return rows.map(({ ref, orderId, reference }) => `Order ${ref} (${orderId}): transfer ${reference} is counted twice`)
 }
 
 /** Recomputes every order from the ledger, on one snapshot so that the shop can stay open. */
@@ -114,7 +137,10 @@ export const auditBooks = (outerDb) =>
 		.transaction()
 		.setIsolationLevel('repeatable read')
 		.execute(async (db) => {
-			const findings = [...(await auditUnmatchedMoney(db)), ...(await auditStatements(db)), ...(await auditStock(db))]
+			const findings = []
+			for (const audit of [auditUnmatchedMoney, auditStatements, auditDirectReferences, auditStock]) {
+				findings.push(...(await audit(db)))
+			}
 			const orderCount = await auditOrders(db, findings)
 			const sums = await db
 				.selectFrom('ledger')

@@ -1,5 +1,5 @@
 import { sql } from 'kysely'
-import { canCancel } from '#rules'
+import { canCancel, isCancelled } from '#rules'
 import { releaseStock } from '../catalog/products.js'
 import { transact } from '../db/transaction.js'
 import { Refusal } from '../http/refusal.js'
@@ -24,7 +24,7 @@ export const cancelLocked = async (tx, order, reason) => {
 	await refundApplied(tx, order.id)
 	await abandonPendingPayments(tx, order.id)
 	await notify(tx, [noticeOf(order, 'cancelled', { reason, amount: order.paidTotal })])
-	await saveOrder(tx, order, { status: 'cancelled', cancelReason: reason, paidTotal: 0 })
+	await saveOrder(tx, order, { status: 'cancelled', cancelReason: reason, paidTotal: 0, closedAs: null })
 	await releaseStock(tx.db, order.productId, order.qty)
 }
 
@@ -32,7 +32,7 @@ export const cancelLocked = async (tx, order, reason) => {
 export const cancelOrder = (shop, id, userId) =>
 	transact(shop, async (tx) => {
 		const order = await lockOrder(tx.db, id, userId)
-		if (order.status === 'cancelled') return
+		if (isCancelled(order)) return
 		if (!canCancel(order)) throw new Refusal(409, 'cannot_cancel')
 		await cancelLocked(tx, order, userId ? 'buyer' : 'staff')
 	})

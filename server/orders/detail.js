@@ -2,7 +2,7 @@ import { sql } from 'kysely'
 import { scheduleOf } from '#rules'
 import { found } from '../http/refusal.js'
 import { orderQuery } from './store.js'
-import { orderView, paymentView } from './views.js'
+import { directPaymentView, orderView, paymentView } from './views.js'
 
 const BRIEF_PAYMENTS = 5
 
@@ -23,11 +23,16 @@ const refundView = (refund) => ({
 })
 
 /** An order with its money. The brief form, for patchy data, leaves out the schedule and the older payments. */
-export const detailView = ({ payments = [], paymentCount = 0, refunds = [], ...order }, now, isBrief) => ({
+export const detailView = (
+	{ payments = [], paymentCount = 0, directPayments = [], refunds = [], ...order },
+	now,
+	isBrief,
+) => ({
 	...orderView(order, now),
 	installments: isBrief ? undefined : scheduleOf(order, now),
 	payments: payments.map(paymentView),
 	paymentCount,
+	directPayments: directPayments.map(directPaymentView),
 	refunds: refunds.map(refundView),
 })
 
@@ -36,6 +41,7 @@ export const readDetail = async ({ db, clock }, id, { userId, isBrief = false } 
 	const order = await orderQuery(db, { id, userId })
 		.select([
 			newestFirst(isBrief ? briefPayments : allPayments).as('payments'),
+			newestFirst(sql`select * from direct_payments where order_id = orders.id`).as('directPayments'),
 			newestFirst(allRefunds).as('refunds'),
 			sql`(select count(*) from payments where order_id = orders.id)`.as('paymentCount'),
 		])

@@ -1,4 +1,13 @@
-import { balanceOf, creditStatusOf, FREQUENCIES, OPERATORS, ORDER_STATUSES, PAYMENT_KINDS, standingOf } from '#rules'
+import {
+	balanceOf,
+	CHANNELS,
+	creditStatusOf,
+	FREQUENCIES,
+	OPERATORS,
+	ORDER_STATUSES,
+	PAYMENT_KINDS,
+	standingOf,
+} from '#rules'
 import { boolean, extend, listOf, dateTime, number, oneOf, nullable, record, text, integer } from '../http/schemas.js'
 import { refundReplySchema } from '../ledger/refunds.js'
 
@@ -65,6 +74,18 @@ export const orderReplySchema = record({
 	createdAt: dateTime,
 })
 
+export const directPaymentReplySchema = record({
+	id: text,
+	orderId: text,
+	amount: integer,
+	channel: oneOf(CHANNELS),
+	reference: text,
+	reversed: boolean,
+	reversedAt: nullable(dateTime),
+	replaced: boolean,
+	createdAt: dateTime,
+})
+
 const installmentReplySchema = record({
 	id: text,
 	orderId: text,
@@ -79,6 +100,7 @@ export const orderDetailReplySchema = extend(orderReplySchema, {
 	installments: listOf(installmentReplySchema),
 	payments: listOf(paymentReplySchema),
 	paymentCount: integer,
+	directPayments: listOf(directPaymentReplySchema),
 	refunds: listOf(refundReplySchema),
 })
 
@@ -97,4 +119,12 @@ export const paymentView = (payment) => ({
 	actionUrl: payment.status === 'pending' && !payment.closeRequested ? payment.actionUrl : null,
 	actionExpiresAt: payment.actionExpiresAt && new Date(payment.actionExpiresAt),
 	createdAt: new Date(payment.createdAt),
+})
+
+/** A direct payment as callers see it. */
+export const directPaymentView = (direct) => ({
+	...direct,
+	reversed: direct.reversedAt !== null,
+	reversedAt: direct.reversedAt && new Date(direct.reversedAt),
+	createdAt: new Date(direct.createdAt),
 })

@@ -2,7 +2,12 @@ import { paymentSchema } from '#rules'
 import { found } from '../http/refusal.js'
 import { routeSchema, idempotentHeaders } from '../http/schemas.js'
 import { paymentReplySchema, paymentView } from '../orders/views.js'
-import { paymentReceiptReplySchema, readPaymentReceipt } from './receipts.js'
+import {
+	directReceiptReplySchema,
+	paymentReceiptReplySchema,
+	readDirectReceipt,
+	readPaymentReceipt,
+} from './receipts.js'
 import { startPayment } from './start.js'
 import { findPayment } from './store.js'
 
@@ -27,5 +32,11 @@ export const paymentRoutes = async (app, { shop }) => {
 		'/payments/:id/receipt',
 		routeSchema('A successful payment’s receipt', paymentReceiptReplySchema),
 		({ user, params }) => readPaymentReceipt(shop.db, params.id, user.id),
+	)
+
+	app.get(
+		'/direct-payments/:id/receipt',
+		routeSchema('A direct payment’s receipt', directReceiptReplySchema),
+		({ user, params }) => readDirectReceipt(shop.db, params.id, user.id),
 	)
 }

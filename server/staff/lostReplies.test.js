@@ -67,7 +67,7 @@ test('a repeated write-off, cancellation or reply needs no key to count once', a
 	const { buyer, product, order, read } = await shop.deliveredCredit()
 	await buyer.pay(order, { amount: 95_700 })
 	await staff.post(`/staff/orders/${order.id}/write-off`)
-	await refused(staff.call('POST', `/staff/orders/${order.id}/write-off`), 409, 'cannot_write_off')
+	await refused(staff.call('POST', `/staff/orders/${order.id}/write-off`), 409, 'order_closed')
 	assert.equal((await read()).writtenOff, 300)
 
 	const paid = await buyer.buy(product)

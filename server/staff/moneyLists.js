@@ -1,7 +1,7 @@
 import { sql } from 'kysely'
 import { after } from '#rules'
 import { pageOf } from '../db/paging.js'
-import { extend, dateTime, oneOf, nullable, record, text, integer } from '../http/schemas.js'
+import { boolean, extend, dateTime, oneOf, nullable, record, text, integer } from '../http/schemas.js'
 import { refundReplySchema } from '../ledger/refunds.js'
 import { paymentReplySchema, paymentView } from '../orders/views.js'
 import { ASKING_TIME } from '../payments/checkTimes.js'
@@ -16,9 +16,9 @@ export const takenRefundReplySchema = extend(refundReplySchema, {
 
 export const staffRefundReplySchema = extend(takenRefundReplySchema, {
 	...owner,
-	operator: text,
+	ownerOnly: boolean,
 	currency: text,
-	queueReason: nullable(oneOf(['unsupported', 'refused', 'unconfirmed'])),
+	queueReason: nullable(oneOf(['unsupported', 'refused', 'unconfirmed', 'manual'])),
 	transactionId: nullable(text),
 	walletNumber: nullable(text),
 	transferId: nullable(text),
@@ -68,9 +68,11 @@ export const listRefunds = ({ db }, { scope, cursor }) =>
 		withOwner(db, 'refunds')
 			.leftJoin('payments', 'payments.id', 'item.paymentId')
 			.leftJoin('holds', 'holds.id', 'item.holdId')
+			.leftJoin('directPayments as direct', 'direct.id', 'item.directPaymentId')
 			.select([
 				'payments.walletNumber',
-				sql`coalesce(holds.transaction_id, payments.transaction_id)`.as('transactionId'),
+				sql`direct.id is not null`.as('ownerOnly'),
+				sql`coalesce(holds.transaction_id, payments.transaction_id, direct.reference)`.as('transactionId'),
 			])
 			.where(REFUND_SCOPES[scope]),
 		cursor,

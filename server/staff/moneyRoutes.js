@@ -1,5 +1,5 @@
 import Joi from 'joi'
-import { dayOf, parsedBy, textField, timeOf } from '#rules'
+import { isDay, parsedBy, textField } from '#rules'
 import { found, Refusal } from '../http/refusal.js'
 import { languageOf } from '../http/request.js'
 import { cursorQuery, routeSchema, page } from '../http/schemas.js'
@@ -30,7 +30,6 @@ const scoped = (scopes) => ({
 	}),
 })
 
-const isDay = (day) => /^2\d{3}-/.test(day) && !Number.isNaN(timeOf(day)) && dayOf(day) === day
 const parseRange = (value) =>
 	isDay(value.from) && isDay(value.to) && value.from <= value.to ? { value } : { problem: { code: 'date_range' } }
 const rangeQuery = Joi.object({ from: Joi.string().required(), to: Joi.string().required() }).custom(
@@ -62,13 +61,13 @@ export const moneyRoutes = async (app, { shop }) => {
 	app.post(
 		'/refunds/:id/take',
 		routeSchema('Take a refund before paying it by hand', takenRefundReplySchema, { body: takingSchema }),
-		logged(shop, 'refund.take', (tx, { params, staff, body }) => takeRefund(tx, params.id, staff.username, body.from)),
+		logged(shop, 'refund.take', (tx, { params, staff, body }) => takeRefund(tx, params.id, staff, body.from)),
 	)
 
 	app.post(
 		'/refunds/:id/give-back',
 		routeSchema('Give back a refund, unpaid', takenRefundReplySchema),
-		logged(shop, 'refund.giveBack', (tx, { params, staff }) => giveRefundBack(tx, params.id, staff.username), {
+		logged(shop, 'refund.giveBack', (tx, { params, staff }) => giveRefundBack(tx, params.id, staff), {
 			details: {},
 		}),
 	)
@@ -76,13 +75,13 @@ export const moneyRoutes = async (app, { shop }) => {
 	app.post(
 		'/refunds/:id/sent',
 		routeSchema('Record a refund sent by hand', refundReplySchema, { body: transferSchema }),
-		logged(shop, 'refund.sent', (tx, { params, staff, body }) => recordTransfer(tx, params.id, staff.username, body)),
+		logged(shop, 'refund.sent', (tx, { params, staff, body }) => recordTransfer(tx, params.id, staff, body)),
 	)
 
 	app.post(
 		'/refunds/:id/correct',
 		routeSchema('Correct the id of a transfer sent by hand', refundReplySchema, { body: correctionSchema }),
-		logged(shop, 'refund.correct', (tx, { params, body }) => correctTransfer(tx, params.id, body)),
+		logged(shop, 'refund.correct', (tx, { params, staff, body }) => correctTransfer(tx, params.id, staff, body)),
 	)
 
 	app.get(

@@ -4,12 +4,15 @@ import { guardRoutes } from '../http/openapi.js'
 import { tokenOf, toNetwork } from '../http/request.js'
 import { dateTime, extend, nothing, oneOf, record, routeSchema, text } from '../http/schemas.js'
 import { signOutStaff, staffOfToken } from './accounts.js'
+import { buyerRoutes } from './buyerRoutes.js'
 import { catalogRoutes } from './catalogRoutes.js'
 import { chatRoutes } from './chatRoutes.js'
 import { imageRoutes } from './imageRoutes.js'
+import { directPaymentRoutes } from './directPaymentRoutes.js'
 import { logRoutes } from './logRoutes.js'
 import { moneyRoutes } from './moneyRoutes.js'
 import { orderRoutes } from './orderRoutes.js'
+import { portfolioRoutes } from './portfolio.js'
 import { settingsRoutes } from './settingsRoutes.js'
 import { signInStaff } from './signIn.js'
 import { waitingWorkRoutes } from './waitingWork.js'
@@ -36,6 +39,9 @@ const guardedRoutes = async (app, { shop }) => {
 		catalogRoutes,
 		imageRoutes,
 		orderRoutes,
+		directPaymentRoutes,
+		buyerRoutes,
+		portfolioRoutes,
 		moneyRoutes,
 		chatRoutes,
 		logRoutes,

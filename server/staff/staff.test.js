@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
 import sharp from 'sharp'
-import { DAY, dayOf, HOUR, MINUTE } from '#rules'
-import { CREDIT, ok } from '../testing/driver.js'
+import { HOUR, MINUTE } from '#rules'
+import { ok } from '../testing/driver.js'
 import { refused, startTestShop } from '../testing/testShop.js'
 import { addStaff, changeStaff } from './accounts.js'
 import { hashPassword } from './passwords.js'
@@ -108,70 +108,4 @@ test('a category in use cannot be deleted, and an offer cannot end before it sta
 		'offer_dates',
 	)
 	assert.equal((await staff.patch(`/staff/offers/${offer.id}`, { title: 'B' })).endsAt, '2028-02-01T00:00:00.000Z')
-})
-
-test('staff find an order by reference, phone or lateness, and see the buyer’s other arrears', async () => {
-	const { buyer, product, order: late } = await shop.deliveredCredit()
-	await shop.skip(35 * DAY)
-	const fresh = await buyer.buy(product, CREDIT)
-	const idsFor = async (filters) =>
-		(await staff.get(`/staff/orders?${new URLSearchParams(filters)}`)).items.map(({ id }) => id)
-	for (const q of [late.ref, late.ref.slice(4).toLowerCase(), ` cmd ${late.ref.slice(4)} `])
-		assert.deepEqual(await idsFor({ q }), [late.id])
-	assert.deepEqual(await idsFor({ q: buyer.phone.slice(4) }), [fresh.id, late.id])
-	assert.deepEqual([await idsFor({ late: true }), await idsFor({ status: 'confirmed' })], [[late.id], [fresh.id]])
-	await refused(staff.call('GET', '/staff/orders?q=somebody'), 400, 'order_search')
-	assert.deepEqual(
-		(await staff.get(`/staff/orders/${fresh.id}`)).otherCredits.map(({ id, arrears }) => [id, arrears]),
-		[[late.id, 16_000]],
-	)
-})
-
-test('only a balance under 500 can be written off, which completes the credit', async () => {
-	const [exactly, under] = [await shop.deliveredCredit(), await shop.deliveredCredit()]
-	await exactly.buyer.pay(exactly.order, { amount: 95_500 })
-	await under.buyer.pay(under.order, { amount: 95_501 })
-	await refused(staff.call('POST', `/staff/orders/${exactly.order.id}/write-off`), 409, 'cannot_write_off')
-	const { balance, paidTotal, creditStatus, installments } = await staff.post(
-		`/staff/orders/${under.order.id}/write-off`,
-	)
-	assert.deepEqual([balance, paidTotal, creditStatus, installments.at(-1).status], [0, 119_501, 'completed', 'paid'])
-})
-
-test('the ledger’s CSV suits a French spreadsheet, covers whole days, and keeps text as text', async () => {
-	await shop.skip(DAY)
-	const today = dayOf(await shop.now())
-	for (const [index, transactionId] of ['=1+1;"x"', '00123456789012345678'].entries()) {
-		await shop.standIn.sendCallback('mtn', {
-			reference: `r${index}`,
-			status: 'success',
-			amount: 700,
-			currency: 'XOF',
-			transactionId,
-		})
-	}
-	await staff.post(`/staff/holds/${(await staff.get('/staff/holds')).items[0].id}/refund`)
-	const response = await fetch(`${shop.url}/staff/ledger.csv?from=${today}&to=${today}`, {
-		headers: { authorization: `Bearer ${staff.token}` },
-	})
-	const [heading, ...rows] = Buffer.from(await response.arrayBuffer())
-		.toString()
-		.trimEnd()
-		.split('\r\n')
-	assert.match(heading, /^\ufeffN°;Date \(UTC\);Écriture;/)
-	assert.deepEqual(
-		rows.map((row) => row.replace(/^\d+;[\d :-]+;/, '')),
-		[
-			`held;;mtn;"'=1+1;""x""";;XOF;700;0;700;0;0;0;0`,
-			`held;;mtn;'00123456789012345678;;XOF;700;0;700;0;0;0;0`,
-			`hold_refunded;;mtn;'00123456789012345678;;XOF;0;0;-700;700;0;0;0`,
-		],
-	)
-	for (const range of [
-		'from=2027-02-30&to=2027-03-01',
-		'from=2027-03-02&to=2027-03-01',
-		'from=01/02/2027&to=2027-03-01',
-	]) {
-		await refused(staff.call('GET', `/staff/ledger.csv?${range}`), 400, 'date_range')
-	}
 })

@@ -30,6 +30,44 @@ export default {
 		`Nous vous avons renvoyé ${money(amount)} pour ${order}.`,
 	],
 	written_off: ({ order, amount }) => ['Crédit soldé', `Nous vous offrons les derniers ${money(amount)} de ${order}.`],
+	credit_closed: ({ order, amount }) => [
+		'Crédit clôturé',
+		`Nous avons clôturé le crédit de ${order}. Les ${money(amount)} impayés ne vous sont plus demandés, et vous ne pouvez plus acheter à crédit pour le moment.`,
+	],
+	returned: ({ order, refund }) => [
+		'Retour accepté',
+		`Nous avons repris ${order}. Il n’y a plus rien à payer.${refund ? ` Nous vous rembourserons ${money(refund)}.` : ''}`,
+	],
+	delivery_undone: ({ order, hadDates }) => [
+		'Commande pas encore livrée',
+		`Votre commande ${order} a été marquée livrée par erreur : elle est toujours en route.${hadDates ? ' Rien n’est dû avant sa livraison.' : ''}`,
+	],
+	direct_payment: ({ order, amount, balance }) => [
+		'Paiement enregistré',
+		`La boutique a enregistré votre paiement de ${money(amount)} pour ${order}. ${balance ? `Il reste ${money(balance)}.` : 'Tout est payé.'}`,
+	],
+	direct_reversed: ({ order, amount, balance }) => [
+		'Paiement annulé',
+		`Un paiement de ${money(amount)}, enregistré par erreur pour ${order}, a été annulé. Il reste ${money(balance)}. Si vous l’avez bien payé, contactez la boutique.`,
+	],
+	refund_withdrawn: ({ order, amount }) => [
+		'Paiement annulé',
+		`Un paiement de ${money(amount)} a été enregistré par erreur pour ${order} : il ne sera pas remboursé. Si vous l’avez bien payé, contactez la boutique.`,
+	],
+	direct_replaced: ({ order, amount }) => [
+		'Paiement compté une seule fois',
+		`L’opérateur a confirmé le transfert de ${money(amount)} que la boutique avait enregistré pour ${order}. Seule sa confirmation compte désormais.`,
+	],
+	phone_changed: ({ phone }) => [
+		'Numéro modifié',
+		`Votre compte utilise maintenant le ${formatPhone(phone)}. Vos commandes et vos paiements sont conservés.`,
+	],
+	ceiling_changed: ({ ceiling }) => [
+		'Plafond de crédit modifié',
+		ceiling
+			? `Votre plafond de crédit est maintenant de ${money(ceiling)}.`
+			: 'Vous ne pouvez pas acheter à crédit pour le moment. Vos achats au comptant et vos crédits en cours ne changent pas.',
+	],
 	reminder: ({ order, amount, dueDate }) => [
 		'Versement à payer',
 		`${money(amount)} sont à payer le ${formatDay(dueDate, 'fr')} pour ${order}.`,
@@ -44,6 +82,12 @@ export default {
 
 // Each fits one SMS: 160 characters of the 7-bit alphabet, which has é, è and à, but no ê, ç or curly apostrophe.
 export const smsTexts = {
+	direct_payment: ({ ref, amount, balance }) =>
+		`Petit à Petit : paiement de ${money(amount)} enregistré pour ${ref}. Reste à payer : ${money(balance)}. Détails dans l'application.`,
+	direct_reversed: ({ ref, amount, balance }) =>
+		`Petit à Petit : le paiement de ${money(amount)} sur ${ref} est annulé. Reste à payer : ${money(balance)}. Vous l'avez payé ? Contactez-nous.`,
+	refund_withdrawn: ({ ref, amount }) =>
+		`Petit à Petit : le paiement de ${money(amount)} sur ${ref} est annulé et ne sera pas remboursé. Vous l'avez payé ? Contactez-nous.`,
 	late: ({ amount, sellerPhone }) =>
 		`Petit à Petit : vous avez un retard. A payer aujourd'hui : ${money(amount)}. Payez dans l'application${sellerPhone ? ` ou appelez le ${formatPhone(sellerPhone)}` : ''}.`,
 }

@@ -1,0 +1,266 @@
+import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
+import { after, test } from 'node:test'
+import { DAY } from '#rules'
+import { ON_POSTGRES } from '../testing/databases.js'
+import { CREDIT, ok } from '../testing/driver.js'
+import { refused, startTestShop } from '../testing/testShop.js'
+
+const shop = await startTestShop()
+after(shop.stop)
+const owner = await shop.staff()
+const clerk = await shop.clerk()
+
+const record = (order, fields, { as = clerk, key } = {}) =>
+	as.call('POST', `/staff/orders/${order.id}/direct-payments`, {
+		body: { amount: 16_000, channel: 'cash', reference: randomUUID(), ...fields },
+		headers: key && { 'idempotency-key': key },
+	})
+const reverse = (direct) =>
+	owner.call('POST', `/staff/direct-payments/${direct.id}/reverse`, { body: { reason: 'Erreur' } })
+const lastNotice = async (buyer) => (await buyer.get('/notifications')).items[0]
+const readTexts = async (buyer) => {
+	await shop.skip(1000)
+	return (await shop.get(`/demo/sms?phone=${encodeURIComponent(buyer.phone)}`)).messages.map(({ text }) => text)
+}
+
+/** The operator's signed word that it took a payment, under that transaction id. */
+const confirm = ({ id, amount }, transactionId) =>
+	shop.standIn.sendCallback('mtn', { reference: id, status: 'success', amount, currency: 'XOF', transactionId })
+
+const confirmedCredit = async () => {
+	const buyer = await shop.signIn()
+	const order = await buyer.buy(await shop.addProduct(), CREDIT)
+	return { buyer, order, read: () => buyer.get(`/orders/${order.id}`) }
+}
+
+const findRefund = async (direct) =>
+	(await owner.get('/staff/refunds')).items.find(({ directPaymentId }) => directPaymentId === direct.id)
+
+test('cash at the counter settles the oldest installments, and the buyer gets a notice, an SMS and a receipt', async () => {
+	const { buyer, order, read } = await shop.deliveredCredit()
+	await shop.skip(35 * DAY)
+	const direct = await ok(record(order, { amount: '20 000', reference: 'Carnet 12' }))
+	assert.deepEqual([direct.recordedBy, direct.reversed], ['demo-clerk', false])
+
+	const { creditStatus, balance, payments, directPayments } = await read()
+	assert.deepEqual([creditStatus, balance, payments.length], ['active', 76_000, 1])
+	assert.deepEqual(
+		directPayments.map(({ id, reference, recordedBy }) => [id, reference, recordedBy]),
+		[[direct.id, 'Carnet 12', undefined]],
+	)
+	const { items } = await buyer.get('/notifications')
+	assert.match(items[0].body, /20,000.*76,000/)
+	assert.deepEqual(
+		items.filter(({ type, read }) => type === 'reminder' && !read),
+		[],
+	)
+	assert.match((await readTexts(buyer)).at(-1), new RegExp(`20,000 FCFA for ${order.ref}`))
+
+	await buyer.pay(order, { amount: 12_000 })
+	const path = `/direct-payments/${direct.id}/receipt`
+	const { balanceAfter, completed, partial, reversed } = await buyer.get(path)
+	assert.deepEqual(
+		[balanceAfter, completed, partial.paidAmount, reversed],
+		[76_000, { first: 1, last: 1 }, 4000, false],
+	)
+	await refused((await shop.signIn()).call('GET', path), 404, 'not_found')
+})
+
+test('any amount up to the balance is taken, even while a payment is pending, whose excess is then refunded', async () => {
+	const { buyer, order, read } = await confirmedCredit()
+	const pending = await ok(buyer.startPayment(order, { amount: 16_000 }))
+	await ok(record(order, { amount: 1 }))
+	await refused(record(order, { amount: 96_000 }), 400, 'amount_above_balance')
+	await refused(record(order, { expectedBalance: 96_000 }), 409, 'amount_changed')
+	await ok(record(order, { amount: 95_999 }))
+	await refused(record(order), 409, 'nothing_owed')
+	await shop.decide(pending.id)
+	assert.deepEqual(
+		(await read()).refunds.map(({ amount }) => amount),
+		[16_000],
+	)
+})
+
+test('only a credit whose down payment is made takes one', async () => {
+	const buyer = await shop.signIn()
+	const product = await shop.addProduct()
+	const unpaid = await ok(buyer.order(product, CREDIT))
+	await refused(record(unpaid), 409, 'not_a_confirmed_credit')
+	await refused(record(await buyer.buy(product)), 409, 'not_a_confirmed_credit')
+	await refused(record(await buyer.post(`/orders/${unpaid.id}/cancel`)), 409, 'order_cancelled')
+	await refused(record({ id: 'none' }), 404, 'not_found')
+})
+
+test('a double click, a retry and a colleague all count the money once', async () => {
+	const { order, read } = await confirmedCredit()
+	const fields = { channel: 'wave', reference: 'T_4X 9' }
+	const send = (extra) => record(order, { ...fields, ...extra }, { key: 'one' })
+	const replies = await Promise.all([ok(send()), ok(send()), ok(send({ expectedBalance: 96_000 }))])
+	assert.equal(new Set(replies.map(({ id }) => id)).size, 1)
+	await refused(send({ amount: 500 }), 409, 'idempotency_mismatch')
+	const other = await confirmedCredit()
+	for (const target of [order, other.order]) {
+		const error = await refused(
+			record(target, { ...fields, reference: ' t_4 x9' }, { as: owner }),
+			409,
+			'reference_used',
+		)
+		assert.equal(error.orderRef, order.ref)
+	}
+	await ok(record(other.order, { ...fields, channel: 'orange' }))
+	assert.equal((await read()).paidTotal, 40_000)
+})
+
+test('the id of a payment or of held money cannot be recorded, on any channel', async () => {
+	const { buyer, order } = await confirmedCredit()
+	const pending = await ok(buyer.startPayment(order, { amount: 16_000 }))
+	await confirm({ id: 'not-ours', amount: 700 }, 'HELD-1')
+	for (const reference of [order.payments[0].providerRef.toLowerCase(), pending.providerRef, 'held- 1']) {
+		for (const channel of ['mtn', 'cash']) await refused(record(order, { channel, reference }), 409, 'reference_used')
+	}
+})
+
+test('a reversal reopens a completed credit, frees the reference, tells the buyer and counts once', async () => {
+	const { buyer, order, read } = await shop.deliveredCredit()
+	const direct = await ok(record(order, { amount: 96_000, reference: 'R-1' }))
+	await shop.skip(40 * DAY)
+	const replies = await Promise.all([ok(reverse(direct)), ok(reverse(direct))])
+	assert.deepEqual(
+		replies.map(({ reversed }) => reversed),
+		[true, true],
+	)
+	assert.equal((await readTexts(buyer)).filter((text) => text.includes('reversed')).length, 1)
+	assert.equal((await lastNotice(buyer)).title, 'Payment late')
+	const { creditStatus, balance, arrears } = await read()
+	assert.deepEqual([creditStatus, balance, arrears], ['late', 96_000, 16_000])
+	assert.equal((await buyer.get('/orders?scope=current')).items.length, 1)
+	const receipt = await buyer.get(`/direct-payments/${direct.id}/receipt`)
+	assert.deepEqual([receipt.reversed, receipt.balanceAfter], [true, 0])
+	await ok(record(order, { reference: 'R-1' }))
+})
+
+test('after a cancellation only an owner refunds it, by hand, and it can then no longer be reversed', async () => {
+	const { buyer, order, read } = await confirmedCredit()
+	const direct = await ok(record(order))
+	await ok(reverse(await ok(record(order))))
+	await buyer.post(`/orders/${order.id}/cancel`)
+	await shop.skip(DAY)
+	assert.deepEqual(
+		(await read()).refunds.map(({ amount, paymentId, status }) => [amount, paymentId, status]),
+		[
+			[16_000, null, 'owed'],
+			[24_000, order.payments[0].id, 'sent'],
+		],
+	)
+	const { id, ownerOnly, transactionId } = await findRefund(direct)
+	assert.deepEqual([ownerOnly, transactionId], [true, direct.reference])
+	const body = { transferId: randomUUID(), from: 'demo' }
+	for (const step of ['take', 'give-back', 'sent', 'correct']) {
+		await refused(clerk.call('POST', `/staff/refunds/${id}/${step}`, { body }), 403, 'owner_only')
+	}
+	await owner.post(`/staff/refunds/${id}/sent`, body)
+	await refused(reverse(direct), 409, 'refund_already_sent')
+})
+
+test('a reversal withdraws a refund that is still owed', async () => {
+	const { buyer, order, read } = await confirmedCredit()
+	const direct = await ok(record(order))
+	await buyer.post(`/orders/${order.id}/cancel`)
+	const refund = await findRefund(direct)
+	await ok(reverse(direct))
+	assert.deepEqual([await findRefund(direct), (await read()).refunds.length], [undefined, 1])
+	await refused(
+		owner.call('POST', `/staff/refunds/${refund.id}/sent`, { body: { transferId: 'X' } }),
+		409,
+		'refund_not_queued',
+	)
+})
+
+test('a closed order takes no direct payment and no reversal', async () => {
+	const { order } = await shop.deliveredCredit()
+	const direct = await ok(record(order))
+	await owner.post(`/staff/orders/${order.id}/write-off`, { reason: 'Parti' })
+	await refused(record(order), 409, 'order_closed')
+	await refused(reverse(direct), 409, 'order_closed')
+})
+
+/** A credit with a pending payment whose transfer staff have already recorded, here or `on` another order. */
+const recordPendingTransfer = async (credit, { on = credit.order, amount = 16_000 } = {}) => {
+	const pending = await ok(credit.buyer.startPayment(credit.order, { amount: 16_000 }))
+	const transactionId = randomUUID()
+	const direct = await ok(record(on, { amount, channel: 'mtn', reference: ` ${transactionId.toUpperCase()}` }))
+	return { pending, direct, arrive: () => Promise.all([1, 2].map(() => confirm(pending, transactionId))) }
+}
+
+const summarize = ({ paidTotal, directPayments, refunds }) => ({
+	paidTotal,
+	replaced: directPayments.map(({ reversed, replaced }) => reversed && replaced),
+	refunds: refunds.map(({ amount }) => amount).sort(),
+})
+
+test('a payment that later succeeds with the same transaction id replaces the direct payment', async () => {
+	const credit = await shop.deliveredCredit()
+	await ok(record(credit.order, { amount: 80_000 }))
+	await (await recordPendingTransfer(credit)).arrive()
+	assert.deepEqual(summarize(await credit.read()), { paidTotal: 120_000, replaced: [true, false], refunds: [] })
+})
+
+test('it does so when staff recorded the transfer on another buyer’s order', async () => {
+	const credit = await shop.deliveredCredit()
+	const other = await shop.deliveredCredit()
+	await (await recordPendingTransfer(credit, { on: other.order })).arrive()
+	assert.deepEqual(summarize(await credit.read()), { paidTotal: 40_000, replaced: [], refunds: [] })
+	assert.deepEqual(summarize(await other.read()), { paidTotal: 24_000, replaced: [true], refunds: [] })
+})
+
+for (const [recorded, paidTotal, refunds] of [
+	[16_000, 40_000, []],
+	[20_000, 40_000, []],
+	[15_000, 39_000, [1000]],
+]) {
+	test(`on a returned order, a transfer of 16,000 that was recorded as ${recorded} is not refunded twice`, async () => {
+		const credit = await shop.deliveredCredit()
+		const { pending, arrive } = await recordPendingTransfer(credit, { amount: recorded })
+		await owner.post(`/staff/orders/${credit.order.id}/return`, { refund: 0, restock: false, reason: 'Panne' })
+		await arrive()
+		assert.deepEqual(summarize(await credit.read()), { paidTotal, replaced: [true], refunds })
+		assert.equal((await credit.buyer.get(`/payments/${pending.id}/receipt`)).balanceAfter, 0)
+	})
+}
+
+for (const step of [null, 'take', 'sent']) {
+	test(`on a cancelled order, the transfer is refunded once when its refund was at: ${step ?? 'owed'}`, async () => {
+		const credit = await confirmedCredit()
+		const { direct, arrive } = await recordPendingTransfer(credit)
+		await credit.buyer.post(`/orders/${credit.order.id}/cancel`)
+		if (step) await owner.post(`/staff/refunds/${(await findRefund(direct)).id}/${step}`, { transferId: randomUUID() })
+		await arrive()
+		const order = await credit.read()
+		assert.deepEqual(summarize(order), { paidTotal: 0, replaced: [true], refunds: [16_000, 24_000] })
+		assert.equal(order.refunds[0].directPaymentId, step && direct.id)
+	})
+}
+
+test('money that is later held under the same transaction id is not counted twice', async () => {
+	const { order, read } = await confirmedCredit()
+	await ok(record(order, { channel: 'mtn', reference: 'HELD-2' }))
+	await confirm({ id: 'not-ours-either', amount: 16_000 }, 'HELD-2')
+	assert.deepEqual(summarize(await read()), { paidTotal: 24_000, replaced: [true], refunds: [] })
+})
+
+test('a transfer that staff and the operator report at the same instant counts once', ON_POSTGRES, async () => {
+	for (let round = 0; round < 12; round++) {
+		const credit = await confirmedCredit()
+		const other = await confirmedCredit()
+		const pending = await ok(credit.buyer.startPayment(credit.order, { amount: 16_000 }))
+		const fields = { channel: 'mtn', reference: randomUUID() }
+		const [, ...replies] = await Promise.all([
+			confirm(pending, fields.reference),
+			record(credit.order, fields),
+			record(other.order, fields, { as: owner }),
+		])
+		for (const { status, body } of replies) assert.ok(status === 201 || body.error.code === 'reference_used')
+		assert.deepEqual([(await credit.read()).paidTotal, (await other.read()).paidTotal], [40_000, 24_000])
+	}
+})
