@@ -90,6 +90,3 @@ export const buyerChangeSchema = Joi.object({
 	creditCeiling: anyAmount.allow(null),
 	reason: reasonField.required(),
 })
-
-export * from './portfolio.js'
-export { plainText } from './typedText.js'

@@ -61,15 +61,35 @@ const cancelAll = async (tx, orders) => {
 const erase = async (tx, userId) => {
 	const { db } = tx
 	await cancelAll(tx, (await currentOrders(db, userId).forNoKeyUpdate().execute()).filter(isUnderWay))
-	for (const table of ['addresses', 'conversations', 'chatMessages', 'notifications', 'smsQueue', 'sessions']) {
+	for (const table of [
+		'addresses',
+		'conversations',
+		'chatMessages',
+		'notifications',
+		'smsQueue',
+		'sessions',
+		'staffReasons',
+	]) {
 		await db.deleteFrom(table).where('userId', '=', userId).execute()
 	}
-	await db.updateTable('orders').set({ addressSnapshot: null }).where('userId', '=', userId).execute()
+	await db.updateTable('orders').set({ addressSnapshot: null, buyerName: null }).where('userId', '=', userId).execute()
 	await db.updateTable('payments').set({ walletNumber: '••••' }).where('userId', '=', userId).execute()
 	await updateRow(db, 'users', userId, { phone: null, fullName: '', preferredOperator: null, erasedAt: tx.now })
 }
 
-/** Erases each deleted account that has no delivery, payment or refund open, or whose 30 days are up. */
+// A direct payment may yet prove mistaken, and staff then need to know whose debt came back.
+const hasRecentDirectPayment = async ({ db, now }, userId) => {
+	const direct = await db
+		.selectFrom('directPayments')
+		.innerJoin('orders', 'orders.id', 'directPayments.orderId')
+		.select('directPayments.id')
+		.where('userId', '=', userId)
+		.where('directPayments.createdAt', '>', after(now, -30 * DAY))
+		.executeTakeFirst()
+	return Boolean(direct)
+}
+
+/** Erases each deleted account that has nothing open and no recent direct payment, or whose 30 days are up. */
 export const eraseDeletedAccounts = async (shop) => {
 	const waiting = (db) =>
 		db.selectFrom('users').where('deletionRequestedAt', 'is not', null).where('erasedAt', 'is', null)
@@ -84,8 +104,8 @@ export const eraseDeletedAccounts = async (shop) => {
 			if (!user) return
 			// A pending payment may yet take money, which staff may have to send back by hand.
 			const { deliveries, payments, refunds } = await openMattersOf(tx.db, id)
-			if (deliveries.length + payments.length + refunds.length === 0 || erasureDeadlineOf(user) <= tx.now)
-				await erase(tx, id)
+			const isOpen = deliveries.length + payments.length + refunds.length > 0 || (await hasRecentDirectPayment(tx, id))
+			if (!isOpen || erasureDeadlineOf(user) <= tx.now) await erase(tx, id)
 		})
 	}
 }
