@@ -43,7 +43,7 @@ const lockConversation = async (db, userId) =>
 	found(
 		await db
 			.selectFrom('users')
-			.select('id')
+			.select('phone')
 			.where('id', '=', asId(userId))
 			.where('erasedAt', 'is', null)
 			.forNoKeyUpdate()
@@ -80,13 +80,13 @@ const updateConversation = async (tx, { userId, seq, author }) => {
 export const addMessage = (shop, userId, author, { clientId, text, orderRef = null }, { isAutomatic = false } = {}) =>
 	transact(shop, async (tx) => {
 		const { db, now } = tx
-		await lockConversation(db, userId)
+		const { phone } = await lockConversation(db, userId)
 		const first = await conversation(db, userId)
 			.where('author', '=', author)
 			.where('clientId', '=', clientId)
 			.executeTakeFirst()
 		if (first) return messageView(first)
-		if (author === 'buyer') await consumeRateLimit(tx, MESSAGES_OF_A_BUYER, userId)
+		if (author === 'buyer') await consumeRateLimit(tx, MESSAGES_OF_A_BUYER, phone)
 		if (orderRef) await requireOwnOrder(db, userId, orderRef)
 		const row = await insertRow(db, 'chatMessages', { userId, author, clientId, text, orderRef, createdAt: now })
 		if (!isAutomatic) await updateConversation(tx, row)

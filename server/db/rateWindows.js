@@ -3,27 +3,49 @@ import { after, SECOND, timeOf } from '#rules'
 import { Refusal } from '../http/refusal.js'
 import { digest } from './values.js'
 
-// A limit is `{ code, max, window }`: at most `max` in any `window` milliseconds, else a 429 with that code.
-const keyOf = (limit, subject) => digest(`${limit.code}:${subject}`)
+// A limit is `{ code, max, window }`: at most `max` uses in any `window` milliseconds, else a 429 with that code.
+// The uses are kept in the database, so all processes share them and a rollback gives one back.
+const hashKey = (limit, subject) => digest(`${limit.code}:${subject}`)
 
-/** Counts one use against a limit that all processes share. A rollback gives the use back. */
-export const consumeRateLimit = async ({ db, now }, limit, subject) => {
-	const key = keyOf(limit, subject)
+/** Adds a use if the window holds fewer than `max`, or always when `max` is null. Returns whether it did. */
+const addUse = async ({ db, now }, limit, subject, max) => {
 	const since = after(now, -limit.window)
-	const counted = await sql`
+	const { rows } = await sql`
 		insert into rate_windows as old (key, hits, expires_at)
-		values (${key}, array[${now}::timestamptz], ${after(now, limit.window)})
+		values (${hashKey(limit, subject)}, array[${now}::timestamptz], ${after(now, limit.window)})
 		on conflict (key) do update
 		set hits = array(select hit from unnest(old.hits) hit where hit > ${since}) || excluded.hits,
 			expires_at = excluded.expires_at
-		where (select count(*) from unnest(old.hits) hit where hit > ${since}) < ${limit.max}
+		where ((select count(*) from unnest(old.hits) hit where hit > ${since}) < ${max}) is not false
 		returning true`.execute(db)
-	if (counted.rows.length > 0) return
-	const oldest = await sql`
-		select min(hit) as at from rate_windows, unnest(hits) hit where key = ${key} and hit > ${since}`.execute(db)
-	throw new Refusal(429, limit.code, { retryAfter: Math.ceil((timeOf(oldest.rows[0].at) - timeOf(since)) / SECOND) })
+	return rows.length > 0
 }
 
-/** Gives back the latest use, when it turned out not to count. */
-export const restoreRateLimit = (db, limit, subject) =>
-	sql`update rate_windows set hits = hits[1:cardinality(hits) - 1] where key = ${keyOf(limit, subject)}`.execute(db)
+/** Refuses if the limit has no room for one more use. `expectedUses` have not been recorded yet, but count too. */
+export const checkRateLimit = async ({ db, now }, limit, subject, expectedUses = 0) => {
+	const since = after(now, -limit.window)
+	const { rows } = await sql`
+		select hit from rate_windows, unnest(hits) hit
+		where key = ${hashKey(limit, subject)} and hit > ${since} order by hit`.execute(db)
+	// There is room again once this use has left the window.
+	const blocking = rows[rows.length + expectedUses - limit.max]
+	if (!blocking) return
+	throw new Refusal(429, limit.code, { retryAfter: Math.ceil((timeOf(blocking.hit) - timeOf(since)) / SECOND) })
+}
+
+/** Counts one use, or refuses it. */
+export const consumeRateLimit = async (tx, limit, subject) => {
+	// The check refuses, unless another request has just given a use back.
+	while (!(await addUse(tx, limit, subject, limit.max))) await checkRateLimit(tx, limit, subject)
+}
+
+/** Counts one use that cannot be refused. `checkRateLimit` then refuses what would lead to more. */
+export const recordRateLimitUse = (tx, limit, subject) => addUse(tx, limit, subject, null)
+
+/** Gives back a use that turned out not to count: the one made at `usedAt`, or else the latest. */
+export const restoreRateLimit = (db, limit, subject, usedAt) => {
+	const position = usedAt ? sql`array_position(hits, ${usedAt}::timestamptz)` : sql`cardinality(hits)`
+	return sql`
+		update rate_windows set hits = hits[:${position} - 1] || hits[${position} + 1:]
+		where key = ${hashKey(limit, subject)} and ${position} is not null`.execute(db)
+}

@@ -6,6 +6,7 @@ import { Refusal } from '../http/refusal.js'
 import { refundApplied } from '../ledger/refunds.js'
 import { noticeOf, notify } from '../notifications/notify.js'
 import { lockOrder, saveOrder } from './store.js'
+import { recordAbandonedOrder } from './unpaidLimits.js'
 
 /** Has the order's pending payments asked about and closed where the operator allows. Nobody waits for that. */
 export const abandonPendingPayments = async ({ db, now, announce }, orderId) => {
@@ -21,6 +22,7 @@ export const abandonPendingPayments = async ({ db, now, announce }, orderId) => 
 
 /** Cancels a locked order that still stands: the stock returns, and all that was paid is owed back. */
 export const cancelLocked = async (tx, order, reason) => {
+	if (order.status === 'awaiting_payment' && reason !== 'staff') await recordAbandonedOrder(tx, order)
 	await refundApplied(tx, order.id)
 	await abandonPendingPayments(tx, order.id)
 	await notify(tx, [noticeOf(order, 'cancelled', { reason, amount: order.paidTotal })])

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto'
-import { cashTotalOf, creditProblemOf, firstPaymentProblemOf, LIMITS, quoteCredit, totalOf } from '#rules'
+import { cashTotalOf, creditProblemOf, firstPaymentProblemOf, quoteCredit, totalOf } from '#rules'
 import { reserveStock } from '../catalog/products.js'
 import { lockBuyer } from '../db/buyerLock.js'
 import { runOnce } from '../db/idempotency.js'
@@ -8,6 +8,7 @@ import { asId, asJson } from '../db/values.js'
 import { found, Refusal, refuseProblem } from '../http/refusal.js'
 import { readCredit } from './creditLimit.js'
 import { cancelReplacedOrder } from './replace.js'
+import { checkUnpaidLimits } from './unpaidLimits.js'
 
 // No 0, O, 1, I or L: a reference gets read out over the phone.
 const REF_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ'
@@ -28,16 +29,6 @@ const termsOf = (product, request) => {
 	if (quote.creditTotal) checkTotal(quote, request.expectedTotal)
 	refuseProblem(quote.problem)
 	return quote
-}
-
-const countUnpaidOrders = async (db, userId) => {
-	const { count } = await db
-		.selectFrom('orders')
-		.select(db.fn.countAll().as('count'))
-		.where('userId', '=', userId)
-		.where('status', '=', 'awaiting_payment')
-		.executeTakeFirst()
-	return count
 }
 
 const findAddress = (db, userId, id) =>
@@ -63,7 +54,7 @@ const createOrder = async (tx, { id, userId }, request) => {
 	const { db, now } = tx
 	const buyer = await lockBuyer(db, userId)
 	if (request.replaces) await cancelReplacedOrder(tx, userId, request)
-	if ((await countUnpaidOrders(db, userId)) >= LIMITS.maxUnpaidOrders) throw new Refusal(409, 'too_many_unpaid_orders')
+	await checkUnpaidLimits(tx, buyer)
 	const address = found(await findAddress(db, userId, request.addressId), 'address')
 	const credit = request.mode === 'credit' && (await readCredit(tx, buyer))
 	// The terms come from the locked product, so no price change can slip in. A refusal rolls the reservation back.

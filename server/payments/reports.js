@@ -10,6 +10,7 @@ import { noticeOf, notify } from '../notifications/notify.js'
 import { saveOrder } from '../orders/store.js'
 import { nextCheckOf } from './checkTimes.js'
 import { replaceDirectPayment } from './direct.js'
+import { recordApproval } from './limits.js'
 import { findPayment, storedHandle } from './store.js'
 
 // An operator can take a while to know of a request that it has accepted.
@@ -75,6 +76,7 @@ const succeed = async (tx, order, payment, { transactionId, handle, replaced }) 
 	const { amount, kind } = payment
 	const counted = replaced?.orderId === order.id ? await takePlaceOf(tx, order, replaced, { amount, source }) : 0
 	const settling = settle(order, { kind, amount: amount - counted })
+	await recordApproval(tx.db, payment)
 	if (settling.applied > 0) await applyMoney(tx, order, settling, source)
 	if (settling.surplus > 0) {
 		await oweRefund(tx, 'surplus', settling.surplus, source)

@@ -1,6 +1,5 @@
-import { maskWallet, MINUTE, paymentProblemOf, reservationEndOf, retryAtOf } from '#rules'
+import { maskWallet, paymentProblemOf, reservationEndOf, retryAtOf } from '#rules'
 import { runOnce } from '../db/idempotency.js'
-import { consumeRateLimit } from '../db/rateWindows.js'
 import { insertRow } from '../db/rows.js'
 import { transact } from '../db/transaction.js'
 import { asId } from '../db/values.js'
@@ -8,10 +7,9 @@ import { Refusal, refuseProblem } from '../http/refusal.js'
 import { abandonPendingPayments } from '../orders/cancel.js'
 import { lockOrder } from '../orders/store.js'
 import { nextCheckOf } from './checkTimes.js'
+import { consumePaymentLimits } from './limits.js'
 import { sendToOperator } from './startCall.js'
 import { findPayment } from './store.js'
-
-const PAYMENTS_OF_A_BUYER = { code: 'too_many_payments', max: 10, window: 10 * MINUTE }
 
 const checkPayable = ({ now, operators }, order, request, pending) => {
 	refuseProblem(paymentProblemOf(order, request))
@@ -29,7 +27,7 @@ const createPayment = async (tx, { id, user }, request) => {
 	const pending = await findPendingPayments(tx.db, order.id)
 	checkPayable(tx, order, request, pending)
 	if (pending.length > 0) await abandonPendingPayments(tx, order.id)
-	await consumeRateLimit(tx, PAYMENTS_OF_A_BUYER, user.phone)
+	await consumePaymentLimits(tx, user.phone, request)
 	const nextCheckAt = nextCheckOf({ status: 'pending', createdAt: tx.now }, tx.now)
 	return insertRow(tx.db, 'payments', { ...request, id, userId: user.id, nextCheckAt, createdAt: tx.now })
 }
@@ -45,11 +43,15 @@ export const startPayment = async (shop, user, body, key) => {
 		installmentId: body.installmentId ?? null,
 		walletNumber: maskWallet(body.walletNumber),
 	}
+	const isOtherWallet = body.walletNumber !== user.phone
 	const payment = await transact(shop, (tx) =>
 		runOnce(
 			tx.db,
 			{ owner: user.id, scope: 'payment', key, body: request },
-			{ run: (id) => createPayment(tx, { id, user }, request), replay: (id) => ({ id, isReplay: true }) },
+			{
+				run: (id) => createPayment(tx, { id, user }, { ...request, isOtherWallet }),
+				replay: (id) => ({ id, isReplay: true }),
+			},
 		),
 	)
 	if (payment.isReplay) return findPayment(shop.db, payment.id)

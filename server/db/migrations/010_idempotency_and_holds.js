@@ -66,4 +66,6 @@ const corrections = [
 	))`,
 ]
 
-export default [...idempotencyKeys, ...corrections]
+const limits = [`alter table payments add column is_other_wallet boolean not null default false`]
+
+export default [...idempotencyKeys, ...corrections, ...limits]

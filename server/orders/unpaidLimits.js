@@ -1,0 +1,25 @@
+import { DAY, LIMITS } from '#rules'
+import { checkRateLimit, recordRateLimitUse } from '../db/rateWindows.js'
+import { Refusal } from '../http/refusal.js'
+
+// An unpaid order holds stock, so a buyer may have only a few, and may not cancel and order again for ever.
+// The daily count follows the phone number, so that deleting the account does not reset it.
+const ABANDONED_ORDERS = { code: 'too_many_abandoned_orders', max: 20, window: DAY }
+
+/** Refuses a new order to a locked buyer who has too many unpaid, or has left too many unpaid in the last day. */
+export const checkUnpaidLimits = async (tx, buyer) => {
+	const { unpaid } = await tx.db
+		.selectFrom('orders')
+		.select((select) => select.fn.countAll().as('unpaid'))
+		.where('userId', '=', buyer.id)
+		.where('status', '=', 'awaiting_payment')
+		.executeTakeFirst()
+	if (unpaid >= LIMITS.maxUnpaidOrders) throw new Refusal(409, 'too_many_unpaid_orders')
+	await checkRateLimit(tx, ABANDONED_ORDERS, buyer.phone, unpaid)
+}
+
+/** Counts an order that is being cancelled before it was paid. */
+export const recordAbandonedOrder = async (tx, order) => {
+	const { phone } = await tx.db.selectFrom('users').select('phone').where('id', '=', order.userId).executeTakeFirst()
+	await recordRateLimitUse(tx, ABANDONED_ORDERS, phone)
+}
