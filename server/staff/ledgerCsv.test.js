@@ -3,7 +3,7 @@ import { after, test } from 'node:test'
 import { DAY, dayOf } from '#rules'
 import { ENTRY_KINDS } from '../ledger/entries.js'
 import { refused, startTestShop } from '../testing/testShop.js'
-import { FRENCH_KINDS } from './ledgerCsv.js'
+import fr from './messages/fr.js'
 
 const shop = await startTestShop()
 after(shop.stop)
@@ -66,5 +66,5 @@ test('direct payments, reversals, returns and write-offs are in it, with their a
 })
 
 test('every kind of entry has a French name', () => {
-	assert.deepEqual(Object.keys(FRENCH_KINDS).sort(), ENTRY_KINDS.toSorted())
+	assert.deepEqual(Object.keys(fr.kinds).sort(), ENTRY_KINDS.toSorted())
 })

@@ -50,14 +50,11 @@ const withPhone = (phone) => [
 	sql`select id from orders where address_snapshot ->> 'phone' = ${phone}`,
 ]
 
-const withName = (typed) => {
-	// Each typed word must start a word of the name. `plain_name` leaves nothing that could be read as search syntax.
-	const prefixes = sql`(replace(nullif(plain_name(${typed}), ''), ' ', ':* & ') || ':*')::tsquery`
-	return [
-		sql`select id from orders where name_words(buyer_name) @@ ${prefixes}`,
-		sql`select id from orders where user_id = any (array(select id from users where name_words(full_name) @@ ${prefixes}))`,
-	]
-}
+const withName = (typed) => [
+	sql`select id from orders where name_words(buyer_name) @@ name_query(${typed})`,
+	sql`select id from orders
+		where user_id = any (array(select id from users where name_words(full_name) @@ name_query(${typed})))`,
+]
 
 const withTransfer = (typed) => [
 	sql`select order_id from payments where reference_key(transaction_id) = reference_key(${typed})`,

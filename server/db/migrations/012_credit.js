@@ -1,14 +1,3 @@
-const ACCENTED = 'àáâãäåçèéêëìíîïñòóôõöùúûüýÿ'
-const UNACCENTED = 'aaaaaaceeeeiiiinooooouuuuyy'
-// Apostrophes, and accents that were typed as a separate mark.
-const DROPPED = "''’ʼ\u0300\u0301\u0302\u0303\u0308\u0327"
-
-/** SQL for a name with no capitals, accents or punctuation. */
-const plainName = (name) => `trim(regexp_replace(
-	lower(translate(${name}, '${ACCENTED}${ACCENTED.toUpperCase()}${DROPPED}', '${UNACCENTED}${UNACCENTED}')),
-	'[[:space:][:punct:]]+', ' ', 'g'
-))`
-
 const people = [
 	`alter table staff add column role text not null default 'owner' check (role in ('owner', 'clerk'))`,
 	// Null means the shop's ceiling.
@@ -31,15 +20,6 @@ const search = [
 	`create function reference_key(reference text) returns text language sql immutable parallel safe as $$
 		select upper(replace(reference, ' ', ''))
 	$$`,
-	`create function plain_name(name text) returns text language sql immutable parallel safe as $$
-		select ${plainName('name')}
-	$$`,
-	// N'Guessan is found as "nguessan" and as "guessan".
-	`create function name_words(name text) returns tsvector language sql immutable parallel safe as $$
-		select array_to_tsvector(string_to_array(${plainName("name || ' ' || translate(name, '''’ʼ', '   ')")}, ' '))
-	$$`,
-	`create index users_name on users using gin (name_words(full_name))`,
-	`create index orders_buyer_name on orders using gin (name_words(buyer_name))`,
 	`create index orders_delivery_phone on orders ((address_snapshot ->> 'phone'))`,
 	`create index payments_transaction on payments (reference_key(transaction_id)) where transaction_id is not null`,
 	`create index holds_transaction on holds (reference_key(transaction_id))`,

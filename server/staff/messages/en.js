@@ -1,0 +1,25 @@
+export default {
+	headings: [
+		'No.',
+		'Date (UTC)',
+		'Entry',
+		'Order',
+		'Operator',
+		'Operator reference',
+		'Payment',
+		'Currency',
+		'Received',
+		'Applied',
+		'Held',
+		'Refunds owed',
+		'Refunds sent',
+		'Written off',
+		'Shortfall',
+		'Balance ended by a return',
+		'Restocked',
+		'Recorded by',
+	],
+	// Kinds and channels keep their codes, which programs rely on.
+	kinds: {},
+	channels: {},
+}
