@@ -23,8 +23,9 @@ const MINUTE_JOBS = {
 	eraseDeletedAccounts,
 }
 
-const runOperatorJobs = (shop) =>
-	Promise.all(OPERATOR_NAMES.flatMap((operator) => OPERATOR_JOBS.map((job) => job(shop, operator))))
+const runOperatorJobs = async (shop) => {
+	for (const job of OPERATOR_JOBS) for (const operator of OPERATOR_NAMES) await job(shop, operator)
+}
 
 /**
  * Gives a function that starts an operator's job. However often it is called, one run is active and at most one

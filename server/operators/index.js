@@ -1,6 +1,6 @@
 import { createMtn, MTN_REFUND_SETTINGS, MTN_SETTINGS } from './mtn.js'
 import { createOrange, MAX_PUBLIC_URL_LENGTH, ORANGE_SETTINGS } from './orange.js'
-import { realTimer } from './pacing.js'
+import { createPace } from './pacing.js'
 import { readOptionalVariables } from './settings.js'
 import { createWave, WAVE_SETTINGS } from './wave.js'
 
@@ -26,10 +26,7 @@ const ADAPTERS = {
 	wave: { read: (env) => readOptionalVariables(env, WAVE_SETTINGS), create: createWave },
 }
 
-const withPace = (create, settings) => ({
-	...create(settings),
-	pace: { callsPerSecond: settings.callsPerSecond, timer: settings.timer ?? realTimer },
-})
+const withPace = (create, settings) => ({ ...create(settings), pace: createPace(settings) })
 
 /**
  * The operators that the environment configures, and what is wrong with any that it half configures. `common` holds

@@ -6,6 +6,7 @@ import { NotSent, RateLimited } from './errors.js'
 
 // Calls do not arrive as evenly as they leave, so the shop stays a little under the operator's limit.
 const MARGIN = 1.2
+const CALLS_AT_ONCE = 25
 const MAX_SLOWDOWN = 64
 const SLOWDOWN_TIME = MINUTE
 const LONGEST_PAUSE = MINUTE
@@ -16,11 +17,18 @@ const LONGEST_WAIT_OF_A_REQUEST = 3 * SECOND
 export const callsPerSecondField = Joi.number().integer().min(1).max(100_000)
 
 /** An operator counts calls in real time, whatever the shop's clock says. */
-export const realTimer = {
+const realTimer = {
 	now: Date.now,
 	/** Ends early when the shop stops. */
 	sleep: (time, signal) => setTimeout(time, undefined, { signal }).catch(() => {}),
 }
+
+/** How fast, and how many at a time, the jobs may call an operator. */
+export const createPace = ({ callsPerSecond, callsAtOnce = CALLS_AT_ONCE, timer = realTimer }) => ({
+	callsPerSecond,
+	callsAtOnce,
+	timer,
+})
 
 /**
  * Waits for the next free time slot to call an operator. All processes take their slots from one row, in one

@@ -51,8 +51,6 @@ export const createWave = (settings) => {
 		return sessions.find(isPaid) ?? sessions[0]
 	}
 
-	const findSessionId = async (payment, now) => payment.handle?.sessionId ?? (await findSession(payment, now))?.id
-
 	const expire = async (id, now) => {
 		const reply = await call(now, 'POST', `${sessionPath(id)}/expire`)
 		if (!isAccepted(reply) && reply.status !== 409) throw unexpected(reply)
@@ -84,14 +82,20 @@ export const createWave = (settings) => {
 	}
 
 	const close = async (payment, { now }) => {
-		const id = await findSessionId(payment, now)
+		const id = payment.handle?.sessionId ?? (await findSession(payment, now))?.id
 		if (id) await expire(id, now)
 	}
 
 	// A session is refunded whole, so at most once. If a repeat is refused, an earlier attempt may have worked.
-	const refund = async ({ attempt }, payment, { now }) => {
-		const id = await findSessionId(payment, now)
-		if (!id) return { status: 'refused', reason: 'other', note: 'Wave has no session with this reference' }
+	const refund = async ({ amount, attempt }, payment, { now }) => {
+		const session = await findSession(payment, now)
+		if (!session) return { status: 'refused', reason: 'other', note: 'Wave has no session with this reference' }
+		// The call takes no amount. If Wave has corrected the session's, it would send more or less than is owed.
+		if (session.amount !== amount) {
+			const note = 'Wave now states another amount for this payment'
+			return attempt === 1 ? { status: 'refused', reason: 'other', note } : { status: 'unconfirmed', note }
+		}
+		const { id } = session
 		const reply = await call(now, 'POST', `${sessionPath(id)}/refund`)
 		// Nothing can be read back to confirm a refund, so a 200 that holds some gateway's page must not pass for one.
 		if (isAccepted(reply) && (reply.isEmpty || reply.body)) return { status: 'sent', transferId: id }

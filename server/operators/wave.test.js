@@ -98,7 +98,7 @@ test('a whole payment is refunded once, however often it is tried', async (t) =>
 	const { adapter, mock, paid, refundOf } = await bench(t)
 	const { payment, charge } = await paid()
 	const refund = refundOf(payment)
-	mock.failNext('lose_reply')
+	mock.failNext('lose_reply', 'refund')
 	await assert.rejects(refund(), OutcomeUnknown)
 	assert.equal((await refund()).status, 'sent')
 	assert.equal(charge.refunded, 16_000)
@@ -112,9 +112,17 @@ test('a refusal counts on the first try, and not after a try that may have worke
 	refused.charge.refusesRefunds = true
 	assert.equal((await refundOf(refused.payment)()).status, 'refused')
 	const refund = refundOf(doubtful.payment)
-	mock.failNext('lose_reply')
+	mock.failNext('lose_reply', 'refund')
 	await assert.rejects(refund(), OutcomeUnknown)
 	await assert.rejects(refund(), /400 checkout-refund-failed/)
+})
+
+test('a session whose amount Wave has corrected is not refunded, since Wave would send the new amount', async (t) => {
+	const { mock, paid, refundOf } = await bench(t)
+	const { payment, charge } = await paid()
+	mock.correct(charge, 20_000)
+	const refund = refundOf(payment)
+	assert.deepEqual([(await refund()).status, (await refund()).status, charge.refunded], ['refused', 'unconfirmed', 0])
 })
 
 test('where refunds are known to be idempotent, a later refusal counts too', async (t) => {
@@ -122,7 +130,7 @@ test('where refunds are known to be idempotent, a later refusal counts too', asy
 	const { payment, charge } = await paid()
 	charge.refusesRefunds = true
 	const refund = refundOf(payment)
-	mock.failNext('drop')
+	mock.failNext('drop', 'refund')
 	await assert.rejects(refund(), OutcomeUnknown)
 	assert.equal((await refund()).status, 'refused')
 })
@@ -131,6 +139,6 @@ test("a 200 that holds a page is not Wave's word that a refund went", async (t) 
 	const { mock, paid, refundOf } = await bench(t)
 	const { payment, charge } = await paid()
 	charge.refusesRefunds = true
-	mock.failNext('garble')
+	mock.failNext('garble', 'refund')
 	await assert.rejects(refundOf(payment)(), OutcomeUnknown)
 })

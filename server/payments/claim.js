@@ -5,7 +5,6 @@ import { sweep } from '../db/sweep.js'
 import { RateLimited } from '../operators/errors.js'
 import { callInSlot, waitForSlot } from '../operators/pacing.js'
 
-const CALLS_AT_ONCE = 25
 const RETRY_AFTER_429 = 30 * SECOND
 
 /** Moves the next time of those rows forward, and gives them in the same order. Skips any that another process has. */
@@ -52,6 +51,7 @@ const retrySoon = ({ db, clock }, { table, column }, id) =>
  * `findDue(db, operator, now)`, which gives one batch.
  */
 export const forEachDue = (shop, operator, queue, call) => {
+	const concurrency = shop.operators[operator]?.pace?.callsAtOnce ?? 1
 	const attempt = async (row) => {
 		try {
 			await callInSlot(shop, operator, () => call(row))
@@ -66,7 +66,7 @@ export const forEachDue = (shop, operator, queue, call) => {
 		const dueRows = await queue.findDue(shop.db, operator, now)
 		if (dueRows.length === 0) return 0
 		const rows = await claimRows(shop.db, queue, dueRows, now)
-		await pMap(inSlots(shop, operator, rows), attempt, { concurrency: CALLS_AT_ONCE })
+		await pMap(inSlots(shop, operator, rows), attempt, { concurrency })
 		return dueRows.length
 	})
 }

@@ -1,6 +1,5 @@
 import { sql } from 'kysely'
 import { after } from '#rules'
-import { updateRow } from '../db/rows.js'
 import { BATCH } from '../db/sweep.js'
 import { callSoon } from '../operators/pacing.js'
 import { ASKING_TIME, nextCheckOf } from './checkTimes.js'
@@ -17,6 +16,15 @@ const fetchReport = async (shop, payment, now) => {
 	return adapter.status(forAdapter(payment), { now })
 }
 
+// Skip if a new question has been requested meanwhile, as it is after a corrected amount.
+const stopAsking = ({ db, clock }, { id }) =>
+	db
+		.updateTable('payments')
+		.set({ nextCheckAt: null })
+		.where('id', '=', id)
+		.where('nextCheckAt', '>', clock.now())
+		.execute()
+
 const checkPayment = async (shop, payment) => {
 	const askedAt = shop.clock.now()
 	const report = await fetchReport(shop, payment, askedAt).catch(async (error) => {
@@ -26,8 +34,7 @@ const checkPayment = async (shop, payment) => {
 	await recordReport(shop, payment.operator, { reference: payment.id, ...report })
 	await recordExpiryCheck(shop, payment, { askedAt, isAnswered: true })
 	// Only an answer ends the asking, so an outage across the last hour loses nothing.
-	if (after(payment.createdAt, ASKING_TIME) <= askedAt)
-		await updateRow(shop.db, 'payments', payment.id, { nextCheckAt: null })
+	if (after(payment.createdAt, ASKING_TIME) <= askedAt) await stopAsking(shop, payment)
 }
 
 /** Asks the operator about one payment now, and records the answer. Throws when there is none. */
@@ -41,12 +48,13 @@ const findDuePayments = async (db, operator, now) => {
 		.where('operator', '=', operator)
 		.where('nextCheckAt', '<=', now)
 		.limit(sql.lit(BATCH))
-	const oldest = await due.orderBy('nextCheckAt').execute()
+	const oldest = await due.orderBy('nextCheckAt').orderBy('seq').execute()
 	if (oldest.length === 0) return oldest
 	const urgent = await due
 		.innerJoin('orders', 'orders.id', 'payments.orderId')
 		.where(sql`payments.status = 'pending' and orders.status = 'awaiting_payment'`)
 		.orderBy('orders.seq')
+		.orderBy('payments.seq')
 		.execute()
 	const others = oldest.filter(({ id }) => !urgent.some((payment) => payment.id === id))
 	return [...urgent, ...others].slice(0, BATCH)

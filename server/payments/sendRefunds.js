@@ -64,6 +64,7 @@ const findDueRefunds = (db, operator, now) =>
 		.where('operator', '=', operator)
 		.where('nextTryAt', '<=', now)
 		.orderBy('nextTryAt')
+		.orderBy('seq')
 		.limit(sql.lit(BATCH))
 		.execute()
 

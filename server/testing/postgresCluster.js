@@ -45,6 +45,8 @@ export const startCluster = async (settings = {}) => {
 	await start()
 	return {
 		url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+		/** The same database through a Unix socket, which costs less for each query. */
+		socketUrl: `postgres://postgres@${encodeURIComponent(folder)}:${port}/postgres`,
 		/** 'immediate' is a crash: the next start recovers from the log. */
 		restart: (mode = 'immediate') => halt(mode).then(start),
 		stop: () => halt('immediate').then(() => rmSync(folder, { recursive: true, force: true })),

@@ -1,48 +1,38 @@
 import assert from 'node:assert/strict'
 import { after, afterEach, before, test } from 'node:test'
 import { DAY, MINUTE } from '#rules'
-import { startOperatorMocks } from '../operators/testing/index.js'
+import { REAL_OPERATORS, startOperatorMocks } from '../operators/testing/index.js'
 import { walletOf } from '../operators/testing/adapterBench.js'
 import { FAULT_NAMES } from '../operators/testing/mockServer.js'
 import { dumpAsText, openTestDatabase } from '../testing/databases.js'
 import { ok } from '../testing/driver.js'
 import { windDown } from './testing/backOffice.js'
 import { compareBooks } from './testing/compareBooks.js'
-import { adapterOn, createClock, REAL_OPERATORS, startMockedShop } from './testing/mockedShop.js'
+import { createClock, startMockedShop } from './testing/mockedShop.js'
 
 const STOCK = 1000
-const [clock, logs] = [createClock(), []]
+const clock = createClock()
+const logs = []
 let database, mocks, trial, product
-
-/** Deadlines that pass as soon as the mock leaves a call hanging, and never otherwise. */
-const timeOutOnHang = (mock) => {
-	const deadlines = []
-	mock.onHang = () => deadlines.splice(0).forEach((deadline) => deadline.abort())
-	return () => {
-		deadlines.push(new AbortController())
-		return deadlines.at(-1).signal
-	}
-}
 
 before(async () => {
 	database = await openTestDatabase()
 	mocks = await startOperatorMocks({ now: clock.now })
-	const adapterOf = (operator) => adapterOn(mocks, operator, { startTimer: timeOutOnHang(mocks[operator]) })
 	trial = await startMockedShop({
 		database,
 		mocks,
 		clock,
-		adapterOf,
 		logLevel: 'trace',
 		onLog: (line) => logs.push(line),
 	})
 	product = await trial.driver.addProduct({ stock: STOCK })
+	trial.facts.supplied.set(product.id, STOCK)
 })
 
 afterEach(async () => {
 	for (const mock of mocks.all) mock.faultFor = () => undefined
 	await windDown(trial)
-	assert.deepEqual((await compareBooks(trial, new Map([[product.id, STOCK]]))).differences, [])
+	assert.deepEqual((await compareBooks(trial)).differences, [])
 })
 
 after(async () => {
@@ -68,10 +58,12 @@ const skip = (time) => {
 }
 
 test('while one operator keeps every call waiting, the others and the catalogue answer', async () => {
-	const [stuck, others] = [[], [await newOrder(), await newOrder()]]
+	const stuck = []
+	const others = [await newOrder(), await newOrder()]
 	// More than the database has connections, so a call that held one would starve the shop.
 	while (stuck.length < 20) stuck.push(await newOrder())
-	const [events, waiting] = [[], []]
+	const events = []
+	const waiting = []
 	const allWaiting = new Promise((resolve) => {
 		mocks.wave.faultFor = () => new Promise((answer) => waiting.push(answer) === stuck.length && resolve())
 	})
@@ -123,7 +115,8 @@ for (const operator of REAL_OPERATORS) {
 		const payment = await ok((await newOrder()).start(operator))
 		const forged = mock.callbackOf({ ...mock.chargeOf(payment), state: 'paid', notifToken: 'guess' })
 		const headers = () => ({ 'content-type': 'application/json', 'wave-signature': `t=${clock.now() / 1000},v1=00` })
-		const [rows, counts] = [await dumpAsText(database.db), { ...mock.counts }]
+		const rows = await dumpAsText(database.db)
+		const counts = { ...mock.counts }
 		for (const segment of ['', `/${payment.id}`, `/${payment.id}-${'0'.repeat(32)}`]) {
 			const url = `https://shop.invalid/callbacks/${operator}${segment}`
 			for (const body of [forged.body, '', '{'])
@@ -136,20 +129,24 @@ for (const operator of REAL_OPERATORS) {
 test('no full wallet number reaches the database, the logs or a reply, whatever the operator sends back', async () => {
 	const replies = []
 	for (const operator of REAL_OPERATORS) {
-		const [mock, walletNumber] = [mocks[operator], walletOf(operator)]
+		const mock = mocks[operator]
+		const walletNumber = walletOf(operator)
 		const quoting = (status) => [status, { code: walletNumber, message: walletNumber, reason: walletNumber }]
 		// Hangs are left out: their errors are the adapters' own words, and the tests above have logged them.
 		for (const fault of [...FAULT_NAMES.filter((name) => !name.startsWith('hang')), ...[400, 401, 500].map(quoting)]) {
-			const [spoiled, paid] = [await newOrder(), await newOrder()]
+			const spoiled = await newOrder()
+			const paid = await newOrder()
 			const payment = await ok(paid.start(operator))
 			await mock.pay(payment)
 			mock.faultFor = ({ name }) => (name === 'token' ? undefined : fault)
 			replies.push(await spoiled.start(operator), await spoiled.start(operator, { walletNumber: `${walletNumber}9` }))
-			replies.push(await paid.cancel(), await trial.asStaff('POST', `/payments/${payment.id}/ask`))
+			replies.push(await paid.cancel(), await trial.asOwner('POST', `/payments/${payment.id}/ask`))
 			await mock.deliver(mock.callbackOf(mock.chargeOf(payment)))
 			await skip(DAY)
 			replies.push(await spoiled.read())
 			mock.faultFor = () => undefined
+			// After a 401, the adapter pauses before it asks for another token.
+			clock.advance(5 * MINUTE)
 		}
 	}
 	const places = { database: await dumpAsText(database.db), logs: logs.join(''), replies: JSON.stringify(replies) }

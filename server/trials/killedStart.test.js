@@ -3,10 +3,11 @@ import { test } from 'node:test'
 import { MINUTE } from '#rules'
 import { openPostgres } from '../db/postgres.js'
 import { walletOf } from '../operators/testing/adapterBench.js'
+import { REAL_OPERATORS } from '../operators/testing/index.js'
 import { createDatabase, ON_POSTGRES } from '../testing/databases.js'
 import { ok } from '../testing/driver.js'
 import { startLiveShop } from '../testing/liveShop.js'
-import { createClock, REAL_OPERATORS, startMockedShop } from './testing/mockedShop.js'
+import { createClock, startMockedShop } from './testing/mockedShop.js'
 
 for (const operator of REAL_OPERATORS)
 	test(`${operator}: a payment whose process is killed during the start call is recovered`, ON_POSTGRES, async (t) => {
@@ -21,7 +22,8 @@ for (const operator of REAL_OPERATORS)
 		mock.onStart = () => dying.servers[0].stop('SIGKILL')
 		await assert.rejects(dying.call('POST', '/payments', request))
 
-		const [database, clock] = [openPostgres(databaseUrl), createClock(new Date())]
+		const database = openPostgres(databaseUrl)
+		const clock = createClock(new Date())
 		const heir = await startMockedShop({ database, mocks: dying.mocks, clock })
 		t.after(() => heir.stop().then(database.close))
 		clock.advance(MINUTE)

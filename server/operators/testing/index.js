@@ -4,18 +4,19 @@ import { startWaveMock } from './waveMock.js'
 
 export { startMtnMock, startOrangeMock, startWaveMock }
 
-/** All three mocks, with the `env` that points a shop at them. `options.now` is their clock. */
+/** How to start each real operator's mock. The adapters' shared tests and the trials cover every one listed. */
+export const MOCKS = { wave: startWaveMock, mtn: startMtnMock, orange: startOrangeMock }
+
+/** The operators that have a real adapter. */
+export const REAL_OPERATORS = Object.keys(MOCKS)
+
+/** All the mocks by operator, with the `env` that points a shop at them. `options.now` is their clock. */
 export const startOperatorMocks = async (options) => {
-	const [wave, mtn, orange] = await Promise.all(
-		[startWaveMock, startMtnMock, startOrangeMock].map((start) => start(options)),
-	)
-	const all = [wave, mtn, orange]
+	const all = await Promise.all(Object.values(MOCKS).map((start) => start(options)))
 	return {
-		wave,
-		mtn,
-		orange,
+		...Object.fromEntries(REAL_OPERATORS.map((operator, position) => [operator, all[position]])),
 		all,
-		env: { ...wave.env, ...mtn.env, ...orange.env },
+		env: Object.assign({}, ...all.map((mock) => mock.env)),
 		sendCallbacksTo: (url) => all.forEach((mock) => mock.sendCallbacksTo(url)),
 		stop: () => all.forEach((mock) => mock.stop()),
 	}

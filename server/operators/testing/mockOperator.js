@@ -58,10 +58,11 @@ export const createRateLimit = (max = Infinity) => {
 export const isHttps = (value, maxLength = Infinity) => /^https:\/\/\S+$/.test(value) && value.length <= maxLength
 
 /**
- * Adds the payer's side and the callbacks to a mock server. The protocol gives `chargeOf(payment)`, `isPayable(charge)`,
- * `fail(charge, code)` and `callbackOf(charge)`, the last as `{ method, url, headers(), body }`.
+ * Adds the payer's side and the callbacks to a mock server. The protocol gives the `prefix` of its transaction ids,
+ * `chargeOf(payment)`, `isPayable(charge)`, `fail(charge, code)` and `callbackOf(charge)`,
+ * the last as `{ method, url, headers(), body }`.
  */
-export const withPayers = (mock, { charges }, { chargeOf, isPayable, fail, callbackOf }) => {
+export const withPayers = (mock, { charges }, { prefix, chargeOf, isPayable, fail, callbackOf }) => {
 	let shopUrl = null
 	const transactions = new Map()
 
@@ -85,13 +86,14 @@ export const withPayers = (mock, { charges }, { chargeOf, isPayable, fail, callb
 		/** Takes the money, if it can still be taken. `late` takes it even after a failure or an expiry. */
 		approve(charge, { amount = charge.amount, late = false } = {}) {
 			if (charge.taken > 0 || !(late || isPayable(charge))) return false
-			Object.assign(charge, { state: 'paid', taken: amount, transactionId: `T${transactions.size + 1}` })
+			Object.assign(charge, { state: 'paid', taken: amount, transactionId: `${prefix}${transactions.size + 1}` })
 			transactions.set(charge.transactionId, charge)
 			return true
 		},
 
-		/** States another amount for money already taken, as an operator does after its own mistake. */
+		/** States another amount for money already taken. The charge's `stated` lists every amount so far. */
 		correct(charge, amount) {
+			charge.stated = [...(charge.stated ?? [charge.taken]), amount]
 			charge.taken = amount
 		},
 

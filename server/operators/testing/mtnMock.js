@@ -104,6 +104,7 @@ export const startMtnMock = async ({
 	}
 
 	const mock = withPayers(await startMockServer(routes, guard), record, {
+		prefix: 'M',
 		chargeOf: (payment) => record.charges.get(payment.id),
 		fail: (charge, code = 'NOT_ENOUGH_FUNDS') => Object.assign(charge, { state: 'failed', error: code }),
 		isPayable,

@@ -68,6 +68,7 @@ export const startOrangeMock = async ({ now = () => new Date(), environment = 'c
 	}
 
 	const mock = withPayers(await startMockServer(routes, guard), record, {
+		prefix: 'O',
 		chargeOf: (payment) => byPage.get(payment.actionUrl),
 		isPayable: (charge) => charge.state === 'open' && now() - charge.openedAt < PAGE_LIFE,
 		fail: (charge) => Object.assign(charge, { state: 'failed' }),

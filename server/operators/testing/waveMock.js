@@ -122,6 +122,7 @@ export const startWaveMock = async ({ now = () => new Date(), signingSecret, rep
 	}
 
 	const mock = withPayers(await startMockServer(routes, guard), record, {
+		prefix: 'W',
 		chargeOf: (payment) => byReference.get(payment.id)?.[0],
 		// A failed attempt leaves the session payable.
 		fail: (charge, code = 'insufficient-funds') => Object.assign(charge, { error: code }),

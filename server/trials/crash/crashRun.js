@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises'
 import { openPostgres } from '../../db/postgres.js'
 import { startLiveShop } from '../../testing/liveShop.js'
+import { createFacts } from '../testing/facts.js'
 import { randomFrom } from '../testing/random.js'
 import { shopOnce } from './load.js'
 import { awaitReconciliation, checkAcknowledged, runAudit, settleAndCompare } from './verify.js'
@@ -68,7 +69,7 @@ export const crashRun = async ({ cluster, kills, restarts, report }) => {
 			mocks: shop.mocks,
 			random,
 			products,
-			supplied: new Map(products.map(({ id }) => [id, STOCK])),
+			facts: { ...createFacts(), supplied: new Map(products.map(({ id }) => [id, STOCK])) },
 			anyDriver: () => random.oneOf(shop.servers).driver,
 			acknowledged: { orders: [], payments: [], successes: [], cancellations: [] },
 			counts: { kills: 0, databaseRestarts: 0, buyers: 0 },

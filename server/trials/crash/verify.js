@@ -49,11 +49,11 @@ export const runAudit = async (databaseUrl) => {
 }
 
 /** Expiries take minutes and doubtful refunds days, so the end is played in this process on a clock that jumps. */
-export const settleAndCompare = async ({ db, mocks, supplied }, clock) => {
-	const trial = await startMockedShop({ database: { db }, mocks, clock })
+export const settleAndCompare = async ({ db, mocks, facts }, clock) => {
+	const trial = { ...(await startMockedShop({ database: { db }, mocks, clock })), facts }
 	try {
 		await windDown(trial)
-		const { differences, summary } = await compareBooks(trial, supplied)
+		const { differences, summary } = await compareBooks(trial)
 		assert.deepEqual(differences, [])
 		return summary
 	} finally {

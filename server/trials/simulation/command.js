@@ -1,22 +1,48 @@
+import { spawn } from 'node:child_process'
 import { randomInt } from 'node:crypto'
+import { once } from 'node:events'
 import { openPostgres } from '../../db/postgres.js'
 import { startCluster } from '../../testing/postgresCluster.js'
+import { Difference } from '../testing/facts.js'
 import { readCounts } from '../testing/options.js'
 import { simulate } from './simulate.js'
 
-const { seed, steps } = readCounts({ seed: randomInt(1, 1e9), steps: 10_000 })
-// Nothing crashes here, so waiting for the disk would only slow the run.
-const cluster = await startCluster({ fsync: 'off' })
-const database = openPostgres(cluster.url)
-const onCheck = (step) => console.log(`Step ${step}: no difference (${Math.round(process.uptime())} s)`)
+const options = readCounts({ seed: randomInt(1, 1e9), seeds: 1, steps: 10_000, 'check-every': 10_000 })
+const { steps, 'check-every': checkEvery } = options
 
-console.log(`Seed ${seed}, ${steps} steps`)
-try {
-	console.log(await simulate({ seed, steps, database, onCheck }))
-} catch (error) {
-	console.error(error.cause?.code === 'ERR_ASSERTION' ? error.message : error)
-	process.exitCode = 1
-} finally {
-	await database.close()
-	await cluster.stop()
+// Nothing crashes here, so waiting for the disk would only slow the run. Tables grow fast, and need new statistics.
+const FAST_CLUSTER = { fsync: 'off', synchronous_commit: 'off', full_page_writes: 'off', autovacuum_naptime: '10s' }
+
+const report = (text) => console.log(`[${Math.round(process.uptime())} s] ${text}`)
+
+const runSeed = async (seed) => {
+	const cluster = await startCluster(FAST_CLUSTER)
+	const database = openPostgres(cluster.socketUrl)
+	const onCheck = (step) => report(`Seed ${seed}, step ${step}: no difference`)
+	try {
+		report(`Seed ${seed}: ${JSON.stringify(await simulate({ seed, steps, checkEvery, database, onCheck }))}`)
+	} catch (error) {
+		console.error(error.cause instanceof Difference ? error.message : error)
+		process.exitCode = 1
+	} finally {
+		await database.close()
+		await cluster.stop()
+	}
 }
+
+/** Gives whether the seed passed. */
+const runInChild = async (seed) => {
+	const args = [import.meta.filename, `--seed=${seed}`, `--steps=${steps}`, `--check-every=${checkEvery}`]
+	const [code] = await once(spawn(process.execPath, args, { stdio: 'inherit' }), 'close')
+	return code === 0
+}
+
+const runSideBySide = async (seeds) => {
+	const passed = await Promise.all(seeds.map(runInChild))
+	const failed = seeds.filter((seed, position) => !passed[position])
+	if (failed.length > 0) process.exitCode = 1
+	report(failed.length > 0 ? `Failed seeds: ${failed.join(', ')}` : `${seeds.length * steps} steps: no difference`)
+}
+
+if (options.seeds === 1) await runSeed(options.seed)
+else await runSideBySide(Array.from({ length: options.seeds }, (_, offset) => options.seed + offset))

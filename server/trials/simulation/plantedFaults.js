@@ -14,14 +14,14 @@ export const PLANTED_FAULTS = [
 	},
 	{
 		name: 'A start call with no answer counts as failed',
-		file: 'payments/start.js',
-		find: /('start call had no answer'\)\s+return) null/,
-		put: "$1 { status: 'failed' }",
+		file: 'payments/startCall.js',
+		find: /err instanceof NotSent/,
+		put: 'true',
 	},
 	{
 		name: 'A refund is tried again under a new id',
 		file: 'operators/mtn.js',
-		find: /const \[context, isFirst\]/,
+		find: /const isFirst = /,
 		put: 'owed = { ...owed, id: crypto.randomUUID() }; $&',
 	},
 	{
@@ -29,5 +29,23 @@ export const PLANTED_FAULTS = [
 		file: 'orders/cancel.js',
 		find: /await releaseStock\(/,
 		put: "if (reason !== 'unpaid') $&",
+	},
+	{
+		name: 'An expired order does not wait for a silent operator',
+		file: 'payments/expiry.js',
+		find: /isAnswered \? askedAt/,
+		put: 'true ? askedAt',
+	},
+	{
+		name: 'A transfer counts both as a direct payment and as a payment',
+		file: 'payments/direct.js',
+		find: /if \(!match\) return/,
+		put: 'if (true) return',
+	},
+	{
+		name: 'Returned goods always go back in stock',
+		file: 'orders/closing.js',
+		find: /if \(restock\) /,
+		put: '',
 	},
 ]

@@ -11,11 +11,23 @@ const run = async (seed, steps) => {
 }
 
 test("the books match the operators' records after every kind of fault", async () => {
-	const { events, refunds, holds } = await run(1, 1500)
+	const { events, refunds, holds } = await run(1, 2000)
 	const kinds = {
 		callback: ['lost', 'late', 'early', 'repeated', 'forged'],
-		operator: ['hang', 'hang_after', 'lose_reply', 'error', 'error_after', 'garble', 'refusal'],
-		payer: ['late', 'wrong amount', 'unknown reference'],
+		operator: [
+			'hang',
+			'hang_after',
+			'lose_reply',
+			'error',
+			'error_after',
+			'garble',
+			'refusal',
+			'outage',
+			'rate limit',
+			'correction',
+		],
+		payer: ['late', 'wrong amount', 'unknown reference', 'in time during trouble'],
+		staff: ['cash', 'transfer', 'reversal', 'returned', 'undone delivery', 'changed number', 'clerk refused'],
 	}
 	for (const [who, names] of Object.entries(kinds)) for (const name of names) assert.ok(events[`${who}: ${name}`], name)
 	assert.ok(refunds > 0 && holds > 0)

@@ -1,85 +1,148 @@
-import { totalOf } from '#rules'
+import { HOUR, MINUTE, timeOf } from '#rules'
 import { auditBooks } from '../../ledger/audit.js'
 import { totalsOf } from '../../ledger/entries.js'
-import { REAL_OPERATORS } from './mockedShop.js'
 
-const sumOf = (rows, amountOf) => rows.reduce((sum, row) => sum + amountOf(row), 0)
-const returnedOf = (charge) => charge.refunded + (charge.refundedByHand ?? 0)
+const TABLES = ['products', 'orders', 'payments', 'directPayments', 'holds', 'refunds', 'ledger', 'alarms']
+// Written out, and not imported, so that a change to the shop's own figure is noticed.
+const LONGEST_WAIT = 30 * MINUTE + 24 * HOUR
 
-const groupBy = (rows, keyOf) => {
+const sumBy = (rows, getAmount) => rows.reduce((sum, row) => sum + getAmount(row), 0)
+const takenFrom = (charge) => charge.taken
+const returnedFrom = (charge) => charge.refunded + (charge.refundedByHand ?? 0)
+
+/** Gives a function from a key to the rows that have it. */
+const indexBy = (rows, getKey) => {
 	const groups = new Map()
-	for (const row of rows) (groups.get(keyOf(row)) ?? groups.set(keyOf(row), []).get(keyOf(row))).push(row)
-	return groups
+	for (const row of rows) {
+		const key = getKey(row)
+		if (!groups.has(key)) groups.set(key, [])
+		groups.get(key).push(row)
+	}
+	return Object.assign((key) => groups.get(key) ?? [], { keys: [...groups.keys()] })
 }
 
-const unequal = (subject, checks) =>
+const listUnequal = (subject, checks) =>
 	checks
 		.filter(([, inBooks, inFact]) => inBooks !== inFact)
 		.map(([what, inBooks, inFact]) => `${subject}: ${what} is ${inBooks} in the books, and should be ${inFact}`)
 
 // Money goes by the shop's payment id, or by the operator's own id where the shop never asked for it.
-const moneyDifferences = ({ payments, holds, ledger }, paid) => {
+const compareTransactions = ({ payments, holds, ledger }, charges) => {
 	const paymentIds = new Set(payments.map(({ id }) => id))
 	const holdReferences = new Map(holds.map(({ id, reference }) => [id, reference]))
-	const facts = groupBy(paid, ({ reference, key }) => (paymentIds.has(reference) ? reference : key))
-	const entries = groupBy(ledger, (entry) => entry.paymentId ?? holdReferences.get(entry.holdId))
-	return [...new Set([...facts.keys(), ...entries.keys()])].flatMap((reference) => {
-		const [totals, charges] = [totalsOf(entries.get(reference) ?? []), facts.get(reference) ?? []]
-		return unequal(`Money under ${reference}`, [
-			['the amount received', totals.received, sumOf(charges, ({ taken }) => taken)],
-			['the amount refunded', totals.refundSent, sumOf(charges, returnedOf)],
+	const chargesUnder = indexBy(charges, ({ reference, key }) => (paymentIds.has(reference) ? reference : key))
+	const entriesUnder = indexBy(ledger, (entry) => entry.paymentId ?? holdReferences.get(entry.holdId))
+	const references = new Set([...chargesUnder.keys, ...entriesUnder.keys].filter(Boolean))
+	return [...references].flatMap((reference) => {
+		const totals = totalsOf(entriesUnder(reference))
+		const facts = chargesUnder(reference)
+		const overstated = sumBy(facts, ({ taken, stated = [taken] }) => Math.max(...stated) - taken)
+		return listUnequal(`Money under ${reference}`, [
+			['the amount received', totals.received - totals.shortfall, sumBy(facts, takenFrom)],
+			['the amount refunded', totals.refundSent, sumBy(facts, returnedFrom)],
 			['the amount still held or owed', totals.held + totals.refundOwed, 0],
+			['the shortfall', totals.shortfall, Math.min(totals.shortfall, overstated)],
 		])
 	})
 }
 
-const paymentDifferences = (payment, charges) =>
-	unequal(`Payment ${payment.id}`, [
+const comparePayment = (payment, charges) => {
+	const isSuccess = payment.status === 'success'
+	// After corrections either status can be right, provided that a success was stated at least once.
+	const canBeSuccess = ({ taken, stated }) =>
+		stated ? isSuccess && stated.includes(payment.amount) : taken === payment.amount
+	return listUnequal(`Payment ${payment.id}`, [
 		['being pending', payment.status === 'pending', false],
-		['being a success', payment.status === 'success', charges.some(({ taken }) => taken === payment.amount)],
-	])
-
-const orderDifferences = (order, charges) => {
-	const kept = sumOf(charges, (charge) => charge.taken - returnedOf(charge))
-	return unequal(`Order ${order.ref}`, [
-		['the paid total', order.paidTotal, kept],
-		['being cancelled', order.status === 'cancelled', kept === 0],
-		['being overpaid', kept > totalOf(order), false],
+		['being a success', isSuccess, charges.some(canBeSuccess)],
 	])
 }
 
-const stockDifferences = ({ products, orders }, supplied) =>
-	products.flatMap((product) => {
-		const standing = orders.filter((order) => order.productId === product.id && order.status !== 'cancelled')
-		const left = supplied.get(product.id) - sumOf(standing, ({ qty }) => qty)
-		return unequal(`Product ${product.name}`, [['the stock', product.stock, left]])
+const compareDirectPayments = (books, facts) => {
+	const standing = new Set(books.directPayments.filter(({ reversedAt }) => !reversedAt).map(({ id }) => id))
+	return [
+		...listUnequal('Direct payments', [['their number', books.directPayments.length, facts.directPayments.length]]),
+		...facts.directPayments.flatMap(({ id, isMistake, charge }) =>
+			listUnequal(`Direct payment ${id}`, [['standing', standing.has(id), !isMistake && !charge]]),
+		),
+	]
+}
+
+/** Whether an order was cancelled as unpaid though it was paid in time, and its operator could have said so. */
+const isWronglyCancelled = (order, { paidInTime, lastSilence }) => {
+	if (order.cancelReason !== 'unpaid' || !paidInTime.has(order.id)) return false
+	const giveUpAt = timeOf(order.createdAt) + LONGEST_WAIT
+	const wasSilent = lastSilence.get(paidInTime.get(order.id)) >= giveUpAt
+	return !wasSilent || timeOf(order.timeline.at(-1).at) < giveUpAt
+}
+
+const compareOrder = (order, { charges, directPayments, entries, alarms }, facts) => {
+	const total = order.creditTotal ?? order.cashTotal
+	const isCancelled = order.status === 'cancelled'
+	// A cancellation undoes a small write-off.
+	const closing = isCancelled ? undefined : facts.closings.get(order.id)
+	const atCounter = directPayments.filter(({ isMistake, charge }) => !isMistake && !charge)
+	const cameIn = sumBy(charges, takenFrom) + sumBy(atCounter, ({ amount }) => amount)
+	const wentOut = sumBy(charges, returnedFrom) + (facts.handedBack.get(order.id) ?? 0)
+	// A return leaves the paid total as it was. A shortfall is bounded for each transaction above.
+	const paid = cameIn - wentOut + (closing?.refund ?? 0) + totalsOf(entries).shortfall
+	const isDue = order.status === 'delivered' && !closing && paid < total
+	return listUnequal(`Order ${order.ref}`, [
+		['the paid total', order.paidTotal, paid],
+		['the paid total since its closing', order.paidTotal, closing?.paidTotal ?? order.paidTotal],
+		['being cancelled', isCancelled, paid === 0],
+		['being overpaid', paid > total, false],
+		['being cancelled though paid in time', isWronglyCancelled(order, facts), false],
+		['the closing', order.closedAs, closing?.closedAs ?? null],
+		['the amount written off', order.writtenOff, closing?.closedAs === 'written_off' ? total - paid : 0],
+		['being followed by reminders', alarms.length > 0, isDue],
+	])
+}
+
+const compareOrders = (books, charges, facts) => {
+	const orderIds = new Map(books.payments.map(({ id, orderId }) => [id, orderId]))
+	const indexes = {
+		charges: indexBy(charges, ({ reference }) => orderIds.get(reference)),
+		directPayments: indexBy(facts.directPayments, ({ orderId }) => orderId),
+		entries: indexBy(books.ledger, ({ orderId }) => orderId),
+		alarms: indexBy(books.alarms, ({ orderId }) => orderId),
+	}
+	return books.orders.flatMap((order) => {
+		const related = Object.entries(indexes).map(([name, find]) => [name, find(order.id)])
+		return compareOrder(order, Object.fromEntries(related), facts)
 	})
+}
+
+const compareStock = ({ products, orders }, { supplied, closings }) => {
+	const gone = orders.filter(({ id, status }) => status !== 'cancelled' && !closings.get(id)?.isRestocked)
+	const goneFrom = indexBy(gone, ({ productId }) => productId)
+	return products.flatMap(({ id, name, stock }) =>
+		listUnequal(`Product ${name}`, [['the stock', stock, supplied.get(id) - sumBy(goneFrom(id), ({ qty }) => qty)]]),
+	)
+}
 
 /**
- * Compares a wound-down shop with what the operators took and gave back, and with the units `supplied` of each
- * product. The audit runs too, but it can only show that the books agree with themselves.
+ * Compares a wound-down shop with what the operators took and gave back, and with the trial's `facts`. The audit runs
+ * too, but it can only show that the books agree with themselves.
  */
-export const compareBooks = async ({ shop: { db }, mocks }, supplied) => {
+export const compareBooks = async ({ shop: { db }, mocks, facts }) => {
 	const books = {}
-	for (const table of ['products', 'orders', 'payments', 'holds', 'refunds', 'ledger']) {
-		books[table] = await db.selectFrom(table).selectAll().execute()
-	}
-	const paid = REAL_OPERATORS.flatMap((operator) => [...mocks[operator].transactions.values()])
-	const orderIds = new Map(books.payments.map(({ id, orderId }) => [id, orderId]))
-	const ofPayment = groupBy(paid, ({ reference }) => reference)
-	const ofOrder = groupBy(paid, ({ reference }) => orderIds.get(reference))
+	for (const table of TABLES) books[table] = await db.selectFrom(table).selectAll().execute()
+	const charges = mocks.all.flatMap(({ transactions }) => [...transactions.values()])
+	const chargesFor = indexBy(charges, ({ reference }) => reference)
 	const audit = await auditBooks(db)
+	const counted = ['orders', 'payments', 'directPayments', 'holds', 'refunds']
 	return {
 		differences: [
-			...moneyDifferences(books, paid),
-			...books.payments.flatMap((payment) => paymentDifferences(payment, ofPayment.get(payment.id) ?? [])),
-			...books.orders.flatMap((order) => orderDifferences(order, ofOrder.get(order.id) ?? [])),
-			...stockDifferences(books, supplied),
+			...compareTransactions(books, charges),
+			...books.payments.flatMap((payment) => comparePayment(payment, chargesFor(payment.id))),
+			...compareDirectPayments(books, facts),
+			...compareOrders(books, charges, facts),
+			...compareStock(books, facts),
 			...audit.findings.map((finding) => `Audit: ${finding}`),
 		],
 		summary: {
-			...Object.fromEntries(['orders', 'payments', 'holds', 'refunds'].map((table) => [table, books[table].length])),
-			francsTaken: sumOf(paid, ({ taken }) => taken),
+			...Object.fromEntries(counted.map((table) => [table, books[table].length])),
+			francsTaken: sumBy(charges, takenFrom),
 			francsApplied: audit.totals.applied,
 			francsRefunded: audit.totals.refundSent,
 		},

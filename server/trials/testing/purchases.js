@@ -1,6 +1,6 @@
 import { balanceOf, creditTermsOf, nextPaymentOf } from '#rules'
 import { walletOf } from '../../operators/testing/adapterBench.js'
-import { REAL_OPERATORS } from './mockedShop.js'
+import { REAL_OPERATORS } from '../../operators/testing/index.js'
 
 /** A delivery address. */
 export const ADDRESS = { label: 'Maison', city: 'Abidjan', commune: 'Abobo', landmark: 'Gare', phone: '0700000099' }
