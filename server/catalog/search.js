@@ -43,7 +43,7 @@ const readTerms = async (db, text, { withNearWords }) => {
 
 const toTsQuery = (words, rank) => words.map((terms) => `(${terms.flatMap(RANKS[rank]).join(' | ')})`).join(' & ')
 
-/** Reads rank after rank until the page is full, so a common word costs no more than a rare one. */
+/** Reads rank after rank until the page is full, so descriptions are searched only when names are not enough. */
 const readRanks = async (products, words, from) => {
 	const rows = []
 	for (let rank = from.rank; rank < RANKS.length && words.length > 0 && rows.length <= LIMITS.pageSize; rank++) {
@@ -51,7 +51,8 @@ const readRanks = async (products, words, from) => {
 		const found = await products
 			.where(sql`search_words @@ ${tsQuery}::text::tsquery`)
 			.$if(rank === from.rank && from.seq > 0, (query) => query.where('seq', '<', from.seq))
-			.orderBy('seq', 'desc')
+			// `+ 0` keeps PostgreSQL on the words' index. In the order of `seq`, it reads every product to find a rare word.
+			.orderBy(sql`seq + 0`, 'desc')
 			.limit(LIMITS.pageSize + 1 - rows.length)
 			.execute()
 		rows.push(...found.map((row) => ({ ...row, rank })))
