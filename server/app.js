@@ -92,12 +92,9 @@ const api = async (scope, { shop }) => {
 
 /**
  * The whole HTTP and socket interface of a shop, not yet listening. `trustedProxies` lists those whose
- * `X-Forwarded-For` is believed, and `unlimited` picks the requests that no rate limit counts.
+ * `X-Forwarded-For` is believed, and `limits` are the options of `limitCalls`.
  */
-export const buildApp = async (
-	shop,
-	{ trustedProxies = ['loopback'], homePath = '/app/', unlimited = () => false } = {},
-) => {
+export const buildApp = async (shop, { trustedProxies = ['loopback'], homePath = '/app/', ...limits } = {}) => {
 	const app = Fastify({
 		loggerInstance: shop.log,
 		logController: new LogController({ disableRequestLogging: true }),
@@ -114,7 +111,7 @@ export const buildApp = async (
 	await app.register(helmet, { ...SECURITY_HEADERS, global: false })
 	app.addHook('onSend', addSecurityHeaders)
 	await app.register(compress, COMPRESSION)
-	await limitCalls(app, unlimited)
+	await limitCalls(app, limits)
 	await describeApi(app)
 	app.setNotFoundHandler({ preHandler: app.rateLimit() }, async () => found(null, 'page'))
 	app.get('/', (request, reply) => reply.redirect(homePath))

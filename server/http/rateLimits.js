@@ -1,8 +1,9 @@
 import rateLimit from '@fastify/rate-limit'
 import { LruMap } from 'toad-cache'
 import { MINUTE, SECOND } from '#rules'
+import { queueBusyCallers } from './busyCallers.js'
 import { Refusal } from './refusal.js'
-import { tokenOf } from './request.js'
+import { tokenOf, toNetwork } from './request.js'
 
 // These limits are counted in each process's memory, so that a flood is refused without asking the database.
 
@@ -22,9 +23,11 @@ export const createMinuteCounter = (app, max) => {
  * few calls of their own as well, so that a flood from the same carrier cannot stop their payment. Tell it of such a
  * buyer with `app.rememberBuyer(token, userId)`.
  */
-export const limitCalls = async (app, unlimited) => {
+export const limitCalls = async (app, { unlimited = () => false, queuesBusyCallers = true }) => {
 	const buyersByToken = new LruMap(KEYS_KEPT)
 	app.decorate('rememberBuyer', (token, userId) => buyersByToken.set(token, userId))
+	if (queuesBusyCallers)
+		queueBusyCallers(app, (request) => buyersByToken.get(tokenOf(request)) ?? toNetwork(request.ip))
 
 	await app.register(rateLimit, {
 		max: NETWORK_CALLS_PER_MINUTE,

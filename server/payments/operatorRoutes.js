@@ -56,7 +56,7 @@ const callbackRoutes = async (app, { shop }) => {
 			method: ['POST', 'PUT'],
 			url,
 			...routeSchema('An operator’s callback, acknowledged after the commit', record({ received: boolean })),
-			config: { rateLimit: { max: CALLBACKS_A_MINUTE } },
+			config: { rateLimit: { max: CALLBACKS_A_MINUTE }, countsOnlyRefusals: true },
 			handler: async (request) => {
 				const report = await readCallback(shop, request)
 				if (report) await recordReport(shop, request.params.operator, report)

@@ -86,7 +86,7 @@ export const startMockedShop = async ({
 		sms: { send: async (phone, text) => texts.set(phone, text) },
 		log: createLog(logLevel, { write: onLog }),
 	})
-	const app = await buildApp(shop, { unlimited: () => true })
+	const app = await buildApp(shop, { unlimited: () => true, queuesBusyCallers: false })
 	const url = await app.listen({ host: '127.0.0.1', port: 0 })
 	mocks.sendCallbacksTo(url)
 	const ownerToken = await openSessionAs(shop, 'owner')
