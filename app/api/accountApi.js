@@ -13,7 +13,7 @@ export const accountApi = baseApi.injectEndpoints({
 		}),
 		openMatters: build.query({
 			query: () => '/me/deletion',
-			providesTags: ['Order', 'OrderPart'],
+			providesTags: ['Order', 'OrderSummary'],
 			keepUnusedDataFor: 0,
 		}),
 	}),

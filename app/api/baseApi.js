@@ -4,7 +4,9 @@ import { REHYDRATE } from 'redux-persist'
 /** The server's data. Each resource adds its endpoints; a query gives a path or an axios request. */
 export const baseApi = createApi({
 	baseQuery: (request, { extra }) => extra.send(typeof request === 'string' ? { url: request } : request),
-	tagTypes: ['Address', 'Current', 'History', 'Notification', 'Offer', 'Order', 'OrderPart', 'Product', 'Profile'],
+	tagTypes: ['Address', 'Notification', 'Offer', 'Order', 'OrderList', 'OrderSummary', 'Product', 'Profile'],
+	// By default a refresh waits for every other call to end, which takes 15 s on a bad network.
+	invalidationBehavior: 'immediately',
 	refetchOnMountOrArgChange: true,
 	refetchOnFocus: true,
 	refetchOnReconnect: true,
@@ -13,7 +15,7 @@ export const baseApi = createApi({
 	endpoints: () => ({}),
 })
 
-/** For an endpoint whose data stays on the device. List its name in store/persistence.js too. */
+/** For an endpoint whose data stays on the device. List it in store/persistence.js too. */
 export const KEPT = { keepUnusedDataFor: Infinity }
 
 /** For an endpoint that answers a whole list at once. */
@@ -29,7 +31,7 @@ export const pagedList = (requestOf) => ({
 })
 
 /** The rows of every loaded page. */
-export const itemsOf = (data) => data?.pages.flatMap(({ items }) => items) ?? []
+export const itemsOf = (data) => data?.pages?.flatMap(({ items }) => items) ?? []
 
 /** A record as some cached list holds it, so that its screen paints at once, and offline. */
 export const selectListed = (state, endpoints, id) =>

@@ -1,13 +1,21 @@
-import { createAction } from '@reduxjs/toolkit'
 import { pagedList, baseApi } from './baseApi'
 
 /** The inbox. Each page also carries the `unread` count. */
 export const notificationsApi = baseApi.injectEndpoints({
 	endpoints: (build) => ({
-		inbox: build.infiniteQuery({ ...pagedList(() => ({ url: '/notifications' })), providesTags: ['Notification'] }),
+		inbox: build.infiniteQuery({
+			...pagedList(() => ({ url: '/notifications' })),
+			providesTags: ['Notification'],
+			// While a screen covers the tabs, only news makes it worth reading again.
+			keepUnusedDataFor: Infinity,
+		}),
 		markRead: build.mutation({
 			query: (id) => ({ method: 'PATCH', url: `/notifications/${encodeURIComponent(id)}`, data: { read: true } }),
 			invalidatesTags: ['Notification'],
+		}),
+		markOrderRead: build.mutation({
+			query: (orderId) => ({ method: 'POST', url: '/notifications/read', data: { orderId } }),
+			invalidatesTags: (data, error) => (error ? [] : ['Notification']),
 		}),
 		markAllRead: build.mutation({
 			query: () => ({ method: 'POST', url: '/notifications/read', data: {} }),
@@ -16,10 +24,8 @@ export const notificationsApi = baseApi.injectEndpoints({
 	}),
 })
 
-/** Says that the server's inbox has news. It is read again when the tabs are in sight. */
-export const inboxChanged = createAction('inbox/changed')
-
 /** How many notifications of a loaded inbox are unread. */
 export const unreadOf = (data) => data?.pages[0].unread ?? 0
 
-export const { useInboxInfiniteQuery, useMarkReadMutation, useMarkAllReadMutation } = notificationsApi
+export const { useInboxInfiniteQuery, useMarkReadMutation, useMarkOrderReadMutation, useMarkAllReadMutation } =
+	notificationsApi

@@ -1,31 +1,93 @@
-import { KEPT, itemsOf, pagedList, baseApi } from './baseApi'
+import { isHistory } from '@installment-shopping/rules'
+import { baseApi, KEPT, pagedList } from './baseApi'
+
+// Every screen reads a current order from one cache entry, `currentOrders`. Reading one order updates its row there,
+// which costs far less data than reading the list again.
+//
+// Tags: { type: 'Order', id } is one order, 'OrderList' the two lists, and 'OrderSummary' whatever the server computes
+// from all of a buyer's orders. Plain 'Order' refreshes all of them.
 
 // Without its installments, which the rules compute from the order: a 365-day plan then weighs what a cash sale does.
 const BRIEF = { view: 'brief' }
-const pathOf = (id) => `/orders/${encodeURIComponent(id)}`
+const LIST_TAGS = ['Order', 'OrderList']
 
-/** For a screen opened over the order's own: a copy from the last minute will do. */
-export const RECENT_ORDER = { refetchOnMountOrArgChange: 60 }
+const orderPath = (id) => `/orders/${encodeURIComponent(id)}`
+const orderTag = (id) => ({ type: 'Order', id })
+const provideOrderTag = (data, error, id) => [orderTag(id)]
 
-/** Orders. Invalidating the `Order` tag refreshes every list and order on show; `refreshOrder`, only one. */
+// Totals and reminders need every current order, so all pages are read before any is shown.
+const readCurrentOrders = async (arg, api, options, send) => {
+	const orders = []
+	let cursor
+	do {
+		const { data, error } = await send({ url: '/orders', params: { scope: 'current', cursor } })
+		if (error) return { error }
+		orders.push(...data.items)
+		cursor = data.next
+	} while (cursor)
+	return { data: orders }
+}
+
+/** Gives one order the two fields that only rows of a list have, so that screens can treat both alike. */
+const addRowFields = (order) => ({
+	...order,
+	lastPayment: order.payments.find(({ status }) => status === 'pending') ?? order.payments[0] ?? null,
+	refundOwed: order.refunds.reduce((sum, { status, amount }) => sum + (status === 'owed' ? amount : 0), 0),
+})
+
+/** Changes the current orders. A read of the list that began earlier may lack the change, so it is made again after. */
+const updateCurrentOrders = (recipe) => async (dispatch) => {
+	const update = () => dispatch(ordersApi.util.updateQueryData('currentOrders', undefined, recipe))
+	update()
+	if (await dispatch(ordersApi.util.getRunningQueryThunk('currentOrders'))) update()
+}
+
+const saveOrder =
+	({ payments, directPayments, refunds, ...row }) =>
+	(dispatch) => {
+		dispatch(
+			updateCurrentOrders((rows) => {
+				const others = rows.filter(({ id }) => id !== row.id)
+				return isHistory(row) ? others : [row, ...others]
+			}),
+		)
+		// Polling stops after 3 minutes, so a late result reaches Payment status through its order.
+		for (const payment of payments.filter(({ status }) => status !== 'pending')) {
+			dispatch(ordersApi.util.updateQueryData('payment', payment.id, () => payment))
+		}
+	}
+
+/** Orders, and the payments made on them. */
 export const ordersApi = baseApi.injectEndpoints({
 	endpoints: (build) => ({
-		orders: build.infiniteQuery({
+		currentOrders: build.query({ ...KEPT, queryFn: readCurrentOrders, providesTags: LIST_TAGS }),
+		pastOrders: build.infiniteQuery({
 			...KEPT,
-			...pagedList((scope) => ({ url: '/orders', params: { scope } })),
-			providesTags: (data, error, scope) => (scope === 'current' ? ['Order', 'Current'] : ['History']),
-			// History changes only when an order leaves Current.
-			onQueryStarted: async (scope, { dispatch, getCacheEntry, queryFulfilled }) => {
-				const before = itemsOf(getCacheEntry().data)
+			...pagedList(() => ({ url: '/orders', params: { scope: 'history' } })),
+			providesTags: LIST_TAGS,
+		}),
+		order: build.query({
+			query: (id) => ({ url: orderPath(id), params: BRIEF }),
+			transformResponse: addRowFields,
+			providesTags: provideOrderTag,
+			// Long enough to read a receipt and come back to the same screen.
+			keepUnusedDataFor: 600,
+			onQueryStarted: async (id, { dispatch, queryFulfilled }) => {
 				const { data } = await queryFulfilled.catch(() => ({}))
-				const hasLeft = ({ id }) => !itemsOf(data).some((order) => order.id === id)
-				if (scope === 'current' && data && before.some(hasLeft)) dispatch(baseApi.util.invalidateTags(['History']))
+				if (data) dispatch(saveOrder(data))
 			},
 		}),
-		order: build.query({ query: (id) => ({ url: pathOf(id), params: BRIEF }), providesTags: ['Order'] }),
 		orderPayments: build.infiniteQuery({
-			...pagedList((id) => ({ url: `${pathOf(id)}/payments` })),
-			providesTags: ['Order', 'OrderPart'],
+			...pagedList((id) => ({ url: `${orderPath(id)}/payments` })),
+			providesTags: provideOrderTag,
+		}),
+		payment: build.query({
+			query: (id) => `/payments/${encodeURIComponent(id)}`,
+			onQueryStarted: async (id, { dispatch, getCacheEntry, queryFulfilled }) => {
+				const statusBefore = getCacheEntry().data?.status
+				const { data } = await queryFulfilled.catch(() => ({}))
+				if (data && data.status !== 'pending' && data.status !== statusBefore) dispatch(refreshOrder(data.orderId))
+			},
 		}),
 		placeOrder: build.mutation({
 			query: ({ key, data }) => ({
@@ -35,28 +97,54 @@ export const ordersApi = baseApi.injectEndpoints({
 				headers: { 'Idempotency-Key': key },
 				data,
 			}),
+			transformResponse: addRowFields,
 			invalidatesTags: ['Order', 'Product'],
 		}),
 		cancelOrder: build.mutation({
-			query: (id) => ({ method: 'POST', url: `${pathOf(id)}/cancel`, params: BRIEF, data: {} }),
+			query: (id) => ({ method: 'POST', url: `${orderPath(id)}/cancel`, params: BRIEF, data: {} }),
 			invalidatesTags: ['Order', 'Product'],
 		}),
 	}),
 })
 
+/** Reads an order that has changed, whether or not a screen shows it. */
+export const refreshOrder = (id) => async (dispatch) => {
+	dispatch(ordersApi.util.invalidateTags([orderTag(id), 'OrderSummary', 'Notification']))
+	const read = dispatch(ordersApi.endpoints.order.initiate(id, { forceRefetch: true }))
+	const { data, error } = await read
+	read.unsubscribe()
+	if (error || !data || isHistory(data)) dispatch(ordersApi.util.invalidateTags(['OrderList']))
+}
+
+/** Records a payment that has just started. It changes nothing else in its order, so no data is spent on a read. */
+export const savePendingPayment = (payment) => (dispatch) => {
+	dispatch(ordersApi.util.upsertQueryEntries([{ endpointName: 'payment', arg: payment.id, value: payment }]))
+	dispatch(ordersApi.util.invalidateTags([orderTag(payment.orderId)]))
+	dispatch(
+		updateCurrentOrders((rows) => {
+			const row = rows.find(({ id }) => id === payment.orderId)
+			if (row?.lastPayment === undefined || row.lastPayment?.id === payment.id) return
+			row.lastPayment = payment
+			row.paymentCount += 1
+		}),
+	)
+}
+
 /** An order as the server holds it now, past the cache. Throws the call's error. */
 export const readOrder =
 	(id) =>
 	async (dispatch, getState, { send }) => {
-		const { data, error } = await send({ url: pathOf(id), params: BRIEF })
+		const { data, error } = await send({ url: orderPath(id), params: BRIEF })
 		if (error) throw error
-		return data
+		return addRowFields(data)
 	}
 
 export const {
-	useOrdersInfiniteQuery,
+	useCurrentOrdersQuery,
+	usePastOrdersInfiniteQuery,
 	useOrderQuery,
 	useOrderPaymentsInfiniteQuery,
+	usePaymentQuery,
 	usePlaceOrderMutation,
 	useCancelOrderMutation,
 } = ordersApi

@@ -1,32 +1,14 @@
-import { inboxChanged } from './notificationsApi'
-import { refreshOrder } from './orderNews'
-import { ordersApi } from './ordersApi'
-import { KEPT, baseApi, WHOLE_LIST } from './baseApi'
+import { baseApi, KEPT, WHOLE_LIST } from './baseApi'
+import { refreshOrder, savePendingPayment } from './ordersApi'
 
-const refreshWhatItChanged =
-	({ orderId }) =>
-	(dispatch) => {
-		dispatch(inboxChanged())
-		dispatch(refreshOrder(orderId))
-	}
-
-const listInItsOrder = (payment) =>
-	ordersApi.util.updateQueryData('order', payment.orderId, (order) => {
-		if (order.payments.some(({ id }) => id === payment.id)) return
-		order.payments.unshift(payment)
-		order.paymentCount += 1
-	})
-
-/** Reading payments. Starting one is `startPayment`. */
+/** Operators and receipts. Starting a payment is `startPayment`, and following one is `usePaymentPolling`. */
 export const paymentsApi = baseApi.injectEndpoints({
 	endpoints: (build) => ({
 		operators: build.query({ ...KEPT, ...WHOLE_LIST, query: () => '/operators' }),
-		payment: build.query({
-			query: (id) => `/payments/${encodeURIComponent(id)}`,
-			onQueryStarted: async (id, { dispatch, queryFulfilled }) => {
-				const { data } = await queryFulfilled.catch(() => ({}))
-				if (data && data.status !== 'pending') dispatch(refreshWhatItChanged(data))
-			},
+		receipt: build.query({
+			query: ({ id, isDirect }) => `/${isDirect ? 'direct-payments' : 'payments'}/${encodeURIComponent(id)}/receipt`,
+			// Staff can reverse a direct payment.
+			providesTags: (receipt) => (receipt ? [{ type: 'Order', id: receipt.orderId }] : []),
 		}),
 	}),
 })
@@ -44,14 +26,12 @@ export const startPayment =
 			headers: { 'Idempotency-Key': key },
 			data: request,
 		})
-		// A pending payment changes nothing else, so it is added to the cached order and no data is spent.
-		dispatch(data?.status === 'pending' ? listInItsOrder(data) : refreshWhatItChanged(request))
+		dispatch(data?.status === 'pending' ? savePendingPayment(data) : refreshOrder(request.orderId))
 		if (error) throw error
-		dispatch(paymentsApi.util.upsertQueryEntries([{ endpointName: 'payment', arg: data.id, value: data }]))
 		return data
 	}
 
-export const { usePaymentQuery } = paymentsApi
+export const { useReceiptQuery } = paymentsApi
 
 /** The operators that this shop takes. They rarely change, so a list from the last hour will do. */
 export const useOperatorsQuery = () => paymentsApi.useOperatorsQuery(undefined, { refetchOnMountOrArgChange: 3600 })

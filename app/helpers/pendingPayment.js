@@ -6,10 +6,9 @@ export const approvalTimeLeft = (payment, now) => Math.max(0, timeOf(payment.cre
 /** Whether a payment is pending and within that time. */
 export const isAwaitingApproval = (payment, now) => payment?.status === 'pending' && approvalTimeLeft(payment, now) > 0
 
-/** An order's latest pending payment. An order from the offline cache has no payments. */
-export const pendingPaymentOf = (order) => order.payments?.find(({ status }) => status === 'pending')
+/** An order's latest pending payment. An order from the disk has no payments. */
+export const pendingPaymentOf = (order) => (order?.lastPayment?.status === 'pending' ? order.lastPayment : undefined)
 
 /** Whether a payment is pending though its order could take none of it: cancelled, or paid by another payment. */
 export const isNeedless = (order, payment) =>
-	Boolean(order?.payments?.some(({ id, status }) => id === payment.id && status === 'pending')) &&
-	settle(order, payment).applied === 0
+	pendingPaymentOf(order)?.id === payment.id && settle(order, payment).applied === 0

@@ -1,6 +1,6 @@
 import { SECOND } from '@installment-shopping/rules'
 import { skipToken } from '@reduxjs/toolkit/query'
-import { paymentsApi, usePaymentQuery } from '../api/paymentsApi'
+import { ordersApi, usePaymentQuery } from '../api/ordersApi'
 import config from '../config'
 import { isAwaitingApproval } from '../helpers/pendingPayment'
 
@@ -9,7 +9,7 @@ import { isAwaitingApproval } from '../helpers/pendingPayment'
  * to the app takes up where polling was. A failed poll keeps the last answer.
  */
 export const usePaymentPolling = (id, now) => {
-	const { currentData: payment } = paymentsApi.endpoints.payment.useQueryState(id ?? skipToken)
+	const { currentData: payment } = ordersApi.endpoints.payment.useQueryState(id ?? skipToken)
 	return usePaymentQuery(id ?? skipToken, {
 		pollingInterval: isAwaitingApproval(payment, now) ? config.pollInterval : 0,
 		skipPollingIfUnfocused: true,

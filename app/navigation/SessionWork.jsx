@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux'
 import { useProfileQuery } from '../api/accountApi'
-import { useOrdersInfiniteQuery } from '../api/ordersApi'
+import { usePastOrdersInfiniteQuery } from '../api/ordersApi'
 import { useSocket } from '../hooks/useSocket'
 import { useProfileSync } from '../screens/account/useProfileSync'
 import { useChatSocket } from '../screens/chat/useChatSocket'
@@ -12,7 +12,7 @@ import { selectLanguage } from '../store/settings'
 const SessionWork = () => {
 	// Kept fresh so that they are there offline. The reminders do the same for the current orders.
 	useProfileQuery()
-	useOrdersInfiniteQuery('history')
+	usePastOrdersInfiniteQuery()
 
 	const socket = useSocket()
 	useChatSocket(socket)

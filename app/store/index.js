@@ -6,7 +6,6 @@ import { baseApi } from '../api/baseApi'
 import alerts from './alerts'
 import chat from './chat'
 import connection, { serverAnswered, wentOffline } from './connection'
-import inbox from './inbox'
 import { persistence } from './persistence'
 import session, { endSession, selectToken, sessionEnded } from './session'
 import settings, { selectLanguage } from './settings'
@@ -18,7 +17,6 @@ const slices = combineReducers({
 	alerts,
 	chat,
 	connection,
-	inbox,
 	session,
 	settings,
 	signIn,

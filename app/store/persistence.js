@@ -1,39 +1,46 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { createTransform } from 'redux-persist'
+import { createMigrate, createTransform } from 'redux-persist'
 import { baseApi } from '../api/baseApi'
 import { keptChatOf } from './chat'
+import { splitOrderLists, toStoredOrder } from './storedOrders'
 
-// Raise it when a kept reply changes shape: the cache of another version is dropped, and the buyer stays signed in.
-const VERSION = 1
+// When a stored reply changes shape, raise the version and add a migration: buyers must keep their orders offline.
+const VERSION = 2
+const MIGRATIONS = { 2: splitOrderLists }
 
-// Lists of orders carry no payments. No endpoint that does may be listed here.
-const KEPT_ENDPOINTS = ['categories', 'offers', 'products', 'operators', 'orders', 'shop']
-
-const firstPageOf = (data) =>
-	data.pages ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data
-
-// Data outlives a refresh that failed or is under way, so it is always written as a success.
-const keptQueryOf = ({ error, direction, data, ...query }) => ({
-	...query,
-	status: 'fulfilled',
-	data: firstPageOf(data),
+const asIs = (data) => data
+const firstPage = ({ pages, pageParams }, toStoredItem = asIs) => ({
+	pages: [{ ...pages[0], items: pages[0].items.map(toStoredItem) }],
+	pageParams: pageParams.slice(0, 1),
 })
 
-const keptCacheOf = ({ queries }) => ({
+// The endpoints that stay on the device, and what is stored of each.
+const STORED_ENDPOINTS = {
+	categories: asIs,
+	offers: asIs,
+	operators: asIs,
+	shop: asIs,
+	products: firstPage,
+	currentOrders: (orders) => orders.map(toStoredOrder),
+	pastOrders: (data) => firstPage(data, toStoredOrder),
+}
+
+// Data outlives a refresh that failed or is under way, so it is always written as a success.
+const toStoredQuery = ({ error, direction, data, ...query }) => ({
+	...query,
+	status: 'fulfilled',
+	data: STORED_ENDPOINTS[query.endpointName](data),
+})
+
+const toStoredCache = ({ queries }) => ({
 	queries: Object.fromEntries(
 		Object.entries(queries)
-			.filter(([, { endpointName, data }]) => data && KEPT_ENDPOINTS.includes(endpointName))
-			.map(([key, query]) => [key, keptQueryOf(query)]),
+			.filter(([, { endpointName, data }]) => data && endpointName in STORED_ENDPOINTS)
+			.map(([key, query]) => [key, toStoredQuery(query)]),
 	),
 	mutations: {},
 	provided: { tags: {}, keys: {} },
 })
-
-const dropOtherCache = async (stored, version) => {
-	if (!stored || stored._persist.version === version) return stored
-	const { [baseApi.reducerPath]: cache, ...rest } = stored
-	return rest
-}
 
 /** What stays on the device between two starts. The token does not: it is in the keychain. */
 export const persistence = {
@@ -42,10 +49,10 @@ export const persistence = {
 	storage: AsyncStorage,
 	whitelist: [baseApi.reducerPath, 'alerts', 'chat', 'settings', 'signIn', 'user'],
 	transforms: [
-		createTransform(keptCacheOf, null, { whitelist: [baseApi.reducerPath] }),
+		createTransform(toStoredCache, null, { whitelist: [baseApi.reducerPath] }),
 		createTransform(keptChatOf, null, { whitelist: ['chat'] }),
 	],
-	migrate: dropOtherCache,
+	migrate: createMigrate(MIGRATIONS),
 	// The default gives up on a slow disk after 5 s, and then overwrites it with an empty state.
 	timeout: 0,
 }

@@ -1,8 +1,7 @@
 import { walletSchema } from '@installment-shopping/rules'
 import { useNavigation } from '@react-navigation/native'
 import { toast } from 'sonner-native'
-import { useOrdersInfiniteQuery } from '../../api/ordersApi'
-import { itemsOf } from '../../api/baseApi'
+import { useCurrentOrdersQuery } from '../../api/ordersApi'
 import { pendingPaymentOf } from '../../helpers/pendingPayment'
 import { useForm } from '../../hooks/useForm'
 import { useNow } from '../../hooks/useNow'
@@ -17,8 +16,8 @@ const ORDER_HAS_MOVED_ON = ['order_cancelled', 'order_expired', 'nothing_owed', 
 /** The checkout's form and its two calls: the order, then its first payment. */
 export const useCheckout = (chosen, operators) => {
 	const navigation = useNavigation()
-	const { data: orders } = useOrdersInfiniteQuery('current')
-	const unpaidOrders = unpaidOrdersOf(itemsOf(orders), chosen.product.id, useNow())
+	const { data: orders = [] } = useCurrentOrdersQuery()
+	const unpaidOrders = unpaidOrdersOf(orders, chosen.product.id, useNow())
 	const { held, orderFor } = useOneOrder(unpaidOrders)
 	const purchase = held?.purchase ?? chosen
 

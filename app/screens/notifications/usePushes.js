@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useEffect, useMemo, useState } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
-import { inboxChanged } from '../../api/notificationsApi'
-import { refreshOrder } from '../../api/orderNews'
+import { refreshOrder } from '../../api/ordersApi'
 import { localChannel, socketChannel } from '../../api/pushChannels'
 import { baseApi } from '../../api/baseApi'
 import { listenTo } from '../../api/socket'
@@ -13,13 +12,8 @@ import { showPush } from '../../store/alerts'
 import { selectUser } from '../../store/user'
 
 // A push that names no order may be about any.
-const refreshOf =
-	({ type, orderId }) =>
-	(dispatch) => {
-		dispatch(inboxChanged())
-		if (orderId) dispatch(refreshOrder(orderId))
-		else dispatch(baseApi.util.invalidateTags([type === 'offer' ? 'Offer' : 'Order']))
-	}
+const refreshOf = ({ type, orderId }) =>
+	orderId ? refreshOrder(orderId) : baseApi.util.invalidateTags(['Notification', type === 'offer' ? 'Offer' : 'Order'])
 
 const selectWantsAlerts = (state) => {
 	const user = selectUser(state)

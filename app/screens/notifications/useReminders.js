@@ -1,7 +1,6 @@
 import { useEffect } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
-import { useOrdersInfiniteQuery } from '../../api/ordersApi'
-import { itemsOf } from '../../api/baseApi'
+import { useCurrentOrdersQuery } from '../../api/ordersApi'
 import { planReminders } from '../../store/alerts'
 import { selectLanguage } from '../../store/settings'
 import { selectUser } from '../../store/user'
@@ -11,15 +10,10 @@ export const useReminders = () => {
 	const dispatch = useDispatch()
 	const isWanted = useSelector((state) => selectUser(state)?.notifyReminders)
 	const language = useSelector(selectLanguage)
-	const { data, fulfilledTimeStamp, hasNextPage, fetchNextPage, isFetching, error } = useOrdersInfiniteQuery('current')
+	const { data: orders, fulfilledTimeStamp } = useCurrentOrdersQuery()
 
-	useEffect(() => {
-		if (isWanted && hasNextPage && !isFetching && !error) fetchNextPage()
-	}, [data, error, fetchNextPage, hasNextPage, isFetching, isWanted])
-
-	// A plan made from part of the list would drop the reminders of the rest.
 	useEffect(() => {
 		if (!isWanted) dispatch(planReminders([]))
-		else if (data && !hasNextPage) dispatch(planReminders(itemsOf(data)))
-	}, [data, dispatch, fulfilledTimeStamp, hasNextPage, isWanted, language])
+		else if (orders) dispatch(planReminders(orders))
+	}, [orders, dispatch, fulfilledTimeStamp, isWanted, language])
 }

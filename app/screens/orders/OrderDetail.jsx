@@ -1,4 +1,5 @@
 import { balanceOf, hasSchedule, isConfirmed } from '@installment-shopping/rules'
+import { useIsFocused } from '@react-navigation/native'
 import { useEffect } from 'react'
 import { RefreshControl } from 'react-native'
 import { pendingPaymentOf } from '../../helpers/pendingPayment'
@@ -28,7 +29,8 @@ const OrderDetail = ({ navigation, route }) => {
 	const { orderId } = route.params
 	const { t } = useI18n()
 	const now = useNow()
-	const [order, query] = useOrder(orderId)
+	const isFocused = useIsFocused()
+	const [order, query] = useOrder(orderId, { withPayments: isFocused })
 	const pull = usePullToRefresh(query)
 	usePaymentPolling(order && pendingPaymentOf(order)?.id, now)
 
@@ -36,8 +38,8 @@ const OrderDetail = ({ navigation, route }) => {
 	const hasLapsed = order?.status === 'awaiting_payment' && minutesReserved(order, now) === 0
 	const { refetch } = query
 	useEffect(() => {
-		if (hasLapsed) refetch()
-	}, [hasLapsed, now, refetch])
+		if (hasLapsed && isFocused) refetch()
+	}, [hasLapsed, isFocused, now, refetch])
 
 	if (!order) return <WaitingScreen query={query} />
 	const open = (name) => () => navigation.navigate(name, { orderId })

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useOrdersInfiniteQuery } from '../../api/ordersApi'
+import { useCurrentOrdersQuery, usePastOrdersInfiniteQuery } from '../../api/ordersApi'
 import { useNow } from '../../hooks/useNow'
 import { useI18n } from '../../hooks/useI18n'
 import { ROUTES } from '../../routes'
@@ -19,7 +19,9 @@ const Orders = ({ navigation }) => {
 	const { t } = useI18n()
 	const now = useNow()
 	const [scope, setScope] = useState(SCOPES[0])
-	const orders = useOrdersInfiniteQuery(scope)
+	const current = useCurrentOrdersQuery()
+	const past = usePastOrdersInfiniteQuery()
+	const orders = scope === 'current' ? current : past
 	const { refetch } = orders
 
 	// A tab stays mounted, so coming back to it is the moment to refresh.
@@ -42,6 +44,7 @@ const Orders = ({ navigation }) => {
 			<PagedList
 				key={scope}
 				query={orders}
+				{...(scope === 'current' && { data: current.data })}
 				renderItem={({ item }) => (
 					<OrderCard order={item} now={now} onPress={() => navigation.navigate(ROUTES.ORDER, { orderId: item.id })} />
 				)}

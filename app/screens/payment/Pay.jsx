@@ -1,20 +1,22 @@
-import { RECENT_ORDER, useOrderQuery } from '../../api/ordersApi'
+import { useCurrentOrdersQuery } from '../../api/ordersApi'
 import { useOperatorsQuery } from '../../api/paymentsApi'
 import { useI18n } from '../../hooks/useI18n'
+import { useOrder } from '../../hooks/useRecord'
 import WaitingScreen from '../../ui/WaitingScreen'
 import PayForm from './PayForm'
 
-/** Pays an order that exists. It waits for the server's copy of the order: a cached row would hide a pending payment. */
+// No push says that another phone has started a payment, so orders older than a minute are read again.
+const LAST_MINUTE = { refetchOnMountOrArgChange: 60 }
+
+/** Pays an order that exists. It waits for the server's copy of the order: the disk's would hide a pending payment. */
 const Pay = ({ route: { params } }) => {
 	const { t } = useI18n()
-	const order = useOrderQuery(params.orderId, RECENT_ORDER)
+	useCurrentOrdersQuery(undefined, LAST_MINUTE)
+	const [order, query] = useOrder(params.orderId)
 	const operators = useOperatorsQuery()
-	const missing = [order, operators].find(({ data }) => !data)
-	return missing ? (
-		<WaitingScreen title={t('checkout.title')} query={missing} />
-	) : (
-		<PayForm order={order.data} operators={operators.data} wish={params} />
-	)
+	if (order?.lastPayment === undefined) return <WaitingScreen title={t('payment.pay')} query={query} />
+	if (!operators.data) return <WaitingScreen title={t('payment.pay')} query={operators} />
+	return <PayForm order={order} operators={operators.data} wish={params} />
 }
 
 export default Pay

@@ -3,7 +3,6 @@ import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useEffectEvent } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { toast } from 'sonner-native'
-import { RECENT_ORDER } from '../../api/ordersApi'
 import { vibrateOutcome } from '../../device/haptics'
 import { approvalTimeLeft } from '../../helpers/pendingPayment'
 import { useNow } from '../../hooks/useNow'
@@ -16,7 +15,7 @@ import Text from '../../ui/atoms/Text'
 import HeroAmount from '../../ui/HeroAmount'
 import Screen from '../../ui/Screen'
 import WaitingScreen from '../../ui/WaitingScreen'
-import { amountShownOf, latestOf, stageOf } from './stage'
+import { amountShownOf, stageOf } from './stage'
 import StageActions from './StageActions'
 import StageDetails from './StageDetails'
 import StageRing from './StageRing'
@@ -30,8 +29,9 @@ const PaymentStatus = ({ navigation, route }) => {
 	const isFocused = useIsFocused()
 	const now = useNow(SECOND)
 	const query = usePaymentPolling(route.params.paymentId, now)
-	const [order] = useOrder(query.currentData?.orderId, RECENT_ORDER)
-	const payment = query.currentData && latestOf(query.currentData, order)
+	const payment = query.currentData
+	// Refunds matter only once money has moved, so a pending payment costs no read of its order.
+	const [order] = useOrder(payment?.orderId, { withPayments: payment?.status === 'success' })
 	const stage = payment && stageOf(payment, order, now)
 	const status = payment?.status
 

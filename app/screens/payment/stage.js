@@ -1,14 +1,6 @@
 import { isAwaitingApproval, isNeedless } from '../../helpers/pendingPayment'
 
-const FINALITY = { pending: 0, failed: 1, expired: 1, success: 2 }
-
 const listedIn = (order, payment) => order?.payments?.find(({ id }) => id === payment.id)
-
-/** The polled payment, or the order's copy where that is further on: polling stops, but a push refreshes the order. */
-export const latestOf = (payment, order) => {
-	const listed = listedIn(order, payment)
-	return listed && FINALITY[listed.status] > FINALITY[payment.status] ? listed : payment
-}
 
 // The brief order lists only its latest payments, so one that is missing is either too new for this copy or old.
 const knowsOutcome = (order, payment) => {

@@ -8,11 +8,9 @@ import { usePaymentPolling } from '../../hooks/usePaymentPolling'
  */
 export const useEarlierPayment = (order, now, onSuccess) => {
 	const pending = pendingPaymentOf(order)
-	usePaymentPolling(pending?.id, now)
-
 	const [earlierId, setEarlierId] = useState(null)
 	if (pending && !earlierId) setEarlierId(pending.id)
-	const hasSucceeded = order.payments.some(({ id, status }) => id === earlierId && status === 'success')
+	const hasSucceeded = usePaymentPolling(earlierId, now).currentData?.status === 'success'
 	const tell = useEffectEvent(() => onSuccess(earlierId))
 	useEffect(() => {
 		if (hasSucceeded) tell()
