@@ -51,6 +51,33 @@ test('erasure waits for a pending payment, whose money may have to go back', asy
 	assert.deepEqual([refunds[0].status, erased.phone], ['sent', null])
 })
 
+test('erasure waits while an expired payment is still asked about, and then for its refund by hand', async () => {
+	const buyer = await shop.signIn()
+	const order = await ok(buyer.order(await shop.addProduct()))
+	const payment = await ok(buyer.startPayment(order, { operator: 'orange', walletNumber: '0700000003' }))
+	await shop.decide(payment.id, 'expired')
+	await buyer.delete('/me')
+	await shop.skip(DAY)
+	await shop.decide(payment.id, 'success', 0)
+	await shop.skip(DAY)
+	const refund = (await staff.get('/staff/refunds')).items.find(({ orderId }) => orderId === order.id)
+	assert.deepEqual([refund.amount, refund.buyer.phone, refund.buyer.fullName], [100_000, buyer.phone, 'Client Test'])
+	await staff.post(`/staff/refunds/${refund.id}/sent`, { transferId: 'OM-1' })
+	await shop.skip(MINUTE)
+	assert.equal((await asStaffSee(order)).buyer.phone, null)
+})
+
+test('after a failed payment, erasure comes once the shop has stopped asking', async () => {
+	const buyer = await shop.signIn()
+	const order = await ok(buyer.order(await shop.addProduct()))
+	await shop.decide((await ok(buyer.startPayment(order))).id, 'failed')
+	await buyer.delete('/me')
+	await shop.skip(2 * DAY)
+	assert.equal((await asStaffSee(order)).buyer.phone, buyer.phone)
+	await shop.skip(2 * DAY)
+	assert.equal((await asStaffSee(order)).buyer.phone, null)
+})
+
 test('after erasure no table holds the buyer’s name, number, address or messages', async () => {
 	const buyer = await shop.signIn('+2250511223344', { fullName: 'Nom Effaçable', pushToken: 'jeton-effaçable' })
 	const place = {
@@ -59,7 +86,9 @@ test('after erasure no table holds the buyer’s name, number, address or messag
 		commune: 'Commune effaçable',
 		landmark: 'Repère effaçable',
 	}
-	const address = await buyer.post('/addresses', { ...place, phone: buyer.phone, lat: 5.4321098, lng: -4.1 })
+	const headers = { 'idempotency-key': 'tap' }
+	const body = { ...place, phone: buyer.phone, lat: 5.4321098, lng: -4.1 }
+	const address = await ok(buyer.call('POST', '/addresses', { body, headers }))
 	const order = await buyer.buy(await shop.addProduct(), { addressId: address.id }, { walletNumber: buyer.phone })
 	await addMessage(shop.parts, buyer.user.id, 'buyer', { clientId: '1', text: 'Question effaçable' })
 	await staff.post(`/staff/chats/${buyer.user.id}/messages`, { clientId: '1', text: 'Réponse effaçable' })

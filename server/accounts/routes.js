@@ -15,7 +15,7 @@ import {
 	text,
 	integer,
 } from '../http/schemas.js'
-import { openMattersOf, requestDeletion } from './deletion.js'
+import { previewDeletion, requestDeletion } from './deletion.js'
 import { signOut } from './sessions.js'
 import { verifyCode } from './signIn.js'
 import { sendCode } from './signInCodes.js'
@@ -82,7 +82,7 @@ export const profileRoutes = async (app, { shop }) => {
 	app.get(
 		'/me/deletion',
 		routeSchema('What deleting the account would leave open', openMattersReplySchema),
-		({ user }) => openMattersOf(shop.db, user.id),
+		({ user }) => previewDeletion(shop.db, user.id),
 	)
 
 	app.delete('/me', routeSchema('Delete the account', userReplySchema), ({ user }) => requestDeletion(shop, user.id))

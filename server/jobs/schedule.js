@@ -1,7 +1,7 @@
 import { Cron } from 'croner'
 import pLimit from 'p-limit'
 import { OPERATORS } from '#rules'
-import { eraseDeletedAccounts } from '../accounts/deletion.js'
+import { eraseDeletedAccounts } from '../accounts/erasure.js'
 import { sendReminders } from '../orders/reminders.js'
 import { cancelUnpaidOrders } from '../payments/expiry.js'
 import { reconcilePayments } from '../payments/reconcile.js'

@@ -1,4 +1,4 @@
-import { erasureDeadlineOf } from '../accounts/deletion.js'
+import { erasureDeadlineOf } from '../accounts/erasure.js'
 import { asId } from '../db/values.js'
 import { found } from '../http/refusal.js'
 import { dateTime, extend, integer, nullable, record, text } from '../http/schemas.js'
