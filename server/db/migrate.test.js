@@ -79,6 +79,15 @@ for (const [release, expected] of Object.entries(RELEASES)) {
 		)
 	})
 
+	test(`a buyer who was late in ${release} hears of it at once, and its products are found`, async (t) => {
+		const { shop, list } = await startShopOn(t, release)
+		const [late] = await list('orders?late=true')
+		await shop.skip(1)
+		const { messages } = await shop.get(`/demo/sms?phone=${encodeURIComponent(late.buyer.phone)}`)
+		assert.match(messages[0].text, /12.000 FCFA/)
+		assert.ok((await shop.get('/products?q=televisseurs')).items.some(({ id }) => id === late.productId))
+	})
+
 	test(`the shop carries on from ${release}: sessions, credits, pending payments, refunds and new orders`, async (t) => {
 		const { shop, staff, list, asDebtor, audit } = await startShopOn(t, release)
 		const [pending] = await list('payments?scope=pending')
