@@ -4,6 +4,7 @@ import { Route } from 'react-router'
 import { authProvider } from './api/authProvider.js'
 import { dataProvider } from './api/dataProvider.js'
 import { AuditLog } from './audit/AuditLog.jsx'
+import { Book } from './book/Book.jsx'
 import { CategoryForm, CategoryList } from './catalog/Categories.jsx'
 import { OfferForm, OfferList } from './catalog/Offers.jsx'
 import { ProductForm } from './catalog/ProductForm.jsx'
@@ -18,6 +19,7 @@ import { Payments } from './money/Payments.jsx'
 import { Refunds } from './money/Refunds.jsx'
 import { OrderList } from './orders/OrderList.jsx'
 import { OrderPage } from './orders/OrderPage.jsx'
+import { Settings } from './settings/Settings.jsx'
 import { Shell } from './shell/Shell.jsx'
 import { SignIn } from './shell/SignIn.jsx'
 import { darkTheme, lightTheme } from './theme.js'
@@ -32,6 +34,7 @@ export const App = () => (
 	<Admin
 		{...{ authProvider, dataProvider, i18nProvider, queryClient, lightTheme, darkTheme }}
 		title="Petit à Petit"
+		dashboard={Book}
 		layout={Shell}
 		loginPage={SignIn}
 		requireAuth
@@ -48,6 +51,7 @@ export const App = () => (
 		<Resource name="audit-log" list={AuditLog} />
 		<CustomRoutes>
 			<Route path="/ledger" element={<Ledger />} />
+			<Route path="/settings" element={<Settings />} />
 			<Route path="/demo" element={<DemoControls />} />
 		</CustomRoutes>
 	</Admin>

@@ -4,7 +4,7 @@ import { defaultDarkTheme, defaultLightTheme } from 'react-admin'
 
 const OUTLINED = { defaultProps: { variant: 'outlined' } }
 
-const themeOf = (base, mode, { page, paper }) => {
+const buildTheme = (base, mode, { page, paper }) => {
 	const { primary, track: line, text, muted, accent, success, warning, danger, ...grounds } = PALETTE[mode]
 	return createTheme({
 		...base,
@@ -53,7 +53,7 @@ const themeOf = (base, mode, { page, paper }) => {
 }
 
 /** The app's light colours, with white cards on a grey page, and the system's font so that nothing is fetched. */
-export const lightTheme = themeOf(defaultLightTheme, 'light', { page: 'surface', paper: 'background' })
+export const lightTheme = buildTheme(defaultLightTheme, 'light', { page: 'surface', paper: 'background' })
 
 /** The app's dark colours. */
-export const darkTheme = themeOf(defaultDarkTheme, 'dark', { page: 'background', paper: 'surface' })
+export const darkTheme = buildTheme(defaultDarkTheme, 'dark', { page: 'background', paper: 'surface' })

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { after, before, describe, test } from 'node:test'
 import { addMessage } from '../server/chat/messages.js'
-import { startConsoleSuite } from './testing/consoleSuite.js'
+import { orderPage, startConsoleSuite } from './testing/consoleSuite.js'
 
 describe('chat in the console', () => {
 	let suite, shop
@@ -22,7 +22,8 @@ describe('chat in the console', () => {
 	}
 
 	test('messages arrive live and stay text, with the unanswered first', async (t) => {
-		const [waiting, answered] = [await buyerNamed('Client Un'), await buyerNamed('Client Deux')]
+		const waiting = await buyerNamed('Client Un')
+		const answered = await buyerNamed('Client Deux')
 		const staff = await suite.signedIn(t, '/chats')
 		await staff.see('No buyer has written yet')
 		await waiting.say('<b>Bonjour</b> %{name}')
@@ -40,15 +41,8 @@ describe('chat in the console', () => {
 		const buyer = await buyerNamed('Client Trois')
 		await buyer.say('Où est ma commande ?')
 		const staff = await suite.signedIn(t, buyer.path)
-		await staff.page.route('**/messages', async (route) => {
-			if (route.request().method() !== 'POST') return route.continue()
-			await route.fetch()
-			return route.abort()
-		})
 		await staff.fill({ 'Your reply': 'Elle arrive demain.' })
-		await staff.press('Send')
-		await staff.see('The shop did not answer.')
-		await staff.page.unrouteAll({ behavior: 'wait' })
+		await staff.loseReply(() => staff.press('Send'))
 
 		await staff.page.getByRole('link', { name: 'Their orders' }).click()
 		await staff.see('No orders.')
@@ -57,6 +51,33 @@ describe('chat in the console', () => {
 		await staff.field('Your reply').press('Enter')
 		await staff.page.waitForFunction(() => document.querySelector('textarea').value === '')
 		assert.deepEqual(await buyer.replies(), ['Elle arrive demain.'])
+	})
+
+	test('a half-typed reply waits for its author, and a colleague who signs in gets an empty field', async (t) => {
+		const buyer = await buyerNamed('Client Cinq')
+		const staff = await suite.signedIn(t, buyer.path)
+		await staff.fill({ 'Your reply': 'Entre nous' })
+		await staff.endSession()
+		await staff.press('Enter as a clerk')
+		assert.equal(await staff.field('Your reply').inputValue(), '')
+
+		await staff.press('Profile')
+		await staff.menuItem('Logout').click()
+		await staff.press('Enter the demo')
+		await staff.menuItem('Settings').waitFor()
+		await staff.open(buyer.path)
+		assert.equal(await staff.field('Your reply').inputValue(), 'Entre nous')
+	})
+
+	test('staff write first, from the order’s page', async (t) => {
+		const buyer = await shop.signIn()
+		const staff = await suite.signedIn(t, orderPage(await buyer.buy(await shop.addProduct())), { role: 'clerk' })
+		await staff.page.getByRole('link', { name: 'Write to them' }).click()
+		await staff.see('No messages yet.')
+		await staff.fill({ 'Your reply': 'Nous passons à 10 h.' })
+		await staff.press('Send')
+		await staff.see('Nous passons à 10 h.', staff.page.getByRole('log'))
+		assert.equal((await buyer.get('/chat/messages')).items[0].text, 'Nous passons à 10 h.')
 	})
 
 	test('a long conversation opens at its end and loads older messages', async (t) => {

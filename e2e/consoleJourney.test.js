@@ -4,7 +4,7 @@ import { startDemo } from '../server/testing/cliProcess.js'
 import { driveShop } from '../server/testing/driver.js'
 import { launchBrowser, openPhone } from './testing/browser.js'
 import { buyerOn, openSignedIn } from './testing/buyer.js'
-import { pictureOf } from './testing/consoleSuite.js'
+import { makePicture } from './testing/consoleSuite.js'
 import { openConsole } from './testing/staff.js'
 
 let browser, demo
@@ -28,12 +28,13 @@ test('staff add a product, a buyer orders it, staff deliver it and answer a chat
 		'Minimum down payment (%)': '20',
 	})
 	await staff.choose('Category', 'Électronique')
-	await staff.upload(await pictureOf('orange'))
+	await staff.upload(await makePicture('orange'))
 	await staff.page.getByAltText('Picture 1').waitFor()
 	await staff.press('Save')
 	await staff.row('Radio solaire').waitFor()
 
-	const [account, phone] = [await shop.signIn(undefined, { fullName: 'Cliente Radio' }), await openPhone(browser)]
+	const account = await shop.signIn(undefined, { fullName: 'Cliente Radio' })
+	const phone = await openPhone(browser)
 	const buyer = buyerOn(phone)
 	const [product] = (await shop.get('/products')).items
 	await account.address()

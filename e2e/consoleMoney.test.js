@@ -40,7 +40,7 @@ describe('money in the console', () => {
 		await staff.press('Take this refund', staff.row(order.ref))
 		await staff.press('Record transfer', staff.row(order.ref))
 		await staff.press('Mark as sent')
-		await staff.see(/required/, staff.page.getByRole('dialog'))
+		await staff.see(/^This field is required\.$/, staff.dialog)
 		assert.equal((await read()).status, 'owed')
 		await staff.fill({ 'Transfer id': 'MP270106.0915.A1' })
 		await staff.press('Mark as sent')
@@ -51,11 +51,10 @@ describe('money in the console', () => {
 	})
 
 	test('a refund that a colleague has cannot be taken by chance, only taken over or given back', async (t) => {
-		const [{ order }] = [await queuedRefund(), await addMember(shop)]
-		const [first, second] = [
-			await suite.signedIn(t, '/refunds'),
-			await suite.signedIn(t, '/refunds', { member: MEMBER }),
-		]
+		const { order } = await queuedRefund()
+		await addMember(shop)
+		const first = await suite.signedIn(t, '/refunds')
+		const second = await suite.signedIn(t, '/refunds', { member: MEMBER, isStale: true })
 		await second.button('Take this refund', second.row(order.ref)).waitFor()
 		await first.press('Take this refund', first.row(order.ref))
 		await first.see('Yours to pay', first.row(order.ref))
@@ -67,6 +66,7 @@ describe('money in the console', () => {
 		await second.press('Take over')
 		await second.see('may have sent the money', second.page.getByRole('dialog'))
 		await second.press('Yes, take it over')
+		await first.see('tester has it', first.row(order.ref))
 		await second.press('Give back')
 		await second.press('I have sent nothing')
 		await second.button('Take this refund', second.row(order.ref)).waitFor()
@@ -80,6 +80,39 @@ describe('money in the console', () => {
 		await staff.press('Take this refund', staff.row(order.ref))
 		await staff.press('Record transfer', staff.row(order.ref))
 		await staff.see('refunded twice', staff.page.getByRole('dialog'))
+	})
+
+	test('a transfer id that another refund has gets a warning, and a mistyped one is corrected', async (t) => {
+		const { order: other, read } = await queuedRefund()
+		await (await shop.staff()).post(`/staff/refunds/${(await read()).id}/sent`, { transferId: 'MP.SAME' })
+		const { order } = await queuedRefund()
+		const staff = await suite.signedIn(t, '/refunds')
+		await staff.press('Take this refund', staff.row(order.ref))
+		await staff.press('Record transfer', staff.row(order.ref))
+		await staff.fill({ 'Transfer id': 'mp.same' })
+		await staff.press('Mark as sent')
+		await staff.see(new RegExp(`already recorded .* for ${other.ref}`), staff.dialog)
+		await staff.press(/^One transfer paid both/)
+		await staff.see('Refund recorded.')
+
+		await staff.tab('Sent')
+		await staff.press('Correct the id', staff.row(order.ref))
+		await staff.fill({ 'Transfer id': 'MP.RIGHT' })
+		await staff.press('Save the id')
+		await staff.row(order.ref).getByRole('link', { name: order.ref }).click()
+		await staff.see('demo corrected the transfer id mp.same to MP.RIGHT', staff.section('Log of this order'))
+		await staff.page.goBack()
+		await staff.see('MP.RIGHT', staff.row(order.ref))
+	})
+
+	test('a refused refund says why, and its four digits are only the number that was entered', async (t) => {
+		const { order } = await queuedRefund()
+		const refusal = { queueReason: 'refused', refusalReason: 'shop_balance', operatorNote: 'NOT_ENOUGH_FUNDS' }
+		await shop.db.updateTable('refunds').set(refusal).where('orderId', '=', order.id).execute()
+		const staff = await suite.signedIn(t, '/refunds')
+		for (const text of ['short of money', 'NOT_ENOUGH_FUNDS', /Number entered: ••••\s0003/]) {
+			await staff.see(text, staff.row(order.ref))
+		}
 	})
 
 	test('on a phone’s width, a refund’s amount and button need no sideways scrolling', async (t) => {

@@ -2,10 +2,10 @@ import { callShop, session } from './client.js'
 
 /** Staff sessions, as react-admin asks for them. Any 401 signs out. */
 export const authProvider = {
-	login: async ({ isDemo, ...credentials }) =>
+	login: async ({ demoRole, ...credentials }) =>
 		session.keep(
-			await (isDemo
-				? callShop('POST', '/demo/staff-session')
+			await (demoRole
+				? callShop('POST', '/demo/staff-session', { body: { role: demoRole } })
 				: callShop('POST', '/staff/session', { body: credentials })),
 		),
 

@@ -3,7 +3,7 @@ import { HttpError } from 'react-admin'
 import { i18nProvider } from '../locales/index.js'
 
 const SESSION_KEY = 'staff-session'
-// Long enough for a picture or a year's ledger on a slow line.
+// Long enough for a picture or a year's ledger on a slow connection.
 const TIMEOUT = 2 * MINUTE
 
 let clockOffset = 0
@@ -21,7 +21,11 @@ export const session = {
 const unanswered = (method, status) =>
 	new HttpError(i18nProvider.translate(method === 'GET' ? 'common.unreachable' : 'common.unconfirmed'), status)
 
-const addressOf = (path, query = {}) => {
+// For programs, the API starts some messages with the field's name. A form shows the message under that field instead.
+const refusalText = ({ code, field, message }) =>
+	code === 'idempotency_mismatch' ? i18nProvider.translate('common.alreadySaved') : message.replace(`${field}: `, '')
+
+const buildUrl = (path, query = {}) => {
 	const search = new URLSearchParams(Object.entries(query).filter(([, value]) => (value ?? '') !== ''))
 	return search.size ? `${path}?${search}` : path
 }
@@ -31,7 +35,7 @@ export const callShop = async (method, path, { query, body, key, read = (respons
 	const isJson = body !== undefined && !(body instanceof FormData)
 	const token = session.read()?.token
 	const fail = (status) => Promise.reject(unanswered(method, status))
-	const response = await fetch(addressOf(path, query), {
+	const response = await fetch(buildUrl(path, query), {
 		method,
 		body: isJson ? JSON.stringify(body) : body,
 		signal: AbortSignal.timeout(TIMEOUT),
@@ -47,5 +51,5 @@ export const callShop = async (method, path, { query, body, key, read = (respons
 	if (response.ok) return Promise.resolve(read(response)).catch(() => fail(0))
 	// A proxy's own error page is not JSON.
 	const { error } = await response.json().catch(() => ({}))
-	throw error?.message ? new HttpError(error.message, response.status, error) : unanswered(method, response.status)
+	throw error?.message ? new HttpError(refusalText(error), response.status, error) : unanswered(method, response.status)
 }

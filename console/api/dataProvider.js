@@ -8,10 +8,10 @@ const readOne = (resource, id) => callShop('GET', `/staff/${resource}/${id}`)
 /** What react-admin's lists and reference inputs read. Changes go through `useAction` and `RecordForm`. */
 export const dataProvider = {
 	getList: async (resource, { filter, pagination: { page } }) => {
-		const keyOf = (number) => JSON.stringify([resource, filter, number])
-		const query = { ...filter, cursor: cursors.get(keyOf(page)) }
+		const cursorKey = (number) => JSON.stringify([resource, filter, number])
+		const query = { ...filter, cursor: cursors.get(cursorKey(page)) }
 		const { items, next } = await callShop('GET', `/staff/${resource}`, { query })
-		cursors.set(keyOf(page + 1), next)
+		cursors.set(cursorKey(page + 1), next)
 		return { data: items, pageInfo: { hasPreviousPage: page > 1, hasNextPage: next !== null } }
 	},
 

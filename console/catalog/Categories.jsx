@@ -2,7 +2,7 @@ import { Link, TextInput } from 'react-admin'
 import { CursorList } from '../ui/CursorList.jsx'
 import { DeleteRecord } from './DeleteRecord.jsx'
 import { CATEGORY_FORM } from './forms.js'
-import { FieldRow, RecordForm } from './RecordForm.jsx'
+import { FieldRow, RecordForm } from '../forms/RecordForm.jsx'
 
 const COLUMNS = {
 	category: ({ id, name }) => <Link to={`/categories/${id}`}>{name}</Link>,

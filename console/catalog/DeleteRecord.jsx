@@ -3,7 +3,8 @@ import { ActionButton } from '../ui/ActionButton.jsx'
 
 /** Deletes a row of the list, after asking. */
 export const DeleteRecord = ({ id, name }) => {
-	const [t, resource] = [useTranslate(), useResourceContext()]
+	const t = useTranslate()
+	const resource = useResourceContext()
 	return (
 		<ActionButton
 			size="small"

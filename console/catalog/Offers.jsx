@@ -6,9 +6,9 @@ import { CursorList } from '../ui/CursorList.jsx'
 import { Status } from '../ui/Status.jsx'
 import { DeleteRecord } from './DeleteRecord.jsx'
 import { OFFER_FORM } from './forms.js'
-import { Named } from './Named.jsx'
+import { PictureLink } from '../ui/Picture.jsx'
 import { PicturesInput } from './PicturesInput.jsx'
-import { FieldRow, RecordForm } from './RecordForm.jsx'
+import { FieldRow, RecordForm } from '../forms/RecordForm.jsx'
 
 // Not react-admin's DateTimeInput, which reads and writes in the browser's zone.
 const MOMENT_INPUT = {
@@ -17,9 +17,10 @@ const MOMENT_INPUT = {
 	slotProps: { inputLabel: { shrink: true } },
 }
 
-const statusOf = ({ startsAt, endsAt }, now) => {
-	if (now < timeOf(startsAt)) return 'scheduled'
-	return now < timeOf(endsAt) ? 'running' : 'ended'
+const displayStatus = ({ startsAt, endsAt, productHidden }, now) => {
+	if (now >= timeOf(endsAt)) return 'ended'
+	if (productHidden) return 'unseen'
+	return now < timeOf(startsAt) ? 'scheduled' : 'running'
 }
 
 /** Offers past, running and to come. */
@@ -27,13 +28,13 @@ export const OfferList = () => {
 	const { moment } = useI18n()
 	const columns = {
 		offer: ({ id, title, imageUrl }) => (
-			<Named to={`/offers/${id}`} picture={imageUrl}>
+			<PictureLink to={`/offers/${id}`} picture={imageUrl}>
 				{title}
-			</Named>
+			</PictureLink>
 		),
 		start: ({ startsAt }) => moment(startsAt),
 		end: ({ endsAt }) => moment(endsAt),
-		status: (offer) => <Status value={statusOf(offer, shopNow())} />,
+		status: (offer) => <Status value={displayStatus(offer, shopNow())} />,
 		action: ({ id, title }) => <DeleteRecord id={id} name={title} />,
 	}
 	return <CursorList columns={columns} addLabel="offers.add" empty="offers.empty" />

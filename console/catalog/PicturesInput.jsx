@@ -5,9 +5,11 @@ import { useInput, useTranslate } from 'react-admin'
 import { useShop } from '../api/hooks.js'
 import { Picture } from '../ui/Picture.jsx'
 
-/** Uploads each picture as it is chosen. With `max` above 1 the field holds a list, and otherwise one address or null. */
+/** Uploads each picture as it is chosen. With `max` above 1 the field holds a list, and otherwise one URL or null. */
 export const PicturesInput = ({ source, max = 1, hint }) => {
-	const [t, call, picker] = [useTranslate(), useShop(), useRef(null)]
+	const t = useTranslate()
+	const call = useShop()
+	const picker = useRef(null)
 	const { field } = useInput({ source })
 	const urls = [field.value].flat().filter(Boolean)
 	const keep = (kept) => field.onChange(max > 1 ? [...new Set(kept)] : (kept[0] ?? null))

@@ -1,16 +1,20 @@
 import { countsOf, creditTermsOf, FREQUENCIES, quoteCredit, yearlyRateOf } from '@installment-shopping/rules'
 import { Alert, Card } from '@mui/material'
 import { useWatch } from 'react-hook-form'
+import { readForm } from '../forms/fields.js'
 import { useI18n } from '../locales/useI18n.js'
-import { Hint } from '../ui/Hint.jsx'
+import { Hint } from '../ui/Text.jsx'
 import { RecordTable } from '../ui/RecordTable.jsx'
-import { PRODUCT_FORM, readForm } from './forms.js'
+import { PRODUCT_FORM } from './forms.js'
 
 const TERMS = ['cashPrice', 'creditMarkupPct', 'minDownPct', 'allowedDailyDays', 'allowedMonthlyMonths']
 // A plan of a few days compounds to more digits than a cell holds.
 const HIGHEST_SHOWN = 1_000_000
 
-const plansOf = (product, downPayment) =>
+/** Whether none of a form's problems is about the price or the credit terms. */
+export const hasValidTerms = (problems) => !problems.some(({ field }) => TERMS.includes(field))
+
+const quotePlans = (product, downPayment) =>
 	FREQUENCIES.flatMap((frequency) =>
 		countsOf(product, frequency).map((count) => {
 			const quote = quoteCredit(product, { qty: 1, frequency, count, downPayment })
@@ -22,7 +26,7 @@ const plansOf = (product, downPayment) =>
 export const PlanRates = () => {
 	const { t, money, language } = useI18n()
 	const { value: product, problems } = readForm(PRODUCT_FORM, useWatch())
-	if (problems.some(({ field }) => TERMS.includes(field))) return <Hint>{t('products.rates.incomplete')}</Hint>
+	if (!hasValidTerms(problems)) return <Hint>{t('products.rates.incomplete')}</Hint>
 	const terms = creditTermsOf(product, 1)
 	if (!terms) return <Alert severity="info">{t('products.rates.cashOnly')}</Alert>
 
@@ -38,7 +42,7 @@ export const PlanRates = () => {
 		<>
 			<Hint>{t('products.rates.terms', { total: money(terms.creditTotal), down: money(terms.minDown) })}</Hint>
 			<Card>
-				<RecordTable rows={plansOf(product, terms.minDown)} columns={columns} />
+				<RecordTable rows={quotePlans(product, terms.minDown)} columns={columns} />
 			</Card>
 			<Hint>{t('products.rates.law')}</Hint>
 		</>

@@ -3,7 +3,7 @@ import { ReferenceInput, SelectInput, TextInput, useGetList } from 'react-admin'
 import { useI18n } from '../locales/useI18n.js'
 import { CursorList } from '../ui/CursorList.jsx'
 import { Status } from '../ui/Status.jsx'
-import { Named } from './Named.jsx'
+import { PictureLink } from '../ui/Picture.jsx'
 
 const FILTERS = [
 	<TextInput key="q" source="q" label="ra.action.search" resettable alwaysOn />,
@@ -12,9 +12,9 @@ const FILTERS = [
 	</ReferenceInput>,
 ]
 
-const pathOf = ({ id }) => `/products/${id}`
+const productPath = ({ id }) => `/products/${id}`
 
-const statusOf = ({ active, stock }) => {
+const displayStatus = ({ active, stock }) => {
 	if (!active) return 'hidden'
 	return stock > 0 ? 'onSale' : 'soldOut'
 }
@@ -25,9 +25,9 @@ export const ProductList = () => {
 	const { data: categories } = useGetList('categories')
 	const columns = {
 		product: (product) => (
-			<Named to={pathOf(product)} picture={product.imageUrls[0]}>
+			<PictureLink to={productPath(product)} picture={product.imageUrls[0]}>
 				{product.name}
-			</Named>
+			</PictureLink>
 		),
 		category: ({ categoryId }) => categories?.find(({ id }) => id === categoryId)?.name,
 		price: ({ cashPrice }) => money(cashPrice),
@@ -36,9 +36,15 @@ export const ProductList = () => {
 			return terms ? money(terms.creditTotal) : '–'
 		},
 		stock: ({ stock }) => stock,
-		status: (product) => <Status value={statusOf(product)} />,
+		status: (product) => <Status value={displayStatus(product)} />,
 	}
 	return (
-		<CursorList filters={FILTERS} columns={columns} linkOf={pathOf} addLabel="products.add" empty="products.empty" />
+		<CursorList
+			filters={FILTERS}
+			columns={columns}
+			rowPath={productPath}
+			addLabel="products.add"
+			empty="products.empty"
+		/>
 	)
 }

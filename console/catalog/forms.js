@@ -1,42 +1,20 @@
-import {
-	after,
-	categorySchema,
-	DAY,
-	formatAmount,
-	offerSchema,
-	parseAmount,
-	productSchema,
-	validate,
-} from '@installment-shopping/rules'
+import { after, CASH_ONLY_TERMS, categorySchema, DAY, offerSchema, productSchema } from '@installment-shopping/rules'
+import { AMOUNT, AS_IS, COUNTS, INTEGER, MOMENT, OPTIONAL, PERCENT, TEXT } from '../forms/fields.js'
 
-// Each kind of field, from a record's value to what is typed and back. Text that cannot be read goes on as it is,
-// so that the schema names the cause.
-const AS_IS = { show: (value) => value, read: (value) => value ?? undefined }
-const OPTIONAL = { show: (value) => value, read: (value) => value || null }
-const TEXT = { show: (value) => value, read: (text) => text ?? '' }
-const AMOUNT = { show: formatAmount, read: AS_IS.read }
-const WHOLE = { show: String, read: (text) => parseAmount(text).value ?? (text || undefined) }
-const PERCENT = {
-	show: (value, language) => value.toLocaleString(language),
-	read: (text) => text?.replace(',', '.').replace(/\s*%\s*$/, '') || undefined,
-}
-const COUNTS = { show: (counts) => counts.join(', '), read: (text) => text?.split(/[\s,;]+/).filter(Boolean) ?? [] }
-// Côte d'Ivoire keeps UTC all year, and the browser's own zone must play no part.
-const MOMENT = {
-	show: (moment) => new Date(moment).toISOString().slice(0, 16),
-	read: (text) => (text ? `${text}Z` : undefined),
-}
+const hasNoTerms = (product) => Object.entries(CASH_ONLY_TERMS).every(([name, value]) => product[name] === value)
+const hasPlan = (product) => product.allowedDailyDays.length + product.allowedMonthlyMonths.length > 0
 
-/** What the product form holds. The stock travels with the figure that it was changed from. */
+/** What the product form holds. The stock is sent with the figure that it was changed from. */
 export const PRODUCT_FORM = {
 	schema: productSchema,
 	fields: {
 		name: TEXT,
 		categoryId: TEXT,
 		description: TEXT,
+		keywords: TEXT,
 		imageUrls: AS_IS,
 		cashPrice: AMOUNT,
-		stock: WHOLE,
+		stock: INTEGER,
 		active: AS_IS,
 		creditMarkupPct: PERCENT,
 		minDownPct: PERCENT,
@@ -44,13 +22,19 @@ export const PRODUCT_FORM = {
 		allowedMonthlyMonths: COUNTS,
 	},
 	blank: () => ({ imageUrls: [], active: true }),
+	// Terms that nobody gave stay blank, so the form asks for them once a plan is typed.
+	prepare: (product) =>
+		hasNoTerms(product) && !hasPlan(product)
+			? { ...product, creditMarkupPct: undefined, minDownPct: undefined }
+			: product,
 	complete: (changes, opened) => ('stock' in changes ? { ...changes, stockSeen: opened.stock } : changes),
+	doneText: (t, { stock }) => t('products.saved', { stock }),
 }
 
 /** What the category form holds. */
 export const CATEGORY_FORM = {
 	schema: categorySchema,
-	fields: { name: TEXT, sortOrder: WHOLE },
+	fields: { name: TEXT, sortOrder: INTEGER },
 	blank: () => ({ sortOrder: 0 }),
 }
 
@@ -59,28 +43,4 @@ export const OFFER_FORM = {
 	schema: offerSchema,
 	fields: { title: TEXT, productId: OPTIONAL, imageUrl: OPTIONAL, startsAt: MOMENT, endsAt: MOMENT },
 	blank: (now) => ({ startsAt: now, endsAt: after(now, 7 * DAY) }),
-}
-
-const mapFields = ({ fields }, convert) =>
-	Object.fromEntries(Object.entries(fields).map(([name, kind]) => [name, convert(kind, name)]))
-
-/** A record as its form first shows it. */
-export const typedOf = (form, record, language) =>
-	mapFields(form, ({ show }, name) => (name in record ? show(record[name], language) : null))
-
-/** What was typed, as the rules' `{ value, problems }`. */
-export const readForm = (form, typed) =>
-	validate(
-		form.schema,
-		mapFields(form, ({ read }, name) => read(typed[name])),
-	)
-
-/** Only the fields that differ from the record as it was opened, so that a colleague's other changes stand. */
-export const changesOf = (form, opened, typed, language) => {
-	const before = readForm(form, typedOf(form, opened, language)).value
-	const entries = Object.entries(readForm(form, typed).value)
-	const changes = Object.fromEntries(
-		entries.filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name])),
-	)
-	return form.complete?.(changes, opened) ?? changes
 }

@@ -1,26 +1,24 @@
 import { Button, Stack, TextField } from '@mui/material'
-import { useMutation, useQueryClient } from '@tanstack/react-query'
-import { useState } from 'react'
+import { useMutation } from '@tanstack/react-query'
 import { useTranslate } from 'react-admin'
-import { useShop } from '../api/hooks.js'
+import { useDraft } from '../api/drafts.js'
+import { useRefresh, useShop } from '../api/hooks.js'
 
-// Outside the page, so that a draft outlives a look at an order, or a session that ends while it is typed.
-const drafts = new Map()
-
-// The id belongs to the words: a retry is stored once, and edited words are never taken for the earlier ones.
-const draftOf = (text) => ({ text, clientId: crypto.randomUUID() })
+// The id belongs to the text: a retry is stored once, and an edited text is never taken for the earlier one.
+const newMessage = (text) => ({ text, clientId: crypto.randomUUID() })
 
 /** The reply field. It empties only once the shop has the message. Enter sends, and Shift+Enter starts a line. */
 export const Reply = ({ path }) => {
-	const [t, call, queryClient] = [useTranslate(), useShop(), useQueryClient()]
-	const [draft, setDraft] = useState(() => drafts.get(path) ?? draftOf(''))
-	const write = (text) => setDraft(drafts.set(path, draftOf(text)).get(path))
+	const t = useTranslate()
+	const call = useShop()
+	const refresh = useRefresh()
+	const [draft, setDraft, clearDraft] = useDraft(path, { text: '' })
 
 	const { mutate, isPending, error } = useMutation({
 		mutationFn: (body) => call('POST', path, { body }),
-		onSuccess: (message, sent) => {
-			if (drafts.get(path) === sent) write('')
-			queryClient.invalidateQueries({ queryKey: ['chats'] })
+		onSuccess: () => {
+			clearDraft()
+			refresh()
 		},
 	})
 	const isBlank = draft.text.trim() === ''
@@ -40,7 +38,7 @@ export const Reply = ({ path }) => {
 			<TextField
 				label={t('chats.reply')}
 				value={draft.text}
-				onChange={({ target }) => write(target.value)}
+				onChange={({ target }) => setDraft(newMessage(target.value))}
 				onKeyDown={(event) => event.key === 'Enter' && !event.shiftKey && !event.nativeEvent.isComposing && send(event)}
 				error={Boolean(error)}
 				helperText={error?.message}

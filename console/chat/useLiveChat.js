@@ -11,7 +11,7 @@ export const useLiveChat = () => {
 		const refresh = async () => {
 			// A first read still under way would otherwise be kept, though it began before the change.
 			await queryClient.cancelQueries({ queryKey: ['chats'] })
-			await queryClient.invalidateQueries({ queryKey: ['chats'] })
+			await Promise.all(['chats', '/staff/waiting'].map((name) => queryClient.invalidateQueries({ queryKey: [name] })))
 		}
 		socket.on('connect', refresh).on('chat:changed', refresh)
 		return () => socket.close()

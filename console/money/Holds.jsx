@@ -2,24 +2,19 @@ import { Stack } from '@mui/material'
 import { useI18n } from '../locales/useI18n.js'
 import { ActionButton } from '../ui/ActionButton.jsx'
 import { CursorList } from '../ui/CursorList.jsx'
-import { Hint } from '../ui/Hint.jsx'
+import { Hint } from '../ui/Text.jsx'
 import { AskAgain } from './AskAgain.jsx'
-import { Owner, Source } from './Source.jsx'
+import { OrderAndBuyer, Source } from './Source.jsx'
 
 const HoldActions = ({ id, paymentId, amount, currency }) => {
-	const { t, money } = useI18n()
-	const question = {
-		title: t('holds.refund.title', { amount: money(amount, currency) }),
-		text: t('holds.refund.text'),
-		confirm: t('holds.refund.confirm'),
-	}
+	const { t, money, question } = useI18n()
 	return (
 		<Stack spacing={1}>
 			<ActionButton
 				size="small"
 				variant="contained"
 				path={`/staff/holds/${id}/refund`}
-				question={question}
+				question={question('holds.refund', { amount: money(amount, currency) })}
 				doneText={() => t('holds.refund.done')}
 			>
 				{t('holds.refund.action')}
@@ -34,7 +29,7 @@ export const Holds = () => {
 	const { t, money, moment } = useI18n()
 	const columns = {
 		date: ({ createdAt }) => moment(createdAt),
-		order: (hold) => <Owner {...hold} />,
+		order: (hold) => <OrderAndBuyer {...hold} />,
 		source: ({ operator, transactionId, reference }) => (
 			<Source operator={operator} reference={transactionId ?? reference} />
 		),

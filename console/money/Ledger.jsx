@@ -4,9 +4,8 @@ import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { Title, useTranslate } from 'react-admin'
 import { shopNow } from '../api/client.js'
-import { useReading, useShop } from '../api/hooks.js'
-import { Hint } from '../ui/Hint.jsx'
-import { Loaded } from '../ui/Loaded.jsx'
+import { useShop } from '../api/hooks.js'
+import { Hint } from '../ui/Text.jsx'
 import { Section } from '../ui/Section.jsx'
 
 // A plain link could not carry the staff token. The bytes stay a blob, since reading them as text drops the BOM.
@@ -17,7 +16,8 @@ const saveFile = (blob, name) => {
 }
 
 const RangeForm = ({ today }) => {
-	const [t, call] = [useTranslate(), useShop()]
+	const t = useTranslate()
+	const call = useShop()
 	const [range, setRange] = useState({ from: `${today.slice(0, 8)}01`, to: today })
 	const { mutate, isPending, error } = useMutation({
 		mutationFn: (query) => call('GET', '/staff/ledger.csv', { query, read: (response) => response.blob() }),
@@ -59,7 +59,7 @@ export const Ledger = () => {
 			<Title title="resources.ledger.name" />
 			<Section title={t('ledger.title')}>
 				<Hint>{t('ledger.hint')}</Hint>
-				<Loaded reading={useReading('/staff/session')}>{() => <RangeForm today={dayOf(shopNow())} />}</Loaded>
+				<RangeForm today={dayOf(shopNow())} />
 			</Section>
 		</Box>
 	)

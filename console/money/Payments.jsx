@@ -1,14 +1,14 @@
 import { useI18n } from '../locales/useI18n.js'
 import { ScopedList } from '../ui/ScopedList.jsx'
 import { AskAgain } from './AskAgain.jsx'
-import { Owner, Source } from './Source.jsx'
+import { OrderAndBuyer, Source } from './Source.jsx'
 
 /** The columns of a list of pending payments, with what can be done about each. */
 export const usePaymentColumns = (action) => {
 	const { money, moment } = useI18n()
 	return {
 		date: ({ createdAt }) => moment(createdAt),
-		order: (payment) => <Owner {...payment} />,
+		order: (payment) => <OrderAndBuyer {...payment} />,
 		source: (payment) => <Source {...payment} reference={payment.providerRef} />,
 		amount: ({ amount }) => money(amount),
 		action,
@@ -18,5 +18,5 @@ export const usePaymentColumns = (action) => {
 /** Payments that the operator has not decided. */
 export const Payments = () => {
 	const columns = usePaymentColumns(({ id }) => <AskAgain paymentId={id} />)
-	return <ScopedList scopes={['unresolved', 'pending']} columnsOf={() => columns} />
+	return <ScopedList scopes={['unresolved', 'pending']} columnsFor={() => columns} />
 }

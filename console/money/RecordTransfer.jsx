@@ -1,48 +1,69 @@
-import { Alert, Button, TextField } from '@mui/material'
-import { useState } from 'react'
-import { useAction } from '../api/hooks.js'
+import { Alert, Button } from '@mui/material'
 import { useI18n } from '../locales/useI18n.js'
 import { Facts } from '../ui/Facts.jsx'
-import { Question } from '../ui/Question.jsx'
-import { Owner, Source } from './Source.jsx'
+import { FormButton } from '../ui/FormButton.jsx'
+import { OrderAndBuyer, RefundSource } from './Source.jsx'
 
-/** Books a refund that staff sent themselves. The transfer's id stays in the field when that fails. */
-export const RecordTransfer = ({ refund }) => {
-	const { t, money } = useI18n()
-	const [isOpen, setIsOpen] = useState(false)
-	const [transferId, setTransferId] = useState('')
-	const { mutate, isPending, error } = useAction(`/staff/refunds/${refund.id}/sent`, () => t('refunds.record.done'))
-	const source = <Source {...refund} reference={refund.transactionId ?? refund.paymentId} />
-	return (
-		<>
-			<Button variant="contained" size="small" onClick={() => setIsOpen(true)}>
-				{t('refunds.record.action')}
+/** The warning on a refund that the shop tried to send and got no answer about. */
+export const MayHaveGone = ({ children }) => (
+	<Alert severity="error" sx={{ mt: 0.5, py: 0, border: 2, borderColor: 'error.main', fontWeight: 600 }}>
+		{children}
+	</Alert>
+)
+
+/** The form for a transfer's id. An id that another refund has is accepted only after a second, deliberate press. */
+const TransferForm = ({ refund, name, path, warning, ...props }) => {
+	const { t, money, question } = useI18n()
+	const offerSharing = ({ error, send }) =>
+		error?.body?.code === 'transfer_used' && (
+			<Button variant="outlined" color="warning" onClick={() => send({ isShared: true })}>
+				{t('refunds.shared')}
 			</Button>
-			{isOpen && (
-				<Question
-					title={t('refunds.record.title', { amount: money(refund.amount, refund.currency) })}
-					text={t('refunds.record.text')}
-					confirm={t('refunds.record.confirm')}
-					isBusy={isPending}
-					onConfirm={() => mutate({ transferId })}
-					onClose={() => setIsOpen(false)}
-				>
-					{refund.queueReason === 'unconfirmed' && (
-						<Alert severity="error" sx={{ border: 2, borderColor: 'error.main', fontWeight: 600 }}>
-							{t('refunds.record.mayHaveGone')}
-						</Alert>
-					)}
-					<Facts facts={{ source, order: <Owner {...refund} /> }} />
-					<TextField
-						label={t('refunds.record.transferId')}
-						value={transferId}
-						onChange={({ target }) => setTransferId(target.value)}
-						error={Boolean(error)}
-						helperText={error?.message}
-						autoComplete="off"
+		)
+	return (
+		<FormButton
+			size="small"
+			action={{ path: `/staff/refunds/${refund.id}/${path}`, doneText: () => t(`refunds.${name}.done`) }}
+			question={question(`refunds.${name}`, { amount: money(refund.amount, refund.currency) })}
+			fields={{
+				transferId: {
+					label: t('refunds.transferId'),
+					help: t('refunds.transferHelp'),
+					initial: refund.transferId ?? '',
+				},
+			}}
+			above={
+				<>
+					{warning && <MayHaveGone>{warning}</MayHaveGone>}
+					<Facts
+						facts={{
+							source: refund.operator && <RefundSource refund={refund} />,
+							order: <OrderAndBuyer {...refund} />,
+						}}
 					/>
-				</Question>
-			)}
-		</>
+				</>
+			}
+			below={offerSharing}
+			{...props}
+		>
+			{t(`refunds.${name}.action`)}
+		</FormButton>
 	)
 }
+
+/** Books a refund that staff sent themselves. */
+export const RecordTransfer = ({ refund }) => {
+	const { t } = useI18n()
+	const warning = refund.queueReason === 'unconfirmed' && t('refunds.record.mayHaveGone')
+	return <TransferForm refund={refund} name="record" path="sent" variant="contained" warning={warning} />
+}
+
+/** Replaces a transfer id that was mistyped. */
+export const CorrectTransfer = ({ refund }) => (
+	<TransferForm
+		refund={refund}
+		name="correct"
+		path="correct"
+		toBody={(values) => ({ ...values, from: refund.transferId })}
+	/>
+)

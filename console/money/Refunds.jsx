@@ -1,22 +1,24 @@
-import { Alert } from '@mui/material'
+import { useIsOwner } from '../api/hooks.js'
 import { useI18n } from '../locales/useI18n.js'
-import { Aside } from '../ui/Hint.jsx'
 import { ScopedList } from '../ui/ScopedList.jsx'
+import { Caption } from '../ui/Text.jsx'
+import { CorrectTransfer, MayHaveGone } from './RecordTransfer.jsx'
 import { RefundActions } from './RefundActions.jsx'
-import { Owner, Reference, Source } from './Source.jsx'
+import { OrderAndBuyer, Reference, RefundSource } from './Source.jsx'
 
-const Why = ({ reason, status, queueReason }) => {
+/** Why the money is owed, and why staff must send it. */
+const RefundReason = ({ refund: { reason, status, queueReason, refusalReason, operatorNote } }) => {
 	const { t } = useI18n()
-	const why = status === 'owed' && queueReason && t(`refunds.queueReason.${queueReason}`)
+	const QueueReason = queueReason === 'unconfirmed' ? MayHaveGone : Caption
 	return (
 		<>
 			{t(`refunds.reason.${reason}`)}
-			{why && queueReason === 'unconfirmed' ? (
-				<Alert severity="error" sx={{ mt: 0.5, py: 0, border: 2, borderColor: 'error.main', fontWeight: 600 }}>
-					{why}
-				</Alert>
-			) : (
-				<Aside>{why}</Aside>
+			{status === 'owed' && queueReason && (
+				<>
+					<QueueReason>{t(`refunds.queueReason.${queueReason}`)}</QueueReason>
+					{refusalReason && <Caption>{t(`refunds.refusalReason.${refusalReason}`)}</Caption>}
+					{operatorNote && <Reference>{operatorNote}</Reference>}
+				</>
 			)}
 		</>
 	)
@@ -24,21 +26,28 @@ const Why = ({ reason, status, queueReason }) => {
 
 /** Money owed back: what staff must send, what the shop is sending, and what has gone. */
 export const Refunds = () => {
-	const { money, moment } = useI18n()
+	const { t, money, moment } = useI18n()
+	const isOwner = useIsOwner()
+	const mayHandle = (refund) => isOwner || !refund.ownerOnly
 	const transfer = ({ sentAt, transferId }) => (
 		<>
 			{moment(sentAt)}
 			<Reference>{transferId}</Reference>
 		</>
 	)
-	const columnsOf = (scope) => ({
+	const actions = {
+		queued: (refund) =>
+			mayHandle(refund) ? <RefundActions refund={refund} /> : <Caption>{t('refunds.ownerOnly')}</Caption>,
+		sent: (refund) => refund.queueReason && mayHandle(refund) && <CorrectTransfer refund={refund} />,
+	}
+	const columnsFor = (scope) => ({
 		date: ({ createdAt }) => moment(createdAt),
-		order: (refund) => <Owner {...refund} />,
-		source: (refund) => <Source {...refund} reference={refund.transactionId ?? refund.paymentId} />,
+		order: (refund) => <OrderAndBuyer {...refund} />,
+		source: (refund) => refund.operator && <RefundSource refund={refund} />,
 		amount: ({ amount, currency }) => <strong>{money(amount, currency)}</strong>,
-		reason: (refund) => <Why {...refund} />,
-		action: scope === 'queued' && ((refund) => <RefundActions refund={refund} />),
+		reason: (refund) => <RefundReason refund={refund} />,
 		sentOn: scope === 'sent' && transfer,
+		action: actions[scope],
 	})
-	return <ScopedList scopes={['queued', 'automatic', 'sent']} columnsOf={columnsOf} />
+	return <ScopedList scopes={['queued', 'automatic', 'sent']} columnsFor={columnsFor} />
 }

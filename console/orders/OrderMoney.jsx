@@ -1,14 +1,15 @@
 import { failureText } from '@installment-shopping/rules'
+import { Link } from 'react-admin'
 import { useI18n } from '../locales/useI18n.js'
 import { AskAgain } from '../money/AskAgain.jsx'
 import { Source } from '../money/Source.jsx'
-import { Aside } from '../ui/Hint.jsx'
-import { OrderLink, orderPathOf } from '../ui/OrderLink.jsx'
+import { Caption } from '../ui/Text.jsx'
+import { OrderLink, orderPath } from '../ui/links.jsx'
 import { PagedTable } from '../ui/PagedTable.jsx'
 import { RecordTable } from '../ui/RecordTable.jsx'
 import { Section } from '../ui/Section.jsx'
 import { Status } from '../ui/Status.jsx'
-import { Arrears } from './Arrears.jsx'
+import { Arrears, CreditStatus } from './OrderStanding.jsx'
 
 /** Every attempt to pay. A failed one can still be asked about, since a late success counts. */
 export const OrderPayments = ({ payments }) => {
@@ -21,7 +22,7 @@ export const OrderPayments = ({ payments }) => {
 		status: ({ status, failureReason }) => (
 			<>
 				<Status value={status} />
-				{failureReason && <Aside>{failureText(failureReason, language)}</Aside>}
+				{failureReason && <Caption>{failureText(failureReason, language)}</Caption>}
 			</>
 		),
 		action: ({ id, status }) => status !== 'success' && <AskAgain paymentId={id} />,
@@ -41,7 +42,7 @@ export const OrderRefunds = ({ refunds }) => {
 		reason: ({ reason }) => t(`refunds.reason.${reason}`),
 		amount: ({ amount }) => money(amount),
 		status: ({ status }) => <Status value={status} />,
-		sentOn: ({ sentAt }) => sentAt && moment(sentAt),
+		sentOn: ({ sentAt }) => (sentAt ? moment(sentAt) : <Link to="/refunds">{t('orders.seeRefunds')}</Link>),
 	}
 	return (
 		<Section title={t('resources.refunds.name')} flush>
@@ -50,20 +51,20 @@ export const OrderRefunds = ({ refunds }) => {
 	)
 }
 
-/** The buyer's other credits. The shop sets no limit, so this is all that staff have to judge by. */
+/** The buyer's other credits. Staff weigh them before they prepare an order. */
 export const OtherCredits = ({ credits }) => {
 	const { t, money } = useI18n()
 	const columns = {
 		order: (order) => <OrderLink order={order} />,
 		product: ({ productName }) => productName,
-		status: ({ creditStatus }) => <Status value={creditStatus} />,
+		status: (order) => <CreditStatus order={order} />,
 		total: ({ creditTotal }) => money(creditTotal),
 		balance: ({ balance }) => money(balance),
 		arrears: (order) => <Arrears order={order} />,
 	}
 	return (
 		<Section title={t('orders.otherCredits')} flush>
-			<RecordTable rows={credits} columns={columns} linkOf={orderPathOf} empty="orders.noOtherCredits" />
+			<RecordTable rows={credits} columns={columns} rowPath={orderPath} empty="orders.noOtherCredits" />
 		</Section>
 	)
 }

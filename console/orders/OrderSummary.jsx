@@ -1,12 +1,15 @@
-import { formatPhone, totalOf } from '@installment-shopping/rules'
-import { Stack, Typography } from '@mui/material'
+import { totalOf } from '@installment-shopping/rules'
+import { Button, Stack, Typography } from '@mui/material'
+import { Link } from 'react-router'
+import { BuyerActions, BuyerCredit } from '../buyers/BuyerCredit.jsx'
 import { useI18n } from '../locales/useI18n.js'
 import { Buyer } from '../ui/Buyer.jsx'
 import { Facts } from '../ui/Facts.jsx'
-import { Aside } from '../ui/Hint.jsx'
+import { Caption } from '../ui/Text.jsx'
 import { Picture } from '../ui/Picture.jsx'
-import { Section } from '../ui/Section.jsx'
-import { Arrears } from './Arrears.jsx'
+import { chatPath, ordersPath, PhoneLink } from '../ui/links.jsx'
+import { Section, WrappingRow } from '../ui/Section.jsx'
+import { Arrears } from './OrderStanding.jsx'
 
 /** What was bought, and each step since. */
 export const Purchase = ({ order }) => {
@@ -20,9 +23,9 @@ export const Purchase = ({ order }) => {
 				</Typography>
 			</Stack>
 			{order.timeline.map(({ status, at }, position) => (
-				<Aside key={position}>
+				<Caption key={position}>
 					{moment(at)} · {t(`status.${status}`)}
-				</Aside>
+				</Caption>
 			))}
 		</Section>
 	)
@@ -40,8 +43,10 @@ export const Standing = ({ order }) => {
 		paid: money(order.paidTotal),
 		writtenOff: order.writtenOff > 0 && money(order.writtenOff),
 		balance: <strong>{money(order.balance)}</strong>,
+		dueNow: order.dueNow > 0 && money(order.dueNow),
 		arrears: order.arrears > 0 && <Arrears order={order} />,
-		nextDue: order.nextDueOn && day(order.nextDueOn),
+		nextDue: order.arrears === 0 && order.nextDueOn && day(order.nextDueOn),
+		lastDue: order.balance > 0 && order.lastDueOn && day(order.lastDueOn),
 	}
 	return (
 		<Section title={t(`orders.mode.${order.mode}`)}>
@@ -53,13 +58,32 @@ export const Standing = ({ order }) => {
 const addressFacts = ({ label, city, commune, landmark, phone, lat, lng }) => ({
 	address: `${label} · ${commune}, ${city}`,
 	landmark,
-	phone: formatPhone(phone),
+	phone: <PhoneLink phone={phone} />,
 	position: lat !== null && lng !== null && `${lat}, ${lng}`,
 })
 
 /** Who receives the order, and where. The address goes when the account is erased. */
-export const Delivery = ({ order: { buyer, addressSnapshot } }) => (
-	<Section title={useI18n().t('orders.delivery')}>
-		<Facts facts={{ buyer: <Buyer buyer={buyer} />, ...(addressSnapshot && addressFacts(addressSnapshot)) }} />
-	</Section>
-)
+export const Delivery = ({ order: { buyer, buyerName, addressSnapshot } }) => {
+	const { t } = useI18n()
+	const facts = {
+		buyer: <Buyer buyer={buyer} orderedAs={buyerName} />,
+		credits: !buyer.erasedAt && <BuyerCredit buyer={buyer} />,
+		...(addressSnapshot && addressFacts(addressSnapshot)),
+	}
+	return (
+		<Section title={t('orders.delivery')}>
+			<Facts facts={facts} />
+			<WrappingRow sx={{ mt: 1.5 }}>
+				{!buyer.eraseBy && !buyer.erasedAt && (
+					<Button size="small" variant="outlined" component={Link} to={chatPath(buyer)}>
+						{t('buyer.write')}
+					</Button>
+				)}
+				<Button size="small" variant="outlined" component={Link} to={ordersPath({ buyerId: buyer.id })}>
+					{t('buyer.orders')}
+				</Button>
+				<BuyerActions buyer={buyer} />
+			</WrappingRow>
+		</Section>
+	)
+}

@@ -1,41 +1,22 @@
-import Category from '@mui/icons-material/Category'
-import Chat from '@mui/icons-material/Chat'
-import History from '@mui/icons-material/History'
-import HourglassTop from '@mui/icons-material/HourglassTop'
-import Inventory from '@mui/icons-material/Inventory2'
-import LocalOffer from '@mui/icons-material/LocalOffer'
-import LocalShipping from '@mui/icons-material/LocalShipping'
-import Lock from '@mui/icons-material/Lock'
-import MenuBook from '@mui/icons-material/MenuBook'
-import Science from '@mui/icons-material/Science'
-import Undo from '@mui/icons-material/Undo'
-import { Divider } from '@mui/material'
-import { AppBar, Layout, Menu } from 'react-admin'
-import { useIsDemo } from '../api/hooks.js'
+import { AppBar, Layout, LocalesMenuButton, RefreshIconButton, ToggleThemeButton } from 'react-admin'
+import { useShopQuery } from '../api/hooks.js'
 import { useLiveChat } from '../chat/useLiveChat.js'
+import { Loaded } from '../ui/Loaded.jsx'
+import { MainMenu } from './MainMenu.jsx'
 
-const GROUPS = [
-	{ orders: LocalShipping, chats: Chat },
-	{ refunds: Undo, payments: HourglassTop, holds: Lock, ledger: MenuBook },
-	{ products: Inventory, categories: Category, offers: LocalOffer },
-	{ 'audit-log': History },
-]
-
-const Pages = () => (
-	<Menu>
-		{[...GROUPS, ...(useIsDemo() ? [{ demo: Science }] : [])].flatMap((group, position) => [
-			position > 0 && <Divider key={position} sx={{ mx: 2 }} />,
-			...Object.entries(group).map(([name, Icon]) => (
-				<Menu.Item key={name} to={`/${name}`} primaryText={`resources.${name}.name`} leftIcon={<Icon />} />
-			)),
-		])}
-	</Menu>
+// Without react-admin's spinner, which would turn at every poll.
+const TOOLBAR = (
+	<>
+		<LocalesMenuButton />
+		<ToggleThemeButton />
+		<RefreshIconButton />
+	</>
 )
 
-const TopBar = () => <AppBar alwaysOn />
+const TopBar = () => <AppBar alwaysOn toolbar={TOOLBAR} />
 
 // Nothing widens the page. On a phone the language's name gives way to the title, and Add floats over the list.
-const FITTED = {
+const LAYOUT_STYLE = {
 	minWidth: 0,
 	'& .RaLayout-content, & .RaList-main': { minWidth: 0 },
 	'& .RaLayout-content': { px: 2, pb: 2 },
@@ -48,12 +29,19 @@ const FITTED = {
 	},
 }
 
-/** The frame around every signed-in page. */
-export const Shell = ({ children }) => {
+const Frame = ({ children }) => {
 	useLiveChat()
 	return (
-		<Layout menu={Pages} appBar={TopBar} sx={FITTED}>
+		<Layout menu={MainMenu} appBar={TopBar} sx={LAYOUT_STYLE}>
 			{children}
 		</Layout>
 	)
+}
+
+/** The frame around every signed-in page. It waits for the session, which brings the role and the shop's time. */
+export const Shell = ({ children }) => {
+	const session = useShopQuery('/staff/session')
+	if (!session.data) return <Loaded query={session} />
+	// A colleague may sign in from another tab. The key then closes every open form.
+	return <Frame key={session.data.username}>{children}</Frame>
 }

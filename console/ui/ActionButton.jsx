@@ -1,20 +1,31 @@
 import { Button } from '@mui/material'
-import { useState } from 'react'
 import { useAction } from '../api/hooks.js'
-import { Question } from './Question.jsx'
+import { ConfirmDialog, useDialog } from './ConfirmDialog.jsx'
 
-/** A button that sends a change. With a `question`, for what cannot be undone, it asks first. */
-export const ActionButton = ({ method, path, body, doneText, question, children, ...look }) => {
-	const [isAsking, setIsAsking] = useState(false)
-	const { mutate, isPending } = useAction(path, doneText, method)
-	const close = () => setIsAsking(false)
-	const act = () => mutate(body, { onSettled: close })
+/** A button that sends a change. With a `question` (`{ title, text, confirm }`), it asks first. */
+export const ActionButton = ({ method, path, body, doneText, question, disabled, children, ...buttonProps }) => {
+	const dialog = useDialog()
+	const { mutate, isPending } = useAction({ method, path, doneText })
+	const send = () => mutate({ body }, { onSettled: dialog.close })
 	return (
 		<>
-			<Button variant="outlined" disabled={isPending} onClick={question ? () => setIsAsking(true) : act} {...look}>
+			<Button
+				variant="outlined"
+				disabled={disabled || isPending || dialog.isOpening}
+				onClick={question ? dialog.open : send}
+				{...buttonProps}
+			>
 				{children}
 			</Button>
-			{isAsking && <Question {...question} color={look.color} isBusy={isPending} onConfirm={act} onClose={close} />}
+			{dialog.isOpen && (
+				<ConfirmDialog
+					{...question}
+					color={buttonProps.color}
+					isBusy={isPending}
+					onConfirm={send}
+					onClose={dialog.close}
+				/>
+			)}
 		</>
 	)
 }

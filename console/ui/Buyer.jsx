@@ -1,19 +1,20 @@
-import { formatPhone } from '@installment-shopping/rules'
 import { Box } from '@mui/material'
 import { useI18n } from '../locales/useI18n.js'
-import { Aside } from './Hint.jsx'
+import { PhoneLink } from './links.jsx'
+import { Alarming, Caption } from './Text.jsx'
 
-/** A buyer's name and number, flagged when the account is deleted. */
-export const Buyer = ({ buyer }) => {
+/** A buyer's name and number, flagged when the account is deleted. `orderedAs` is the name that an order kept. */
+export const Buyer = ({ buyer, orderedAs }) => {
 	const { t, day } = useI18n()
-	if (buyer.erasedAt) return <Aside>{t('buyer.erased', { day: day(buyer.erasedAt) })}</Aside>
+	if (buyer.erasedAt) return <Caption>{t('buyer.erased', { day: day(buyer.erasedAt) })}</Caption>
 	return (
 		<>
-			<Box sx={{ overflowWrap: 'anywhere' }}>{buyer.fullName || t('buyer.unnamed')}</Box>
-			<Box sx={{ whiteSpace: 'nowrap' }}>
-				<Aside>{formatPhone(buyer.phone)}</Aside>
+			<Box sx={{ overflowWrap: 'anywhere' }}>
+				{buyer.fullName || t('buyer.unnamed')}
+				{orderedAs && orderedAs !== buyer.fullName && <Caption>{t('buyer.orderedAs', { name: orderedAs })}</Caption>}
 			</Box>
-			{buyer.eraseBy && <Box sx={{ color: 'error.main' }}>{t('buyer.deleted', { day: day(buyer.eraseBy) })}</Box>}
+			<PhoneLink phone={buyer.phone} />
+			{buyer.eraseBy && <Alarming>{t('buyer.deleted', { day: day(buyer.eraseBy) })}</Alarming>}
 		</>
 	)
 }

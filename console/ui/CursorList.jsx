@@ -1,13 +1,19 @@
 import { LinearProgress } from '@mui/material'
 import { CreateButton, InfiniteList, TopToolbar } from 'react-admin'
+import { POLL_INTERVAL } from '../api/hooks.js'
 import { Failure } from './Loaded.jsx'
 import { RecordTable } from './RecordTable.jsx'
 
-// The failure shows in the list's place, so no toast repeats it.
-const QUERY_OPTIONS = { onError: () => {}, gcTime: 0 }
+// A list stays cached for a while, so that react-admin can scroll back to the same row. It is read again at once.
+const QUERY_OPTIONS = {
+	// The failure shows above the list, so no toast repeats it.
+	onError: () => {},
+	// Each loaded page is one request, so a long list is read less often.
+	refetchInterval: ({ state }) => POLL_INTERVAL * (state.data?.pages.length ?? 1),
+}
 
 /** A list that loads more as it scrolls. The shop fixes its order and gives no total, so nothing sorts or counts. */
-export const CursorList = ({ columns, empty, linkOf, addLabel, ...props }) => (
+export const CursorList = ({ columns, empty, rowPath, addLabel, header, ...props }) => (
 	<InfiniteList
 		empty={false}
 		storeKey={false}
@@ -19,10 +25,13 @@ export const CursorList = ({ columns, empty, linkOf, addLabel, ...props }) => (
 				</TopToolbar>
 			)
 		}
-		render={({ data, error, refetch }) => {
-			if (error) return <Failure error={error} onRetry={refetch} />
-			return data ? <RecordTable rows={data} {...{ columns, empty, linkOf }} /> : <LinearProgress />
-		}}
+		render={({ data, error, refetch }) => (
+			<>
+				{header}
+				{error && <Failure error={error} onRetry={refetch} />}
+				{data ? <RecordTable rows={data} {...{ columns, empty, rowPath }} /> : !error && <LinearProgress />}
+			</>
+		)}
 		{...props}
 	/>
 )

@@ -16,8 +16,8 @@ export const Failure = ({ error, onRetry }) => (
 	</Alert>
 )
 
-/** Shows a reading once it has come. A failed refresh leaves what was there, under a warning. */
-export const Loaded = ({ reading: { data, error, refetch }, children }) => (
+/** Shows a query's data once it has come. A failed refresh leaves what was there, under a warning. */
+export const Loaded = ({ query: { data, error, refetch }, children }) => (
 	<>
 		{error && <Failure error={error} onRetry={refetch} />}
 		{data ? children(data) : !error && <LinearProgress sx={{ mt: 2 }} />}

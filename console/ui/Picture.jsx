@@ -1,4 +1,5 @@
-import { Box } from '@mui/material'
+import { Box, Stack } from '@mui/material'
+import { Link } from 'react-admin'
 
 /** A small picture from the shop, or an empty tile of the same size. */
 export const Picture = ({ url, size = 48, alt = '' }) => (
@@ -14,4 +15,14 @@ export const Picture = ({ url, size = 48, alt = '' }) => (
 			bgcolor: 'background.default',
 		}}
 	/>
+)
+
+/** A record's picture and name, leading to its form. */
+export const PictureLink = ({ to, picture, children }) => (
+	<Stack direction="row" spacing={1.5} sx={{ alignItems: 'center', overflowWrap: 'anywhere' }}>
+		<Picture url={picture} />
+		<Link to={to} sx={{ minWidth: 80 }}>
+			{children}
+		</Link>
+	</Stack>
 )

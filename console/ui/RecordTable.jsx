@@ -1,17 +1,21 @@
 import { Table, TableBody, TableCell, TableContainer, TableHead, TableRow, Typography } from '@mui/material'
 import { useTranslate } from 'react-admin'
 import { useNavigate } from 'react-router'
-import { alignmentOf, stackedWhenNarrow } from './tableLayout.js'
+import { cellProps, stackedWhenNarrow } from './tableLayout.js'
 
-/** Rows under headings. `columns` maps a heading's key to what a row shows there; `linkOf` makes rows open a page. */
-export const RecordTable = ({ rows, columns, empty, linkOf }) => {
-	const [t, navigate] = [useTranslate(), useNavigate()]
+/** Rows under headings. `columns` maps a heading's key to what a row shows there; `rowPath` makes rows open a page. */
+export const RecordTable = ({ rows, columns, empty, rowPath }) => {
+	const t = useTranslate()
+	const navigate = useNavigate()
 	const names = Object.keys(columns).filter((name) => columns[name])
 	if (rows.length === 0) return <Typography sx={{ p: 2, color: 'text.secondary' }}>{t(empty)}</Typography>
-	const opening = (row) => ({
+	const linkProps = (row) => ({
 		hover: true,
 		sx: { cursor: 'pointer' },
-		onClick: ({ target }) => target.closest('a') || navigate(linkOf(row)),
+		onClick: ({ target }) => {
+			// Not when a link or a button was pressed, or text was selected to copy.
+			if (!target.closest('a, button') && getSelection().isCollapsed) navigate(rowPath(row))
+		},
 	})
 	return (
 		<TableContainer sx={{ containerType: 'inline-size' }}>
@@ -19,7 +23,7 @@ export const RecordTable = ({ rows, columns, empty, linkOf }) => {
 				<TableHead>
 					<TableRow>
 						{names.map((name) => (
-							<TableCell key={name} {...alignmentOf(name)}>
+							<TableCell key={name} {...cellProps(name)}>
 								{t(`columns.${name}`)}
 							</TableCell>
 						))}
@@ -27,9 +31,9 @@ export const RecordTable = ({ rows, columns, empty, linkOf }) => {
 				</TableHead>
 				<TableBody>
 					{rows.map((row) => (
-						<TableRow key={row.id} {...(linkOf && opening(row))}>
+						<TableRow key={row.id} {...(rowPath && linkProps(row))}>
 							{names.map((name) => (
-								<TableCell key={name} data-label={t(`columns.${name}`)} {...alignmentOf(name)}>
+								<TableCell key={name} data-label={t(`columns.${name}`)} {...cellProps(name)}>
 									<div>{columns[name](row)}</div>
 								</TableCell>
 							))}

@@ -1,22 +1,30 @@
 import { Tab, Tabs } from '@mui/material'
 import { useResourceContext, useTranslate } from 'react-admin'
-import { useState } from 'react'
+import { useSearchParams } from 'react-router'
 import { CursorList } from './CursorList.jsx'
-import { Hint } from './Hint.jsx'
+import { Hint } from './Text.jsx'
 
-/** One list under several tabs, each with a line that says what it holds. */
-export const ScopedList = ({ scopes, columnsOf }) => {
-	const [t, resource] = [useTranslate(), useResourceContext()]
-	const [scope, setScope] = useState(scopes[0])
+/** One list under several tabs, each with a line that says what it holds. The tab is in the URL, so Back keeps it. */
+export const ScopedList = ({ scopes, columnsFor }) => {
+	const t = useTranslate()
+	const resource = useResourceContext()
+	const [search, setSearch] = useSearchParams()
+	const scope = scopes.find((name) => name === search.get('tab')) ?? scopes[0]
 	return (
 		<>
-			<Tabs value={scope} onChange={(event, chosen) => setScope(chosen)} variant="scrollable" sx={{ mt: 1 }}>
+			<Tabs value={scope} onChange={(event, tab) => setSearch({ tab })} variant="scrollable" sx={{ mt: 1 }}>
 				{scopes.map((name) => (
 					<Tab key={name} value={name} label={t(`${resource}.${name}.tab`)} />
 				))}
 			</Tabs>
 			<Hint>{t(`${resource}.${scope}.hint`)}</Hint>
-			<CursorList key={scope} filter={{ scope }} columns={columnsOf(scope)} empty={`${resource}.${scope}.empty`} />
+			<CursorList
+				key={scope}
+				filter={{ scope }}
+				columns={columnsFor(scope)}
+				empty={`${resource}.${scope}.empty`}
+				disableSyncWithLocation
+			/>
 		</>
 	)
 }

@@ -1,4 +1,4 @@
-import { Box, Card, Typography } from '@mui/material'
+import { Box, Card, Stack, Typography } from '@mui/material'
 
 /** A titled card. A table runs to its edges (`flush`); anything else is padded. */
 export const Section = ({ title, flush, children }) => (
@@ -8,4 +8,11 @@ export const Section = ({ title, flush, children }) => (
 		</Typography>
 		<Box sx={flush ? undefined : { px: 2, pb: 2, overflowWrap: 'anywhere' }}>{children}</Box>
 	</Card>
+)
+
+/** Buttons or chips side by side, wrapping where there is no room. */
+export const WrappingRow = ({ sx, children }) => (
+	<Stack direction="row" sx={{ gap: 1, flexWrap: 'wrap', alignItems: 'center', '&:empty': { display: 'none' }, ...sx }}>
+		{children}
+	</Stack>
 )

@@ -1,4 +1,7 @@
+import { CHANNELS } from '@installment-shopping/rules'
+
 const AMOUNTS = [
+	...CHANNELS.map((channel) => `channels.${channel}`),
 	'amount',
 	'total',
 	'paid',
@@ -13,17 +16,17 @@ const AMOUNTS = [
 ]
 
 // The least room, in pixels, in which a column stays readable.
-const WIDTHS = { number: 50, status: 120, action: 130, order: 150, buyer: 160, source: 200 }
-const TEXTS = ['product', 'offer', 'reason', 'lastMessage', 'change', 'target', 'details']
+const WIDTHS = { number: 50, status: 120, action: 130, order: 150, buyer: 160, source: 200, channel: 160, credits: 60 }
+const TEXTS = ['product', 'offer', 'reason', 'lastMessage', 'change', 'target']
 
-const widthOf = (name) => WIDTHS[name] ?? (TEXTS.includes(name) ? 160 : AMOUNTS.includes(name) ? 115 : 90)
+const minWidth = (name) => WIDTHS[name] ?? (TEXTS.includes(name) ? 160 : AMOUNTS.includes(name) ? 115 : 90)
 
 /** A cell's props: amounts line up on the right, unbroken. */
-export const alignmentOf = (name) => (AMOUNTS.includes(name) ? { align: 'right', sx: { whiteSpace: 'nowrap' } } : {})
+export const cellProps = (name) => (AMOUNTS.includes(name) ? { align: 'right', sx: { whiteSpace: 'nowrap' } } : {})
 
 /** Where those columns would not fit, each row becomes labelled lines, so no amount, warning or button is out of sight. */
 export const stackedWhenNarrow = (names) => ({
-	[`@container (width < ${names.reduce((sum, name) => sum + widthOf(name), 0)}px)`]: {
+	[`@container (width < ${names.reduce((sum, name) => sum + minWidth(name), 0)}px)`]: {
 		'&, & tbody, & tr': { display: 'block' },
 		'& thead, & td:has(> div:empty)': { display: 'none' },
 		'& tr': { py: 1 },

@@ -19,8 +19,11 @@ export const startConsoleSuite = async () => {
 	return { shop, browser, signedIn, stop: () => browser.close().then(shop.stop) }
 }
 
+/** The path of an order's page. */
+export const orderPage = ({ id }) => `/orders/${id}/show`
+
 /** A plain PNG to upload. */
-export const pictureOf = (background) =>
+export const makePicture = (background) =>
 	sharp({ create: { width: 400, height: 400, channels: 3, background } })
 		.png()
 		.toBuffer()

@@ -8,11 +8,11 @@ export const MEMBER = { username: 'tester', password: 'a password for tests' }
 /** Gives a test shop a member of staff with a password. */
 export const addMember = async (shop) => addStaff(shop.parts, MEMBER.username, await hashPassword(MEMBER.password))
 
-/** Records each address that a page asks for, sockets included, and each error in the browser's own console. */
+/** Records each URL that a page asks for, sockets included, and each error in the browser's own console. */
 export const watchTraffic = (page) => {
 	const traffic = { origins: new Set(), paths: [], complaints: [] }
-	const note = (address) => {
-		const { origin, pathname } = new URL(address.replace(/^ws/, 'http'))
+	const note = (url) => {
+		const { origin, pathname } = new URL(url.replace(/^ws/, 'http'))
 		traffic.origins.add(origin)
 		traffic.paths.push(pathname)
 	}
@@ -40,6 +40,20 @@ export const staffOn = (page, url) => {
 		fill: async (values) => {
 			for (const [label, text] of Object.entries(values)) await field(label).fill(text)
 		},
+		dialog: page.getByRole('dialog'),
+		section: (name) => page.getByRole('region', { name, exact: true }),
+		menuItem: (name) => page.getByRole('menuitem', { name }),
+		// The next change reaches the shop, but its reply never comes back.
+		loseReply: async (act) => {
+			await page.route('**/staff/**', async (route) => {
+				if (route.request().method() === 'GET') return route.continue()
+				await route.fetch()
+				return route.abort()
+			})
+			await act()
+			await page.getByText('The shop did not answer').first().waitFor()
+			await page.unrouteAll({ behavior: 'wait' })
+		},
 		choose: async (label, option) => {
 			await page.getByRole('combobox', { name: label }).click()
 			await page.getByRole('option', { name: option }).click()
@@ -47,13 +61,20 @@ export const staffOn = (page, url) => {
 	}
 }
 
-/** The console in a browser of its own, signed in with a token, as the demo's account and in English unless told otherwise. */
-export const openConsole = async (browser, shop, { language = 'en', member, ...options } = {}) => {
-	const { token, username } = await (member ? shop.post('/staff/session', member) : shop.post('/demo/staff-session'))
+/**
+ * The console in a browser of its own, in English and as the demo's owner unless told otherwise. With `isStale` it
+ * behaves as a tab in the background, which polls nothing and so shows what it first read.
+ */
+export const openConsole = async (browser, shop, { language = 'en', member, role, isStale, ...options } = {}) => {
+	const session = member ? shop.post('/staff/session', member) : shop.post('/demo/staff-session', { role })
+	const { token, username } = await session
 	const localStorage = [
 		{ name: 'staff-session', value: JSON.stringify({ token, username }) },
 		{ name: 'RaStore.locale', value: JSON.stringify(language) },
 	]
 	const storageState = { cookies: [], origins: [{ origin: shop.url, localStorage }] }
-	return { ...staffOn(await openPage(browser, { storageState, ...options }), shop.url), token }
+	const page = await openPage(browser, { storageState, ...options })
+	if (isStale) await page.addInitScript(() => Object.defineProperty(document, 'visibilityState', { value: 'hidden' }))
+	const endSession = () => shop.call('DELETE', '/staff/session', { token })
+	return { ...staffOn(page, shop.url), endSession }
 }

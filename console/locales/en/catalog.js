@@ -3,9 +3,16 @@ export default {
 		add: 'Add a product',
 		edit: 'Edit product',
 		empty: 'No products. Add one, or widen the search.',
+		saved: 'Saved. Available stock: %{stock}',
+		aboveLimit: {
+			cash: 'Nobody can buy this for cash: one mobile money payment is at most %{max}.',
+			credit: 'Nobody can buy this on credit: the minimum down payment is above %{max}, the most for one payment.',
+		},
 		help: {
+			keywords: 'Optional: what buyers may type to find it, such as “frigo, réfrigérateur”.',
+			terms: 'Needed only with a plan.',
 			cashPrice: 'Delivery included.',
-			stock: 'Units ordered while you edit stay reserved.',
+			stock: 'Units ordered while you edit are taken off. 0 means sold out.',
 			pictures: 'JPEG, PNG, WebP or AVIF, best square. The first one shows in lists.',
 			days: 'For example 30, 60, 90. Blank: no daily plan.',
 			months: 'For example 3, 6, 12. Blank: no monthly plan.',

@@ -2,7 +2,7 @@ export default {
 	refunds: {
 		queued: {
 			tab: 'To send by hand',
-			hint: 'Take a refund before you pay it, so that nobody else does. Find the payer by the transaction in the operator’s portal, or agree a wallet with the buyer. Send the money, then record the transfer here.',
+			hint: 'Take a refund before you pay it, so that nobody else does. Find the payer by the transaction in the operator’s portal, or agree a wallet with the buyer: the number entered may not be the one that paid. Send the money, then record the transfer here.',
 			empty: 'No refunds to send.',
 		},
 		automatic: {
@@ -11,12 +11,28 @@ export default {
 			empty: 'No automatic refund is under way.',
 		},
 		sent: { tab: 'Sent', hint: 'Refunds that have gone, by hand or automatically.', empty: 'No refund has been sent.' },
-		reason: { cancelled: 'Order cancelled', surplus: 'Paid too late or too much', held: 'Held money' },
+		reason: {
+			returned: 'Goods returned',
+			cancelled: 'Order cancelled',
+			surplus: 'Paid too late or too much',
+			held: 'Held money',
+		},
 		queueReason: {
+			manual: 'No operator can send this one. Agree with the buyer how to pay it.',
 			unsupported: 'The operator cannot return this automatically.',
 			refused: 'The operator refused to return it.',
 			unconfirmed: 'May already have gone. Check the portal before paying.',
 		},
+		refusalReason: {
+			shop_balance: 'The shop’s account with the operator is short of money.',
+			wallet_unavailable: 'The payer’s wallet cannot receive it. Agree another with the buyer.',
+			not_allowed: 'The shop’s contract or keys do not allow refunds.',
+			other: 'Ask the operator why.',
+		},
+		ownerOnly: 'Only an owner can send this one.',
+		transferId: 'Transfer id',
+		transferHelp: 'For cash, the number of the receipt that the buyer signed.',
+		shared: 'One transfer paid both: record it anyway',
 		mine: 'Yours to pay',
 		theirs: '%{name} has it. Do not pay it.',
 		take: { action: 'Take this refund', done: 'The refund is yours. Send the money, then record the transfer.' },
@@ -34,13 +50,19 @@ export default {
 			confirm: 'Yes, take it over',
 			done: 'The refund is yours. Pay it only if it has not gone.',
 		},
+		correct: {
+			action: 'Correct the id',
+			title: 'Transfer of %{amount}',
+			text: 'This changes only the id, here and in the ledger’s file. The log keeps the old one.',
+			confirm: 'Save the id',
+			done: 'The id is corrected.',
+		},
 		record: {
 			action: 'Record transfer',
 			title: 'Refund of %{amount}',
 			text: 'This form sends no money. Make the transfer with the operator first. The buyer will be told that it has been sent.',
 			mayHaveGone:
 				'The shop tried this refund and got no confirmation. If the operator’s portal shows it, send nothing and record its id. Otherwise the buyer would be refunded twice.',
-			transferId: 'Transfer id',
 			confirm: 'Mark as sent',
 			done: 'Refund recorded.',
 		},
@@ -57,6 +79,7 @@ export default {
 			empty: 'No pending payments.',
 		},
 		kind: { cash_full: 'Cash', down_payment: 'Down payment', installment: 'Installment' },
+		entered: 'Number entered: %{number}',
 		ask: 'Ask the operator again',
 		answer: 'Status after the operator’s answer: %{status}',
 	},

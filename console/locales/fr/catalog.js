@@ -3,9 +3,16 @@ export default {
 		add: 'Ajouter un produit',
 		edit: 'Modifier le produit',
 		empty: 'Aucun produit. Ajoutez-en un, ou élargissez la recherche.',
+		saved: 'Enregistré. Stock disponible : %{stock}',
+		aboveLimit: {
+			cash: 'Personne ne pourra l’acheter au comptant : un paiement mobile ne dépasse pas %{max}.',
+			credit: 'Personne ne pourra l’acheter à crédit : l’acompte minimum dépasse %{max}, le maximum d’un paiement.',
+		},
 		help: {
+			keywords: 'Facultatif : ce que les clients tapent pour le trouver, comme « frigo, réfrigérateur ».',
+			terms: 'Nécessaire seulement avec une durée.',
 			cashPrice: 'Livraison comprise.',
-			stock: 'Ce qui est commandé pendant votre saisie reste réservé.',
+			stock: 'Ce qui est commandé pendant votre saisie est déduit. 0 : épuisé.',
 			pictures: 'JPEG, PNG, WebP ou AVIF, carrées de préférence. La première illustre les listes.',
 			days: 'Par exemple 30, 60, 90. Vide : pas de crédit au jour.',
 			months: 'Par exemple 3, 6, 12. Vide : pas de crédit au mois.',

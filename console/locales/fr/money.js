@@ -2,7 +2,7 @@ export default {
 	refunds: {
 		queued: {
 			tab: 'À envoyer à la main',
-			hint: 'Prenez un remboursement en charge avant de le payer, pour que personne d’autre ne le paie. Retrouvez le payeur par la transaction dans le portail de l’opérateur, ou convenez d’un portefeuille avec le client. Envoyez l’argent, puis notez le transfert ici.',
+			hint: 'Prenez un remboursement en charge avant de le payer, pour que personne d’autre ne le paie. Retrouvez le payeur par la transaction dans le portail de l’opérateur, ou convenez d’un numéro avec le client : le numéro saisi n’est pas forcément celui qui a payé. Envoyez l’argent, puis notez le transfert ici.',
 			empty: 'Aucun remboursement à envoyer.',
 		},
 		automatic: {
@@ -15,12 +15,28 @@ export default {
 			hint: 'Les remboursements partis, à la main ou automatiquement.',
 			empty: 'Aucun remboursement envoyé.',
 		},
-		reason: { cancelled: 'Commande annulée', surplus: 'Payé trop tard ou en trop', held: 'Somme retenue' },
+		reason: {
+			returned: 'Article repris',
+			cancelled: 'Commande annulée',
+			surplus: 'Payé trop tard ou en trop',
+			held: 'Somme retenue',
+		},
 		queueReason: {
+			manual: 'Aucun opérateur ne peut l’envoyer. Convenez du moyen avec le client.',
 			unsupported: 'L’opérateur ne peut pas le renvoyer automatiquement.',
 			refused: 'L’opérateur a refusé de le renvoyer.',
 			unconfirmed: 'Peut-être déjà parti. Vérifiez le portail avant de payer.',
 		},
+		refusalReason: {
+			shop_balance: 'Le compte de la boutique chez l’opérateur manque d’argent.',
+			wallet_unavailable: 'Le compte du payeur ne peut pas le recevoir. Convenez d’un autre numéro avec le client.',
+			not_allowed: 'Le contrat ou les clés de la boutique ne permettent pas de rembourser.',
+			other: 'Demandez la raison à l’opérateur.',
+		},
+		ownerOnly: 'Seul un gérant peut l’envoyer.',
+		transferId: 'Identifiant du transfert',
+		transferHelp: 'En espèces, le numéro du reçu signé par le client.',
+		shared: 'Un seul transfert a payé les deux : le noter quand même',
 		mine: 'À vous de le payer',
 		theirs: '%{name} s’en charge. Ne le payez pas.',
 		take: {
@@ -41,13 +57,19 @@ export default {
 			confirm: 'Oui, le reprendre',
 			done: 'Ce remboursement est à vous. Ne le payez que s’il n’est pas parti.',
 		},
+		correct: {
+			action: 'Corriger l’identifiant',
+			title: 'Transfert de %{amount}',
+			text: 'Seul l’identifiant change, ici et dans le fichier du grand livre. Le journal garde l’ancien.',
+			confirm: 'Enregistrer l’identifiant',
+			done: 'L’identifiant est corrigé.',
+		},
 		record: {
 			action: 'Noter le transfert',
 			title: 'Remboursement de %{amount}',
 			text: 'Ce formulaire n’envoie pas d’argent. Faites d’abord le transfert chez l’opérateur. Le client sera informé qu’il est remboursé.',
 			mayHaveGone:
 				'La boutique a tenté ce remboursement sans obtenir de confirmation. S’il figure dans le portail de l’opérateur, n’envoyez rien : notez son identifiant. Sinon, le client serait remboursé deux fois.',
-			transferId: 'Identifiant du transfert',
 			confirm: 'Marquer comme envoyé',
 			done: 'Remboursement noté.',
 		},
@@ -64,6 +86,7 @@ export default {
 			empty: 'Aucun paiement en attente.',
 		},
 		kind: { cash_full: 'Comptant', down_payment: 'Acompte', installment: 'Versement' },
+		entered: 'Numéro saisi : %{number}',
 		ask: 'Redemander à l’opérateur',
 		answer: 'Statut après la réponse de l’opérateur : %{status}',
 	},

@@ -12,46 +12,55 @@
 		<header>
 			<div>
 				<h1>Petit à Petit</h1>
-				<p data-words="intro"></p>
+				<p data-text="intro"></p>
 			</div>
-			<a class="button" href="/console/" target="_blank" data-words="console"></a>
+			<a class="button" href="/console/" target="_blank" data-text="console"></a>
+			<a href="/console/#/login?as=clerk" target="_blank" data-text="asClerk"></a>
 		</header>
 		<iframe src="/app/" title="Petit à Petit" allow="geolocation; web-share"></iframe>
 		<main>
 			<section>
-				<h2 data-words="code"></h2>
+				<h2 data-text="code"></h2>
 				<div id="code" aria-live="polite"></div>
 			</section>
 			<section>
-				<h2 data-words="clock"></h2>
+				<h2 data-text="clock"></h2>
 				<p id="clock" class="time"></p>
-				<div id="leaps" class="buttons"></div>
+				<div id="jumps" class="buttons"></div>
 			</section>
 			<section class="wide">
-				<h2 data-words="wallets"></h2>
+				<h2 data-text="wallets"></h2>
 				<dl>
 					<div>
 						<dt>07 00 00 00 01</dt>
-						<dd class="success" data-words="succeeds"></dd>
+						<dd class="success" data-text="succeeds"></dd>
 					</div>
 					<div>
 						<dt>07 00 00 00 02</dt>
-						<dd class="danger" data-words="fails"></dd>
+						<dd class="danger" data-text="fails"></dd>
 					</div>
 					<div>
 						<dt>07 00 00 00 03</dt>
-						<dd class="warning" data-words="waits"></dd>
+						<dd class="warning" data-text="waits"></dd>
 					</div>
 				</dl>
-				<p data-words="prefixes"></p>
+				<p data-text="prefixes"></p>
 			</section>
 			<section class="wide">
-				<h2 data-words="payments"></h2>
+				<h2 data-text="payments"></h2>
 				<ul id="payments"></ul>
 			</section>
 			<section class="wide">
-				<h2 data-words="orders"></h2>
+				<h2 data-text="orders"></h2>
 				<ul id="orders"></ul>
+			</section>
+			<section class="wide">
+				<h2 data-text="otherSms"></h2>
+				<ul id="messages"></ul>
+			</section>
+			<section class="wide">
+				<h2 data-text="operators"></h2>
+				<ul id="operators"></ul>
 			</section>
 		</main>
 		<p id="problem" role="alert"></p>

@@ -149,7 +149,12 @@ button,
 	cursor: pointer;
 }
 
-.button {
+header a {
+	padding: 11px 0;
+	color: var(--accent);
+}
+header .button {
+	padding-inline: 14px;
 	border-color: transparent;
 	color: #ffffff;
 	background: #6759ef;
