@@ -56,7 +56,7 @@ const relayPushes = (io, shop) => {
 }
 
 const deliverEvents = (io, shop) => {
-	const deliver = (pushes) => pushes.forEach(({ userId, ...push }) => io.local.to(userId).emit('push', push))
+	const deliver = (pushes) => pushes.forEach(({ userId, session, ...push }) => io.local.to(session).emit('push', push))
 	io.on('pushes', deliver)
 	shop.events.on('pushes', deliver)
 	shop.events.on('chatMessage', (message) => {

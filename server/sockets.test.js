@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { once } from 'node:events'
 import { after, test } from 'node:test'
 import { SOCKET_LIMITS } from './http/socketLimits.js'
+import { digest } from './db/values.js'
 import { connectSocket, openRawSocket, signInPacket } from './testing/socketClient.js'
 import { startTestShop } from './testing/testShop.js'
 
@@ -65,7 +66,7 @@ for (const [name, flood] of Object.entries(FLOODS)) {
 test('a reader that falls behind is dropped, and what it missed is not kept', async (t) => {
 	const { socket, buyer, received, closed } = await openSignedIn(t)
 	socket.pause()
-	const push = { userId: buyer.user.id, body: 'x'.repeat(2000) }
+	const push = { session: digest(buyer.token), body: 'x'.repeat(2000) }
 	for (let sent = 0; sent < 1000; sent++) shop.parts.events.emit('pushes', [push])
 	socket.resume()
 	await closed

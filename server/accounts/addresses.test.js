@@ -55,3 +55,13 @@ test('the address book has a limit', async () => {
 	for (let count = 0; count < LIMITS.maxAddresses; count++) await buyer.post('/addresses', place('A'))
 	await refused(buyer.call('POST', '/addresses', { body: place('B') }), 409, 'too_many_addresses')
 })
+
+test('an address sent again under its key is added once, and other details under that key name the first', async () => {
+	const buyer = await shop.signIn()
+	const send = (label) => buyer.call('POST', '/addresses', { body: place(label), headers: { 'idempotency-key': 'k' } })
+	const [first, second] = await Promise.all([ok(send('A')), ok(send('A'))])
+	assert.deepEqual(second, first)
+	const { status, body } = await send('B')
+	assert.deepEqual([status, body.error.code, body.error.id], [409, 'idempotency_mismatch', first.id])
+	assert.equal((await buyer.get('/addresses')).items.length, 1)
+})

@@ -50,7 +50,7 @@ export const requestDeletion = (shop, userId) =>
 		const orders = await selectCurrentOrders(tx.db, userId).forNoKeyUpdate().execute()
 		const outstanding = sumOutstanding(orders)
 		if (outstanding > 0) throw new Refusal(409, 'credit_outstanding', { outstanding })
-		const user = await updateRow(tx.db, 'users', userId, { deletionRequestedAt: tx.now, pushToken: null })
+		const user = await updateRow(tx.db, 'users', userId, { deletionRequestedAt: tx.now })
 		const unpaid = orders.filter((order) => !isConfirmed(order))
 		await cancelForDeletion(tx, unpaid)
 		await tx.db.deleteFrom('sessions').where('userId', '=', userId).execute()

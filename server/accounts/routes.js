@@ -1,7 +1,4 @@
 import { codeAnswerSchema, codeRequestSchema, LANGUAGES, profileChangeSchema, RESEND_TIME, SECOND } from '#rules'
-import { lockBuyer } from '../db/buyerLock.js'
-import { updateRow } from '../db/rows.js'
-import { transact } from '../db/transaction.js'
 import { languageOf, tokenOf, toNetwork } from '../http/request.js'
 import {
 	routeSchema,
@@ -16,7 +13,7 @@ import {
 	integer,
 } from '../http/schemas.js'
 import { previewDeletion, requestDeletion } from './deletion.js'
-import { signOut } from './sessions.js'
+import { changeProfile, signOut } from './sessions.js'
 import { verifyCode } from './signIn.js'
 import { sendCode } from './signInCodes.js'
 
@@ -67,16 +64,13 @@ export const signInRoutes = async (app, { shop }) => {
 /** The signed-in buyer's own account. */
 export const profileRoutes = async (app, { shop }) => {
 	app.post('/auth/logout', routeSchema('End this session', nothing, { status: 204 }), (request) =>
-		signOut(shop, request.user, tokenOf(request)),
+		signOut(shop, tokenOf(request)),
 	)
 
 	app.get('/me', routeSchema('The profile', userReplySchema), async ({ user }) => user)
 
-	app.patch('/me', routeSchema('Edit the profile', userReplySchema, { body: profileChangeSchema }), ({ user, body }) =>
-		transact(shop, async ({ db }) => {
-			await lockBuyer(db, user.id)
-			return updateRow(db, 'users', user.id, body)
-		}),
+	app.patch('/me', routeSchema('Edit the profile', userReplySchema, { body: profileChangeSchema }), (request) =>
+		changeProfile(shop, request.user, tokenOf(request), request.body),
 	)
 
 	app.get(
@@ -85,5 +79,8 @@ export const profileRoutes = async (app, { shop }) => {
 		({ user }) => previewDeletion(shop.db, user.id),
 	)
 
-	app.delete('/me', routeSchema('Delete the account', userReplySchema), ({ user }) => requestDeletion(shop, user.id))
+	app.delete('/me', routeSchema('Delete the account', userReplySchema), async ({ user }) => ({
+		...(await requestDeletion(shop, user.id)),
+		pushToken: null,
+	}))
 }

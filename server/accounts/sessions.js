@@ -1,5 +1,7 @@
 import { after, DAY, MINUTE } from '#rules'
 import { isReadOnlyError } from '../db/postgres.js'
+import { lockBuyer } from '../db/buyerLock.js'
+import { updateRow } from '../db/rows.js'
 import { transact } from '../db/transaction.js'
 import { digest, newToken } from '../db/values.js'
 import { Refusal } from '../http/refusal.js'
@@ -8,11 +10,11 @@ import { Refusal } from '../http/refusal.js'
 export const SESSION_LIFE = 180 * DAY
 
 /** Opens a session and gives its token, which is stored only as a hash. */
-export const openSession = async ({ db, now }, userId) => {
+export const openSession = async ({ db, now }, userId, language) => {
 	const token = newToken()
 	await db
 		.insertInto('sessions')
-		.values({ tokenHash: digest(token), userId, lastUsedAt: now })
+		.values({ tokenHash: digest(token), userId, language, lastUsedAt: now })
 		.execute()
 	return token
 }
@@ -22,7 +24,7 @@ const findUser = (db, tokenHash) =>
 		.selectFrom('sessions')
 		.innerJoin('users', 'users.id', 'sessions.userId')
 		.selectAll('users')
-		.select('lastUsedAt')
+		.select(['lastUsedAt', 'pushToken', 'sessions.language as sessionLanguage'])
 		.where('tokenHash', '=', tokenHash)
 		.executeTakeFirst()
 
@@ -35,22 +37,37 @@ const recordUse = async (db, tokenHash, now) => {
 	}
 }
 
-/** The buyer whose token this is, or a 401. */
+/** The buyer whose token this is, with that session's `language` and `pushToken`, or a 401. */
 export const userOfToken = async ({ db, clock }, token) => {
-	const [tokenHash, now] = [digest(token), clock.now()]
+	const tokenHash = digest(token)
+	const now = clock.now()
 	const user = await findUser(db, tokenHash)
 	if (!user || user.deletionRequestedAt || user.lastUsedAt <= after(now, -SESSION_LIFE)) {
 		throw new Refusal(401, 'unauthorized')
 	}
 	// A write on every call would cost more than the call.
 	if (user.lastUsedAt < after(now, -10 * MINUTE)) await recordUse(db, tokenHash, now)
-	return user
+	return { ...user, language: user.sessionLanguage }
 }
 
+/** Saves changes to the profile. The push token and the language are this session's, so other phones keep theirs. */
+export const changeProfile = (shop, user, token, changes) =>
+	transact(shop, async ({ db }) => {
+		const { pushToken, ...buyerChanges } = changes
+		await lockBuyer(db, user.id)
+		const session = await db
+			.updateTable('sessions')
+			.set({ pushToken, language: changes.language ?? ((row) => row.ref('language')) })
+			.where('tokenHash', '=', digest(token))
+			.returning(['pushToken', 'language'])
+			.executeTakeFirst()
+		// SMS go to the number, not to a session, so they follow the language that was chosen last.
+		return { ...(await updateRow(db, 'users', user.id, buyerChanges)), ...session }
+	})
+
 /** Ends one session and its pushes. */
-export const signOut = (shop, user, token) =>
+export const signOut = (shop, token) =>
 	transact(shop, async ({ db, announce }) => {
-		await db.updateTable('users').set({ pushToken: null }).where('id', '=', user.id).execute()
 		await db.deleteFrom('sessions').where('tokenHash', '=', digest(token)).execute()
 		announce('signedOut', digest(token))
 	})

@@ -31,7 +31,8 @@ export const verifyCode = async (shop, { phone, code, network, language }) => {
 		await restoreRateLimit(tx.db, TRIES_IN_ALL, phone)
 		await deleteCodes(tx.db, phone).execute()
 		const user = await findOrCreateUser(tx, phone, language)
-		return { token: await openSession(tx, user.id), user, isNew: user.fullName === '' }
+		const token = await openSession(tx, user.id, language)
+		return { token, user: { ...user, language, pushToken: null }, isNew: user.fullName === '' }
 	})
 	if (!session) throw new Refusal(400, 'wrong_code')
 	return session

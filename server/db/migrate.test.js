@@ -19,8 +19,8 @@ const RELEASES = {
 const DUMPED_AT = new Date('2027-03-12T09:01:00Z')
 const DEBTOR_TOKEN = 'debtor'
 
-// Keys move to a table of their own, and a product's search words are made anew.
-const REBUILT_COLUMNS = ['idempotency_key', 'search_words']
+// Keys move to a table of their own, push tokens move to sessions, and a product's search words are made anew.
+const REBUILT_COLUMNS = ['idempotency_key', 'push_token', 'search_words']
 
 const openDump = async (release) => {
 	const database = await openTestDatabase()

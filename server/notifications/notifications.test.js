@@ -39,6 +39,33 @@ test('an offer is published once, when it starts, to those who want offers', asy
 	assert.deepEqual([(await muted.heard('push'))[0].type, await bodiesOf(muted.buyer, 'offer')], ['order_status', []])
 })
 
+test('a second phone has its own language, and its sign-out leaves the first phone’s pushes alone', async (t) => {
+	const { buyer, heard } = await listening(t)
+	await shop.skip(HOUR)
+	await shop.post('/auth/code', { phone: buyer.phone })
+	const answer = { phone: buyer.phone, code: await shop.codeFor(buyer.phone) }
+	const { body } = await shop.call('POST', '/auth/verify', { body: answer, headers: { 'accept-language': 'fr' } })
+	const { token, user } = body
+	assert.deepEqual([user.language, user.pushToken], ['fr', null])
+	await shop.call('PATCH', '/me', { token, body: { pushToken: 'second', language: 'fr' } })
+	const second = connectSocket(t, shop.url, { token })
+	await second.heard('history')
+
+	await buyer.buy(await shop.addProduct())
+	const [english] = await heard('push')
+	const [french] = await second.heard('push')
+	assert.equal(english.id, french.id)
+	assert.notEqual(english.title, french.title)
+	assert.equal(english.session, undefined)
+	assert.equal((await buyer.get('/notifications')).items[0].title, english.title)
+
+	await shop.call('POST', '/auth/logout', { token })
+	const { language, pushToken } = await buyer.get('/me')
+	assert.deepEqual([language, pushToken], ['en', 'phone'])
+	await buyer.buy(await shop.addProduct())
+	assert.equal((await heard('push', 2))[1].title, english.title)
+})
+
 test('order updates always reach the inbox, and their toggle silences the push', async (t) => {
 	const { buyer, heard } = await listening(t, { notifyOrders: false })
 	const order = await buyer.buy(await shop.addProduct())

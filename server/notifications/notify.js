@@ -2,9 +2,10 @@ import { sql } from 'kysely'
 import { asJson } from '../db/values.js'
 import { notificationView } from './views.js'
 
-const pushOf = (row) => {
+// One for each of the buyer's phones, in that phone's language.
+const toPush = (row) => {
 	const view = notificationView(row, row.language)
-	return { ...view, silent: view.type === 'order_status' && !row.notifyOrders }
+	return { ...view, session: row.tokenHash, silent: view.type === 'order_status' && !row.notifyOrders }
 }
 
 const insertNotices = (db, notices, now) =>
@@ -19,9 +20,10 @@ const insertNotices = (db, notices, now) =>
 			on conflict do nothing
 			returning *
 		)
-		select made.*, language, notify_orders
+		select made.*, notify_orders, sessions.token_hash, sessions.language
 		from made, lateral (select * from users where id = made.user_id limit 1) as buyer
-		where push_token is not null`.execute(db)
+			join sessions on sessions.user_id = buyer.id
+		where sessions.push_token is not null`.execute(db)
 
 /**
  * Puts notices `{ userId, kind, details, orderId?, tag? }` in their inboxes, and pushes them after the commit.
@@ -30,7 +32,7 @@ const insertNotices = (db, notices, now) =>
 export const notify = async ({ db, now, announce }, notices) => {
 	if (notices.length === 0) return
 	const { rows } = await insertNotices(db, notices, now)
-	if (rows.length > 0) announce('pushes', rows.map(pushOf))
+	if (rows.length > 0) announce('pushes', rows.map(toPush))
 }
 
 /** A notice about an order, for its buyer. */

@@ -24,7 +24,7 @@ const freeNumber = async (tx, holder) => {
 }
 
 const changePhone = async (tx, buyer, phone) => {
-	await updateRow(tx.db, 'users', buyer.id, { phone, pushToken: null }).catch((error) => {
+	await updateRow(tx.db, 'users', buyer.id, { phone }).catch((error) => {
 		// Someone signed up with this number in the last instant.
 		throw error.constraint === 'users_phone' ? new Refusal(409, 'phone_in_use', { field: 'phone' }) : error
 	})
