@@ -17,12 +17,15 @@ import { checkAmountsSeen, lockOrder, saveOrder } from '../orders/store.js'
 export const findDirectPayment = (db, id) =>
 	db.selectFrom('directPayments').selectAll().where('id', '=', asId(id)).executeTakeFirst()
 
-// Staff and the operator can speak of one transfer at the same instant, on two different orders. This lock makes them
-// take turns. It is taken before any order's.
-const lockReference = (db, reference) =>
+/**
+ * Staff and the operator can report one transfer at the same instant, on two different orders. This lock makes them
+ * take turns. Take it before any order's.
+ */
+export const lockReference = (db, reference) =>
 	sql`select pg_advisory_xact_lock(hashtextextended(reference_key(${reference}), 1))`.execute(db)
 
-const standingWithReference = (db, channel, reference) =>
+/** The query for a channel's direct payment with that reference, unless it was reversed. */
+export const standingWithReference = (db, channel, reference) =>
 	db
 		.selectFrom('directPayments')
 		.where('channel', '=', channel)
@@ -66,7 +69,7 @@ export const recordDirectPayment = async (tx, orderId, { amount, channel, refere
 }
 
 /** Locks a direct payment's order and its refund, if a cancellation made one, and gives all three as they now are. */
-const lockDirectPayment = async (db, { id, orderId }) => {
+export const lockDirectPayment = async (db, { id, orderId }) => {
 	const order = await lockOrder(db, orderId)
 	const refunds = db.selectFrom('refunds').selectAll().where('directPaymentId', '=', id)
 	const refund = await refunds.forNoKeyUpdate().executeTakeFirst()
@@ -74,7 +77,7 @@ const lockDirectPayment = async (db, { id, orderId }) => {
 }
 
 /** Takes a direct payment off the books, from the refund that is given or else from the order. Gives the order. */
-const bookReversal = async (tx, { order, direct, refund }, { author, replaced = false }) => {
+export const bookReversal = async (tx, { order, direct, refund }, { author, replaced = false }) => {
 	const source = sourceOfDirectPayment(direct, author)
 	await updateRow(tx.db, 'directPayments', direct.id, { reversedAt: tx.now, replaced })
 	if (refund) {
@@ -99,24 +102,4 @@ export const reverseDirectPayment = async (tx, id, { author }) => {
 	const saved = await bookReversal(tx, locked, { author })
 	await tellBuyer(tx, saved, refund ? 'refund_withdrawn' : 'direct_reversed', direct.amount)
 	return saved
-}
-
-/**
- * Reverses the direct payment that staff recorded for a transfer which the operator now confirms, so that it counts
- * once. Call it before locking any order.
- *
- * The direct payment is returned if its order has ended with that money counted: the order is closed, or the money is
- * refunded or being refunded. The confirmed payment must then take its place, and not be refunded as a surplus.
- */
-export const replaceDirectPayment = async (tx, operator, { transactionId }) => {
-	if (!transactionId) return undefined
-	await lockReference(tx.db, transactionId)
-	const match = await standingWithReference(tx.db, operator, transactionId).selectAll().executeTakeFirst()
-	if (!match) return undefined
-	const { order, direct, refund } = await lockDirectPayment(tx.db, match)
-	if (direct.reversedAt) return undefined
-	const isFinal = Boolean(order.closedAs || refund?.status === 'sent' || refund?.takenBy)
-	await bookReversal(tx, { order, direct, refund: isFinal ? undefined : refund }, { replaced: true })
-	await notify(tx, [noticeOf(order, 'direct_replaced', { amount: direct.amount })])
-	return isFinal ? direct : undefined
 }

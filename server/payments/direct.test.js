@@ -2,40 +2,19 @@ import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { after, test } from 'node:test'
 import { DAY } from '#rules'
-import { ON_POSTGRES } from '../testing/databases.js'
+import { driveDirectPayments } from '../testing/directPayments.js'
 import { CREDIT, ok } from '../testing/driver.js'
 import { refused, startTestShop } from '../testing/testShop.js'
 
 const shop = await startTestShop()
 after(shop.stop)
-const owner = await shop.staff()
-const clerk = await shop.clerk()
+const { owner, clerk, record, reverse, confirm, confirmedCredit, findRefund } = await driveDirectPayments(shop)
 
-const record = (order, fields, { as = clerk, key } = {}) =>
-	as.call('POST', `/staff/orders/${order.id}/direct-payments`, {
-		body: { amount: 16_000, channel: 'cash', reference: randomUUID(), ...fields },
-		headers: key && { 'idempotency-key': key },
-	})
-const reverse = (direct) =>
-	owner.call('POST', `/staff/direct-payments/${direct.id}/reverse`, { body: { reason: 'Erreur' } })
 const lastNotice = async (buyer) => (await buyer.get('/notifications')).items[0]
 const readTexts = async (buyer) => {
 	await shop.skip(1000)
 	return (await shop.get(`/demo/sms?phone=${encodeURIComponent(buyer.phone)}`)).messages.map(({ text }) => text)
 }
-
-/** The operator's signed word that it took a payment, under that transaction id. */
-const confirm = ({ id, amount }, transactionId) =>
-	shop.standIn.sendCallback('mtn', { reference: id, status: 'success', amount, currency: 'XOF', transactionId })
-
-const confirmedCredit = async () => {
-	const buyer = await shop.signIn()
-	const order = await buyer.buy(await shop.addProduct(), CREDIT)
-	return { buyer, order, read: () => buyer.get(`/orders/${order.id}`) }
-}
-
-const findRefund = async (direct) =>
-	(await owner.get('/staff/refunds')).items.find(({ directPaymentId }) => directPaymentId === direct.id)
 
 test('cash at the counter settles the oldest installments, and the buyer gets a notice, an SMS and a receipt', async () => {
 	const { buyer, order, read } = await shop.deliveredCredit()
@@ -183,84 +162,4 @@ test('a closed order takes no direct payment and no reversal', async () => {
 	await owner.post(`/staff/orders/${order.id}/write-off`, { reason: 'Parti' })
 	await refused(record(order), 409, 'order_closed')
 	await refused(reverse(direct), 409, 'order_closed')
-})
-
-/** A credit with a pending payment whose transfer staff have already recorded, here or `on` another order. */
-const recordPendingTransfer = async (credit, { on = credit.order, amount = 16_000 } = {}) => {
-	const pending = await ok(credit.buyer.startPayment(credit.order, { amount: 16_000 }))
-	const transactionId = randomUUID()
-	const direct = await ok(record(on, { amount, channel: 'mtn', reference: ` ${transactionId.toUpperCase()}` }))
-	return { pending, direct, arrive: () => Promise.all([1, 2].map(() => confirm(pending, transactionId))) }
-}
-
-const summarize = ({ paidTotal, directPayments, refunds }) => ({
-	paidTotal,
-	replaced: directPayments.map(({ reversed, replaced }) => reversed && replaced),
-	refunds: refunds.map(({ amount }) => amount).sort(),
-})
-
-test('a payment that later succeeds with the same transaction id replaces the direct payment', async () => {
-	const credit = await shop.deliveredCredit()
-	await ok(record(credit.order, { amount: 80_000 }))
-	await (await recordPendingTransfer(credit)).arrive()
-	assert.deepEqual(summarize(await credit.read()), { paidTotal: 120_000, replaced: [true, false], refunds: [] })
-})
-
-test('it does so when staff recorded the transfer on another buyer’s order', async () => {
-	const credit = await shop.deliveredCredit()
-	const other = await shop.deliveredCredit()
-	await (await recordPendingTransfer(credit, { on: other.order })).arrive()
-	assert.deepEqual(summarize(await credit.read()), { paidTotal: 40_000, replaced: [], refunds: [] })
-	assert.deepEqual(summarize(await other.read()), { paidTotal: 24_000, replaced: [true], refunds: [] })
-})
-
-for (const [recorded, paidTotal, refunds] of [
-	[16_000, 40_000, []],
-	[20_000, 40_000, []],
-	[15_000, 39_000, [1000]],
-]) {
-	test(`on a returned order, a transfer of 16,000 that was recorded as ${recorded} is not refunded twice`, async () => {
-		const credit = await shop.deliveredCredit()
-		const { pending, arrive } = await recordPendingTransfer(credit, { amount: recorded })
-		await owner.post(`/staff/orders/${credit.order.id}/return`, { refund: 0, restock: false, reason: 'Panne' })
-		await arrive()
-		assert.deepEqual(summarize(await credit.read()), { paidTotal, replaced: [true], refunds })
-		assert.equal((await credit.buyer.get(`/payments/${pending.id}/receipt`)).balanceAfter, 0)
-	})
-}
-
-for (const step of [null, 'take', 'sent']) {
-	test(`on a cancelled order, the transfer is refunded once when its refund was at: ${step ?? 'owed'}`, async () => {
-		const credit = await confirmedCredit()
-		const { direct, arrive } = await recordPendingTransfer(credit)
-		await credit.buyer.post(`/orders/${credit.order.id}/cancel`)
-		if (step) await owner.post(`/staff/refunds/${(await findRefund(direct)).id}/${step}`, { transferId: randomUUID() })
-		await arrive()
-		const order = await credit.read()
-		assert.deepEqual(summarize(order), { paidTotal: 0, replaced: [true], refunds: [16_000, 24_000] })
-		assert.equal(order.refunds[0].directPaymentId, step && direct.id)
-	})
-}
-
-test('money that is later held under the same transaction id is not counted twice', async () => {
-	const { order, read } = await confirmedCredit()
-	await ok(record(order, { channel: 'mtn', reference: 'HELD-2' }))
-	await confirm({ id: 'not-ours-either', amount: 16_000 }, 'HELD-2')
-	assert.deepEqual(summarize(await read()), { paidTotal: 24_000, replaced: [true], refunds: [] })
-})
-
-test('a transfer that staff and the operator report at the same instant counts once', ON_POSTGRES, async () => {
-	for (let round = 0; round < 12; round++) {
-		const credit = await confirmedCredit()
-		const other = await confirmedCredit()
-		const pending = await ok(credit.buyer.startPayment(credit.order, { amount: 16_000 }))
-		const fields = { channel: 'mtn', reference: randomUUID() }
-		const [, ...replies] = await Promise.all([
-			confirm(pending, fields.reference),
-			record(credit.order, fields),
-			record(other.order, fields, { as: owner }),
-		])
-		for (const { status, body } of replies) assert.ok(status === 201 || body.error.code === 'reference_used')
-		assert.deepEqual([(await credit.read()).paidTotal, (await other.read()).paidTotal], [40_000, 24_000])
-	}
 })

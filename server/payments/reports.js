@@ -1,5 +1,5 @@
 import { sql } from 'kysely'
-import { after, balanceOf, isCancelled, MINUTE, settle } from '#rules'
+import { after, balanceOf, MINUTE, settle } from '#rules'
 import { updateRow } from '../db/rows.js'
 import { transact } from '../db/transaction.js'
 import { asId } from '../db/values.js'
@@ -9,8 +9,8 @@ import { bookStatement, matchesPayment } from '../ledger/statements.js'
 import { noticeOf, notify } from '../notifications/notify.js'
 import { saveOrder } from '../orders/store.js'
 import { nextCheckOf } from './checkTimes.js'
-import { replaceDirectPayment } from './direct.js'
 import { recordApproval } from './limits.js'
+import { replaceDirectPayment, takePlaceOfDirectPayment } from './sameTransfer.js'
 import { findPayment, storedHandle } from './store.js'
 
 // An operator can take a while to know of a request that it has accepted.
@@ -62,19 +62,11 @@ const applyMoney = async (tx, order, { applied, paidTotal, status }, source) => 
 	await notify(tx, [noticeOf(order, kind, { amount: applied, balance: balanceOf(saved) })])
 }
 
-/** Puts a payment in the place of the direct payment with which its order ended. Gives the amount that it takes. */
-const takePlaceOf = async (tx, order, direct, { amount, source }) => {
-	const applied = Math.min(direct.amount, amount)
-	if (!isCancelled(order)) await saveOrder(tx, order, { paidTotal: order.paidTotal + applied })
-	await addEntry(tx, 'applied', applied, source)
-	return applied
-}
-
-const succeed = async (tx, order, payment, { transactionId, handle, replaced }) => {
+const succeed = async (tx, order, payment, { transactionId, handle }) => {
 	const source = { operator: payment.operator, operatorRef: transactionId, orderId: order.id, paymentId: payment.id }
 	const succeeded = await markSuccess(tx.db, payment.id, { transactionId, handle })
 	const { amount, kind } = payment
-	const counted = replaced?.orderId === order.id ? await takePlaceOf(tx, order, replaced, { amount, source }) : 0
+	const counted = await takePlaceOfDirectPayment(tx, order, amount, source)
 	const settling = settle(order, { kind, amount: amount - counted })
 	await recordApproval(tx.db, payment)
 	if (settling.applied > 0) await applyMoney(tx, order, settling, source)
@@ -92,24 +84,24 @@ const readStatement = (operator, report) => {
 }
 
 /** A success for a payment that has already ended: a repeat, a late success, a correction or a second transaction. */
-const takeLaterStatement = async (tx, order, ended, statement, replaced) => {
+const takeLaterStatement = async (tx, order, ended, statement) => {
 	const gainsId = ended.status === 'success' && !ended.transactionId && statement.transactionId
 	const payment = gainsId ? await markSuccess(tx.db, ended.id, statement) : ended
 	const { transactionId, shouldApply, hasChanged } = await bookStatement(tx, statement, payment)
-	const booked = shouldApply ? await succeed(tx, order, payment, { ...statement, transactionId, replaced }) : payment
+	const booked = shouldApply ? await succeed(tx, order, payment, { ...statement, transactionId }) : payment
 	// A correction looks the same as an old callback that came late, so the operator is asked which amount is true.
 	return hasChanged ? updateRow(tx.db, 'payments', payment.id, { nextCheckAt: tx.now }) : booked
 }
 
-const takeMoney = async (tx, order, payment, report, replaced) => {
+const takeMoney = async (tx, order, payment, report) => {
 	const ours = { reference: payment.id, orderId: order.id, paymentId: payment.id }
 	const statement = { ...readStatement(payment.operator, report), ...ours }
 	if (payment.status === 'pending') {
-		if (matchesPayment(statement, payment)) return succeed(tx, order, payment, { ...statement, replaced })
+		if (matchesPayment(statement, payment)) return succeed(tx, order, payment, statement)
 		await bookStatement(tx, statement, payment)
 		return fail(tx, order, payment, 'failed', 'amount_mismatch')
 	}
-	return takeLaterStatement(tx, order, payment, statement, replaced)
+	return takeLaterStatement(tx, order, payment, statement)
 }
 
 /**
@@ -123,14 +115,14 @@ export const recordReport = async (shop, operator, report) => {
 		return keepFirstDetails(shop.db, { ...report, id, operator, handle: storedHandle(report) })
 	}
 	return transact(shop, async (tx) => {
-		const replaced = report.status === 'success' ? await replaceDirectPayment(tx, operator, report) : undefined
+		if (report.status === 'success') await replaceDirectPayment(tx, operator, report)
 		const order = await lockOrderOfPayment(tx.db, { id, operator })
 		if (!order) {
 			if (report.status === 'success') await bookStatement(tx, readStatement(operator, report))
 			return undefined
 		}
 		const payment = await findPayment(tx.db, id)
-		if (report.status === 'success') return takeMoney(tx, order, payment, report, replaced)
+		if (report.status === 'success') return takeMoney(tx, order, payment, report)
 		if (report.status === 'failed') return fail(tx, order, payment, 'failed', report.reason ?? 'operator_refused')
 		if (report.status === 'expired') return fail(tx, order, payment, 'expired', report.reason ?? 'timed_out')
 		const isOverdue = after(payment.createdAt, UNKNOWN_MEANS_EXPIRED_AFTER) <= tx.now
