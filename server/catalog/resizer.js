@@ -8,6 +8,8 @@ const pool = new Tinypool({
 	filename: new URL('./resizeWorker.js', import.meta.url).href,
 	runtime: 'child_process',
 	serialization: 'advanced',
+	// Not the options that the shop's own process was started with.
+	execArgv: [],
 	minThreads: 0,
 	maxThreads: 1,
 	idleTimeout: 2 * SECOND,

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
-import { MINUTE } from '#rules'
 import { ok } from '../testing/driver.js'
 import { refused, startTestShop } from '../testing/testShop.js'
 
