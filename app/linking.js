@@ -26,6 +26,7 @@ const linking = {
 			[ROUTES.CHECKOUT]: { path: 'products/:productId/checkout', parse: PLAN_NUMBERS },
 			[ROUTES.PAY]: { path: 'orders/:orderId/pay', parse: { amount: Number, editable: (text) => text === 'true' } },
 			[ROUTES.PAYMENT]: 'payments/:paymentId',
+			[ROUTES.AWAITED_PAYMENT]: 'orders/:orderId/payment',
 			[ROUTES.ORDER]: 'orders/:orderId',
 			[ROUTES.ORDER_SCHEDULE]: 'orders/:orderId/schedule',
 			[ROUTES.ORDER_PAYMENTS]: 'orders/:orderId/payments',

@@ -13,9 +13,10 @@ export const ROUTES = {
 	PRODUCT: 'Product', // { productId }
 	SIMULATOR: 'Simulator', // { productId, qty?, frequency?, count?, downPayment? }
 	PLAN_SCHEDULE: 'PlanSchedule', // { creditTotal, frequency, count, downPayment }
-	CHECKOUT: 'Checkout', // { productId, mode, qty, frequency?, count?, downPayment? }
+	CHECKOUT: 'Checkout', // { productId, mode, qty, frequency?, count?, downPayment?, addressId?, operator? }
 	PAY: 'Pay', // { orderId, amount?, editable?, operator? }
 	PAYMENT: 'Payment', // { paymentId }
+	AWAITED_PAYMENT: 'AwaitedPayment', // { orderId }
 	ORDER: 'Order', // { orderId }
 	ORDER_SCHEDULE: 'OrderSchedule', // { orderId }
 	ORDER_PAYMENTS: 'OrderPayments', // { orderId }

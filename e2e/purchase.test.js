@@ -34,8 +34,8 @@ test('a buyer signs in, buys on credit, gets the delivery, pays 20,000 and sees 
 	const address = { Label: 'Maison', City: 'Abidjan', 'Commune or district': 'Yopougon', Landmark: 'Près du marché' }
 	for (const [label, text] of Object.entries(address)) await fill(label, text)
 	await tap('Save')
-	assert.equal(await field('Wallet number').inputValue(), '07 00 00 00 01')
-	await fill('Wallet number', '0788990001')
+	assert.equal(await field('Orange Money number').inputValue(), '07 00 00 00 01')
+	await fill('Orange Money number', '0788990001')
 	await tap('Pay 20,000 FCFA')
 	await see('20,000 paid of 120,000')
 
@@ -74,7 +74,7 @@ test('the real fields read keys and pasted text as people give them', async () =
 	await enterEachWay('Acompte', ['25000', '25 000', '25.000', '25,000', '25000 FCFA', '25 000,00'], () => see('15 833'))
 	await tap('Continuer')
 
-	const wallet = 'Numéro du portefeuille'
+	const wallet = 'Numéro Orange Money'
 	await enterEachWay(wallet, ['07 00 00 00 01', '07.00.00.00.01', '+225 0700000001', '002250700000001'], async () =>
 		assert.equal(await field(wallet).inputValue(), '07 00 00 00 01'),
 	)

@@ -1,10 +1,12 @@
-import { APPROVAL_TIME, settle, timeOf } from '@installment-shopping/rules'
+import { APPROVAL_TIME, retryAtOf, settle, timeOf } from '@installment-shopping/rules'
 
-/** How long, in milliseconds, a payment is still polled and still blocks a second one on its order. */
+/** How long, in milliseconds, a payment is still polled. */
 export const approvalTimeLeft = (payment, now) => Math.max(0, timeOf(payment.createdAt) + APPROVAL_TIME - now)
 
-/** Whether a payment is pending and within that time. */
-export const isAwaitingApproval = (payment, now) => payment?.status === 'pending' && approvalTimeLeft(payment, now) > 0
+/** Whether a payment is pending and still blocks a second one on its order. */
+export const isAwaitingApproval = (payment, now) =>
+	// Our copy of the shop's clock can be a few seconds behind a new payment.
+	payment?.status === 'pending' && Math.max(now, timeOf(payment.createdAt)) < timeOf(retryAtOf(payment))
 
 /** An order's latest pending payment. An order from the disk has no payments. */
 export const pendingPaymentOf = (order) => (order?.lastPayment?.status === 'pending' ? order.lastPayment : undefined)

@@ -2,7 +2,7 @@ import { SECOND } from '@installment-shopping/rules'
 import { skipToken } from '@reduxjs/toolkit/query'
 import { ordersApi, usePaymentQuery } from '../api/ordersApi'
 import config from '../config'
-import { isAwaitingApproval } from '../helpers/pendingPayment'
+import { approvalTimeLeft } from '../helpers/pendingPayment'
 
 /**
  * Reads a payment, again and again while it awaits approval. Its age comes from the server, so a restart or a return
@@ -11,7 +11,7 @@ import { isAwaitingApproval } from '../helpers/pendingPayment'
 export const usePaymentPolling = (id, now) => {
 	const { currentData: payment } = ordersApi.endpoints.payment.useQueryState(id ?? skipToken)
 	return usePaymentQuery(id ?? skipToken, {
-		pollingInterval: isAwaitingApproval(payment, now) ? config.pollInterval : 0,
+		pollingInterval: payment?.status === 'pending' && approvalTimeLeft(payment, now) > 0 ? config.pollInterval : 0,
 		skipPollingIfUnfocused: true,
 		refetchOnMountOrArgChange: config.pollInterval / SECOND,
 	})

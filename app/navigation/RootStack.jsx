@@ -1,7 +1,7 @@
-import { NavigationContainer } from '@react-navigation/native'
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { Fragment, useMemo } from 'react'
-import { useSelector } from 'react-redux'
+import { useSelector, useStore } from 'react-redux'
 import Code from '../auth/Code'
 import ProfileSetup from '../auth/ProfileSetup'
 import SignIn from '../auth/SignIn'
@@ -18,10 +18,12 @@ import NotificationSettings from '../screens/notifications/NotificationSettings'
 import OrderDetail from '../screens/orders/OrderDetail'
 import OrderPayments from '../screens/orders/OrderPayments'
 import OrderSchedule from '../screens/orders/OrderSchedule'
+import AwaitedPayment from '../screens/payment/AwaitedPayment'
 import Pay from '../screens/payment/Pay'
 import PaymentStatus from '../screens/payment/PaymentStatus'
 import Product from '../screens/product/Product'
 import Search from '../screens/search/Search'
+import { selectAwaitedOrderId } from '../store/purchases'
 import { selectUser } from '../store/user'
 import { useTheme } from '../theme'
 import { navigationThemeOf } from '../theme/libraryThemes'
@@ -41,6 +43,7 @@ const SCREENS = {
 		[ROUTES.CHECKOUT]: Checkout,
 		[ROUTES.PAY]: Pay,
 		[ROUTES.PAYMENT]: PaymentStatus,
+		[ROUTES.AWAITED_PAYMENT]: AwaitedPayment,
 		[ROUTES.ORDER]: OrderDetail,
 		[ROUTES.ORDER_SCHEDULE]: OrderSchedule,
 		[ROUTES.ORDER_PAYMENTS]: OrderPayments,
@@ -69,8 +72,24 @@ const RootStack = () => {
 	const theme = useTheme()
 	const navigationTheme = useMemo(() => navigationThemeOf(theme), [theme])
 	const stage = useSelector(selectStage)
+	const navigation = useNavigationContainerRef()
+	const store = useStore()
+
+	// Cheap phones kill the app while the buyer approves a payment. A link that started the app comes first.
+	const reopenPayment = () => {
+		const orderId = selectAwaitedOrderId(store.getState())
+		if (orderId && navigation.getCurrentRoute().name === ROUTES.HOME)
+			navigation.navigate(ROUTES.AWAITED_PAYMENT, { orderId })
+	}
+
 	return (
-		<NavigationContainer theme={navigationTheme} linking={linking} documentTitle={{ enabled: false }}>
+		<NavigationContainer
+			ref={navigation}
+			onReady={reopenPayment}
+			theme={navigationTheme}
+			linking={linking}
+			documentTitle={{ enabled: false }}
+		>
 			<Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={freshForEachRecord}>
 				{Object.entries(SCREENS[stage]).map(([name, component]) => (
 					<Stack.Screen key={name} name={name} component={component} />

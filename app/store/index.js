@@ -7,6 +7,7 @@ import alerts from './alerts'
 import chat from './chat'
 import connection, { serverAnswered, wentOffline } from './connection'
 import { persistence } from './persistence'
+import purchases from './purchases'
 import session, { endSession, selectToken, sessionEnded } from './session'
 import settings, { selectLanguage } from './settings'
 import signIn from './signIn'
@@ -17,6 +18,7 @@ const slices = combineReducers({
 	alerts,
 	chat,
 	connection,
+	purchases,
 	session,
 	settings,
 	signIn,

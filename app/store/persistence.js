@@ -47,7 +47,7 @@ export const persistence = {
 	key: 'shop',
 	version: VERSION,
 	storage: AsyncStorage,
-	whitelist: [baseApi.reducerPath, 'alerts', 'chat', 'settings', 'signIn', 'user'],
+	whitelist: [baseApi.reducerPath, 'alerts', 'chat', 'purchases', 'settings', 'signIn', 'user'],
 	transforms: [
 		createTransform(toStoredCache, null, { whitelist: [baseApi.reducerPath] }),
 		createTransform(keptChatOf, null, { whitelist: ['chat'] }),

@@ -9,6 +9,7 @@ export const openLine = async (serverUrl) => {
 	const sockets = new Set()
 	let isCut = false
 	let faults = []
+	let rewriting = null
 
 	const takeFault = (call) => {
 		const fault = faults.find((candidate) => call.startsWith(candidate.call))
@@ -23,13 +24,17 @@ export const openLine = async (serverUrl) => {
 		const { lose, hold } = takeFault(call)
 		line.calls.push({ call, headers, body: String(body) })
 		if (lose === 'request') return outgoing.destroy()
-		request({ hostname, port, method, path: url, headers, agent: false }, async (reply) => {
+		const sent = rewriting ? rewriting.request(String(body)) : body
+		const sentHeaders = { ...headers, 'content-length': Buffer.byteLength(sent), 'accept-encoding': 'identity' }
+		request({ hostname, port, method, path: url, headers: sentHeaders, agent: false }, async (reply) => {
 			await hold?.()
 			if (lose === 'reply') return reply.resume().on('end', () => outgoing.destroy())
-			reply.pipe(outgoing.writeHead(reply.statusCode, reply.headers))
+			if (!rewriting) return reply.pipe(outgoing.writeHead(reply.statusCode, reply.headers))
+			const text = rewriting.reply(String(await buffer(reply)))
+			outgoing.writeHead(reply.statusCode, { ...reply.headers, 'content-length': Buffer.byteLength(text) }).end(text)
 		})
 			.on('error', () => outgoing.destroy())
-			.end(body)
+			.end(sent)
 	})
 
 	proxy.on('connection', (socket) => {
@@ -61,6 +66,10 @@ export const openLine = async (serverUrl) => {
 		holdReply: (call) => new Promise((onHeld) => faults.push({ call, hold: () => new Promise(onHeld) })),
 		/** No such call reaches the server until `restore`. */
 		block: (call) => faults.push({ call, lose: 'request', lasts: true }),
+		/** Plays a newer server: `request` and `reply` each turn a body's text into another. */
+		rewrite: (functions) => {
+			rewriting = functions
+		},
 		cut: () => {
 			isCut = true
 			sockets.forEach((socket) => socket.destroy())

@@ -17,11 +17,17 @@ export const openProduct = async (shop, fields, profile) => {
 	return { product, buyer, ...(await openApp({ session: buyer, link: `products/${product.id}` })) }
 }
 
-/** The same, taken on to a cash checkout with that wallet typed in. */
+/** The label of the wallet field, which names the chosen operator. */
+export const WALLET_LABEL = /(Money|MoMo|Wave) number$/
+
+/** Replaces the wallet number. */
+export const fillWallet = (text) => fill(WALLET_LABEL, text)
+
+/** A new buyer and product, taken on to a cash checkout with that wallet typed in. */
 export const openCheckout = async (shop, wallet, fields) => {
 	const opened = await openProduct(shop, fields)
 	await tap('Buy cash')
-	await fill('Wallet number', wallet)
+	await fillWallet(wallet)
 	return opened
 }
 

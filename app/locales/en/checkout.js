@@ -1,6 +1,7 @@
 export default {
 	simulatorTitle: 'Your credit',
-	inCash: '{{total, money}} cash',
+	inCash_one: '{{price, money}} cash',
+	inCash_other: '{{price, money}} each, cash',
 	quantity: 'Quantity: {{qty}}',
 	fewer: 'One fewer',
 	more: 'One more',
@@ -21,6 +22,7 @@ export default {
 	installmentsAndLast: '{{count}} installments, the last one {{last, amount}}',
 	firstDue: 'First due',
 	lastDue: 'Last due',
+	around: 'around {{day, day}}',
 	cost: 'Cost of credit',
 	creditTotal: 'Credit total',
 	seeSchedule: 'See the schedule',
@@ -41,6 +43,29 @@ export default {
 	fewLeft_one: 'Only 1 is left. Lower the quantity.',
 	fewLeft_other: 'Only {{count}} are left. Lower the quantity.',
 	downPaymentProblem: 'Your down payment no longer fits this price. {{problem}}.',
-	alreadyOrdered: 'Your order {{ref}} for this product is still waiting for its payment.',
+	addressDeleted: 'The address “{{deleted}}” has been deleted.',
+	addressReplaced: 'The address “{{deleted}}” has been deleted. Delivery goes to “{{other}}” instead.',
+	addressChanged: 'This address has just been changed. Check it, then pay.',
+	replaces: 'This purchase replaces your unpaid order {{ref}}.',
 	reserved: 'Order {{ref}} is reserved for you. Only its payment is left.',
+	limit: { payArrears: 'Pay the arrears', useDownPayment: 'Put {{downPayment, money}} down' },
+	earlier: {
+		unknown: {
+			title: 'Checking your last purchase',
+			text: 'If you approved a payment, do not pay again. The result will show here as soon as the shop answers.',
+		},
+		paid: { title: 'Your payment went through', text: 'Order {{ref}} is confirmed. Do not pay again.' },
+		pending: {
+			title: 'Your payment has started',
+			text: 'The payment of order {{ref}} is pending. If you approved it, do not pay again.',
+		},
+		refunded: {
+			title: 'Your order was cancelled',
+			text: 'Your payment went through, but order {{ref}} was cancelled. The order shows your refund.',
+		},
+		bought: { title: 'You have already bought this', text: 'Order {{ref}} is confirmed. Do you want another one?' },
+		amountPaid: 'Paid',
+		total: 'Total',
+		buyAnother: 'Buy another',
+	},
 }

@@ -13,8 +13,9 @@ export default {
 	},
 	payWith: 'Pay with',
 	chooseOperator: 'Choose an operator.',
-	wallet: 'Wallet number',
-	privacy: 'Only the last 4 digits are kept. A refund goes back to this wallet.',
+	wallet: '{{operator}} number',
+	useOwnNumber: 'Use my number, {{number}}',
+	privacy: 'Only the last 4 digits of this number are kept.',
 	from: 'From {{operator}} {{wallet}}',
 	pay: 'Pay',
 	payAmount: 'Pay {{amount, money}}',
@@ -27,6 +28,8 @@ export default {
 	stages: {
 		approving: 'Confirm on your phone',
 		stillPending: 'Payment still pending',
+		unanswered: '{{operator}} has not answered',
+		timeUp: 'The time to pay is over',
 		needless: 'Do not approve this payment',
 		failed: 'Payment failed',
 		received: 'Payment received',
@@ -38,6 +41,7 @@ export default {
 		mtn: 'Enter your PIN in the MTN MoMo prompt. No prompt? Dial *133# and choose 1.',
 		moov: 'Enter your PIN in the Moov Money prompt. No prompt? Dial *155*15#.',
 		wave: 'Open Wave and approve the payment there.',
+		other: 'Approve the payment with {{operator}}.',
 	},
 	page: {
 		open: 'Open {{operator}}',
@@ -49,9 +53,19 @@ export default {
 	},
 	mayLeave: 'You can leave this screen: the result will show in your orders. Do not pay a second time.',
 	stillPending:
-		'The operator has not answered yet. If you approved the payment, do not pay again: the result will show in your orders.',
+		'The payment is not confirmed yet. If you approved it, do not pay again: the result will show in your orders.',
 	needless:
 		'The order no longer needs the pending payment of {{amount, money}} by {{operator}}. Do not approve it. If it goes through, it will be refunded.',
+	unanswered: 'Its payment page did not come, so nothing can be taken from you. You can safely try again.',
+	waitingForPage: 'Its payment page will show here as soon as it comes.',
+	timeUp:
+		'The 30 minutes are over. If you approved a payment, do not pay again. If not, the order will be cancelled, and you can then order again.',
+	checking: {
+		title: 'Checking your payment',
+		text: 'If you approved it, do not pay again. The result will show here as soon as the shop answers.',
+	},
+	orderAgain: 'Order again',
+	date: 'Date',
 	order: 'Order',
 	reservedFor: 'Item reserved for',
 	minutes: '{{minutes}} min',

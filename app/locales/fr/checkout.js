@@ -1,6 +1,7 @@
 export default {
 	simulatorTitle: 'Votre crédit',
-	inCash: '{{total, money}} comptant',
+	inCash_one: '{{price, money}} comptant',
+	inCash_other: '{{price, money}} l’unité, comptant',
 	quantity: 'Quantité : {{qty}}',
 	fewer: 'Un de moins',
 	more: 'Un de plus',
@@ -21,6 +22,7 @@ export default {
 	installmentsAndLast: '{{count}} versements, le dernier de {{last, amount}}',
 	firstDue: 'Premier versement',
 	lastDue: 'Dernier versement',
+	around: 'vers le {{day, day}}',
 	cost: 'Coût du crédit',
 	creditTotal: 'Total à crédit',
 	seeSchedule: 'Voir l’échéancier',
@@ -41,6 +43,35 @@ export default {
 	fewLeft_one: 'Il n’en reste qu’un. Réduisez la quantité.',
 	fewLeft_other: 'Il n’en reste que {{count}}. Réduisez la quantité.',
 	downPaymentProblem: 'Votre acompte ne convient plus à ce prix. {{problem}}.',
-	alreadyOrdered: 'Votre commande {{ref}} de ce produit attend toujours son paiement.',
+	addressDeleted: 'L’adresse « {{deleted}} » a été supprimée.',
+	addressReplaced: 'L’adresse « {{deleted}} » a été supprimée. La livraison se fera à « {{other}} ».',
+	addressChanged: 'Cette adresse vient d’être modifiée. Vérifiez-la, puis payez.',
+	replaces: 'Cet achat remplace votre commande non payée {{ref}}.',
 	reserved: 'La commande {{ref}} vous est réservée. Il ne reste qu’à la payer.',
+	limit: { payArrears: 'Payer le retard', useDownPayment: 'Mettre {{downPayment, money}} d’acompte' },
+	earlier: {
+		unknown: {
+			title: 'Nous vérifions votre dernier achat',
+			text: 'Si vous avez validé un paiement, ne payez pas à nouveau. Le résultat s’affichera ici dès que la boutique répondra.',
+		},
+		paid: {
+			title: 'Votre paiement est bien passé',
+			text: 'La commande {{ref}} est confirmée. Ne payez pas à nouveau.',
+		},
+		pending: {
+			title: 'Votre paiement est lancé',
+			text: 'Le paiement de la commande {{ref}} est en attente. Si vous l’avez validé, ne payez pas à nouveau.',
+		},
+		refunded: {
+			title: 'Votre commande a été annulée',
+			text: 'Votre paiement est passé, mais la commande {{ref}} a été annulée. Votre remboursement y est indiqué.',
+		},
+		bought: {
+			title: 'Vous avez déjà acheté ce produit',
+			text: 'La commande {{ref}} est confirmée. En voulez-vous un autre ?',
+		},
+		amountPaid: 'Payé',
+		total: 'Total',
+		buyAnother: 'En acheter un autre',
+	},
 }

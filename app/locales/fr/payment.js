@@ -13,8 +13,9 @@ export default {
 	},
 	payWith: 'Payer avec',
 	chooseOperator: 'Choisissez un opérateur.',
-	wallet: 'Numéro du portefeuille',
-	privacy: 'Seuls les 4 derniers chiffres sont conservés. Un remboursement revient sur ce portefeuille.',
+	wallet: 'Numéro {{operator}}',
+	useOwnNumber: 'Utiliser mon numéro, {{number}}',
+	privacy: 'Seuls les 4 derniers chiffres de ce numéro sont conservés.',
 	from: 'Depuis {{operator}} {{wallet}}',
 	pay: 'Payer',
 	payAmount: 'Payer {{amount, money}}',
@@ -27,6 +28,8 @@ export default {
 	stages: {
 		approving: 'Confirmez sur votre téléphone',
 		stillPending: 'Paiement toujours en attente',
+		unanswered: '{{operator}} n’a pas répondu',
+		timeUp: 'Le délai de paiement est passé',
 		needless: 'Ne validez pas ce paiement',
 		failed: 'Le paiement a échoué',
 		received: 'Paiement reçu',
@@ -38,6 +41,7 @@ export default {
 		mtn: 'Saisissez votre code secret dans la demande MTN MoMo. Rien reçu ? Composez *133#, puis 1.',
 		moov: 'Saisissez votre code secret dans la demande Moov Money. Rien reçu ? Composez *155*15#.',
 		wave: 'Ouvrez Wave et validez-y le paiement.',
+		other: 'Validez le paiement avec {{operator}}.',
 	},
 	page: {
 		open: 'Ouvrir {{operator}}',
@@ -50,9 +54,20 @@ export default {
 	mayLeave:
 		'Vous pouvez quitter cet écran : le résultat s’affichera dans vos commandes. Ne payez pas une seconde fois.',
 	stillPending:
-		'L’opérateur n’a pas encore répondu. Si vous avez validé, ne payez pas à nouveau : le résultat s’affichera dans vos commandes.',
+		'Le paiement n’est pas encore confirmé. Si vous avez validé, ne payez pas à nouveau : le résultat s’affichera dans vos commandes.',
 	needless:
 		'La commande n’a plus besoin du paiement en attente de {{amount, money}} par {{operator}}. Ne le validez pas. S’il aboutit, il sera remboursé.',
+	unanswered:
+		'Sa page de paiement n’est pas arrivée, donc rien ne peut vous être prélevé. Vous pouvez réessayer sans risque.',
+	waitingForPage: 'Sa page de paiement s’affichera ici dès qu’elle arrivera.',
+	timeUp:
+		'Les 30 minutes sont passées. Si vous avez validé un paiement, ne payez pas à nouveau. Sinon, la commande sera annulée et vous pourrez la refaire.',
+	checking: {
+		title: 'Nous vérifions votre paiement',
+		text: 'Si vous l’avez validé, ne payez pas à nouveau. Le résultat s’affichera ici dès que la boutique répondra.',
+	},
+	orderAgain: 'Commander à nouveau',
+	date: 'Date',
 	order: 'Commande',
 	reservedFor: 'Article réservé encore',
 	minutes: '{{minutes}} min',

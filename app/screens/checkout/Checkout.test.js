@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { trigger } from 'react-native-haptic-feedback'
 import { fill, findControl, openApp, openTab, see, tap, typeKeys } from '../../testing/phone'
-import { onlyOrderOf, openCheckout, openProduct, WALLETS } from '../../testing/purchases'
+import { onlyOrderOf, openCheckout, openProduct, WALLET_LABEL, WALLETS } from '../../testing/purchases'
 import { withShop } from '../../testing/shop'
 
 const shop = withShop()
@@ -31,18 +31,18 @@ test('the preferred operator is chosen, and the account’s number is offered on
 	const { buyer } = await openProduct(shop, {}, { fullName: 'Awa', preferredOperator: 'mtn' })
 	await tap('Buy cash')
 	expect(await findControl('MTN MoMo', 'radio')).toBeChecked()
-	expect(screen.getByLabelText('Wallet number')).toHaveDisplayValue('')
+	expect(screen.getByLabelText(WALLET_LABEL)).toHaveDisplayValue('')
 
 	await tap('Wave', 'radio')
-	expect(screen.getByLabelText('Wallet number').props.value.replaceAll(' ', '')).toBe(buyer.phone.slice(4))
+	expect(screen.getByLabelText(WALLET_LABEL).props.value.replaceAll(' ', '')).toBe(buyer.phone.slice(4))
 })
 
 test('a wallet number reads the same however it is typed or pasted', async () => {
 	await openCheckout(shop, '')
 	for (const text of ['0700000001', '07 00 00 00 01', '07.00.00.00.01', '+225 0700000001', '002250700000001']) {
 		for (const enter of [fill, typeKeys]) {
-			await enter('Wallet number', text)
-			expect(screen.getByLabelText('Wallet number')).toHaveDisplayValue('07 00 00 00 01')
+			await enter(WALLET_LABEL, text)
+			expect(screen.getByLabelText(WALLET_LABEL)).toHaveDisplayValue('07 00 00 00 01')
 		}
 	}
 })
@@ -55,7 +55,7 @@ test('a wallet that cannot pay says why, and orders nothing', async () => {
 		['07000000012', 'The number must have 10 digits after +225.'],
 	]
 	for (const [text, message] of refusals) {
-		await typeKeys('Wallet number', text)
+		await typeKeys(WALLET_LABEL, text)
 		await tap(PAY)
 		await see(message)
 	}
@@ -72,6 +72,72 @@ test('a changed price is explained, and only the new one can be paid', async () 
 	await tap('Pay 110,000 FCFA')
 	await see('Confirm on your phone')
 	expect((await onlyOrderOf(buyer)).cashTotal).toBe(110_000)
+})
+
+test('after a refusal, a new quantity leaves one total and no old warning', async () => {
+	const { product } = await openCheckout(shop, WALLETS.staysPending)
+	await changeProduct(product, { cashPrice: 25_000 })
+	await tap(PAY)
+	await findControl('Pay 25,000 FCFA')
+	await tap('One more')
+	await see('25,000 FCFA each, cash')
+	await see(/the total is now 50,000 FCFA/)
+	await waitFor(() => expect(screen.queryByText(/total is now 25,000/)).toBeNull())
+
+	await changeProduct(product, { stock: 1 })
+	await tap('Pay 50,000 FCFA')
+	await see('Only 1 is left. Lower the quantity.')
+	await tap('One fewer')
+	await findControl('Pay 25,000 FCFA')
+	expect(screen.queryByText(/^Only 1/)).toBeNull()
+})
+
+test('a total that no wallet can pay is refused before any order', async () => {
+	await openCheckout(shop, WALLETS.succeeds, { cashPrice: 260_000 })
+	for (let qty = 1; qty < 10; qty += 1) await tap('One more')
+	await see('A wallet can pay at most 2,000,000 FCFA at once. Lower the quantity, or buy on credit.')
+	expect(screen.getByRole('button', { name: 'Pay 2,600,000 FCFA' })).toBeDisabled()
+})
+
+test('a product that is hidden during checkout leads back to the catalogue', async () => {
+	const { product } = await openCheckout(shop, WALLETS.succeeds)
+	await changeProduct(product, { active: false })
+	await tap(PAY)
+	await see('This product is no longer on sale')
+	await tap('See other products')
+	await screen.findByLabelText(/^Home, tab/)
+})
+
+test('an address that is deleted during checkout gives way to another, and the buyer is told', async () => {
+	const { buyer } = await openCheckout(shop, WALLETS.staysPending)
+	const { id, city, commune, landmark, phone } = await buyer.address()
+	await buyer.post('/addresses', { label: 'Boutique', city, commune, landmark, phone })
+	await buyer.delete(`/addresses/${id}`)
+	await tap(PAY)
+	await see('The address “Maison” has been deleted. Delivery goes to “Boutique” instead.')
+
+	await tap(PAY)
+	await see('Confirm on your phone')
+	expect((await onlyOrderOf(buyer)).addressSnapshot.label).toBe('Boutique')
+})
+
+test('an address that is edited elsewhere during checkout is shown before anything is paid', async () => {
+	const { buyer } = await openCheckout(shop, WALLETS.staysPending)
+	await buyer.patch(`/addresses/${(await buyer.address()).id}`, { city: 'Bouaké' })
+	await tap(PAY)
+	await see(/^Bouaké/)
+	await see('This address has just been changed. Check it, then pay.')
+	expect(shop.line.callsTo('POST /payments')).toEqual([])
+
+	await tap(PAY)
+	await see('Confirm on your phone')
+	expect((await onlyOrderOf(buyer)).addressSnapshot.city).toBe('Bouaké')
+})
+
+test('Checkout names the seller', async () => {
+	await (await shop.staff()).patch('/staff/settings', { sellerName: 'Boutique du Plateau' })
+	await openCheckout(shop, '')
+	await see(/Boutique du Plateau/)
 })
 
 test('a product that sold out meanwhile is explained, and cannot be bought', async () => {
@@ -114,7 +180,7 @@ test('the mode can be changed at checkout, both ways', async () => {
 	await tap('On credit', 'radio')
 	await tap('Continue')
 	await findControl('Pay 24,000 FCFA')
-	expect(screen.getByLabelText('Wallet number')).toHaveDisplayValue(WALLETS.succeeds)
+	expect(screen.getByLabelText(WALLET_LABEL)).toHaveDisplayValue(WALLETS.succeeds)
 
 	await tap('Cash', 'radio')
 	await findControl(PAY)

@@ -19,14 +19,14 @@ const DeliveryAddress = ({ addresses, address, onChoose, onAdd, disabled }) => {
 	return (
 		<Card style={styles.card}>
 			<AddressLines address={address} lines={2} />
-			{disabled ? null : <Button variant="link" title={t('checkout.change')} onPress={() => setIsOpen(true)} />}
+			<Button variant="link" title={t('checkout.change')} disabled={disabled} onPress={() => setIsOpen(true)} />
 			<ConfirmDialog visible={isOpen} title={t('checkout.deliverTo')} onDismiss={() => setIsOpen(false)}>
 				{addresses.map((option) => (
 					<Card
 						key={option.id}
 						role="radio"
 						aria-checked={option.id === address.id}
-						onPress={closeAnd(() => onChoose(option.id))}
+						onPress={closeAnd(() => onChoose(option))}
 						style={styles.card}
 					>
 						<AddressLines address={option} lines={2} />

@@ -1,12 +1,12 @@
-import { countsOf, FREQUENCIES } from '@installment-shopping/rules'
+import { countsOf } from '@installment-shopping/rules'
 import { useI18n } from '../../hooks/useI18n'
 import Choices from '../../ui/Choices'
-import { offeredPlanOf } from './purchase'
+import { choosePlan, listFrequencies } from './purchase'
 
 /** The frequencies and durations that a product allows. */
 const PlanPicker = ({ product, frequency, count, onChange }) => {
 	const { t } = useI18n()
-	const frequencies = FREQUENCIES.filter((value) => countsOf(product, value).length > 0)
+	const frequencies = listFrequencies(product)
 	const counts = countsOf(product, frequency)
 	return (
 		<>
@@ -14,7 +14,7 @@ const PlanPicker = ({ product, frequency, count, onChange }) => {
 				label={t('checkout.frequency')}
 				options={frequencies.map((value) => ({ value, title: t(`checkout.frequencies.${value}`) }))}
 				value={frequency}
-				onChange={(value) => value !== frequency && onChange(offeredPlanOf(product, { frequency: value }))}
+				onChange={(value) => value !== frequency && onChange(choosePlan(product, { frequency: value }))}
 			/>
 			<Choices
 				label={t('checkout.duration')}

@@ -1,4 +1,4 @@
-import { cashTotalOf, LIMITS } from '@installment-shopping/rules'
+import { LIMITS } from '@installment-shopping/rules'
 import { useI18n } from '../../hooks/useI18n'
 import { RADIUS, themedStyles } from '../../theme'
 import IconButton from '../../ui/atoms/IconButton'
@@ -7,10 +7,10 @@ import Text from '../../ui/atoms/Text'
 import ItemRow from '../../ui/ItemRow'
 
 /** The product and how many of it. Without `onChange` the quantity is only shown. */
-const QuantityRow = ({ product, qty, onChange }) => {
+const QuantityRow = ({ product, stock, qty, onChange, disabled }) => {
 	const styles = useStyles()
 	const { t } = useI18n()
-	const most = Math.min(LIMITS.maxQty, product.stock)
+	const most = Math.min(LIMITS.maxQty, stock)
 	const count = (
 		<Text variant="subtitle" aria-label={t('checkout.quantity', { qty })} aria-live="polite">
 			{onChange ? qty : `× ${qty}`}
@@ -20,7 +20,7 @@ const QuantityRow = ({ product, qty, onChange }) => {
 		<ItemRow
 			imageUrl={product.imageUrls[0]}
 			name={product.name}
-			detail={t('checkout.inCash', { total: cashTotalOf(product, qty) })}
+			detail={t('checkout.inCash', { count: qty, price: product.cashPrice })}
 		>
 			{onChange ? (
 				<Row style={styles.stepper}>
@@ -28,7 +28,7 @@ const QuantityRow = ({ product, qty, onChange }) => {
 						icon="minus"
 						size={12}
 						label={t('checkout.fewer')}
-						disabled={qty <= 1}
+						disabled={disabled || qty <= 1}
 						onPress={() => onChange(qty - 1)}
 					/>
 					{count}
@@ -36,7 +36,7 @@ const QuantityRow = ({ product, qty, onChange }) => {
 						icon="plus"
 						size={12}
 						label={t('checkout.more')}
-						disabled={qty >= most}
+						disabled={disabled || qty >= most}
 						onPress={() => onChange(qty + 1)}
 					/>
 				</Row>

@@ -94,3 +94,33 @@ test('the order is the plan that the simulator showed', async () => {
 		paidTotal: 50_000,
 	})
 })
+
+test('Back from Checkout shows the plan that was confirmed last', async () => {
+	await openSimulator()
+	await tap('Continue')
+	await tap('Change the plan')
+	await tap('3 months', 'radio')
+	await fill('Down payment', '30000')
+	await tap('Continue')
+	await see('3 × 30,000')
+
+	await tap('Back')
+	await see('Your credit')
+	expect(screen.getByRole('radio', { name: '3 months' })).toBeChecked()
+	expect(screen.getByLabelText('Down payment')).toHaveDisplayValue('30 000')
+})
+
+test('two units show the price of one, at Checkout too', async () => {
+	await openSimulator()
+	await tap('One more')
+	await tap('Continue')
+	await see('× 2')
+	expect(screen.getByText('100,000 FCFA each, cash')).toBeOnTheScreen()
+})
+
+test('a down payment that no wallet can pay is refused', async () => {
+	await openSimulator({ cashPrice: 2_400_000 })
+	await fill('Down payment', '2 100 000')
+	await see(/^A wallet can pay at most 2,000,000 FCFA at once\. Lower the down payment/)
+	expect(continueButton()).toBeDisabled()
+})

@@ -21,16 +21,16 @@ const CreditFacts = ({ quote: { frequency, count, installment, lastInstallment, 
 }
 
 /** What is paid today and, on credit, what follows. */
-const SummaryCard = ({ price: { dueNow, quote }, onEditPlan }) => {
+const SummaryCard = ({ price: { firstPayment, quote }, onEditPlan, disabled }) => {
 	const { t } = useI18n()
 	return (
 		<Card>
 			<View>
 				<Text tone="muted">{t('checkout.dueToday')}</Text>
-				<HeroAmount value={dueNow} />
+				<HeroAmount value={firstPayment} />
 			</View>
 			{quote?.installment ? <CreditFacts quote={quote} /> : null}
-			{quote && onEditPlan ? <LinkRow title={t('checkout.editPlan')} onPress={onEditPlan} /> : null}
+			{quote ? <LinkRow title={t('checkout.editPlan')} disabled={disabled} onPress={onEditPlan} /> : null}
 		</Card>
 	)
 }

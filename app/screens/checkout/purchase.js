@@ -1,39 +1,69 @@
-import { cashTotalOf, countsOf, quoteCredit, totalOf } from '@installment-shopping/rules'
-import { minutesReserved } from '../../helpers/reservation'
+import {
+	cashTotalOf,
+	countsOf,
+	creditTermsOf,
+	firstPaymentProblemOf,
+	FREQUENCIES,
+	parseAmount,
+	quoteCredit,
+} from '@installment-shopping/rules'
 
-/** The wished frequency and duration where the product allows them, or else its middle plan, monthly if it can. */
-export const offeredPlanOf = (product, wish) => {
-	const frequency = [wish.frequency, 'monthly', 'daily'].find((value) => value && countsOf(product, value).length > 0)
+// A purchase is a product, an address and the buyer's `choices`: { mode, qty, frequency, count, downPayment }.
+
+/** The frequencies that a product allows, shortest period first. */
+export const listFrequencies = (product) => FREQUENCIES.filter((frequency) => countsOf(product, frequency).length > 0)
+
+/** The wished frequency and duration if the product allows them. The default is the middle plan of its longest period. */
+export const choosePlan = (product, wish) => {
+	const frequencies = listFrequencies(product)
+	const frequency = frequencies.includes(wish.frequency) ? wish.frequency : frequencies.at(-1)
 	const counts = countsOf(product, frequency)
 	return { frequency, count: counts.includes(wish.count) ? wish.count : counts[Math.floor(counts.length / 2)] }
 }
 
-/** What the buyer's choices cost: the `total`, what is `dueNow`, and for credit the `quote` with any `problem`. */
-export const priceOf = (product, { mode, qty, frequency, count, downPayment }) => {
-	if (mode === 'cash') return { total: cashTotalOf(product, qty), dueNow: cashTotalOf(product, qty) }
+/** What the choices cost: the `total`, the `firstPayment`, for credit the `quote`, and any `problem` with them. */
+export const pricePurchase = (product, { mode, qty, frequency, count, downPayment }) => {
+	if (mode === 'cash') {
+		const cashTotal = cashTotalOf(product, qty)
+		return { total: cashTotal, firstPayment: cashTotal, problem: firstPaymentProblemOf({ cashTotal }) }
+	}
 	const quote = quoteCredit(product, { qty, frequency, count, downPayment })
-	return { quote, problem: quote.problem, total: quote.creditTotal, dueNow: downPayment }
+	const problem = quote.problem ?? firstPaymentProblemOf(quote)
+	return { quote, total: quote.creditTotal, firstPayment: downPayment, problem }
+}
+
+/** The quote for a down payment as it is typed. Text that is not an amount leaves the installments null. */
+export const quoteTypedAmount = (product, choices, text) => {
+	const { value: downPayment, problem } = parseAmount(text)
+	if (problem) {
+		return { ...creditTermsOf(product, choices.qty), ...choices, installment: null, lastInstallment: null, problem }
+	}
+	const price = pricePurchase(product, { ...choices, mode: 'credit', downPayment })
+	return { ...price.quote, problem: price.problem }
 }
 
 /** The order to ask for. It carries the total on show, so that the server refuses a price the buyer has not seen. */
-export const orderRequestOf = ({ product, address, choices }) => {
+export const buildOrderTerms = ({ product, address, choices }) => {
 	const { mode, qty, frequency, count, downPayment } = choices
 	return {
 		productId: product.id,
 		addressId: address.id,
 		qty,
 		mode,
-		expectedTotal: priceOf(product, choices).total,
+		expectedTotal: pricePurchase(product, choices).total,
 		...(mode === 'credit' && { frequency, count, downPayment }),
 	}
 }
 
-/** The buyer's orders of a product that still hold their stock and await their first payment. */
-export const unpaidOrdersOf = (orders, productId, now) =>
-	orders.filter(
-		(order) => order.productId === productId && order.status === 'awaiting_payment' && minutesReserved(order, now) > 0,
-	)
+/** The parameters that open Checkout on the same purchase as an order. */
+export const toCheckoutParams = ({ productId, addressId, mode, qty, frequency, count, downPayment }) => ({
+	productId,
+	addressId,
+	mode,
+	qty,
+	...(mode === 'credit' && { frequency, count, downPayment }),
+})
 
-/** Whether an order is the very one that a request would make. */
-export const isSameOrder = (order, { expectedTotal, ...terms }) =>
-	totalOf(order) === expectedTotal && Object.entries(terms).every(([name, value]) => order[name] === value)
+/** Opens a screen in place of all the buying screens, so that Back does not lead to a checkout that is done. */
+export const leavePurchase = (navigation, name, params) =>
+	navigation.reset({ index: 1, routes: [navigation.getState().routes[0], { name, params }] })

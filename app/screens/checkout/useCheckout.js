@@ -1,45 +1,61 @@
-import { walletSchema } from '@installment-shopping/rules'
+import { nextPaymentOf, walletSchema } from '@installment-shopping/rules'
 import { useNavigation } from '@react-navigation/native'
-import { toast } from 'sonner-native'
-import { useCurrentOrdersQuery } from '../../api/ordersApi'
-import { pendingPaymentOf } from '../../helpers/pendingPayment'
+import { useState } from 'react'
+import { useDispatch, useStore } from 'react-redux'
+import { baseApi } from '../../api/baseApi'
+import { isRefusal } from '../../api/client'
+import { readProductOrders } from '../../api/purchasesApi'
 import { useForm } from '../../hooks/useForm'
-import { useNow } from '../../hooks/useNow'
+import { useI18n } from '../../hooks/useI18n'
 import { ROUTES } from '../../routes'
+import { shopTimeOf } from '../../store/settings'
 import { useOnePayment } from '../payment/useOnePayment'
 import { useWalletDefaults } from '../payment/useWalletDefaults'
-import { priceOf, unpaidOrdersOf } from './purchase'
+import { goesToAddress, reviewOrders } from './earlierOrders'
+import { leavePurchase } from './purchase'
 import { useOneOrder } from './useOneOrder'
 
-const ORDER_HAS_MOVED_ON = ['order_cancelled', 'order_expired', 'nothing_owed', 'wrong_payment_kind']
-
-/** The checkout's form and its two calls: the order, then its first payment. */
-export const useCheckout = (chosen, operators) => {
+/**
+ * The checkout's form and its calls: read the buyer's orders, get the order, start its first payment.
+ * `earlierPurchase` is one that the buyer must hear of first, until they choose to `buyAnother`.
+ */
+export const useCheckout = ({ purchase, earlier, operators, retryOperator }) => {
+	const { t } = useI18n()
 	const navigation = useNavigation()
-	const { data: orders = [] } = useCurrentOrdersQuery()
-	const unpaidOrders = unpaidOrdersOf(orders, chosen.product.id, useNow())
-	const { held, orderFor } = useOneOrder(unpaidOrders)
-	const purchase = held?.purchase ?? chosen
+	const dispatch = useDispatch()
+	const store = useStore()
+	const getOrder = useOneOrder()
+	const pay = useOnePayment((paymentId) => leavePurchase(navigation, ROUTES.PAYMENT, { paymentId }))
+	const [acknowledgedIds, setAcknowledgedIds] = useState([])
+	const findUnacknowledged = (purchases) => purchases.find(({ order }) => !acknowledgedIds.includes(order.id))
 
-	// The way back must not lead to a checkout that is already done.
-	const leaveFor = (name, params) =>
-		navigation.reset({ index: 1, routes: [navigation.getState().routes[0], { name, params }] })
-	const showPayment = (paymentId) => leaveFor(ROUTES.PAYMENT, { paymentId })
-	const pay = useOnePayment(showPayment)
+	const buy = async (wallet) => {
+		const { attempt } = earlier
+		const orders = await dispatch(readProductOrders(purchase.product.id))
+		const now = shopTimeOf(store.getState())
+		const { purchases, unpaid } = reviewOrders(orders, attempt, now)
+		// The screen now shows that purchase.
+		if (findUnacknowledged(purchases)) return
 
-	const confirm = async (wallet) => {
-		const order = await orderFor(purchase)
-		const pending = pendingPaymentOf(order)
-		if (pending) return showPayment(pending.id)
-		const kind = order.mode === 'cash' ? 'cash_full' : 'down_payment'
-		const amount = priceOf(purchase.product, purchase.choices).dueNow
-		return pay(order, { ...wallet, kind, amount }).catch((error) => {
-			if (!ORDER_HAS_MOVED_ON.includes(error.code)) throw error
-			toast.info(error.message)
-			leaveFor(ROUTES.ORDER, { orderId: order.id })
-		})
+		const order = await getOrder(purchase, { attempt, unpaid, now })
+		// The address was edited on another phone while this one showed it.
+		if (!goesToAddress(order, purchase.address)) throw { status: 409, message: t('checkout.addressChanged') }
+		await pay(order, { ...wallet, ...nextPaymentOf(order) })
 	}
 
-	const form = useForm({ schema: walletSchema, initialValues: useWalletDefaults(operators), onSubmit: confirm })
-	return { form, purchase, held, unpaidOrder: unpaidOrders[0] }
+	const onSubmit = (wallet) =>
+		buy(wallet).catch((error) => {
+			// A refusal means that something on show is out of date. After silence, the order may have moved on.
+			dispatch(
+				baseApi.util.invalidateTags(isRefusal(error) ? ['Address', 'Product', 'OrderSummary'] : ['OrderSummary']),
+			)
+			throw error
+		})
+
+	const form = useForm({ schema: walletSchema, initialValues: useWalletDefaults(operators, retryOperator), onSubmit })
+	return {
+		form,
+		earlierPurchase: form.isSubmitting ? undefined : findUnacknowledged(earlier.purchases),
+		buyAnother: () => setAcknowledgedIds(earlier.purchases.map(({ order }) => order.id)),
+	}
 }

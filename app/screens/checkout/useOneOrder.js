@@ -1,39 +1,40 @@
-import { useState } from 'react'
 import { useDispatch } from 'react-redux'
 import { isRefusal } from '../../api/client'
-import { readOrder, usePlaceOrderMutation } from '../../api/ordersApi'
+import { usePlaceOrderMutation } from '../../api/ordersApi'
 import { newIdempotencyKey } from '../../helpers/idempotencyKey'
-import { isSameOrder, orderRequestOf } from './purchase'
+import { attemptEnded, attemptSaved } from '../../store/purchases'
+import { canTakeUp, isUnanswered } from './earlierOrders'
+import { buildOrderTerms } from './purchase'
 
 /**
- * Makes sure that a checkout leads to one order. From the moment one may exist, the purchase is `held` as it was
- * confirmed: a retry sends the same request under the same key, and only a refusal lets go of it. An unpaid order
- * with the same terms, left by an earlier visit, is taken up instead of being made again.
+ * Gives `getOrder(purchase, { attempt, unpaid, now })`, which returns the one unpaid order for a purchase. The
+ * buyer's `unpaid` order is taken up if it fits, and otherwise replaced. Each attempt is saved before it is sent.
  */
-export const useOneOrder = (unpaidOrders) => {
+export const useOneOrder = () => {
 	const dispatch = useDispatch()
 	const [placeOrder] = usePlaceOrderMutation()
-	const [held, setHeld] = useState(null)
+	const saveAttempt = (attempt) => dispatch(attemptSaved({ ...attempt, startedAt: Date.now() }))
 
-	const takeUpOrPlace = async ({ purchase, key }) => {
-		const data = orderRequestOf(purchase)
-		const twin = unpaidOrders.find((order) => isSameOrder(order, data))
-		return twin ? dispatch(readOrder(twin.id)) : placeOrder({ key, data }).unwrap()
+	const place = async (terms, key) => {
+		saveAttempt({ key, terms })
+		const { data: order, error } = await placeOrder({ key, data: terms })
+		if (error && isRefusal(error)) dispatch(attemptEnded(terms.productId))
+		if (error) throw error
+		saveAttempt({ key, terms, orderId: order.id })
+		return order
 	}
 
-	const orderFor = async (purchase) => {
-		if (held?.order) return held.order
-		const attempt = held ?? { purchase, key: newIdempotencyKey() }
-		setHeld(attempt)
-		try {
-			const order = await takeUpOrPlace(attempt)
-			setHeld({ ...attempt, order })
-			return order
-		} catch (error) {
-			if (isRefusal(error)) setHeld(null)
-			throw error
+	return async (purchase, { attempt, unpaid, now }) => {
+		if (unpaid && canTakeUp(unpaid, purchase, now)) {
+			saveAttempt({ terms: buildOrderTerms(purchase), orderId: unpaid.id })
+			return unpaid
 		}
+		const terms = { ...buildOrderTerms(purchase), ...(unpaid && { replaces: unpaid.id }) }
+		if (isUnanswered(attempt, terms)) {
+			const order = await place(terms, attempt.key)
+			// Otherwise the first request did arrive, and its order has lapsed since.
+			if (order.status !== 'cancelled') return order
+		}
+		return place(terms, newIdempotencyKey())
 	}
-
-	return { held, orderFor }
 }

@@ -14,7 +14,7 @@ import {
 	tap,
 	untilPushesFlow,
 } from '../../testing/phone'
-import { deliveredCredit, onlyOrderOf, openOrder, rowOf, WALLETS } from '../../testing/purchases'
+import { deliveredCredit, fillWallet, onlyOrderOf, openOrder, rowOf, WALLETS } from '../../testing/purchases'
 import { withShop } from '../../testing/shop'
 
 const shop = withShop()
@@ -112,11 +112,11 @@ test('the minimum and the balance are enforced, but never strand a small debt', 
 })
 
 test('changing the operator after a lost reply does not pay a second installment', async () => {
-	const { buyer, order } = await openCredit()
+	const { buyer } = await openCredit()
 	await tap(PAY_NEXT)
-	await fill('Wallet number', WALLETS.staysPending)
+	await fillWallet(WALLETS.staysPending)
 	// The app stays blind to the order until the first payment has succeeded, so the server would accept a second.
-	shop.line.block(`GET /orders/${order.id}`)
+	shop.line.block('GET /orders')
 	shop.line.loseReply('POST /payments')
 	await tap('Pay 16,000 FCFA')
 	await see(/The shop did not answer/)
@@ -171,7 +171,7 @@ test('Pay is disabled with a notice while the shop is out of reach, and comes ba
 test('starting an installment spends data only on the payment and its polls', async () => {
 	await openCredit({ frequency: 'daily', count: 365 })
 	await tap(PAY_NEXT)
-	await fill('Wallet number', WALLETS.staysPending)
+	await fillWallet(WALLETS.staysPending)
 	await tap('Pay 263 FCFA')
 	await waitFor(() => expect(shop.line.callsTo('GET /payments/').length).toBeGreaterThanOrEqual(6))
 

@@ -1,8 +1,9 @@
-import { OPERATORS, parseWallet } from '@installment-shopping/rules'
+import { validate, walletSchema } from '@installment-shopping/rules'
 import { isRefusal } from '../../api/client'
 import { tidyPhoneText } from '../../helpers/phoneText'
 import { useIsOnline } from '../../hooks/useIsOnline'
 import { useI18n } from '../../hooks/useI18n'
+import { useOperatorName } from '../../hooks/useOperatorName'
 import Text from '../../ui/atoms/Text'
 import MoneyButton from '../../ui/MoneyButton'
 import Notice from '../../ui/Notice'
@@ -11,10 +12,11 @@ import OfflineNotice from '../../ui/OfflineNotice'
 // On a small screen the wallet field is out of sight when Pay is not.
 const Source = ({ operator, walletNumber }) => {
 	const { t } = useI18n()
-	if (!operator || parseWallet(walletNumber, operator).problem) return null
+	const nameOperator = useOperatorName()
+	if (validate(walletSchema, { operator, walletNumber }).problems.length > 0) return null
 	return (
 		<Text variant="caption" tone="muted" center>
-			{t('payment.from', { operator: OPERATORS[operator].name, wallet: tidyPhoneText(walletNumber) })}
+			{t('payment.from', { operator: nameOperator(operator), wallet: tidyPhoneText(walletNumber) })}
 		</Text>
 	)
 }

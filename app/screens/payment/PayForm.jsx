@@ -1,4 +1,4 @@
-import { nextPaymentOf, parseAmount, paymentProblemOf, paymentSchema } from '@installment-shopping/rules'
+import { nextPaymentOf, parseAmount, paymentProblemOf, paymentFormSchema } from '@installment-shopping/rules'
 import { useNavigation } from '@react-navigation/native'
 import { View } from 'react-native'
 import { isAwaitingApproval } from '../../helpers/pendingPayment'
@@ -36,7 +36,7 @@ const PayForm = ({ order, operators, wish }) => {
 	const pending = useEarlierPayment(order, now, showPayment)
 	const pay = useOnePayment(showPayment)
 	const form = useForm({
-		schema: paymentSchema,
+		schema: paymentFormSchema,
 		initialValues: { ...purposeOf(order, wish), ...useWalletDefaults(operators, wish.operator) },
 		onSubmit: (details) => pay(order, details),
 	})
@@ -77,7 +77,7 @@ const PayForm = ({ order, operators, wish }) => {
 					{preview ?? <Text tone="muted">{order.productName}</Text>}
 				</Card>
 			)}
-			<WalletFields form={form} operators={operators} />
+			<WalletFields form={form} operators={operators} isRetry={Boolean(wish.operator)} />
 		</Screen>
 	)
 }

@@ -1,28 +1,49 @@
-import { OPERATORS, paymentProblemOf } from '@installment-shopping/rules'
 import { useNavigation } from '@react-navigation/native'
 import { useI18n } from '../../hooks/useI18n'
 import { ROUTES } from '../../routes'
 import Button from '../../ui/atoms/Button'
 import MoneyButton from '../../ui/MoneyButton'
 import OfflineNotice from '../../ui/OfflineNotice'
+import { toCheckoutParams } from '../checkout/purchase'
+import { canOrderAgain, hasLivePage } from './stage'
+import { usePayAgain } from './usePayAgain'
 import { usePaymentPage } from './usePaymentPage'
 
-/** What the buyer can do at each stage of a payment. Paying again is offered only while the order can take it. */
-const StageActions = ({ stage, payment, order, query, onSeeOrder }) => {
+/** What the buyer can do at each stage. While a payment may still succeed, paying again is never the main action. */
+const StageActions = ({ onSeeOrder, ...view }) => {
+	const { stage, payment, order, operator, query } = view
 	const { t } = useI18n()
 	const navigation = useNavigation()
-	const page = usePaymentPage(payment)
-	const { orderId, amount, kind, operator } = payment
-	const canPayAgain = order && !paymentProblemOf(order, payment)
-	const payAgainWith = (wished) => () =>
-		navigation.replace(ROUTES.PAY, { orderId, amount, editable: kind === 'installment', operator: wished })
+	const page = usePaymentPage(view)
+	const payAgain = usePayAgain(view)
 	const seeOrder = (variant) => <Button variant={variant} title={t('payment.seeOrder')} onPress={onSeeOrder} />
 
-	if (stage === 'approving' && payment.actionUrl) {
+	if (hasLivePage(view)) {
 		return (
 			<>
-				<Button title={t('payment.page.open', { operator: OPERATORS[operator].name })} onPress={page.open} />
+				<Button title={t('payment.page.open', { operator })} onPress={page.open} />
 				{seeOrder('secondary')}
+			</>
+		)
+	}
+	if (canOrderAgain(order) && stage !== 'received') {
+		const orderAgain = () =>
+			navigation.replace(ROUTES.CHECKOUT, { ...toCheckoutParams(order), operator: payment.operator })
+		return (
+			<>
+				<OfflineNotice />
+				<MoneyButton title={t('payment.orderAgain')} onPress={orderAgain} />
+				{seeOrder('secondary')}
+			</>
+		)
+	}
+	// Nobody can approve a payment whose page never came, so it is as safe to replace as one that failed.
+	if (['failed', 'unanswered'].includes(stage) && payAgain) {
+		return (
+			<>
+				<OfflineNotice />
+				<MoneyButton title={t('common.retry')} onPress={() => payAgain(payment.operator)} />
+				<MoneyButton variant="secondary" title={t('payment.otherOperator')} onPress={() => payAgain('other')} />
 			</>
 		)
 	}
@@ -30,20 +51,7 @@ const StageActions = ({ stage, payment, order, query, onSeeOrder }) => {
 		return (
 			<>
 				<Button title={t('payment.checkAgain')} loading={query.isFetching} onPress={() => query.refetch()} />
-				{canPayAgain ? (
-					<MoneyButton variant="secondary" title={t('payment.startAnother')} onPress={payAgainWith(operator)} />
-				) : (
-					seeOrder('secondary')
-				)}
-			</>
-		)
-	}
-	if (stage === 'failed' && canPayAgain) {
-		return (
-			<>
-				<OfflineNotice />
-				<MoneyButton title={t('common.retry')} onPress={payAgainWith(operator)} />
-				<MoneyButton variant="secondary" title={t('payment.otherOperator')} onPress={payAgainWith('other')} />
+				{seeOrder('secondary')}
 			</>
 		)
 	}

@@ -1,4 +1,4 @@
-import { failureText, OPERATORS } from '@installment-shopping/rules'
+import { failureText } from '@installment-shopping/rules'
 import { refundReasonOf } from '../../helpers/refundReason'
 import { minutesReserved } from '../../helpers/reservation'
 import { useI18n } from '../../hooks/useI18n'
@@ -6,45 +6,67 @@ import Button from '../../ui/atoms/Button'
 import Card from '../../ui/atoms/Card'
 import Text from '../../ui/atoms/Text'
 import Fact from '../../ui/Fact'
+import MoneyButton from '../../ui/MoneyButton'
 import Notice from '../../ui/Notice'
-import { refundsOf } from './stage'
+import { findRefunds, hasLapsed, hasLivePage } from './stage'
+import { usePayAgain } from './usePayAgain'
 import { usePaymentPage } from './usePaymentPage'
 
-const OrderFacts = ({ order, now }) => {
-	const { t } = useI18n()
-	const minutes = minutesReserved(order, now)
+const chooseAdvice = (view, canPayAgain) => {
+	const { stage, payment } = view
+	const instructions = [`payment.instructions.${payment.operator}`, 'payment.instructions.other']
+	return {
+		approving: instructions,
+		stillPending: 'payment.stillPending',
+		unanswered: canPayAgain ? 'payment.unanswered' : 'payment.waitingForPage',
+		needless: 'payment.needless',
+	}[stage]
+}
+
+const OrderFacts = ({ order, payment, now }) => {
+	const { t, moment } = useI18n()
+	const minutes = order.status === 'awaiting_payment' ? minutesReserved(order, now) : 0
 	return (
 		<Card>
 			<Fact label={t('payment.order')} value={order.ref} />
-			{order.status === 'awaiting_payment' ? (
+			{payment.status === 'success' ? <Fact label={t('payment.date')} value={moment(payment.createdAt)} /> : null}
+			{minutes > 0 && payment.status !== 'success' ? (
 				<Fact label={t('payment.reservedFor')} value={t('payment.minutes', { minutes })} />
 			) : null}
 		</Card>
 	)
 }
 
-/** The words under the amount: what to do now, why it failed, or where the money went. */
-const StageDetails = ({ stage, payment, order, now }) => {
+/** The words under the amount: what to do now, why it failed, what became of the order, or where the money went. */
+const StageDetails = (view) => {
+	const { stage, payment, order, now, operator } = view
 	const { t, language } = useI18n()
-	const page = usePaymentPage(payment)
-	const advice = {
-		approving: t(`payment.instructions.${payment.operator}`),
-		stillPending: t('payment.stillPending'),
-		needless: t('payment.needless', { amount: payment.amount, operator: OPERATORS[payment.operator].name }),
-	}[stage]
+	const page = usePaymentPage(view)
+	const payAgain = usePayAgain(view)
+	const advice = chooseAdvice(view, Boolean(payAgain))
+	const isUnpaid = payment.status !== 'success'
 	return (
 		<>
-			{advice ? <Text center>{advice}</Text> : null}
+			{advice ? <Text center>{t(advice, { operator, amount: payment.amount })}</Text> : null}
 			{stage === 'approving' ? (
 				<Text variant="caption" tone="muted" center>
 					{t('payment.mayLeave')}
 				</Text>
 			) : null}
-			{stage === 'approving' && payment.actionUrl ? (
+			{hasLivePage(view) ? (
 				<Button variant="link" icon="share-nodes" title={t('payment.page.share')} onPress={page.share} />
 			) : null}
 			{stage === 'failed' ? <Notice text={failureText(payment.failureReason ?? 'timed_out', language)} /> : null}
-			{refundsOf(order, payment).map((refund) => (
+			<Notice tone="warning" icon="clock" text={isUnpaid && hasLapsed(order, now) && t('payment.timeUp')} />
+			<Notice
+				tone="accent"
+				text={
+					isUnpaid &&
+					order?.cancelReason &&
+					t([`orders.cancelled.${order.cancelReason}`, 'orders.refund.why.cancelled'])
+				}
+			/>
+			{findRefunds(order, payment).map((refund) => (
 				<Notice
 					key={refund.id}
 					tone="warning"
@@ -52,7 +74,10 @@ const StageDetails = ({ stage, payment, order, now }) => {
 					text={`${t(`orders.refund.why.${refundReasonOf(order, refund)}`)} ${t(`orders.refund.state.${refund.status}`, refund)}`}
 				/>
 			))}
-			{order ? <OrderFacts order={order} now={now} /> : null}
+			{order ? <OrderFacts order={order} payment={payment} now={now} /> : null}
+			{stage === 'stillPending' && payAgain ? (
+				<MoneyButton variant="link" title={t('payment.startAnother')} onPress={() => payAgain(payment.operator)} />
+			) : null}
 		</>
 	)
 }

@@ -4,14 +4,16 @@ import Svg, { Circle } from 'react-native-svg'
 import { useTheme } from '../../theme'
 import Icon from '../../ui/atoms/Icon'
 
-const SIDE = 96
+export const RING_SIDE = 96
 const STROKE = 8
-const RING = { cx: SIDE / 2, cy: SIDE / 2, r: (SIDE - STROKE) / 2, strokeWidth: STROKE, fill: 'none' }
+const RING = { cx: RING_SIDE / 2, cy: RING_SIDE / 2, r: (RING_SIDE - STROKE) / 2, strokeWidth: STROKE, fill: 'none' }
 const LENGTH = 2 * Math.PI * RING.r
 
 const LOOKS = {
 	approving: { icon: 'mobile-screen', tone: 'accent' },
 	stillPending: { icon: 'hourglass-half', tone: 'warning' },
+	unanswered: { icon: 'hourglass-half', tone: 'warning' },
+	timeUp: { icon: 'clock', tone: 'warning' },
 	needless: { icon: 'hand', tone: 'warning' },
 	failed: { icon: 'xmark', tone: 'danger' },
 	received: { icon: 'check', tone: 'success' },
@@ -28,7 +30,7 @@ const StageRing = ({ stage, timeLeft }) => {
 	return (
 		<View aria-hidden style={styles.frame}>
 			<View style={styles.ring}>
-				<Svg width={SIDE} height={SIDE}>
+				<Svg width={RING_SIDE} height={RING_SIDE}>
 					<Circle {...RING} stroke={colors.track} />
 					<Circle {...RING} stroke={colors[isDraining ? 'primary' : tone]} strokeDasharray={[share * LENGTH, LENGTH]} />
 				</Svg>
@@ -39,7 +41,7 @@ const StageRing = ({ stage, timeLeft }) => {
 }
 
 const styles = StyleSheet.create({
-	frame: { width: SIDE, height: SIDE, alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+	frame: { width: RING_SIDE, height: RING_SIDE, alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
 	ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 })
 

@@ -5,8 +5,9 @@ import { isRefusal } from '../../api/client'
 import { readOrder, useOrderQuery } from '../../api/ordersApi'
 import { startPayment } from '../../api/paymentsApi'
 import { newIdempotencyKey } from '../../helpers/idempotencyKey'
+import { paymentAwaited } from '../../store/purchases'
 
-const paymentSince = (before, order) => (order?.paymentCount > before.paymentCount ? order.payments[0] : undefined)
+const findPaymentSince = (before, order) => (order?.paymentCount > before.paymentCount ? order.payments[0] : undefined)
 
 /**
  * Gives `pay(order, details)`, which leads to one payment however the network behaves, and calls `onStarted` with
@@ -20,31 +21,33 @@ export const useOnePayment = (onStarted) => {
 	// The order as it was before a call whose reply never came.
 	const [before, setBefore] = useState(null)
 
-	const show = (paymentId) => {
-		if (!isShown.current) onStarted(paymentId)
+	const show = (orderId, paymentId) => {
+		if (isShown.current) return
 		isShown.current = true
+		dispatch(paymentAwaited(orderId))
+		onStarted(paymentId)
 	}
 
 	const { currentData: watched } = useOrderQuery(before?.id ?? skipToken)
-	const foundId = before && paymentSince(before, watched)?.id
-	const showFound = useEffectEvent(show)
+	const foundId = before && findPaymentSince(before, watched)?.id
+	const showFound = useEffectEvent(() => show(before.id, foundId))
 	useEffect(() => {
-		if (foundId) showFound(foundId)
+		if (foundId) showFound()
 	}, [foundId])
 
 	return async (order, details) => {
 		const request = { orderId: order.id, ...details }
 		if (!shallowEqual(attempt.current?.request, request)) {
-			const found = before && paymentSince(before, await dispatch(readOrder(order.id)))
-			if (found) return show(found.id)
+			const found = before?.id === order.id && findPaymentSince(before, await dispatch(readOrder(order.id)))
+			if (found) return show(order.id, found.id)
 			attempt.current = { key: newIdempotencyKey(), request }
 		}
 		try {
-			return show((await dispatch(startPayment(attempt.current.key, request))).id)
+			return show(order.id, (await dispatch(startPayment(attempt.current.key, request))).id)
 		} catch (error) {
-			if (error.code === 'payment_pending') return show(error.paymentId)
+			if (error.code === 'payment_pending') return show(order.id, error.paymentId)
 			if (isRefusal(error)) attempt.current = null
-			else setBefore(before ?? order)
+			else setBefore(before?.id === order.id ? before : order)
 			throw error
 		}
 	}

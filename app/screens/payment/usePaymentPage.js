@@ -1,15 +1,14 @@
-import { OPERATORS } from '@installment-shopping/rules'
 import { Linking } from 'react-native'
 import { toast } from 'sonner-native'
 import { shareText } from '../../device/share'
 import { useI18n } from '../../hooks/useI18n'
 
 /** Opens the operator's page outside the app, or shares its link with whoever pays. */
-export const usePaymentPage = ({ actionUrl, amount, operator }) => {
+export const usePaymentPage = ({ payment: { actionUrl, amount }, operator }) => {
 	const { t } = useI18n()
 	const open = () => Linking.openURL(actionUrl).catch(() => toast.error(t('payment.page.cannotOpen')))
 	const share = () =>
-		shareText(t('payment.page.message', { amount, operator: OPERATORS[operator].name, url: actionUrl })).then(
+		shareText(t('payment.page.message', { amount, operator, url: actionUrl })).then(
 			({ wasCopied }) => wasCopied && toast.success(t('payment.page.copied')),
 			() => toast.error(t('payment.page.cannotShare')),
 		)
