@@ -1,5 +1,6 @@
 import { sql } from 'kysely'
 import { after, AGEING_BANDS, CHANNELS, DAY, dayOf, lastDayLateBy, summarizePortfolio } from '#rules'
+import { transact } from '../db/transaction.js'
 import { integer, listOf, nullable, oneOf, record, routeSchema, text } from '../http/schemas.js'
 
 const DAYS_OF_TAKINGS = 30
@@ -67,8 +68,9 @@ const groupCredits = async (db, now) => {
 	return rows
 }
 
-const readPortfolio = async ({ db, clock }) => {
-	const now = clock.now()
+const readPortfolio = async ({ db, now }) => {
+	// On one core, so that a large shop's payments keep the others.
+	await sql`set local max_parallel_workers_per_gather = 0`.execute(db)
 	const range = { from: dayOf(after(now, -(DAYS_OF_TAKINGS - 1) * DAY)), to: dayOf(now) }
 	return {
 		...summarizePortfolio(await groupCredits(db, now), now),
@@ -80,5 +82,5 @@ const readPortfolio = async ({ db, clock }) => {
 
 /** What the shop is owed, and what it took lately. */
 export const portfolioRoutes = async (app, { shop }) => {
-	app.get('/portfolio', routeSchema('What the shop is owed', portfolioReplySchema), () => readPortfolio(shop))
+	app.get('/portfolio', routeSchema('What the shop is owed', portfolioReplySchema), () => transact(shop, readPortfolio))
 }
