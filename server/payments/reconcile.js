@@ -31,7 +31,9 @@ const checkPayment = async (shop, payment) => {
 		await recordExpiryCheck(shop, payment, { askedAt, isAnswered: false })
 		throw error
 	})
-	await recordReport(shop, payment.operator, { reference: payment.id, ...report })
+	// Most questions are about payments that have ended, and only a success can change those.
+	if (payment.status === 'pending' || report.status === 'success')
+		await recordReport(shop, payment.operator, { reference: payment.id, ...report })
 	await recordExpiryCheck(shop, payment, { askedAt, isAnswered: true })
 	// Only an answer ends the asking, so an outage across the last hour loses nothing.
 	if (after(payment.createdAt, ASKING_TIME) <= askedAt) await stopAsking(shop, payment)

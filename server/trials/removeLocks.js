@@ -14,7 +14,7 @@ const LOCKS = [
 
 for (const lock of LOCKS) {
 	const args = ['--test-reporter=tap', `--test-name-pattern=${lock.name}`, 'server/payments/races.test.js']
-	const { stdout, stderr } = runInEditedCopy(lock, args)
+	const { stdout, stderr } = await runInEditedCopy(lock, args)
 	// The tests themselves are indented twice, under their group.
 	const results = [...stdout.matchAll(/^ {8}(ok|not ok) \d+ - ([^#\n]*)$/gm)]
 	if (results.length === 0) throw new Error(`No test ran for ${lock.name}:\n${stdout}${stderr}`)

@@ -1,12 +1,21 @@
 import { setTimeout } from 'node:timers/promises'
+import pLimit from 'p-limit'
+import pMap from 'p-map'
 import { openPostgres } from '../../db/postgres.js'
 import { startLiveShop } from '../../testing/liveShop.js'
 import { createFacts } from '../testing/facts.js'
 import { randomFrom } from '../testing/random.js'
 import { shopOnce } from './load.js'
+import { trackServers } from './servers.js'
 import { awaitReconciliation, checkAcknowledged, runAudit, settleAndCompare } from './verify.js'
 
-const [BUYERS_AT_ONCE, PRODUCTS, STOCK] = [16, 3, 100_000]
+const BUYERS_AT_ONCE = 16
+const PRODUCTS = 3
+const STOCK = 1_000_000
+// Most of a kill's time is the next process's start, so two kills overlap. One more process is always running.
+const KILLS_AT_ONCE = 2
+// The load needs more of MTN than its usual limit.
+const MTN_CALLS_PER_SECOND = 100
 const FAULTS = ['drop', 'lose_reply', 'error', 'error_after']
 
 /** The real time, until `advance` pushes it ahead. */
@@ -24,22 +33,28 @@ const slowDown = (mock, random) => {
 	}
 }
 
-const crashThings = async (run, { shop, cluster, kills, restarts }) => {
-	const { random, counts } = run
-	for (let kill = 1; kill <= kills && !run.isOver; kill += 1) {
-		await setTimeout(random.between(200, 1000))
-		const victim = random.between(0, 1)
-		await shop.servers[victim].stop('SIGKILL')
-		counts.kills += 1
-		shop.servers[victim] = await shop.serve()
-		while (counts.databaseRestarts < Math.min(restarts, Math.floor((kill * (restarts + 1)) / kills))) {
+const crashThings = async (run, { cluster, kills, restarts, report }) => {
+	const { random, counts, servers } = run
+	const oneAtATime = pLimit(1)
+
+	// The database's crashes are spread evenly among the kills.
+	const crashDatabaseIfDue = async () => {
+		while (counts.databaseRestarts < Math.min(restarts, Math.floor((counts.kills * (restarts + 1)) / kills))) {
 			await cluster.restart('immediate')
 			counts.databaseRestarts += 1
 		}
-		for (const server of shop.servers) {
-			if (server.child.exitCode !== null) throw new Error(`A process died by itself:\n${server.output().slice(-2000)}`)
-		}
 	}
+
+	const kill = async () => {
+		if (run.isOver) return
+		await setTimeout(random.between(100, 500))
+		await servers.killOne(() => run.isOver)
+		counts.kills += 1
+		if (counts.kills % 100 === 0 && counts.kills < kills) report(`${counts.kills} kills so far`)
+		await oneAtATime(crashDatabaseIfDue)
+	}
+
+	await pMap(Array(kills), kill, { concurrency: KILLS_AT_ONCE, stopOnError: false })
 }
 
 const underLoad = async (run, disturb) => {
@@ -52,13 +67,15 @@ const underLoad = async (run, disturb) => {
 	if (failure) throw failure.reason
 }
 
-/** Kills two `serve` processes and crashes their database under payment load. Throws if anything is lost or doubled. */
+/** Kills `serve` processes and crashes their database under payment load. Throws if anything is lost or doubled. */
 export const crashRun = async ({ cluster, kills, restarts, report }) => {
-	const [clock, random, database] = [createRunningClock(), randomFrom('crash'), openPostgres(cluster.url)]
+	const clock = createRunningClock()
+	const random = randomFrom('crash')
+	const database = openPostgres(cluster.url)
 	const shop = await startLiveShop({
 		databaseUrl: cluster.url,
-		processes: 2,
-		env: { LOG_LEVEL: 'error' },
+		processes: KILLS_AT_ONCE + 1,
+		env: { LOG_LEVEL: 'error', MTN_CALLS_PER_SECOND },
 		now: clock.now,
 	})
 	try {
@@ -70,12 +87,14 @@ export const crashRun = async ({ cluster, kills, restarts, report }) => {
 			random,
 			products,
 			facts: { ...createFacts(), supplied: new Map(products.map(({ id }) => [id, STOCK])) },
-			anyDriver: () => random.oneOf(shop.servers).driver,
+			servers: trackServers(shop, random),
+			staffToken: (await shop.staff()).token,
 			acknowledged: { orders: [], payments: [], successes: [], cancellations: [] },
 			counts: { kills: 0, databaseRestarts: 0, buyers: 0 },
 		}
+		shop.mocks.mtn.rateLimit.max = MTN_CALLS_PER_SECOND
 		for (const mock of shop.mocks.all) slowDown(mock, random)
-		await underLoad(run, () => crashThings(run, { shop, cluster, kills, restarts }))
+		await underLoad(run, () => crashThings(run, { cluster, kills, restarts, report }))
 		report(`${run.counts.kills} kills and ${run.counts.databaseRestarts} database crashes`)
 
 		await checkAcknowledged(run)
@@ -87,7 +106,7 @@ export const crashRun = async ({ cluster, kills, restarts, report }) => {
 		await awaitReconciliation(run)
 		report('The live processes found all the money whose callback was lost')
 
-		await Promise.all(shop.servers.map((server) => server.stop()))
+		await run.servers.stop()
 		const summary = await settleAndCompare(run, clock)
 		report(`The books match the operators' records: ${JSON.stringify(summary)}`)
 	} finally {

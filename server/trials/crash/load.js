@@ -1,24 +1,28 @@
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { setTimeout } from 'node:timers/promises'
-import { balanceOf, SECOND } from '#rules'
+import { balanceOf, isConfirmed } from '#rules'
 import { openSession } from '../../accounts/sessions.js'
 import { insertRow } from '../../db/rows.js'
 import { ADDRESS, randomOrder, randomPayment } from '../testing/purchases.js'
+import { persist } from './servers.js'
 
-const [RETRY_WAIT, PATIENCE] = [50, 120 * SECOND]
 const MOST_PAYMENTS = 4
+// Buyers pause between taps, which leaves the machine time to start processes.
+const LONGEST_PAUSE = 400
 
-/** Repeats a try until it gives something, as the app and the operators do while the shop is down. */
-export const persist = async (attempt, what) => {
-	for (const deadline = Date.now() + PATIENCE; Date.now() < deadline; await setTimeout(RETRY_WAIT)) {
-		const result = await attempt().catch(() => null)
-		if (result) return result
+/** A caller with that token, who repeats each call under one idempotency key until it is answered. */
+const createCaller = (run, token) => async (method, path, body) => {
+	await setTimeout(run.random.between(0, LONGEST_PAUSE))
+	const options = { token, body, headers: { 'idempotency-key': randomUUID() } }
+	const attempt = async () => {
+		const reply = await run.servers.useAny((driver) => driver.call(method, path, options))
+		return reply.status < 500 && reply.status !== 429 && reply
 	}
-	throw new Error(`Gave up waiting for ${what}`)
+	return persist(attempt, `${method} ${path}`)
 }
 
-// Made in the database, since the shop sends only so many sign-in codes to one address.
+// Made in the database, since the shop sends only so many sign-in codes to one network.
 const newBuyer = async (run) => {
 	const token = await persist(async () => {
 		const now = new Date()
@@ -26,22 +30,24 @@ const newBuyer = async (run) => {
 		const user = await insertRow(run.db, 'users', { phone, language: 'fr', createdAt: now })
 		return openSession({ db: run.db, now }, user.id)
 	}, 'the database')
-
-	return (method, path, body) => {
-		const options = { token, body, headers: { 'idempotency-key': randomUUID() } }
-		const attempt = async () => {
-			const reply = await run.anyDriver().call(method, path, options)
-			return reply.status < 500 && reply.status !== 429 && reply
-		}
-		return persist(attempt, `${method} ${path}`)
-	}
+	return createCaller(run, token)
 }
 
-const sendCallback = (run, mock, charge) =>
-	persist(async () => {
-		mock.sendCallbacksTo(run.anyDriver().url)
+const sendCallback = (run, mock, charge) => {
+	const deliver = async ({ url }) => {
+		mock.sendCallbacksTo(url)
 		return (await mock.deliver(mock.callbackOf(charge))) === 200
-	}, 'a callback to be acknowledged')
+	}
+	return persist(() => run.servers.useAny(deliver), 'a callback to be acknowledged')
+}
+
+const payAtCounter = async (run, order) => {
+	const amount = run.random.between(1, balanceOf(order))
+	const body = { amount, channel: 'cash', reference: randomUUID() }
+	const reply = await createCaller(run, run.staffToken)('POST', `/staff/orders/${order.id}/direct-payments`, body)
+	// It is refused if a payment whose callback was lost has just been found.
+	if (reply.status === 201) run.facts.directPayments.push({ id: reply.body.id, orderId: order.id, amount })
+}
 
 const pay = async (run, call, order) => {
 	const { random, acknowledged } = run
@@ -75,6 +81,7 @@ export const shopOnce = async (run) => {
 		const { status, body: order } = await call('GET', `/orders/${placed.body.id}?view=brief`)
 		assert.equal(status, 200, `Order ${placed.body.id} was acknowledged, then lost`)
 		if (balanceOf(order) === 0) return
-		await pay(run, call, order)
+		if (isConfirmed(order) && run.random.chance(0.2)) await payAtCounter(run, order)
+		else await pay(run, call, order)
 	}
 }

@@ -8,7 +8,7 @@ import { startMockedShop } from '../testing/mockedShop.js'
 
 const LONGEST_RECOVERY = 10 * MINUTE
 
-const idsOf = async (db, table, status) => {
+const readIds = async (db, table, status) => {
 	const query = db.selectFrom(table).select('id')
 	return new Set((await (status ? query.where('status', '=', status) : query).execute()).map(({ id }) => id))
 }
@@ -18,16 +18,16 @@ const missingFrom = (stored, ids) => ids.filter((id) => !stored.has(id))
 /** Every call was repeated under its key until it was answered, so the rows must be exactly those acknowledged. */
 export const checkAcknowledged = async ({ db, acknowledged }) => {
 	for (const table of ['orders', 'payments']) {
-		const stored = await idsOf(db, table)
+		const stored = await readIds(db, table)
 		assert.deepEqual(missingFrom(stored, acknowledged[table]), [], `Acknowledged ${table} were lost`)
 		assert.equal(stored.size, acknowledged[table].length, `Some ${table} were doubled`)
 	}
 	assert.deepEqual(
-		missingFrom(await idsOf(db, 'payments', 'success'), acknowledged.successes),
+		missingFrom(await readIds(db, 'payments', 'success'), acknowledged.successes),
 		[],
 		'Successes were lost',
 	)
-	const cancelled = await idsOf(db, 'orders', 'cancelled')
+	const cancelled = await readIds(db, 'orders', 'cancelled')
 	assert.deepEqual(missingFrom(cancelled, acknowledged.cancellations), [], 'Cancellations were lost')
 }
 
@@ -35,7 +35,7 @@ export const checkAcknowledged = async ({ db, acknowledged }) => {
 export const awaitReconciliation = async ({ db, mocks }) => {
 	const paid = mocks.all.flatMap(({ transactions }) => [...transactions.values()].map(({ reference }) => reference))
 	const deadline = Date.now() + LONGEST_RECOVERY
-	while (missingFrom(await idsOf(db, 'payments', 'success'), paid).length > 0) {
+	while (missingFrom(await readIds(db, 'payments', 'success'), paid).length > 0) {
 		assert.ok(Date.now() < deadline, 'The live processes never found some of the money taken')
 		await setTimeout(SECOND)
 	}

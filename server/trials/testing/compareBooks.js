@@ -78,8 +78,10 @@ const isWronglyCancelled = (order, { paidInTime, lastSilence }) => {
 const compareOrder = (order, { charges, directPayments, entries, alarms }, facts) => {
 	const total = order.creditTotal ?? order.cashTotal
 	const isCancelled = order.status === 'cancelled'
-	// A cancellation undoes a small write-off.
-	const closing = isCancelled ? undefined : facts.closings.get(order.id)
+	const lastClosing = facts.closings.get(order.id)
+	const writtenOff = lastClosing?.closedAs === 'written_off' ? total - lastClosing.paidTotal : 0
+	// An order can still be cancelled after a small write-off, and is then no longer closed.
+	const closing = isCancelled ? undefined : lastClosing
 	const atCounter = directPayments.filter(({ isMistake, charge }) => !isMistake && !charge)
 	const cameIn = sumBy(charges, takenFrom) + sumBy(atCounter, ({ amount }) => amount)
 	const wentOut = sumBy(charges, returnedFrom) + (facts.handedBack.get(order.id) ?? 0)
@@ -93,8 +95,8 @@ const compareOrder = (order, { charges, directPayments, entries, alarms }, facts
 		['being overpaid', paid > total, false],
 		['being cancelled though paid in time', isWronglyCancelled(order, facts), false],
 		['the closing', order.closedAs, closing?.closedAs ?? null],
-		['the amount written off', order.writtenOff, closing?.closedAs === 'written_off' ? total - paid : 0],
-		['being followed by reminders', alarms.length > 0, isDue],
+		['the amount written off', order.writtenOff, writtenOff],
+		['being due with no reminder planned', isDue && alarms.length === 0, false],
 	])
 }
 

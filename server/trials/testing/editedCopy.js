@@ -1,7 +1,9 @@
-import { spawnSync } from 'node:child_process'
+import { spawn } from 'node:child_process'
+import { once } from 'node:events'
 import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { text } from 'node:stream/consumers'
 
 const ROOT = join(import.meta.dirname, '../../..')
 
@@ -13,7 +15,7 @@ const applyEdit = (folder, { name, file, find, put }) => {
 }
 
 /** Runs Node with `args` in a scratch copy of the server, after one edit `{ name, file, find, put }` if given. */
-export const runInEditedCopy = (edit, args) => {
+export const runInEditedCopy = async (edit, args) => {
 	const folder = mkdtempSync(join(tmpdir(), 'shop-edited-'))
 	try {
 		for (const name of ['package.json', 'rules', 'server']) {
@@ -21,7 +23,9 @@ export const runInEditedCopy = (edit, args) => {
 		}
 		symlinkSync(join(ROOT, 'node_modules'), join(folder, 'node_modules'))
 		if (edit) applyEdit(folder, edit)
-		return spawnSync(process.execPath, args, { cwd: folder, encoding: 'utf8' })
+		const child = spawn(process.execPath, args, { cwd: folder })
+		const [stdout, stderr, [status]] = await Promise.all([text(child.stdout), text(child.stderr), once(child, 'close')])
+		return { status, stdout, stderr }
 	} finally {
 		rmSync(folder, { recursive: true })
 	}
