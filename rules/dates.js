@@ -42,5 +42,14 @@ export const lastLateDay = (now) => dayOf(after(now, -LATE_AFTER))
 /** "6 févr. 2027" or "6 Feb 2027", whatever the device's time zone. */
 export const formatDay = (day, language) => format(inUtc(day), 'd MMM yyyy', { locale: LOCALES[language] })
 
+/** "6 févr." in the current year, and the whole date in another. */
+export const formatShortDay = (day, now, language) =>
+	inUtc(day).getFullYear() === inUtc(now).getFullYear()
+		? format(inUtc(day), 'd MMM', { locale: LOCALES[language] })
+		: formatDay(day, language)
+
+/** The time of day in Côte d'Ivoire. */
+export const formatTime = (moment) => format(inUtc(moment), 'HH:mm')
+
 /** The day and the time of day in Côte d'Ivoire. */
-export const formatMoment = (moment, language) => `${formatDay(moment, language)}, ${format(inUtc(moment), 'HH:mm')}`
+export const formatMoment = (moment, language) => `${formatDay(moment, language)}, ${formatTime(moment)}`

@@ -7,6 +7,9 @@ export const DELIVERY_STEPS = ['confirmed', 'preparing', 'out_for_delivery', 'de
 /** Every status an order can have. */
 export const ORDER_STATUSES = ['awaiting_payment', ...DELIVERY_STEPS, 'cancelled']
 
+/** An installed app can meet a status that a later server added. It must not guess what that one allows. */
+export const isKnownStatus = (status) => ORDER_STATUSES.includes(status)
+
 const NEXT_STATUSES = {
 	awaiting_payment: ['cancelled'],
 	confirmed: ['preparing', 'cancelled'],
@@ -17,7 +20,7 @@ const NEXT_STATUSES = {
 }
 
 /** Where a person may move an order. Only a payment confirms one. */
-export const nextStatusesOf = (order) => NEXT_STATUSES[order.status]
+export const nextStatusesOf = (order) => NEXT_STATUSES[order.status] ?? []
 
 /** An order can be cancelled until it is out for delivery. */
 export const canCancel = (order) => nextStatusesOf(order).includes('cancelled')

@@ -8,6 +8,7 @@ import { useI18n } from '../hooks/useI18n'
 import { SPACE, useTheme } from '../theme'
 import Button from './atoms/Button'
 import QueryState from './QueryState'
+import { RowsSkeleton } from './Skeletons'
 
 const idOf = ({ id }) => id
 
@@ -23,20 +24,23 @@ const NextPage = ({ query }) => {
 	) : null
 }
 
-/** The rows of a paged query, with its loading, error and `empty` states, pull to refresh and further pages. */
-const PagedList = ({ query, empty, contentContainerStyle, ...props }) => {
+/**
+ * The rows of a query, with its `skeleton`, error and `empty` states, pull to refresh and further pages. `items`
+ * replaces the query's own rows.
+ */
+const PagedList = ({ query, items, skeleton = <RowsSkeleton />, empty, contentContainerStyle, ...props }) => {
 	const { bottom } = useSafeAreaInsets()
 	const pull = usePullToRefresh(query)
-	const items = useMemo(() => itemsOf(query.currentData), [query.currentData])
+	const rows = useMemo(() => items ?? itemsOf(query.currentData), [items, query.currentData])
 	return (
 		<FlashList
-			data={items}
+			data={rows}
 			keyExtractor={idOf}
 			{...pull}
 			onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
 			maintainVisibleContentPosition={FOLLOW_THE_TOP}
 			keyboardShouldPersistTaps="handled"
-			ListEmptyComponent={query.currentData ? empty : <QueryState query={query} />}
+			ListEmptyComponent={query.currentData ? empty : <QueryState query={query} skeleton={skeleton} />}
 			ListFooterComponent={<NextPage query={query} />}
 			contentContainerStyle={{
 				paddingHorizontal: SPACE.md,

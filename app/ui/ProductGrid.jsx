@@ -5,6 +5,7 @@ import { ROUTES } from '../routes'
 import { SPACE } from '../theme'
 import PagedList from './PagedList'
 import ProductCard from './ProductCard'
+import { ProductsSkeleton } from './Skeletons'
 
 // Each tile brings a margin of its own.
 const GRID = { paddingHorizontal: SPACE.md - SPACE.xs }
@@ -18,6 +19,7 @@ const ProductGrid = ({ header, ...props }) => {
 		<PagedList
 			numColumns={2}
 			contentContainerStyle={GRID}
+			skeleton={<ProductsSkeleton />}
 			renderItem={renderItem}
 			ListHeaderComponent={<View style={styles.header}>{header}</View>}
 			{...props}

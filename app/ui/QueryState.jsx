@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native'
 import { useI18n } from '../hooks/useI18n'
 import { SPACE } from '../theme'
-import Skeleton from './atoms/Skeleton'
 import EmptyState from './EmptyState'
+import { RecordSkeleton } from './Skeletons'
 
-/** Stands in for a query that has no data yet: skeletons while it loads, then its error, with a retry if one can help. */
-const QueryState = ({ query: { error, isFetching, refetch } }) => {
+/** Stands in for a query that has no data yet: a `skeleton`, then its error, with a retry if one can help. */
+const QueryState = ({ query: { error, isFetching, refetch }, skeleton = <RecordSkeleton /> }) => {
 	const { t, failure } = useI18n()
 	if (error && !isFetching) {
 		return (
@@ -19,13 +19,11 @@ const QueryState = ({ query: { error, isFetching, refetch } }) => {
 	}
 	return (
 		<View accessible role="progressbar" aria-label={t('common.loading')} style={styles.loading}>
-			{[136, 72, 72].map((height, position) => (
-				<Skeleton key={position} height={height} />
-			))}
+			{skeleton}
 		</View>
 	)
 }
 
-const styles = StyleSheet.create({ loading: { gap: SPACE.md } })
+const styles = StyleSheet.create({ loading: { gap: SPACE.block } })
 
 export default QueryState

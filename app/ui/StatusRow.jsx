@@ -5,7 +5,7 @@ import Row from './atoms/Row'
 import Text from './atoms/Text'
 
 /** An amount, a line about it, and its `badge`: an installment, a payment or a refund. */
-const StatusRow = ({ title, detail, badge, style }) => (
+const StatusRow = ({ title, detail, badge, style, children }) => (
 	<Row accessible style={[styles.row, style]}>
 		<Fill>
 			<Text variant="strong">{title}</Text>
@@ -14,6 +14,7 @@ const StatusRow = ({ title, detail, badge, style }) => (
 			</Text>
 		</Fill>
 		{badge ? <Badge {...badge} /> : null}
+		{children}
 	</Row>
 )
 

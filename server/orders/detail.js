@@ -10,6 +10,9 @@ const allPayments = sql`select * from payments where order_id = orders.id`
 const briefPayments = sql`(${allPayments} order by seq desc limit ${sql.lit(BRIEF_PAYMENTS)})
 	union (${allPayments} and status = 'pending')`
 
+const allDirectPayments = sql`select * from direct_payments where order_id = orders.id`
+const briefDirectPayments = sql`${allDirectPayments} order by seq desc limit ${sql.lit(BRIEF_PAYMENTS)}`
+
 const allRefunds = sql`select refunds.*, payments.wallet_number
 	from refunds left join payments on payments.id = payment_id
 	where refunds.order_id = orders.id and refunds.status <> 'withdrawn'`
@@ -24,7 +27,7 @@ const refundView = (refund) => ({
 
 /** An order with its money. The brief form, for patchy data, leaves out the schedule and the older payments. */
 export const detailView = (
-	{ payments = [], paymentCount = 0, directPayments = [], refunds = [], ...order },
+	{ payments = [], paymentCount = 0, directPayments = [], directPaymentCount = 0, refunds = [], ...order },
 	now,
 	isBrief,
 ) => ({
@@ -33,6 +36,7 @@ export const detailView = (
 	payments: payments.map(paymentView),
 	paymentCount,
 	directPayments: directPayments.map(directPaymentView),
+	directPaymentCount,
 	refunds: refunds.map(refundView),
 })
 
@@ -41,9 +45,10 @@ export const readDetail = async ({ db, clock }, id, { userId, isBrief = false } 
 	const order = await orderQuery(db, { id, userId })
 		.select([
 			newestFirst(isBrief ? briefPayments : allPayments).as('payments'),
-			newestFirst(sql`select * from direct_payments where order_id = orders.id`).as('directPayments'),
+			newestFirst(isBrief ? briefDirectPayments : allDirectPayments).as('directPayments'),
 			newestFirst(allRefunds).as('refunds'),
 			sql`(select count(*) from payments where order_id = orders.id)`.as('paymentCount'),
+			sql`(select count(*) from direct_payments where order_id = orders.id)`.as('directPaymentCount'),
 		])
 		.executeTakeFirst()
 	return detailView(found(order, 'order'), clock.now(), isBrief)

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
 import { MINUTE } from '#rules'
-import { ok } from '../testing/driver.js'
+import { CREDIT, ok } from '../testing/driver.js'
 import { startTestShop } from '../testing/testShop.js'
 
 const shop = await startTestShop()
@@ -33,4 +33,19 @@ test('a row has the total of the refunds that are still owed', async () => {
 	assert.equal((await readOnlyRow(buyer)).refundOwed, 0)
 	await buyer.post(`/orders/${order.id}/cancel`)
 	assert.equal((await readOnlyRow(buyer)).refundOwed, 100_000)
+})
+
+test('the brief view has the latest five direct payments, and a list has them all', async () => {
+	const [buyer, stranger, staff] = await Promise.all([shop.signIn(), shop.signIn(), shop.staff()])
+	const { id } = await buyer.buy(await shop.addProduct(), CREDIT)
+	const amounts = [501, 502, 503, 504, 505, 506]
+	for (const amount of amounts) {
+		await staff.post(`/staff/orders/${id}/direct-payments`, { amount, channel: 'cash', reference: `CAISSE-${amount}` })
+	}
+	const listAmounts = (payments) => payments.map(({ amount }) => amount).reverse()
+	const { directPayments, directPaymentCount } = await buyer.get(`/orders/${id}?view=brief`)
+	assert.deepEqual(listAmounts(directPayments), amounts.slice(1))
+	assert.equal(directPaymentCount, 6)
+	assert.deepEqual(listAmounts((await buyer.get(`/orders/${id}/direct-payments`)).items), amounts)
+	assert.equal((await stranger.call('GET', `/orders/${id}/direct-payments`)).status, 404)
 })

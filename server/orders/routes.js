@@ -9,7 +9,13 @@ import { detailView, readDetail } from './detail.js'
 import { listOrders, orderRowReplySchema } from './list.js'
 import { placeOrder } from './place.js'
 import { orderQuery } from './store.js'
-import { orderDetailReplySchema, paymentReplySchema, paymentView } from './views.js'
+import {
+	directPaymentReplySchema,
+	directPaymentView,
+	orderDetailReplySchema,
+	paymentReplySchema,
+	paymentView,
+} from './views.js'
 
 const listQuery = cursorQuery.keys({ scope: Joi.string().valid('current', 'history'), productId: idField })
 const querystring = Joi.object({ view: Joi.string().valid('brief') })
@@ -44,15 +50,25 @@ export const orderRoutes = async (app, { shop }) => {
 		detailFor(request, request.params.id),
 	)
 
+	const listOfOrder =
+		(table, view) =>
+		async ({ user, params, query }) => {
+			const order = found(await orderQuery(db, { id: asId(params.id), userId: user.id }).executeTakeFirst(), 'order')
+			return pageOf(db.selectFrom(table).selectAll().where('orderId', '=', order.id), query.cursor, { view })
+		}
+
 	app.get(
 		'/orders/:id/payments',
 		routeSchema('An order’s payments, newest first', page(paymentReplySchema), { querystring: cursorQuery }),
-		async ({ user, params, query }) => {
-			const order = found(await orderQuery(db, { id: asId(params.id), userId: user.id }).executeTakeFirst(), 'order')
-			return pageOf(db.selectFrom('payments').selectAll().where('orderId', '=', order.id), query.cursor, {
-				view: paymentView,
-			})
-		},
+		listOfOrder('payments', paymentView),
+	)
+
+	app.get(
+		'/orders/:id/direct-payments',
+		routeSchema('An order’s direct payments, newest first', page(directPaymentReplySchema), {
+			querystring: cursorQuery,
+		}),
+		listOfOrder('directPayments', directPaymentView),
 	)
 
 	app.post(

@@ -101,6 +101,7 @@ export const orderDetailReplySchema = extend(orderReplySchema, {
 	payments: listOf(paymentReplySchema),
 	paymentCount: integer,
 	directPayments: listOf(directPaymentReplySchema),
+	directPaymentCount: integer,
 	refunds: listOf(refundReplySchema),
 })
 

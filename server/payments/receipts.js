@@ -34,6 +34,7 @@ export const directReceiptReplySchema = extend(receiptReplySchema, {
 	reference: text,
 	providerRef: text,
 	reversed: boolean,
+	replaced: boolean,
 })
 
 /** The order as it was just before a ledger entry. The ledger never changes, so neither does a receipt. */
@@ -103,7 +104,7 @@ export const readDirectReceipt = async (db, id, userId) => {
 		.where('directPaymentId', '=', direct.id)
 		.where('kind', '=', 'direct')
 		.executeTakeFirstOrThrow()
-	const { amount, channel, reference, reversedAt } = direct
+	const { amount, channel, reference, reversedAt, replaced } = direct
 	const receipt = await buildReceipt(db, entry, { id: direct.id, kind: 'installment', amount, applied: amount })
-	return { ...receipt, channel, reference, providerRef: reference, reversed: reversedAt !== null }
+	return { ...receipt, channel, reference, providerRef: reference, reversed: reversedAt !== null, replaced }
 }

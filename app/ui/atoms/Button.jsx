@@ -6,8 +6,11 @@ import Touchable from './Touchable'
 
 const TONES = { primary: 'onPrimary', secondary: 'text', danger: 'danger', link: 'accent' }
 
-/** The one button: `primary`, `secondary`, `danger` or `link`. While `loading` it spins and takes no tap. */
-const Button = ({ title, variant = 'primary', icon, loading = false, disabled = false, style, ...props }) => {
+/**
+ * The one button: `primary`, `secondary`, `danger` or `link`. While `loading` it spins and takes no tap.
+ * A `compact` one fits in a row.
+ */
+const Button = ({ title, variant = 'primary', icon, compact, loading = false, disabled = false, style, ...props }) => {
 	const styles = useStyles()
 	const { colors } = useTheme()
 	const tone = disabled ? 'muted' : TONES[variant]
@@ -17,11 +20,16 @@ const Button = ({ title, variant = 'primary', icon, loading = false, disabled = 
 			aria-busy={loading}
 			disabled={disabled || loading}
 			frameStyle={style}
-			style={[styles.button, styles[variant], disabled && variant === 'primary' && styles.disabled]}
+			style={[
+				styles.button,
+				styles[variant],
+				compact && styles.compact,
+				disabled && variant === 'primary' && styles.disabled,
+			]}
 			{...props}
 		>
 			{loading ? <ActivityIndicator color={colors[tone]} /> : icon && <Icon name={icon} tone={tone} />}
-			<Text variant={variant === 'link' ? 'strong' : 'subtitle'} tone={tone} center style={styles.title}>
+			<Text variant={compact || variant === 'link' ? 'strong' : 'subtitle'} tone={tone} center style={styles.title}>
 				{title}
 			</Text>
 		</Touchable>
@@ -43,6 +51,7 @@ const useStyles = themedStyles(({ colors, surface }) => ({
 	secondary: surface,
 	danger: { ...surface, borderColor: colors.danger },
 	link: { minHeight: SIZE.touch, minWidth: SIZE.touch, paddingHorizontal: 0 },
+	compact: { minHeight: SIZE.touch, paddingHorizontal: SPACE.sm, borderRadius: RADIUS.sm },
 	disabled: surface,
 	title: { flexShrink: 1 },
 }))
