@@ -4,6 +4,7 @@ import { consumeRateLimit, restoreRateLimit } from '../db/rateWindows.js'
 import { transact } from '../db/transaction.js'
 import { digest } from '../db/values.js'
 import { Refusal } from '../http/refusal.js'
+import { writeSms } from '../notifications/sms.js'
 import { SmsNotSent } from '../sms/errors.js'
 import { countNewNumberCode, uncountNewNumberCode } from './newNumberCap.js'
 
@@ -11,12 +12,6 @@ const CODE_LIFE = 5 * MINUTE
 const NUMBER_PER_DAY = { code: 'too_many_codes', max: 10, window: DAY }
 const NUMBER_PER_MINUTE = { code: 'code_too_soon', max: 1, window: RESEND_TIME }
 const NETWORK_PER_HOUR = { code: 'too_many_network_codes', max: 600, window: HOUR }
-
-// Only letters of the 7-bit SMS alphabet, so that each text is one message on any phone.
-const SMS_TEXTS = {
-	fr: (code) => `${code} est votre code Petit à Petit. Il expire dans 5 minutes. Ne le donnez à personne.`,
-	en: (code) => `${code} is your Petit à Petit code. It expires in 5 minutes. Never share it.`,
-}
 
 /** The form in which a code is stored. */
 export const hashCode = (phone, code) => digest(phone + code)
@@ -79,7 +74,8 @@ export const sendCode = async (shop, { phone, network, language }) => {
 		if (isNewNumber) await uncountNewNumberCode(db, network, askedAt)
 	}
 
-	const { isDelayed } = await sms.send(phone, SMS_TEXTS[language](code), { validity: CODE_LIFE }).catch(async (err) => {
+	const text = writeSms({ kind: 'sign_in', details: { code } }, language)
+	const { isDelayed } = await sms.send(phone, text, { validity: CODE_LIFE }).catch(async (err) => {
 		log.error({ err }, 'SMS not sent')
 		// It may have gone, so the code works and stays counted.
 		if (!(err instanceof SmsNotSent)) throw refuseAsDelayed()

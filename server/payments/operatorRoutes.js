@@ -1,6 +1,8 @@
 import { OPERATORS } from '#rules'
 import { wholeList } from '../db/paging.js'
 import { asId } from '../db/values.js'
+import { returnPage as en } from '../http/messages/en.js'
+import { returnPage as fr } from '../http/messages/fr.js'
 import { plainPage } from '../http/pages.js'
 import { found, Refusal } from '../http/refusal.js'
 import { languageOf } from '../http/request.js'
@@ -13,15 +15,7 @@ import { findPayment, forAdapter } from './store.js'
 // All of an operator's callbacks come from a few IP addresses.
 const CALLBACKS_A_MINUTE = 120_000
 
-const RETURN_TEXTS = {
-	fr: [
-		'Retour à Petit à Petit',
-		'Le résultat du paiement s’affiche dans l’application.',
-		'Ouvrir l’application',
-		'Continuer dans le navigateur',
-	],
-	en: ['Back to Petit à Petit', 'The app shows the result of the payment.', 'Open the app', 'Continue in the browser'],
-}
+const RETURN_PAGE = { fr, en }
 
 const readCallback = async (shop, request) => {
 	const { operator, segment } = request.params
@@ -82,8 +76,9 @@ export const operatorRoutes = async (app, { shop }) => {
 		'/return/:id',
 		{ schema: { summary: 'Leads from an operator’s page back to the app' } },
 		async (request, reply) => {
-			const [id, language] = [asId(request.params.id), languageOf(request)]
-			const [title, explanation, toApp, toBrowser] = RETURN_TEXTS[language]
+			const id = asId(request.params.id)
+			const language = languageOf(request)
+			const { title, explanation, toApp, toBrowser } = RETURN_PAGE[language]
 			const links = `<a href="installmentshopping://payments/${id}">${toApp}</a><a href="/app/payments/${id}">${toBrowser}</a>`
 			return plainPage(reply, { language, title, body: `<p>${explanation}</p>${links}` })
 		},

@@ -4,6 +4,14 @@ import { waitText } from './waitText.js'
 const money = (amount) => formatMoney(amount, 'en')
 const tryAgain = (cause) => (details) => `${cause} Try again in ${waitText(details.retryAfter)}.`
 
+/** The page to which an operator sends a payer back. */
+export const returnPage = {
+	title: 'Back to Petit à Petit',
+	explanation: 'The app shows the result of the payment.',
+	toApp: 'Open the app',
+	toBrowser: 'Continue in the browser',
+}
+
 export default {
 	not_found: ({ what }) => `This ${what} does not exist.`,
 	unauthorized: 'Please sign in again.',

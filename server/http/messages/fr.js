@@ -20,6 +20,14 @@ const THINGS = {
 	code: 'Ce code',
 }
 
+/** The page to which an operator sends a payer back. */
+export const returnPage = {
+	title: 'Retour à Petit à Petit',
+	explanation: 'Le résultat du paiement s’affiche dans l’application.',
+	toApp: 'Ouvrir l’application',
+	toBrowser: 'Continuer dans le navigateur',
+}
+
 export default {
 	not_found: ({ what }) => `${THINGS[what]} n’existe pas.`,
 	unauthorized: 'Veuillez vous reconnecter.',

@@ -79,6 +79,7 @@ export default {
 
 // Each fits one SMS: 160 characters of the 7-bit alphabet, which has à, but no curly apostrophe.
 export const smsTexts = {
+	sign_in: ({ code }) => `${code} is your Petit à Petit code. It expires in 5 minutes. Never share it.`,
 	direct_payment: ({ ref, amount, balance }) =>
 		`Petit à Petit: we received ${money(amount)} for ${ref}. Balance: ${money(balance)}. Your receipt is in the app.`,
 	direct_reversed: ({ ref, amount, balance }) =>

@@ -82,6 +82,7 @@ export default {
 
 // Each fits one SMS: 160 characters of the 7-bit alphabet, which has é, è and à, but no ê, ç or curly apostrophe.
 export const smsTexts = {
+	sign_in: ({ code }) => `${code} est votre code Petit à Petit. Il expire dans 5 minutes. Ne le donnez à personne.`,
 	direct_payment: ({ ref, amount, balance }) =>
 		`Petit à Petit : paiement de ${money(amount)} enregistré pour ${ref}. Reste à payer : ${money(balance)}. Détails dans l'application.`,
 	direct_reversed: ({ ref, amount, balance }) =>
