@@ -87,10 +87,10 @@ const auditUnmatchedMoney = async (db) => {
 	return differences(asideChecks({ refunds, holds }, totalsOf(ledger))).map((text) => `Money of no order: ${text}`)
 }
 
-/** Every franc that an operator last stated must be in a payment or a hold. Other checks tie those to the ledger. */
+/** Every franc that an operator last stated must be in a payment, a direct payment or a hold. Other checks tie those to the ledger. */
 const auditStatements = async (db) => {
 	const { rows } = await sql`
-		select stated.*, orders.id as order_id, ref, coalesce(payments.amount, 0) + coalesce(aside.amount, 0) as booked
+		select stated.*, orders.id as order_id, ref, booked
 		from statements as stated
 		left join payments on payments.id = payment_id and payments.status = 'success' and currency = ${CURRENCY}
 			and payments.transaction_id is not distinct from stated.transaction_id
@@ -100,7 +100,10 @@ const auditStatements = async (db) => {
 			where (operator, reference, currency) = (stated.operator, stated.reference, stated.currency)
 				and transaction_id is not distinct from stated.transaction_id and status <> 'corrected'
 		) as aside
-		where stated.amount <> coalesce(payments.amount, 0) + coalesce(aside.amount, 0)`.execute(db)
+		left join direct_payments as direct on channel = stated.operator and stated.currency = ${CURRENCY}
+			and reference_key(direct.reference) = reference_key(stated.transaction_id) and reversed_at is null
+		cross join lateral (select coalesce(payments.amount, direct.amount, 0) + coalesce(aside.amount, 0) as booked) as books
+		where stated.amount <> booked`.execute(db)
 	return rows.map(({ ref, orderId, operator, reference, transactionId, amount, booked }) => {
 		const owner = ref ? `Order ${ref} (${orderId})` : 'Money of no order'
 		return `${owner}: ${operator} states ${amount} for ${transactionId ?? reference}, but the books hold ${booked}`
@@ -120,14 +123,13 @@ const auditStock = async (db) => {
 	})
 }
 
-/** A transfer that staff recorded must not also be a payment or held money. */
+/** A transfer that staff recorded must not also be a payment. */
 const auditDirectReferences = async (db) => {
-	const isSameTransfer = sql`operator = channel and reference_key(transaction_id) = reference_key(direct.reference)`
 	const { rows } = await sql`
 		select direct.reference, order_id, ref from direct_payments as direct join orders on orders.id = order_id
-		where reversed_at is null
-			and (exists (select from payments where ${isSameTransfer}) or exists (select from holds where ${isSameTransfer}))
-		`.execute(db)
+		where reversed_at is null and exists (
+			select from payments where operator = channel and reference_key(transaction_id) = reference_key(direct.reference)
+		)`.execute(db)
 	return rows.map(({ ref, orderId, reference }) => `Order ${ref} (${orderId}): transfer ${reference} is counted twice`)
 }
 

@@ -55,6 +55,20 @@ const lockHolds = (db, statement) =>
 		.forNoKeyUpdate()
 		.execute()
 
+/** The query for a channel's direct payment with that reference, unless it was reversed. There is at most one. */
+export const standingDirectPayments = (db, channel, reference) =>
+	db
+		.selectFrom('directPayments')
+		.where('channel', '=', channel)
+		.where(sql`reference_key(reference) = reference_key(${reference})`)
+		.where('reversedAt', 'is', null)
+
+// Staff may have recorded this transfer by hand. Holding it as well would count it twice.
+const findRecorded = (db, { operator, transactionId }) =>
+	standingDirectPayments(db, operator, transactionId)
+		.select(['amount', sql.lit(CURRENCY).as('currency')])
+		.execute()
+
 const sumIn = (currency, parts) => parts.reduce((sum, part) => sum + (part.currency === currency ? part.amount : 0), 0)
 
 /** Withdraws unsent refunds that would return more than the operator now states. Returns the holds still refunded. */
@@ -95,7 +109,7 @@ export const matchesPayment = (statement, payment) =>
 	statement.amount === payment.amount && statement.currency === CURRENCY
 
 /**
- * Books every franc of a statement that its payment, if it has one, does not take. When `shouldApply` comes back
+ * Books every franc of a statement that no payment or direct payment takes. When `shouldApply` comes back
  * true, the caller must apply the payment in the same transaction. `hasChanged` tells whether a hold changed.
  */
 export const bookStatement = async (tx, stated, payment) => {
@@ -108,14 +122,33 @@ export const bookStatement = async (tx, stated, payment) => {
 
 	const wasApplied = payment?.status === 'success' && payment.transactionId === transactionId
 	const asked = payment && { amount: payment.amount, currency: CURRENCY }
+	const applied = wasApplied ? [asked] : await findRecorded(tx.db, statement)
 	const everRefunded = holds.filter(({ status }) => status === 'refunded')
-	const refunded = await withdrawExcessRefunds(tx, statement, wasApplied ? [asked] : [], everRefunded)
+	const refunded = await withdrawExcessRefunds(tx, statement, applied, everRefunded)
 	const canApply = payment && payment.status !== 'success' && matchesPayment(statement, payment)
 	// Money that has gone back cannot also pay the order.
 	const shouldApply = Boolean(canApply) && refunded.length === 0
 
-	const spent = wasApplied || shouldApply ? [asked, ...refunded] : refunded
+	const spent = shouldApply ? [asked] : [...applied, ...refunded]
 	const open = holds.filter(({ status }) => status !== 'refunded')
 	const hasChanged = (await bookDifference(tx, statement, { payment, spent, open })) || refunded !== everRefunded
 	return { transactionId, shouldApply, hasChanged }
+}
+
+/** Books again what an operator stated about a transfer, after the direct payment that counted it was reversed. */
+export const bookStatementsAgain = async (tx, { channel, reference }) => {
+	const statements = await tx.db
+		.selectFrom('statements')
+		.selectAll()
+		.where('operator', '=', channel)
+		.where(sql`reference_key(transaction_id) = reference_key(${reference})`)
+		.execute()
+	for (const statement of statements) {
+		const payment = await tx.db
+			.selectFrom('payments')
+			.selectAll()
+			.where('id', '=', statement.paymentId)
+			.executeTakeFirst()
+		await bookStatement(tx, { ...statement, orderId: payment?.orderId }, payment)
+	}
 }

@@ -4,6 +4,7 @@ import { insertRow, updateRow } from '../db/rows.js'
 import { asId } from '../db/values.js'
 import { found, Refusal, refuseProblem } from '../http/refusal.js'
 import { addEntry, sourceOfDirectPayment } from '../ledger/entries.js'
+import { bookStatementsAgain, standingDirectPayments } from '../ledger/statements.js'
 import { markPaidRemindersRead } from '../notifications/inbox.js'
 import { noticeOf, notify } from '../notifications/notify.js'
 import { queueSms } from '../notifications/sms.js'
@@ -24,20 +25,12 @@ export const findDirectPayment = (db, id) =>
 export const lockReference = (db, reference) =>
 	sql`select pg_advisory_xact_lock(hashtextextended(reference_key(${reference}), 1))`.execute(db)
 
-/** The query for a channel's direct payment with that reference, unless it was reversed. */
-export const standingWithReference = (db, channel, reference) =>
-	db
-		.selectFrom('directPayments')
-		.where('channel', '=', channel)
-		.where(sql`reference_key(reference) = reference_key(${reference})`)
-		.where('reversedAt', 'is', null)
-
 // An operator's ids are checked whichever channel staff chose, so that a slip in that field cannot count money twice.
 const refuseUsedReference = async (db, { channel, reference }) => {
 	const isSameTransfer = sql`reference_key(transaction_id) = reference_key(${reference})`
 	const { rows } = await sql`
 		select ref from (
-			${standingWithReference(db, channel, reference).select('orderId')}
+			${standingDirectPayments(db, channel, reference).select('orderId')}
 			union all select order_id from payments where ${isSameTransfer} or id = ${asId(reference)}
 			union all select order_id from holds where ${isSameTransfer}
 			union all select order_id from holds where operator = ${channel} and reference = ${reference}
@@ -80,6 +73,7 @@ export const lockDirectPayment = async (db, { id, orderId }) => {
 export const bookReversal = async (tx, { order, direct, refund }, { author, replaced = false }) => {
 	const source = sourceOfDirectPayment(direct, author)
 	await updateRow(tx.db, 'directPayments', direct.id, { reversedAt: tx.now, replaced })
+	await bookStatementsAgain(tx, direct)
 	if (refund) {
 		await updateRow(tx.db, 'refunds', refund.id, { status: 'withdrawn' })
 		await addEntry(tx, 'refund_withdrawn', direct.amount, source, refund.id)
@@ -94,7 +88,9 @@ export const bookReversal = async (tx, { order, direct, refund }, { author, repl
 
 /** Reverses a mistaken direct payment, which frees its reference. Gives its order, or null if it was already reversed. */
 export const reverseDirectPayment = async (tx, id, { author }) => {
-	const locked = await lockDirectPayment(tx.db, found(await findDirectPayment(tx.db, id), 'payment'))
+	const recorded = found(await findDirectPayment(tx.db, id), 'payment')
+	await lockReference(tx.db, recorded.reference)
+	const locked = await lockDirectPayment(tx.db, recorded)
 	const { order, direct, refund } = locked
 	if (direct.reversedAt) return null
 	refuseClosed(order)

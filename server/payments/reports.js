@@ -9,8 +9,9 @@ import { bookStatement, matchesPayment } from '../ledger/statements.js'
 import { noticeOf, notify } from '../notifications/notify.js'
 import { saveOrder } from '../orders/store.js'
 import { nextCheckOf } from './checkTimes.js'
+import { lockReference } from './direct.js'
 import { recordApproval } from './limits.js'
-import { replaceDirectPayment, takePlaceOfDirectPayment } from './sameTransfer.js'
+import { replaceDirectPayment, reverseSameTransfer } from './sameTransfer.js'
 import { findPayment, storedHandle } from './store.js'
 
 // An operator can take a while to know of a request that it has accepted.
@@ -62,12 +63,11 @@ const applyMoney = async (tx, order, { applied, paidTotal, status }, source) => 
 	await notify(tx, [noticeOf(order, kind, { amount: applied, balance: balanceOf(saved) })])
 }
 
-const succeed = async (tx, order, payment, { transactionId, handle }) => {
-	const source = { operator: payment.operator, operatorRef: transactionId, orderId: order.id, paymentId: payment.id }
+const succeed = async (tx, locked, payment, { transactionId, handle }) => {
+	const source = { operator: payment.operator, operatorRef: transactionId, orderId: locked.id, paymentId: payment.id }
 	const succeeded = await markSuccess(tx.db, payment.id, { transactionId, handle })
-	const { amount, kind } = payment
-	const counted = await takePlaceOfDirectPayment(tx, order, amount, source)
-	const settling = settle(order, { kind, amount: amount - counted })
+	const { order, amount } = await replaceDirectPayment(tx, locked, succeeded, source)
+	const settling = settle(order, { kind: payment.kind, amount })
 	await recordApproval(tx.db, payment)
 	if (settling.applied > 0) await applyMoney(tx, order, settling, source)
 	if (settling.surplus > 0) {
@@ -87,6 +87,7 @@ const readStatement = (operator, report) => {
 const takeLaterStatement = async (tx, order, ended, statement) => {
 	const gainsId = ended.status === 'success' && !ended.transactionId && statement.transactionId
 	const payment = gainsId ? await markSuccess(tx.db, ended.id, statement) : ended
+	if (gainsId) await reverseSameTransfer(tx, payment)
 	const { transactionId, shouldApply, hasChanged } = await bookStatement(tx, statement, payment)
 	const booked = shouldApply ? await succeed(tx, order, payment, { ...statement, transactionId }) : payment
 	// A correction looks the same as an old callback that came late, so the operator is asked which amount is true.
@@ -115,7 +116,7 @@ export const recordReport = async (shop, operator, report) => {
 		return keepFirstDetails(shop.db, { ...report, id, operator, handle: storedHandle(report) })
 	}
 	return transact(shop, async (tx) => {
-		if (report.status === 'success') await replaceDirectPayment(tx, operator, report)
+		if (report.status === 'success' && report.transactionId) await lockReference(tx.db, report.transactionId)
 		const order = await lockOrderOfPayment(tx.db, { id, operator })
 		if (!order) {
 			if (report.status === 'success') await bookStatement(tx, readStatement(operator, report))

@@ -1,48 +1,36 @@
-import { sql } from 'kysely'
 import { isCancelled } from '#rules'
 import { addEntry } from '../ledger/entries.js'
+import { standingDirectPayments } from '../ledger/statements.js'
 import { noticeOf, notify } from '../notifications/notify.js'
 import { saveOrder } from '../orders/store.js'
-import { bookReversal, lockDirectPayment, lockReference, standingWithReference } from './direct.js'
+import { bookReversal, lockDirectPayment } from './direct.js'
 
 // A buyer whose payment stays pending may show staff the operator's SMS, and staff then record the transfer as a direct
-// payment. When the operator's own report comes, the transfer must still count once.
+// payment. When the payment succeeds after all, the transfer must still count once. Hold the reference's lock.
 
-/** Reverses the direct payment that has a confirmed transfer's id, if one does. Call it before locking any order. */
-export const replaceDirectPayment = async (tx, operator, { transactionId }) => {
-	if (!transactionId) return
-	await lockReference(tx.db, transactionId)
-	const match = await standingWithReference(tx.db, operator, transactionId).selectAll().executeTakeFirst()
-	if (!match) return
+/** Reverses the direct payment that has a successful payment's transaction id. Returns undefined if none has. */
+export const reverseSameTransfer = async (tx, { operator, transactionId }) => {
+	const match = await standingDirectPayments(tx.db, operator, transactionId).selectAll().executeTakeFirst()
+	if (!match) return undefined
 	const { order, direct, refund } = await lockDirectPayment(tx.db, match)
-	if (direct.reversedAt) return
 	// A refund that someone has taken may already be on its way, so it stands.
-	const canWithdraw = refund?.status === 'owed' && !refund.takenBy
-	await bookReversal(tx, { order, direct, refund: canWithdraw ? refund : undefined }, { replaced: true })
+	const isRefunded = Boolean(refund && (refund.status === 'sent' || refund.takenBy))
+	const saved = await bookReversal(tx, { order, direct, refund: isRefunded ? undefined : refund }, { replaced: true })
 	await notify(tx, [noticeOf(order, 'direct_replaced', { amount: direct.amount })])
-}
-
-const findReversalAfterEnd = (db, order, { operator, operatorRef }) => {
-	const entries = db.selectFrom('ledger').where('orderId', '=', order.id)
-	const endings = isCancelled(order) ? ['cancelled'] : ['returned', 'written_off']
-	return entries
-		.select('amount')
-		.where('kind', '=', 'direct_reversed')
-		.where('operator', '=', operator)
-		.where(sql`reference_key(operator_ref) = reference_key(${operatorRef})`)
-		.where('seq', '>', entries.select(db.fn.min('seq').as('seq')).where('kind', 'in', endings))
-		.executeTakeFirst()
+	return { order: saved, amount: direct.amount, hasEnded: isRefunded || Boolean(order.closedAs) }
 }
 
 /**
- * An order that has ended takes no money, except this: a transfer that was already counted, as a direct payment, when
- * the order was closed or refunded. Refunding it as a surplus would give it away. Returns the amount that was applied.
+ * Prepares a locked order for a payment that has just succeeded. Returns the order as it now is, and the amount that
+ * is still to be settled. An order that was closed or refunded with this transfer counted takes it again, because
+ * refunding it as a surplus would give it away.
  */
-export const takePlaceOfDirectPayment = async (tx, order, amount, source) => {
-	const reversal = (isCancelled(order) || order.closedAs) && (await findReversalAfterEnd(tx.db, order, source))
-	if (!reversal) return 0
-	const applied = Math.min(reversal.amount, amount)
-	if (!isCancelled(order)) await saveOrder(tx, order, { paidTotal: order.paidTotal + applied })
+export const replaceDirectPayment = async (tx, order, payment, source) => {
+	const reversal = await reverseSameTransfer(tx, payment)
+	if (reversal?.order.id !== order.id) return { order, amount: payment.amount }
+	if (!reversal.hasEnded) return { order: reversal.order, amount: payment.amount }
+	const applied = Math.min(reversal.amount, payment.amount)
+	const paidTotal = isCancelled(order) ? 0 : reversal.order.paidTotal + applied
 	await addEntry(tx, 'applied', applied, source)
-	return applied
+	return { order: await saveOrder(tx, reversal.order, { paidTotal }), amount: payment.amount - applied }
 }

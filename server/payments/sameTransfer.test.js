@@ -91,11 +91,31 @@ test('a transfer that was reversed before the order closed is refunded when it i
 	assert.deepEqual(summarize(await credit.read()), { paidTotal: 24_000, replaced: [false], refunds: [16_000] })
 })
 
-test('money that is later held under the same transaction id is not counted twice', async () => {
+const listHeld = async (transactionId) =>
+	(await owner.get('/staff/holds')).items
+		.filter((hold) => hold.transactionId === transactionId)
+		.map(({ amount }) => amount)
+
+test('a recorded transfer that matches no payment stays on its order, and only an excess is held', async () => {
 	const { order, read } = await confirmedCredit()
-	await ok(record(order, { channel: 'mtn', reference: 'HELD-2' }))
-	await confirm({ id: 'not-ours-either', amount: 16_000 }, 'HELD-2')
-	assert.deepEqual(summarize(await read()), { paidTotal: 24_000, replaced: [true], refunds: [] })
+	const direct = await ok(record(order, { channel: 'mtn', reference: 'held-2' }))
+	const state = async (amount) => {
+		await confirm({ id: 'not-ours', amount }, 'HELD-2')
+		return listHeld('HELD-2')
+	}
+	assert.deepEqual([await state(15_000), await state(16_000), await state(16_500)], [[], [], [500]])
+	assert.deepEqual(summarize(await read()), { paidTotal: 40_000, replaced: [false], refunds: [] })
+	await ok(reverse(direct))
+	assert.deepEqual(await listHeld('HELD-2'), [16_500])
+})
+
+test('a recorded transfer that an owner has refunded cannot be held and refunded again', async () => {
+	const { buyer, order } = await confirmedCredit()
+	const direct = await ok(record(order, { channel: 'mtn', reference: 'HELD-3' }))
+	await buyer.post(`/orders/${order.id}/cancel`)
+	await owner.post(`/staff/refunds/${(await findRefund(direct)).id}/sent`, { transferId: randomUUID() })
+	await confirm({ id: 'not-ours-either', amount: 16_000 }, 'HELD-3')
+	assert.deepEqual(await listHeld('HELD-3'), [])
 })
 
 test('a transfer that staff and the operator report at the same instant counts once', ON_POSTGRES, async () => {
