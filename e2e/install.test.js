@@ -36,6 +36,11 @@ describe('the packed shop', () => {
 		t.after(() => browser.close())
 		const shop = driveShop(demo.url)
 		assert.equal((await shop.call('GET', '/health')).status, 200)
+		for (const site of ['app', 'console']) {
+			// Only a file that the build compressed has a known length.
+			const { headers } = await shop.call('GET', `/${site}/`, { headers: { 'accept-encoding': 'br' } })
+			assert.deepEqual([headers.get('content-encoding'), headers.has('content-length')], ['br', true])
+		}
 		const order = await (await shop.signIn()).buy((await shop.get('/products')).items[0])
 
 		const page = await openPage(browser)

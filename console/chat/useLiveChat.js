@@ -3,6 +3,8 @@ import { useEffect } from 'react'
 import { io } from 'socket.io-client'
 import { session } from '../api/client.js'
 
+const RETRY_DELAY = 5000
+
 /** Reads the chats again when the shop says that one changed, and after each reconnection, which may have missed that. */
 export const useLiveChat = () => {
 	const queryClient = useQueryClient()
@@ -14,6 +16,14 @@ export const useLiveChat = () => {
 			await Promise.all(['chats', '/staff/waiting'].map((name) => queryClient.invalidateQueries({ queryKey: [name] })))
 		}
 		socket.on('connect', refresh).on('chat:changed', refresh)
-		return () => socket.close()
+		// Socket.IO does not try again by itself once the shop has answered, even with a passing error.
+		let timer
+		socket.on('connect_error', ({ data }) => {
+			if (data?.code === 'server_error') timer = setTimeout(() => socket.connect(), RETRY_DELAY)
+		})
+		return () => {
+			clearTimeout(timer)
+			socket.close()
+		}
 	}, [queryClient])
 }

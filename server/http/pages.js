@@ -9,7 +9,11 @@ const ONE_YEAR = 'public, max-age=31536000, immutable'
 export const singlePageSite = async (scope, { folder }) => {
 	const root = fileURLToPath(folder)
 	if (!existsSync(root)) return
-	await scope.register(fastifyStatic, { root, redirect: true, cacheControl: false })
+	await scope.register(fastifyStatic, { root, redirect: true, cacheControl: false, preCompressed: true })
+	// The build has compressed the files. This header keeps the server from doing so again for an unusual encoding.
+	scope.addHook('onRequest', async (request) => {
+		request.headers['x-no-compression'] = 'true'
+	})
 	scope.addHook('onSend', async (request, reply) => {
 		const isFingerprinted = request.url.includes('/assets/') && reply.statusCode < 400
 		reply.header('cache-control', isFingerprinted ? ONE_YEAR : 'no-cache')
@@ -21,10 +25,10 @@ export const singlePageSite = async (scope, { folder }) => {
 	})
 }
 
-/** Cached for good: for replies whose address changes with their content. */
+/** Cached for good: for replies whose URL changes with their content. */
 export const cacheForever = (reply) => reply.header('cache-control', ONE_YEAR)
 
-/** A small page in the shop's colours. The caller passes only its own words and checked values. */
+/** A small page in the shop's colours. The caller passes only its own texts and checked values. */
 export const plainPage = (reply, { language, title, body }) =>
 	reply.type('text/html; charset=utf-8').send(`<!doctype html>
 <html lang="${language}"><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
