@@ -27,13 +27,14 @@ describe('requests that race', ON_POSTGRES, () => {
 		return { buyer, product, order, read: () => buyer.get(`/orders/${order.id}`) }
 	}
 	const readStock = async ({ id }) => (await shop.get(`/products/${id}`)).stock
-	const sendSuccess = async (reference, amount) => {
-		const report = { reference, amount, status: 'success', currency: 'XOF', transactionId: `T-${reference}` }
+	// With no transaction id, the lock on a transfer's reference is not taken, and so cannot hide a missing one.
+	const sendSuccess = async (reference, amount, transactionId) => {
+		const report = { reference, amount, status: 'success', currency: 'XOF', transactionId }
 		assert.equal((await shop.standIn.sendCallback('mtn', report)).statusCode, 200)
 	}
 
 	describe('the buyer’s lock', () => {
-		test('six orders at once leave three unpaid', async () => {
+		test('five more orders at once leave three unpaid', async () => {
 			const { buyer, product } = await placeOrder()
 			const replies = await race(
 				shop.db,
@@ -164,6 +165,20 @@ describe('requests that race', ON_POSTGRES, () => {
 			await race(shop.db, 'payments', [() => buyer.post(`/orders/${order.id}/cancel`), () => sendSuccess(id, 100_000)])
 			const { status, paidTotal, refunds } = await read()
 			assert.deepEqual([status, paidTotal, refunds.map(({ amount }) => amount)], ['cancelled', 0, [100_000]])
+		})
+	})
+
+	describe('the lock on a transfer’s reference', () => {
+		test('a transfer that staff record while its operator confirms it counts once', async () => {
+			const recorded = await shop.deliveredCredit()
+			const paid = await shop.deliveredCredit()
+			const { id } = await ok(paid.buyer.startPayment(paid.order, { amount: 16_000 }))
+			const direct = { amount: 16_000, channel: 'mtn', reference: 'MP-RACE' }
+			await race(shop.db, 'ledger', [
+				() => staff.post(`/staff/orders/${recorded.order.id}/direct-payments`, direct),
+				() => sendSuccess(id, 16_000, 'MP-RACE'),
+			])
+			assert.deepEqual([(await recorded.read()).balance, (await paid.read()).balance], [96_000, 80_000])
 		})
 	})
 

@@ -12,6 +12,3 @@ export const forAdapter = ({ id, amount, createdAt, closeRequested, handle }) =>
 	closeRequested,
 	handle: JSON.parse(handle),
 })
-
-/** An adapter's handle as it is stored. */
-export const storedHandle = (report) => (report.handle ? JSON.stringify(report.handle) : null)

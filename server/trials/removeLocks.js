@@ -9,6 +9,7 @@ const LOCKS = [
 	{ name: 'the idempotency key', file: 'db/idempotency.js', find: /if \(!request\.key\)/, put: 'if (true)' },
 	{ name: 'the order’s lock in requests', file: 'orders/store.js', ...ROW_LOCK },
 	{ name: 'the order’s lock in settling', file: 'payments/reports.js', ...ROW_LOCK },
+	{ name: 'the lock on a transfer’s reference', file: 'payments/direct.js', find: /pg_advisory_xact_lock/, put: '' },
 	{ name: 'the lock on held money', file: 'ledger/statements.js', ...ROW_LOCK },
 ]
 

@@ -3,8 +3,8 @@ export const PLANTED_FAULTS = [
 	{
 		name: 'A success after a failure or an expiry is ignored',
 		file: 'payments/reports.js',
-		find: /if \(report\.status === 'success'\) return takeMoney/,
-		put: "if (report.status === 'success' && payment.status === 'pending') return takeMoney",
+		find: /if \(report\.status === 'success'\) return recordSuccess/,
+		put: "if (report.status === 'success' && payment.status === 'pending') return recordSuccess",
 	},
 	{
 		name: 'A wrong amount is applied as if it were the right one',
