@@ -29,6 +29,7 @@ const buildTheme = (base, mode, { page, paper }) => {
 			...base.components,
 			MuiTextField: { defaultProps: { ...base.components.MuiTextField.defaultProps, variant: 'outlined' } },
 			MuiFormControl: { defaultProps: { ...base.components.MuiFormControl.defaultProps, variant: 'outlined' } },
+			MuiFormHelperText: { styleOverrides: { root: { marginBottom: 6, lineHeight: 1.4 } } },
 			MuiCard: { ...OUTLINED, styleOverrides: { root: { borderRadius: 16 } } },
 			MuiAppBar: { defaultProps: { elevation: 0, enableColorOnDark: true } },
 			MuiPaper: { styleOverrides: { root: { backgroundImage: 'none' } } },

@@ -4,7 +4,7 @@ import { DAY } from '#rules'
 import { CREDIT } from '../server/testing/driver.js'
 import { orderPage, startConsoleSuite } from './testing/consoleSuite.js'
 
-const SEARCH = 'Reference, name, phone or transaction'
+const SEARCH = 'Ref., name, phone, transaction'
 
 describe('orders in the console', () => {
 	let suite, shop

@@ -32,6 +32,13 @@ const describeChanges = (resource, { details, old }, i18n) => {
 
 const formatCeiling = (ceiling, { t, money }) => (ceiling === null ? t('audit.shopCeiling') : money(ceiling))
 
+const describeCeilings = (from, to, i18n) =>
+	i18n.t('audit.changed', {
+		label: i18n.t('columns.ceiling'),
+		from: formatCeiling(from, i18n),
+		to: formatCeiling(to, i18n),
+	})
+
 /** Extra sentences for the actions that have more to say. */
 const NOTES = {
 	'order.status': ({ details: { refund }, old }, { t, money }) => [
@@ -44,13 +51,8 @@ const NOTES = {
 		balance > 0 && t('audit.dropped', { amount: money(balance) }),
 		t(restock ? 'audit.restocked' : 'audit.notRestocked'),
 	],
-	'buyer.ceiling': ({ details, old }, i18n) => [
-		i18n.t('audit.changed', {
-			label: i18n.t('columns.ceiling'),
-			from: formatCeiling(old.creditCeiling, i18n),
-			to: formatCeiling(details.creditCeiling, i18n),
-		}),
-	],
+	'order.writeOff': ({ old }, i18n) => [old && describeCeilings(old.creditCeiling, 0, i18n)],
+	'buyer.ceiling': ({ details, old }, i18n) => [describeCeilings(old.creditCeiling, details.creditCeiling, i18n)],
 	'refund.take': ({ details: { from } }, { t }) => [from && t('audit.takenFrom', { name: from })],
 	'refund.sent': ({ details: { isShared } }, { t }) => [isShared && t('audit.sharedTransfer')],
 }

@@ -29,7 +29,12 @@ export const BuyerActions = ({ buyer }) => {
 				action={action('ceiling')}
 				question={question('buyer.ceiling')}
 				fields={{
-					creditCeiling: { label: t('buyer.ceiling.label'), help: t('buyer.ceiling.help'), initial: ceiling },
+					creditCeiling: {
+						label: t('buyer.ceiling.label'),
+						help: t('buyer.ceiling.help'),
+						initial: ceiling,
+						inputMode: 'numeric',
+					},
 					reason,
 				}}
 				toBody={(values) => ({ creditCeiling: null, ...values })}

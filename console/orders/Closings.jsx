@@ -29,7 +29,7 @@ const Return = ({ order }) => {
 	const { t, money, question } = useI18n()
 	const figures = { ref: order.ref, paid: money(order.paidTotal) }
 	const fields = {
-		refund: { label: t('orders.return.refund'), help: t('orders.return.refundHelp', figures) },
+		refund: { label: t('orders.return.refund'), help: t('orders.return.refundHelp', figures), inputMode: 'numeric' },
 		restock: {
 			label: t('orders.return.goods'),
 			choices: { true: t('orders.return.restock'), false: t('orders.return.noRestock') },

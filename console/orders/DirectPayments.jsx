@@ -14,6 +14,8 @@ export const RecordDirectPayment = ({ order }) => {
 	const fields = {
 		amount: {
 			label: t('directPayments.record.amount'),
+			inputMode: 'numeric',
+			errorCode: 'amount_above_balance',
 			help: t('directPayments.record.amountHelp', { dueNow: money(order.dueNow), balance: money(order.balance) }),
 		},
 		channel: {
@@ -33,6 +35,7 @@ export const RecordDirectPayment = ({ order }) => {
 			action={action}
 			question={question('directPayments.record', order)}
 			fields={fields}
+			toBody={(values) => ({ ...values, expectedBalance: order.balance })}
 		>
 			{t('directPayments.record.action')}
 		</FormButton>

@@ -12,7 +12,7 @@ import { Arrears } from './OrderStanding.jsx'
 const STATUS_CHOICES = ORDER_STATUSES.map((id) => ({ id, name: `status.${id}` }))
 
 const FILTERS = [
-	<TextInput key="q" source="q" label="orders.search" resettable alwaysOn sx={{ minWidth: { xs: 260, sm: 360 } }} />,
+	<TextInput key="q" source="q" label="orders.search" resettable alwaysOn sx={{ minWidth: { xs: 260, sm: 340 } }} />,
 	<SelectInput
 		key="status"
 		source="status"

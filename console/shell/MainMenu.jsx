@@ -25,7 +25,8 @@ const GROUPS = [
 /** The pages, each with a count of the work that waits there. */
 export const MainMenu = () => {
 	const isOffered = { settings: useIsOwner(), demo: useIsDemo() }
-	const { data: waiting } = useShopQuery('/staff/waiting')
+	// The top bar polls this.
+	const { data: waiting } = useShopQuery('/staff/waiting', { refetchInterval: false })
 	const item = ([name, Icon]) => (
 		<Menu.Item
 			key={name}

@@ -13,7 +13,24 @@ const TOOLBAR = (
 	</>
 )
 
-const TopBar = () => <AppBar alwaysOn toolbar={TOOLBAR} />
+// On a phone the menu is closed, so its button carries a dot while work waits.
+const DOT = {
+	content: '""',
+	position: 'absolute',
+	top: 6,
+	right: 4,
+	p: 0.5,
+	borderRadius: '50%',
+	bgcolor: 'common.white',
+}
+
+const TopBar = () => {
+	const { data: waiting = {} } = useShopQuery('/staff/waiting')
+	const sx = Object.values(waiting).some(Boolean)
+		? { '@media (width < 600px)': { '& .RaAppBar-menuButton::after': DOT } }
+		: {}
+	return <AppBar alwaysOn toolbar={TOOLBAR} sx={sx} />
+}
 
 // Nothing widens the page. On a phone the language's name gives way to the title, and Add floats over the list.
 const LAYOUT_STYLE = {

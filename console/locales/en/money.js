@@ -90,7 +90,7 @@ export default {
 			unknown_reference: 'Unknown reference',
 			amount_mismatch: 'Not the amount asked for',
 			paid_twice: 'Paid twice',
-			understated: 'The rest of an amount corrected after its refund',
+			understated: 'The operator raised an amount that was already applied or refunded',
 		},
 		refund: {
 			action: 'Refund',

@@ -1,6 +1,6 @@
 export default {
 	orders: {
-		search: 'Reference, name, phone or transaction',
+		search: 'Ref., name, phone, transaction',
 		lateOnly: 'Late only',
 		empty: 'No orders. If the list is filtered, widen the search. A phone number needs all 10 digits.',
 		filter: {
@@ -32,6 +32,7 @@ export default {
 			buyer: 'Cancelled by the buyer.',
 			staff: 'Cancelled by staff.',
 			unpaid: 'Cancelled because it was not paid in time.',
+			replaced: 'Replaced by the buyer’s newer order, before it was paid.',
 			account_deleted: 'Cancelled when the account was deleted.',
 		},
 		closedAs: {

@@ -52,7 +52,7 @@ export default {
 			chat: { reply: '%{author} a écrit au client %{buyer}.' },
 			settings: { change: '%{author} a modifié les réglages.' },
 		},
-		roles: { owner: 'Rôle : gérant', clerk: 'Rôle : employé' },
+		roles: { owner: 'Rôle : propriétaire', clerk: 'Rôle : employé' },
 		reason: 'Motif : %{reason}',
 		changed: '%{label} : %{from} → %{to}',
 		set: '%{label} : %{to}',

@@ -12,7 +12,7 @@ export default {
 			keywords: 'Facultatif : ce que les clients tapent pour le trouver, comme « frigo, réfrigérateur ».',
 			terms: 'Nécessaire seulement avec une durée.',
 			cashPrice: 'Livraison comprise.',
-			stock: 'Ce qui est commandé pendant votre saisie est déduit. 0 : épuisé.',
+			stock: 'Les ventes faites pendant votre saisie sont déduites. Mettez 0 s’il est épuisé.',
 			pictures: 'JPEG, PNG, WebP ou AVIF, carrées de préférence. La première illustre les listes.',
 			days: 'Par exemple 30, 60, 90. Vide : pas de crédit au jour.',
 			months: 'Par exemple 3, 6, 12. Vide : pas de crédit au mois.',

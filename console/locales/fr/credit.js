@@ -38,12 +38,12 @@ export default {
 			title: 'Passer ce compte sur un nouveau numéro ?',
 			text: 'Vérifiez d’abord son identité : qui a le nouveau numéro obtient le compte et ses commandes. Le client est déconnecté partout, et le %{phone} n’ouvre plus ce compte.',
 			label: 'Nouveau numéro',
-			confirm: 'Oui, changer le numéro',
+			confirm: 'Oui, changer',
 			done: 'Le client peut se connecter avec son nouveau numéro.',
 		},
 	},
 	settings: {
-		ownerOnly: 'Seul un gérant peut modifier les réglages.',
+		ownerOnly: 'Seul un propriétaire peut modifier les réglages.',
 		seller: 'Vendeur',
 		app: 'Application',
 		help: {

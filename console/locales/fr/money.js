@@ -33,7 +33,7 @@ export default {
 			not_allowed: 'Le contrat ou les clés de la boutique ne permettent pas de rembourser.',
 			other: 'Demandez la raison à l’opérateur.',
 		},
-		ownerOnly: 'Seul un gérant peut l’envoyer.',
+		ownerOnly: 'Seul un propriétaire peut l’envoyer.',
 		transferId: 'Identifiant du transfert',
 		transferHelp: 'En espèces, le numéro du reçu signé par le client.',
 		shared: 'Un seul transfert a payé les deux : le noter quand même',
@@ -97,7 +97,7 @@ export default {
 			unknown_reference: 'Référence inconnue',
 			amount_mismatch: 'Autre montant que celui demandé',
 			paid_twice: 'Payé deux fois',
-			understated: 'Reste d’un montant corrigé après son remboursement',
+			understated: 'L’opérateur a augmenté un montant déjà affecté ou remboursé',
 		},
 		refund: {
 			action: 'Rembourser',

@@ -1,6 +1,6 @@
 export default {
 	orders: {
-		search: 'Référence, nom, téléphone ou transaction',
+		search: 'Réf., nom, numéro, transaction',
 		lateOnly: 'En retard seulement',
 		empty:
 			'Aucune commande. Si vous avez filtré la liste, élargissez la recherche. Un numéro se cherche avec ses 10 chiffres.',
@@ -33,6 +33,7 @@ export default {
 			buyer: 'Annulée par le client.',
 			staff: 'Annulée par la boutique.',
 			unpaid: 'Annulée faute de paiement dans les délais.',
+			replaced: 'Remplacée avant paiement par une nouvelle commande du client.',
 			account_deleted: 'Annulée à la suppression du compte.',
 		},
 		closedAs: {
@@ -51,8 +52,8 @@ export default {
 		deliver: {
 			action: 'Marquer comme livrée',
 			title: 'Le client a bien reçu %{ref} ?',
-			text: 'Seul un gérant pourra revenir dessus.',
-			credit: 'Les échéances seront comptées à partir d’aujourd’hui. Seul un gérant pourra revenir dessus.',
+			text: 'Seul un propriétaire pourra revenir dessus.',
+			credit: 'Les échéances seront comptées à partir d’aujourd’hui. Seul un propriétaire pourra revenir dessus.',
 			confirm: 'Oui, elle est livrée',
 		},
 		undoDelivery: {
@@ -65,7 +66,7 @@ export default {
 			action: 'Annuler la commande',
 			title: 'Annuler %{ref} ?',
 			text: 'Les %{amount} déjà payés seront remboursés, et l’article retourne en stock. Si l’opérateur ne peut pas rembourser, il faudra le faire à la main, depuis Remboursements. C’est définitif.',
-			direct: 'Un gérant devra rembourser les paiements directs à la main.',
+			direct: 'Un propriétaire devra rembourser les paiements directs à la main.',
 			nothingPaid: 'Rien n’a été payé : il n’y a rien à rembourser. L’article retourne en stock. C’est définitif.',
 			confirm: 'Oui, annuler',
 		},
@@ -81,9 +82,9 @@ export default {
 			action: 'Reprendre l’article',
 			title: 'Reprendre l’article de %{ref} ?',
 			text: 'Le client ne devra plus rien et sera prévenu. Un remboursement s’envoie ensuite à la main, depuis Remboursements. C’est définitif.',
-			refund: 'Somme à rembourser (FCFA)',
+			refund: 'À rembourser (FCFA)',
 			refundHelp: 'De 0 aux %{paid} payés.',
-			goods: 'L’article',
+			goods: 'Sort de l’article',
 			restock: 'Retourne en stock',
 			noRestock: 'Ne peut pas être revendu',
 			confirm: 'Oui, le reprendre',
@@ -97,7 +98,7 @@ export default {
 		record: {
 			action: 'Noter un paiement',
 			title: 'Paiement direct pour %{ref}',
-			text: 'Pour une somme que la boutique a déjà reçue, au comptoir ou sur son numéro marchand. Le client reçoit un reçu et un SMS.',
+			text: 'Pour une somme que la boutique a déjà reçue, au comptoir ou sur son numéro marchand. Le client aura un reçu et un SMS.',
 			amount: 'Somme reçue (FCFA)',
 			amountHelp: 'À payer maintenant : %{dueNow}. Reste à payer : %{balance}.',
 			channel: 'Reçue par',

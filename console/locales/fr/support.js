@@ -25,7 +25,7 @@ export default {
 				done: 'Les opérateurs répondent de nouveau.',
 			},
 		},
-		become: { clerk: 'Continuer comme employé', owner: 'Continuer comme gérant' },
+		become: { clerk: 'Continuer comme employé', owner: 'Continuer comme propriétaire' },
 		clock: 'Horloge de la boutique',
 		jump: { minutes: '+ 31 min', day: '+ 1 jour', days: '+ 31 jours' },
 		moved: 'L’horloge a avancé.',
