@@ -1,12 +1,11 @@
 import accepts from '@fastify/accepts'
 import compress from '@fastify/compress'
-import helmet from '@fastify/helmet'
 import Fastify, { LogController } from 'fastify'
 import { sql } from 'kysely'
 import { MINUTE } from '#rules'
 import { addressRoutes } from './accounts/addressRoutes.js'
 import { profileRoutes, signInRoutes } from './accounts/routes.js'
-import { userOfToken } from './accounts/sessions.js'
+import { authenticateBuyer } from './accounts/sessions.js'
 import { catalogRoutes } from './catalog/routes.js'
 import { chatRoutes } from './chat/routes.js'
 import { answerError } from './http/errors.js'
@@ -18,6 +17,7 @@ import { limitCalls } from './http/rateLimits.js'
 import { found, Refusal } from './http/refusal.js'
 import { tokenOf } from './http/request.js'
 import { routeSchema, record, text } from './http/schemas.js'
+import { addSecurityHeaders } from './http/securityHeaders.js'
 import { notificationRoutes } from './notifications/routes.js'
 import { creditRoutes } from './orders/creditLimit.js'
 import { orderRoutes } from './orders/routes.js'
@@ -32,30 +32,10 @@ const MAX_BODY_BYTES = 64 * 1024
 // A page of a list is compressed in less time than it takes to hand it to another thread.
 const COMPRESSION = { encodings: ['br', 'gzip'], globalDecompression: false, threshold: 512, syncThreshold: 32 * 1024 }
 
-const DATA_HEADERS = { 'x-content-type-options': 'nosniff', 'strict-transport-security': 'max-age=31536000' }
-
-const SECURITY_HEADERS = {
-	contentSecurityPolicy: {
-		directives: {
-			imgSrc: ["'self'", 'data:', 'blob:'],
-			fontSrc: ["'self'", 'data:'],
-			styleSrc: ["'self'", "'unsafe-inline'"],
-			upgradeInsecureRequests: null,
-		},
-	},
-}
-
-// A page's headers would outweigh a payment's whole reply on a buyer's data, and do nothing for JSON or a picture.
-const addSecurityHeaders = (request, reply, payload, done) => {
-	if (/^(application\/json|image\/webp)/.test(reply.getHeader('content-type'))) reply.headers(DATA_HEADERS)
-	else reply.helmet?.()
-	done()
-}
-
 const buyerRoutes = async (scope, { shop }) => {
 	scope.decorateRequest('user', null)
 	guardRoutes(scope, 'buyer', async (request) => {
-		request.user = await userOfToken(shop, tokenOf(request))
+		request.user = await authenticateBuyer(shop, tokenOf(request))
 		scope.rememberBuyer(tokenOf(request), request.user.id)
 	})
 	for (const routes of [
@@ -108,8 +88,7 @@ export const buildApp = async (shop, { trustedProxies = ['loopback'], homePath =
 	app.setErrorHandler(answerError)
 	app.addHook('onResponse', logRequest)
 	await app.register(accepts)
-	await app.register(helmet, { ...SECURITY_HEADERS, global: false })
-	app.addHook('onSend', addSecurityHeaders)
+	await addSecurityHeaders(app)
 	await app.register(compress, COMPRESSION)
 	await limitCalls(app, limits)
 	await describeApi(app)

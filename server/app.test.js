@@ -32,6 +32,7 @@ test('the description comes from the schemas, and only the intended routes are p
 		'operators',
 		'products',
 		'return',
+		'shop',
 		'staff',
 	])
 	const openToAll = ROUTES.filter(({ path, guard }) => path.startsWith('/staff') && guard !== 'staff')
@@ -49,7 +50,8 @@ test('on every route, a buyer can neither read nor change another’s records, n
 	const payment = await ok(owner.startPayment(order))
 	const [notification] = (await owner.get('/notifications')).items
 	const ownersIds = [order.id, delivered.id, payment.id, order.addressId, notification.id, owner.user.id]
-	const [other, staff] = [await shop.signIn(), await shop.staff()]
+	const other = await shop.signIn()
+	const staff = await shop.staff()
 	const body = {
 		...order,
 		...payment,
@@ -96,7 +98,8 @@ test('no odd value in any field of any route crashes a request', async () => {
 	const tokens = { buyer: (await shop.signIn()).token, staff: (await shop.staff()).token }
 	const product = await shop.addProduct()
 	for (const { method, path, guard, requestBody, parameters = [] } of ROUTES) {
-		const [url, token] = [withId(path, product.id), tokens[guard]]
+		const url = withId(path, product.id)
+		const token = tokens[guard]
 		const fields = Object.keys(requestBody?.content['application/json'].schema.properties ?? {})
 		const bodies =
 			fields.length > 0 ? [...ODD, ...fields.flatMap((field) => ODD.map((value) => ({ [field]: value })))] : []
@@ -135,7 +138,8 @@ test('the root address leads to the app, or in the demo to its page', async (t) 
 })
 
 test('pages get the full security headers, and JSON only those that apply to it', async () => {
-	const [page, data] = [await shop.call('GET', '/return/none'), await shop.call('GET', '/health')]
+	const page = await shop.call('GET', '/return/none')
+	const data = await shop.call('GET', '/health')
 	assert.match(page.headers.get('content-security-policy'), /script-src 'self'/)
 	assert.deepEqual(
 		['x-content-type-options', 'content-security-policy'].map((name) => data.headers.get(name)),

@@ -2,28 +2,28 @@ import { setTimeout } from 'node:timers/promises'
 import { createAdapter } from '@socket.io/postgres-adapter'
 import { Server } from 'socket.io'
 import { LANGUAGES } from '#rules'
-import { userOfToken } from './accounts/sessions.js'
+import { authenticateBuyer } from './accounts/sessions.js'
 import { serveChat } from './chat/socket.js'
 import { digest } from './db/values.js'
 import { Refusal } from './http/refusal.js'
 import { createMinuteCounter } from './http/rateLimits.js'
 import { dropConnection, joinAccount, limitSockets, SOCKET_LIMITS } from './http/socketLimits.js'
-import { staffOfToken } from './staff/accounts.js'
+import { authenticateStaff } from './staff/accounts.js'
 
 // Above the chat's own limit, which only the database can count.
 const CHAT_EVENTS_PER_MINUTE = 240
 // The adapter sends by NOTIFY, whose payload holds 8,000 bytes.
-const PUSHES_A_RELAY = 10
+const PUSHES_PER_RELAY = 10
 const RELAY_DELAY = 50
 
 const signIn = async (shop, socket) => {
 	const { token, language, staff } = socket.handshake.auth
 	socket.data.token = typeof token === 'string' ? token : ''
 	if (staff) {
-		socket.data.username = (await staffOfToken(shop, socket.data.token)).username
+		socket.data.username = (await authenticateStaff(shop, socket.data.token)).username
 		return
 	}
-	const user = await userOfToken(shop, socket.data.token)
+	const user = await authenticateBuyer(shop, socket.data.token)
 	socket.data.userId = user.id
 	socket.data.language = LANGUAGES.includes(language) ? language : user.language
 }
@@ -47,7 +47,7 @@ const relayPushes = (io, shop) => {
 	const waiting = []
 	const flush = async () => {
 		await setTimeout(RELAY_DELAY)
-		while (waiting.length > 0) io.serverSideEmit('pushes', waiting.splice(0, PUSHES_A_RELAY))
+		while (waiting.length > 0) io.serverSideEmit('pushes', waiting.splice(0, PUSHES_PER_RELAY))
 	}
 	shop.events.on('pushes', (pushes) => {
 		if (waiting.length === 0) shop.tasks.run('relay', flush)
@@ -61,7 +61,7 @@ const deliverEvents = (io, shop) => {
 	shop.events.on('pushes', deliver)
 	shop.events.on('chatMessage', (message) => {
 		io.to(message.userId).emit('message:new', message)
-		// Only a nudge: staff fetch the words with a token that is checked each time.
+		// No text is sent: staff fetch it with a token that is checked each time.
 		io.to('staff').emit('chat:changed', { userId: message.userId })
 	})
 	shop.events.on('signedOut', (room) => io.in(room).disconnectSockets(true))
@@ -85,9 +85,10 @@ export const attachSockets = (app, shop, trustedProxies) => {
 		socket.join(userId ? digest(token) : 'staff')
 		joinAccount(socket, userId ?? `staff:${username}`)
 		if (!userId) return
+		app.rememberBuyer(token, userId)
 		serveChat(shop, socket, async () => {
 			if (!(await isWithinChatEvents(userId))) throw new Refusal(429, 'too_many_messages', { retryAfter: 60 })
-			await userOfToken(shop, token)
+			await authenticateBuyer(shop, token)
 		})
 	})
 	deliverEvents(io, shop)

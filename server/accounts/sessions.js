@@ -38,7 +38,7 @@ const recordUse = async (db, tokenHash, now) => {
 }
 
 /** The buyer whose token this is, with that session's `language` and `pushToken`, or a 401. */
-export const userOfToken = async ({ db, clock }, token) => {
+export const authenticateBuyer = async ({ db, clock }, token) => {
 	const tokenHash = digest(token)
 	const now = clock.now()
 	const user = await findUser(db, tokenHash)

@@ -1,7 +1,7 @@
 import { SECOND } from '#rules'
 import { UsageError } from '../db/usageError.js'
 
-// Longer than any call to an operator, shorter than a supervisor's usual patience.
+// Longer than any call to an operator, and shorter than the 30 seconds that a supervisor usually waits.
 const LONGEST_DRAIN = 25 * SECOND
 
 /** A port number from a setting. 0 takes any free one. */
@@ -13,7 +13,7 @@ export const parsePort = (text, setting) => {
 
 /** Listens, and on SIGTERM or SIGINT finishes the requests and jobs under way before closing the database. */
 export const listenUntilSignal = async (app, database, { host, port }) => {
-	const address = await app.listen({ host, port })
+	const url = await app.listen({ host, port })
 	let isDraining = false
 	const drain = async () => {
 		if (isDraining) return
@@ -26,5 +26,5 @@ export const listenUntilSignal = async (app, database, { host, port }) => {
 		process.exit(0)
 	}
 	process.on('SIGTERM', drain).on('SIGINT', drain)
-	return address
+	return url
 }

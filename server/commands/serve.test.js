@@ -90,7 +90,8 @@ describe('two live processes, started at once on an empty database', ON_POSTGRES
 	})
 
 	test('SIGTERM lets a payment under way finish', async () => {
-		const [server, order] = [await shop.serve(), await ok(buyer.order(product))]
+		const server = await shop.serve()
+		const order = await ok(buyer.order(product))
 		const isOpen = () =>
 			fetch(`${server.url}/health`).then(
 				(reply) => reply.ok,
@@ -115,7 +116,8 @@ describe('two live processes, started at once on an empty database', ON_POSTGRES
 	})
 
 	test('a pg_dump backup restored into a new database passes the audit', async (t) => {
-		const [folder, restored] = [mkdtempSync(join(tmpdir(), 'shop-backup-')), await createDatabase()]
+		const folder = mkdtempSync(join(tmpdir(), 'shop-backup-'))
+		const restored = await createDatabase()
 		t.after(() => rmSync(folder, { recursive: true }))
 		await runPostgres('pg_dump', ['--format=custom', '--file', join(folder, 'dump'), shop.env.DATABASE_URL])
 		await runPostgres('pg_restore', ['--exit-on-error', '--dbname', restored, join(folder, 'dump')])

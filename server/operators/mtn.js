@@ -7,7 +7,7 @@ import { buildCallbackUrl, isReference } from './references.js'
 import { isAccepted, isLastingRefusal, isRefusal, refusedRefund, refusedStart } from './replies.js'
 import { REPLY_FIELDS, unexpected } from './replies.js'
 import { isSameSecret, hmacSha256 } from './secrets.js'
-import { addressField, keyField } from './settings.js'
+import { urlField, keyField } from './settings.js'
 
 const FAILURE_REASONS = new Map([
 	['NOT_ENOUGH_FUNDS', 'insufficient_funds'],
@@ -46,7 +46,7 @@ export const MTN_SETTINGS = {
 	currency: ['MTN_CURRENCY', REPLY_FIELDS.currency.message('{{#label}} must be three capitals').default('XOF')],
 	dropsLeadingZero: ['MTN_DROP_LEADING_ZERO', Joi.boolean().default(false)],
 	callsPerSecond: ['MTN_CALLS_PER_SECOND', callsPerSecondField.default(10)],
-	baseUrl: ['MTN_BASE_URL', addressField.default('https://proxy.momoapi.mtn.com')],
+	baseUrl: ['MTN_BASE_URL', urlField.default('https://proxy.momoapi.mtn.com')],
 }
 
 /** The Disbursements keys. Without them, staff send MTN refunds by hand. */

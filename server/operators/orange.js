@@ -7,7 +7,7 @@ import { callsPerSecondField } from './pacing.js'
 import { buildCallbackUrl, isReference, buildReturnUrl } from './references.js'
 import { isRefusal, readReply, refusedStart, REPLY_FIELDS, unexpected } from './replies.js'
 import { sha256, isSameSecret } from './secrets.js'
-import { addressField, keyField } from './settings.js'
+import { urlField, keyField } from './settings.js'
 import { withTokens } from './tokens.js'
 
 const MAX_URL_LENGTH = 120
@@ -23,7 +23,7 @@ export const ORANGE_SETTINGS = {
 	environment: ['ORANGE_ENVIRONMENT', Joi.string().valid('ci', 'dev').default('ci')],
 	pageMinutes: ['ORANGE_PAGE_MINUTES', Joi.number().integer().min(1).max(1440).default(OPERATORS.orange.pageMinutes)],
 	callsPerSecond: ['ORANGE_CALLS_PER_SECOND', callsPerSecondField.default(20)],
-	baseUrl: ['ORANGE_BASE_URL', addressField.default('https://api.orange.com')],
+	baseUrl: ['ORANGE_BASE_URL', urlField.default('https://api.orange.com')],
 }
 
 /** The longest public URL whose callback URLs Orange accepts. */

@@ -2,7 +2,7 @@ import Joi from 'joi'
 import { SECOND } from '#rules'
 import { OutcomeUnknown, RateLimited } from './errors.js'
 import { loggableCode } from './http.js'
-import { addressField } from './settings.js'
+import { urlField } from './settings.js'
 
 // A 408 or a 409 is left out: the request may have been carried out.
 const REFUSALS = [400, 401, 403, 404, 422, 429]
@@ -13,7 +13,7 @@ export const REPLY_FIELDS = {
 	id: Joi.string().pattern(/^[\x20-\x7e]{1,255}$/),
 	amount: Joi.number().integer().min(1),
 	currency: Joi.string().pattern(/^[A-Z]{3}$/),
-	page: addressField,
+	page: urlField,
 }
 
 /** A reply as text that is safe to log. A token call names its error in `error`, and the others in `code`. */

@@ -5,11 +5,11 @@ const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/
 const isPrivateChannel = ({ protocol, hostname }) =>
 	protocol === 'https:' || (protocol === 'http:' && LOOPBACK.test(hostname))
 
-/** An address that keys or payers may be sent to. */
-export const addressField = Joi.string().custom((value, helpers) =>
+/** A URL that keys or payers may be sent to. */
+export const urlField = Joi.string().custom((value, helpers) =>
 	URL.canParse(value) && isPrivateChannel(new URL(value))
 		? value
-		: helpers.message('{{#label}} must be an https:// address, or http:// on loopback'),
+		: helpers.message('{{#label}} must be an https:// URL, or http:// on loopback'),
 )
 
 /** A key or an identifier, which may travel in a header. */

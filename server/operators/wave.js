@@ -6,7 +6,7 @@ import { callsPerSecondField } from './pacing.js'
 import { buildReturnUrl, isReference } from './references.js'
 import { isAccepted, isLastingRefusal, isRefusal, readFields, readReply } from './replies.js'
 import { refusedRefund, refusedStart, unexpected } from './replies.js'
-import { addressField, keyField } from './settings.js'
+import { urlField, keyField } from './settings.js'
 import { eventDataSchema, isOpenAfterFailure, isPaid, searchSchema, sessionSchema, toReport } from './waveSession.js'
 import { isSignedBody, signBody } from './waveSignature.js'
 
@@ -21,7 +21,7 @@ export const WAVE_SETTINGS = {
 	separator: ['WAVE_SIGNATURE_SEPARATOR', Joi.string().valid('.').default('')],
 	refundsRepeatSafely: ['WAVE_REFUND_IS_IDEMPOTENT', Joi.boolean().default(false)],
 	callsPerSecond: ['WAVE_CALLS_PER_SECOND', callsPerSecondField.default(50)],
-	baseUrl: ['WAVE_BASE_URL', addressField.default('https://api.wave.com')],
+	baseUrl: ['WAVE_BASE_URL', urlField.default('https://api.wave.com')],
 }
 
 const sessionPath = (sessionId) => `${SESSIONS}/${encodeURIComponent(sessionId)}`

@@ -1,7 +1,7 @@
 import Joi from 'joi'
 import { Pool } from 'undici'
 import { MINUTE, SECOND } from '#rules'
-import { addressField, readVariables } from '../operators/settings.js'
+import { urlField, readVariables } from '../operators/settings.js'
 import { SmsNotSent } from './errors.js'
 
 // The SMS standard has room for 11 letters, or for a longer number.
@@ -10,7 +10,7 @@ const senderField = Joi.string()
 	.message('{{#label}} must be a phone number, or at most 11 letters and digits with no accent')
 
 const KANNEL_SETTINGS = {
-	baseUrl: ['KANNEL_URL', addressField.required()],
+	baseUrl: ['KANNEL_URL', urlField.required()],
 	username: ['KANNEL_USERNAME', Joi.string().required()],
 	password: ['KANNEL_PASSWORD', Joi.string().required()],
 	from: ['KANNEL_FROM', senderField],

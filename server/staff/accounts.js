@@ -15,7 +15,7 @@ export const openStaffSession = async ({ db, clock }, username, life = SESSION_L
 }
 
 /** The member of staff whose token this is, or a 401. A buyer's token is never one. */
-export const staffOfToken = async ({ db, clock }, token) => {
+export const authenticateStaff = async ({ db, clock }, token) => {
 	const member = await db
 		.selectFrom('staffSessions')
 		.innerJoin('staff', 'staff.username', 'staffSessions.username')

@@ -3,7 +3,7 @@ import { ROLES, textField } from '#rules'
 import { guardRoutes } from '../http/openapi.js'
 import { tokenOf, toNetwork } from '../http/request.js'
 import { dateTime, extend, nothing, oneOf, record, routeSchema, text } from '../http/schemas.js'
-import { signOutStaff, staffOfToken } from './accounts.js'
+import { signOutStaff, authenticateStaff } from './accounts.js'
 import { buyerRoutes } from './buyerRoutes.js'
 import { catalogRoutes } from './catalogRoutes.js'
 import { chatRoutes } from './chatRoutes.js'
@@ -26,7 +26,7 @@ const memberReplySchema = record({ username: text, role: oneOf(ROLES), expiresAt
 const guardedRoutes = async (app, { shop }) => {
 	app.decorateRequest('staff', null)
 	guardRoutes(app, 'staff', async (request) => {
-		request.staff = await staffOfToken(shop, tokenOf(request))
+		request.staff = await authenticateStaff(shop, tokenOf(request))
 	})
 
 	app.get('/session', routeSchema('Who is signed in', memberReplySchema), async ({ staff }) => staff)

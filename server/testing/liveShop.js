@@ -3,7 +3,7 @@ import { startKannelMock } from '../sms/testing/kannelMock.js'
 import { spawnCli, startCli } from './cliProcess.js'
 import { driveShop, ok } from './driver.js'
 
-/** An address that resolves nowhere. The mocks send callbacks to loopback in its place. */
+/** A URL that resolves nowhere. The mocks send callbacks to loopback in its place. */
 export const PUBLIC_URL = 'https://shop.invalid'
 
 /** The account that the driver's staff calls use. */
@@ -14,7 +14,9 @@ export const STAFF = { username: 'tester', password: 'a password for tests' }
  * first process, which also gets the callbacks. Each of `servers` has its own `driver`, and `serve` starts one more.
  */
 export const startLiveShop = async ({ databaseUrl, processes = 1, env: more, cli, now }) => {
-	const [mocks, kannel, started] = [await startOperatorMocks({ now }), await startKannelMock(), []]
+	const mocks = await startOperatorMocks({ now })
+	const kannel = await startKannelMock()
+	const started = []
 	const env = {
 		...mocks.env,
 		...kannel.env,

@@ -22,7 +22,8 @@ export const postgresProgram = async (name) => join((await execute('pg_config', 
 
 /** A PostgreSQL cluster of our own, in a temporary folder and on a free loopback port, with any extra `settings`. */
 export const startCluster = async (settings = {}) => {
-	const [folder, port] = [mkdtempSync(join(tmpdir(), 'shop-postgres-')), await freePort()]
+	const folder = mkdtempSync(join(tmpdir(), 'shop-postgres-'))
+	const port = await freePort()
 	const data = join(folder, 'data')
 	const run = async (name, args) => {
 		const command = [await postgresProgram(name), '-D', data, ...args]

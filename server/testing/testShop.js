@@ -10,14 +10,16 @@ import { CREDIT, driveShop } from './driver.js'
  * Stopping it checks that the books are clean and that no request crashed.
  */
 export const startTestShop = async ({ now = '2027-01-06T09:00:00Z' } = {}) => {
-	const [database, logs] = [await openTestDatabase(), []]
+	const database = await openTestDatabase()
+	const logs = []
 	const log = createLog('info', { write: (line) => logs.push(line) })
 	const { app, shop, standIn } = await buildDemo(database, { now: new Date(now), log })
 	const driver = driveShop(await app.listen({ host: '127.0.0.1', port: 0 }))
 
 	/** A new buyer's credit, down payment made and delivered today. By default 120,000: 24,000 down, 6 × 16,000. */
 	const deliveredCredit = async (terms, productFields) => {
-		const [buyer, product] = [await driver.signIn(), await driver.addProduct(productFields)]
+		const buyer = await driver.signIn()
+		const product = await driver.addProduct(productFields)
 		const order = await driver.deliver((await buyer.buy(product, { ...CREDIT, ...terms })).id)
 		return { buyer, product, order, read: () => buyer.get(`/orders/${order.id}`) }
 	}
