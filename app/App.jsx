@@ -1,10 +1,8 @@
 import { useLayoutEffect } from 'react'
-import { StyleSheet } from 'react-native'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { KeyboardProvider } from 'react-native-keyboard-controller'
-import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 import { Provider, useSelector } from 'react-redux'
 import SessionGate from './auth/SessionGate'
+import { InputRoot } from './device/input'
 import { useConnectionWatch } from './hooks/useConnectionWatch'
 import i18n from './locales'
 import RootStack from './navigation/RootStack'
@@ -30,20 +28,16 @@ const Shop = () => {
 /** The whole app around a store, which is handed in so that a test can restart it. */
 const App = ({ store }) => (
 	<Provider store={store}>
-		<GestureHandlerRootView style={styles.root}>
-			<SafeAreaProvider>
-				<KeyboardProvider>
-					<ThemedRoot>
-						<ErrorBoundary>
-							<Shop />
-						</ErrorBoundary>
-					</ThemedRoot>
-				</KeyboardProvider>
-			</SafeAreaProvider>
-		</GestureHandlerRootView>
+		<SafeAreaProvider initialMetrics={initialWindowMetrics}>
+			<InputRoot>
+				<ThemedRoot>
+					<ErrorBoundary>
+						<Shop />
+					</ErrorBoundary>
+				</ThemedRoot>
+			</InputRoot>
+		</SafeAreaProvider>
 	</Provider>
 )
-
-const styles = StyleSheet.create({ root: { flex: 1 } })
 
 export default App

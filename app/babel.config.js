@@ -1,8 +1,8 @@
 module.exports = (api) => ({
 	presets: ['module:@react-native/babel-preset'],
 	plugins: [
-		// Rewrites imports of Paper to the files used, which keeps the rest out of the bundle.
-		...(api.env('test') ? [] : ['react-native-paper/babel']),
+		// Jest cannot run import(). Paper's plugin rewrites its imports to the files used, and keeps the rest out.
+		api.env('test') ? '@babel/plugin-transform-dynamic-import' : 'react-native-paper/babel',
 		['transform-inline-environment-variables', { include: ['SHOP_URL'] }],
 		'react-native-worklets/plugin',
 	],

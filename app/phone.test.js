@@ -14,6 +14,10 @@ import { tray } from './testing/tray'
 
 const shop = withShop()
 
+beforeEach(() => {
+	Linking.openURL.mockResolvedValue()
+})
+
 describe('when the keychain cannot be read', () => {
 	const failReads = async () => {
 		const { buyer } = await deliveredCredit(shop)

@@ -3,8 +3,8 @@ import { listenTo } from './socket'
 
 // A PushChannel has three methods. The last two return the function that stops them.
 //   register()          gives the token under which the server can reach this device
-//   onMessage(handler)  hands over each push: { id, type, title, body, orderId, tag, silent }
-//   onOpen(handler)     hands over each tap on an alert, even one that started the app: { orderId }
+//   onMessage(handler)  hands over each push: { id, type, title, body, orderId, productId, tag, silent }
+//   onOpen(handler)     hands over the target of each alert that is tapped, even one that started the app
 
 /** Pushes over the shop's own socket, while the app runs. The server finds the socket by its session. */
 export const socketChannel = (socket) => ({

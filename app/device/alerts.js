@@ -9,10 +9,10 @@ import notifee, {
 import { Linking, Platform } from 'react-native'
 import { createTapRelay } from '../helpers/tapRelay'
 
-// An alert is { id, title, body, orderId, channel: { id, name } }.
+// An alert is { id, title, body, target, channel: { id, name } }. Its `target` is an object of texts.
 
 const taps = createTapRelay()
-const passTap = ({ notification }) => taps.pass({ orderId: notification?.data?.orderId })
+const passTap = ({ notification }) => taps.pass(notification?.data ?? {})
 
 /** Call it at start-up, outside React: a tap may be what starts the app. */
 export const watchAlertTaps = () => {
@@ -23,7 +23,7 @@ export const watchAlertTaps = () => {
 	if (Platform.OS === 'android') notifee.getInitialNotification().then((initial) => initial && passTap(initial))
 }
 
-/** Hands over each tap as `{ orderId }`. Returns the function that stops it. */
+/** Hands over the `target` of each alert that is tapped. Returns the function that stops it. */
 export const onAlertTap = taps.listen
 
 const isGranted = ({ authorizationStatus }) => authorizationStatus >= AuthorizationStatus.AUTHORIZED
@@ -38,31 +38,31 @@ export const askForAlerts = async () => isGranted(await notifee.requestPermissio
 export const openAlertSettings = () => Linking.openSettings()
 
 // On Android, Notifee reads a title and a body as HTML.
-const literal = (text) => (Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text)
+const escapeHtml = (text) => (Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text)
 
-const notificationOf = async ({ id, title, body, orderId, channel }) => ({
+const buildNotification = async ({ id, title, body, target, channel }) => ({
 	id,
-	title: literal(title),
-	body: literal(body),
-	data: orderId ? { orderId } : {},
+	title: escapeHtml(title),
+	body: escapeHtml(body),
+	data: target,
 	ios: { sound: 'default' },
 	android: {
 		channelId: await notifee.createChannel({ ...channel, importance: AndroidImportance.DEFAULT, sound: 'default' }),
 		smallIcon: 'ic_notification',
-		style: { type: AndroidStyle.BIGTEXT, text: literal(body) },
+		style: { type: AndroidStyle.BIGTEXT, text: escapeHtml(body) },
 		pressAction: { id: 'default' },
 	},
 })
 
 /** Shows an alert now. */
-export const showAlert = async (alert) => notifee.displayNotification(await notificationOf(alert))
+export const showAlert = async (alert) => notifee.displayNotification(await buildNotification(alert))
 
 /**
  * Has the system show an alert at a time of the device's clock, in place of any that waits under the same id. Tells
  * whether the device took it on.
  */
 export const scheduleAlert = async (alert, timestamp) => {
-	await notifee.createTriggerNotification(await notificationOf(alert), {
+	await notifee.createTriggerNotification(await buildNotification(alert), {
 		type: TriggerType.TIMESTAMP,
 		timestamp,
 		// Android 14 denies exact alarms by default.

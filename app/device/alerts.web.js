@@ -15,12 +15,12 @@ export const askForAlerts = async () => (await Notification?.requestPermission()
 
 export const openAlertSettings = () => {}
 
-export const showAlert = async ({ id, title, body, orderId }) => {
+export const showAlert = async ({ id, title, body, target }) => {
 	if (!(await areAlertsAllowed())) return
 	const notification = new Notification(title, { body, tag: id })
 	notification.onclick = () => {
 		window.focus()
-		taps.pass({ orderId })
+		taps.pass(target)
 	}
 	shown.push(notification)
 }

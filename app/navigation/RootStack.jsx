@@ -2,57 +2,43 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { Fragment, useMemo } from 'react'
 import { useSelector, useStore } from 'react-redux'
-import Code from '../auth/Code'
-import ProfileSetup from '../auth/ProfileSetup'
-import SignIn from '../auth/SignIn'
 import linking from '../linking'
 import { ROUTES } from '../routes'
-import Account from '../screens/account/Account'
-import Profile from '../screens/account/Profile'
-import Addresses from '../screens/addresses/Addresses'
-import AddressForm from '../screens/addresses/AddressForm'
-import Checkout from '../screens/checkout/Checkout'
-import PlanSchedule from '../screens/checkout/PlanSchedule'
-import Simulator from '../screens/checkout/Simulator'
-import NotificationSettings from '../screens/notifications/NotificationSettings'
-import OrderDetail from '../screens/orders/OrderDetail'
-import OrderPayments from '../screens/orders/OrderPayments'
-import OrderSchedule from '../screens/orders/OrderSchedule'
-import AwaitedPayment from '../screens/payment/AwaitedPayment'
-import Pay from '../screens/payment/Pay'
-import PaymentStatus from '../screens/payment/PaymentStatus'
-import Product from '../screens/product/Product'
-import Search from '../screens/search/Search'
 import { selectAwaitedOrderId } from '../store/purchases'
 import { selectUser } from '../store/user'
 import { useTheme } from '../theme'
-import { navigationThemeOf } from '../theme/libraryThemes'
+import { toNavigationTheme } from '../theme/libraryThemes'
+import { loadOnUse } from '../ui/loadOnUse'
 import Tabs from './Tabs'
 
 const Stack = createNativeStackNavigator()
 
 // Only the screens of the buyer's stage exist, so a change of stage is the only navigation that signing in or out needs.
+// Each is loaded when it is first opened, so that the app starts with Home's code alone.
 const SCREENS = {
-	signedOut: { [ROUTES.SIGN_IN]: SignIn, [ROUTES.CODE]: Code },
-	unnamed: { [ROUTES.PROFILE_SETUP]: ProfileSetup },
+	signedOut: {
+		[ROUTES.SIGN_IN]: loadOnUse(() => import('../auth/SignIn')),
+		[ROUTES.CODE]: loadOnUse(() => import('../auth/Code')),
+	},
+	unnamed: { [ROUTES.PROFILE_SETUP]: loadOnUse(() => import('../auth/ProfileSetup')) },
 	signedIn: {
 		[ROUTES.TABS]: Tabs,
-		[ROUTES.PRODUCT]: Product,
-		[ROUTES.SIMULATOR]: Simulator,
-		[ROUTES.PLAN_SCHEDULE]: PlanSchedule,
-		[ROUTES.CHECKOUT]: Checkout,
-		[ROUTES.PAY]: Pay,
-		[ROUTES.PAYMENT]: PaymentStatus,
-		[ROUTES.AWAITED_PAYMENT]: AwaitedPayment,
-		[ROUTES.ORDER]: OrderDetail,
-		[ROUTES.ORDER_SCHEDULE]: OrderSchedule,
-		[ROUTES.ORDER_PAYMENTS]: OrderPayments,
-		[ROUTES.SEARCH]: Search,
-		[ROUTES.ACCOUNT]: Account,
-		[ROUTES.PROFILE]: Profile,
-		[ROUTES.NOTIFICATION_SETTINGS]: NotificationSettings,
-		[ROUTES.ADDRESSES]: Addresses,
-		[ROUTES.ADDRESS_FORM]: AddressForm,
+		[ROUTES.PRODUCT]: loadOnUse(() => import('../screens/product/Product')),
+		[ROUTES.SIMULATOR]: loadOnUse(() => import('../screens/checkout/Simulator')),
+		[ROUTES.PLAN_SCHEDULE]: loadOnUse(() => import('../screens/checkout/PlanSchedule')),
+		[ROUTES.CHECKOUT]: loadOnUse(() => import('../screens/checkout/Checkout')),
+		[ROUTES.PAY]: loadOnUse(() => import('../screens/payment/Pay')),
+		[ROUTES.PAYMENT]: loadOnUse(() => import('../screens/payment/PaymentStatus')),
+		[ROUTES.AWAITED_PAYMENT]: loadOnUse(() => import('../screens/payment/AwaitedPayment')),
+		[ROUTES.ORDER]: loadOnUse(() => import('../screens/orders/OrderDetail')),
+		[ROUTES.ORDER_SCHEDULE]: loadOnUse(() => import('../screens/orders/OrderSchedule')),
+		[ROUTES.ORDER_PAYMENTS]: loadOnUse(() => import('../screens/orders/OrderPayments')),
+		[ROUTES.SEARCH]: loadOnUse(() => import('../screens/search/Search')),
+		[ROUTES.ACCOUNT]: loadOnUse(() => import('../screens/account/Account')),
+		[ROUTES.PROFILE]: loadOnUse(() => import('../screens/account/Profile')),
+		[ROUTES.NOTIFICATION_SETTINGS]: loadOnUse(() => import('../screens/notifications/NotificationSettings')),
+		[ROUTES.ADDRESSES]: loadOnUse(() => import('../screens/addresses/Addresses')),
+		[ROUTES.ADDRESS_FORM]: loadOnUse(() => import('../screens/addresses/AddressForm')),
 	},
 }
 
@@ -70,7 +56,7 @@ const freshForEachRecord = ({ route: { params }, children }) => (
 /** The one stack. Screens draw their own header, through `ui/Screen`. */
 const RootStack = () => {
 	const theme = useTheme()
-	const navigationTheme = useMemo(() => navigationThemeOf(theme), [theme])
+	const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme])
 	const stage = useSelector(selectStage)
 	const navigation = useNavigationContainerRef()
 	const store = useStore()

@@ -1,30 +1,35 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSelector } from 'react-redux'
 import { useI18n } from '../hooks/useI18n'
 import { ROUTES } from '../routes'
-import Chat from '../screens/chat/Chat'
 import Home from '../screens/home/Home'
-import Notifications from '../screens/notifications/Notifications'
 import { useUnreadCount } from '../screens/notifications/useUnreadCount'
-import Orders from '../screens/orders/Orders'
+import { selectUnreadReplyCount } from '../store/chat'
 import { SIZE, TYPE, useTheme } from '../theme'
 import Icon from '../ui/atoms/Icon'
-import SessionWork from './SessionWork'
+import { loadOnUse } from '../ui/loadOnUse'
+
+// Only Home is needed to start.
+const Chat = loadOnUse(() => import('../screens/chat/Chat'))
+const Notifications = loadOnUse(() => import('../screens/notifications/Notifications'))
+const Orders = loadOnUse(() => import('../screens/orders/Orders'))
+const SessionWork = loadOnUse(() => import('./SessionWork'))
 
 const Tab = createBottomTabNavigator()
 
-const iconOf =
+const tabIcon =
 	(name) =>
 	({ color }) => <Icon name={name} size={20} color={color} />
 
 const ICONS = {
-	[ROUTES.HOME]: iconOf('house'),
-	[ROUTES.ORDERS]: iconOf('receipt'),
-	[ROUTES.CHAT]: iconOf('comment-dots'),
-	[ROUTES.NOTIFICATIONS]: iconOf('bell'),
+	[ROUTES.HOME]: tabIcon('house'),
+	[ROUTES.ORDERS]: tabIcon('receipt'),
+	[ROUTES.CHAT]: tabIcon('comment-dots'),
+	[ROUTES.NOTIFICATIONS]: tabIcon('bell'),
 }
 
-const badgeOf = (count) => (count > 99 ? '99+' : count || undefined)
+const toBadge = (count) => (count > 99 ? '99+' : count || undefined)
 
 /** The four tabs. They last as long as the session, and so does the work behind them. */
 const Tabs = () => {
@@ -32,8 +37,9 @@ const Tabs = () => {
 	const { colors } = useTheme()
 	const { bottom } = useSafeAreaInsets()
 	const unread = useUnreadCount()
+	const unreadReplies = useSelector(selectUnreadReplyCount)
 
-	const optionsOf = ({ route }) => ({
+	const screenOptions = ({ route }) => ({
 		headerShown: false,
 		title: t(`common.tabs.${route.name}`),
 		tabBarIcon: ICONS[route.name],
@@ -48,11 +54,11 @@ const Tabs = () => {
 	return (
 		<>
 			<SessionWork />
-			<Tab.Navigator screenOptions={optionsOf}>
+			<Tab.Navigator screenOptions={screenOptions}>
 				<Tab.Screen name={ROUTES.HOME} component={Home} />
 				<Tab.Screen name={ROUTES.ORDERS} component={Orders} />
-				<Tab.Screen name={ROUTES.CHAT} component={Chat} />
-				<Tab.Screen name={ROUTES.NOTIFICATIONS} component={Notifications} options={{ tabBarBadge: badgeOf(unread) }} />
+				<Tab.Screen name={ROUTES.CHAT} component={Chat} options={{ tabBarBadge: toBadge(unreadReplies) }} />
+				<Tab.Screen name={ROUTES.NOTIFICATIONS} component={Notifications} options={{ tabBarBadge: toBadge(unread) }} />
 			</Tab.Navigator>
 		</>
 	)

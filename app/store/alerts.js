@@ -10,80 +10,90 @@ const PLANNED_REMINDERS = 30
 // Notifee refuses a moment that has passed by the time it is asked.
 const LEAD_TIME = 10 * SECOND
 
-// The tags of the reminders that this phone has taken on. One that no longer waits in the system has been shown.
+// `taken` has the tags of the reminders that this phone has scheduled or shown. One that no longer waits in the system
+// has been shown. `dueDates` has the date for which each was planned.
 const alerts = createSlice({
 	name: 'alerts',
-	initialState: { taken: [] },
-	reducers: { remindersTaken: (state, { payload }) => ({ taken: payload }) },
-	selectors: { selectTaken: (state) => state.taken },
+	initialState: { taken: [], dueDates: {} },
+	reducers: { remindersChanged: (state, { payload }) => ({ ...state, ...payload }) },
 })
 
-const { remindersTaken } = alerts.actions
-const { selectTaken } = alerts.selectors
 export default alerts.reducer
 
-const wordsOf = (state) => i18n.getFixedT(selectLanguage(state))
-const channelOf = (type, t) => ({ id: type, name: t(`notifications.types.${type}`) })
-
 // Work on alerts is queued, so that a plan cannot overtake a push or a sign-out. Its buyer may have left before it
-// starts or ends. A failure is only logged: the inbox still has the news.
-const forThisBuyer =
+// starts or ends. A failure is only logged: the inbox still has the news. `work` may return changes to the slice.
+const queueForBuyer =
 	(work) =>
 	(dispatch, getState, { alertQueue }) => {
 		const { id } = selectUser(getState()) ?? {}
 		const isStillHere = () => id && selectUser(getState())?.id === id
 		return alertQueue(async () => {
-			const taken = isStillHere() && (await work(getState()))
-			if (taken && isStillHere()) dispatch(remindersTaken(taken))
+			const changes = isStillHere() && (await work(getState(), i18n.getFixedT(selectLanguage(getState()))))
+			if (changes && isStillHere()) dispatch(alerts.actions.remindersChanged(changes))
 		}).catch(console.warn)
 	}
 
+const androidChannel = (type, t) => ({ id: type, name: t(`notifications.types.${type}`) })
+
 /** Shows a push, unless it is a reminder that the phone has already shown by itself. */
-export const showPush = ({ id, type, title, body, orderId, tag }) =>
-	forThisBuyer(async (state) => {
-		const taken = selectTaken(state)
+export const showPush = ({ id, type, title, body, tag }, target) =>
+	queueForBuyer(async ({ alerts: { taken } }, t) => {
 		if (taken.includes(tag)) {
 			if (!(await waitingAlertIds()).includes(tag)) return null
 			await unscheduleAlert(tag)
 		}
-		await showAlert({ id: tag ?? id, title, body, orderId, channel: channelOf(type, wordsOf(state)) })
-		return tag && !taken.includes(tag) ? [...taken, tag] : null
+		await showAlert({ id: tag ?? id, title, body, target, channel: androidChannel(type, t) })
+		return tag && !taken.includes(tag) ? { taken: [...taken, tag] } : null
 	})
 
-const nextRemindersOf = (orders, now) =>
+/** Shows a reply from support, in place of the one before. */
+export const showChatReply = (text, target) =>
+	queueForBuyer(async (state, t) => {
+		const title = t('chat.title')
+		await showAlert({ id: 'chat', title, body: text, target, channel: { id: 'chat', name: title } })
+	})
+
+const listReminders = (orders, now) =>
 	orders
 		.flatMap((order) => remindersOf(order, now, PLANNED_REMINDERS).map((reminder) => ({ ...reminder, ref: order.ref })))
 		.sort((one, other) => timeOf(one.at) - timeOf(other.at))
 
 // It names no amount: a payment from another phone would make it wrong.
-const alertOf = ({ tag, orderId, ref, dueDate }, t) => ({
+const toAlert = ({ tag, orderId, ref, dueDate }, t) => ({
 	id: tag,
-	orderId,
+	target: { orderId },
 	title: t('notifications.reminder.title'),
 	body: t('notifications.reminder.body', { ref, dueDate }),
-	channel: channelOf('reminder', t),
+	channel: androidChannel('reminder', t),
 })
 
 /** Has the system hold the next reminders of these orders, and no others, so that they reach a closed app. */
 export const planReminders = (orders) =>
-	forThisBuyer(async (state) => {
-		const [waiting, taken] = [await waitingAlertIds(), selectTaken(state)]
+	queueForBuyer(async (state, t) => {
+		const waiting = await waitingAlertIds()
+		const { taken, dueDates = {} } = state.alerts
 		const now = shopTimeOf(state)
-		const reminders = nextRemindersOf(orders, now)
+		const reminders = listReminders(orders, now)
 		const isAhead = ({ at }) => timeOf(at) > now + LEAD_TIME
-		const wasShown = ({ tag }) => taken.includes(tag) && !waiting.includes(tag)
+		// A delivery that is undone and made again gives the same tags new dates.
+		const hasMoved = ({ tag, dueDate }) => tag in dueDates && dueDates[tag] !== dueDate
+		const wasShown = (reminder) =>
+			taken.includes(reminder.tag) && !waiting.includes(reminder.tag) && !hasMoved(reminder)
+
 		const planned = reminders.filter((reminder) => isAhead(reminder) && !wasShown(reminder)).slice(0, PLANNED_REMINDERS)
 		// One whose time has come stays as it is: Android may be a little late with it.
-		const kept = reminders
-			.filter((reminder) => wasShown(reminder) || (!isAhead(reminder) && waiting.includes(reminder.tag)))
-			.map(({ tag }) => tag)
+		const kept = reminders.filter(
+			(reminder) => wasShown(reminder) || (!isAhead(reminder) && waiting.includes(reminder.tag)),
+		)
 
-		const wanted = [...kept, ...planned.map(({ tag }) => tag)]
+		const wanted = [...kept, ...planned].map(({ tag }) => tag)
 		await Promise.all(waiting.filter((tag) => !wanted.includes(tag)).map(unscheduleAlert))
 		const accepted = await Promise.all(
-			planned.map((reminder) =>
-				scheduleAlert(alertOf(reminder, wordsOf(state)), timeOf(reminder.at) - selectClockOffset(state)),
-			),
+			planned.map((reminder) => scheduleAlert(toAlert(reminder, t), timeOf(reminder.at) - selectClockOffset(state))),
 		)
-		return [...kept, ...planned.filter((_, position) => accepted[position]).map(({ tag }) => tag)]
+		const nowTaken = [...kept, ...planned.filter((_, position) => accepted[position])]
+		return {
+			taken: nowTaken.map(({ tag }) => tag),
+			dueDates: Object.fromEntries(nowTaken.map(({ tag, dueDate }) => [tag, dueDate])),
+		}
 	})

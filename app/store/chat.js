@@ -7,6 +7,10 @@ const HISTORY_SIZE = 50
 
 const byId = (one, other) => Number(one.id) - Number(other.id)
 
+const markRead = (state) => {
+	state.lastReadId = state.messages.at(-1)?.id ?? null
+}
+
 // A message may arrive by its acknowledgement, as an event and in the history: it counts once, and leaves the outbox.
 const merge = (state, arrived) => {
 	state.messages = [...new Map([...state.messages, ...arrived].map((message) => [message.id, message])).values()].sort(
@@ -15,11 +19,19 @@ const merge = (state, arrived) => {
 	state.outbox = state.outbox.filter(
 		({ clientId }) => !arrived.some((message) => message.author === 'buyer' && message.clientId === clientId),
 	)
+	if (state.isOnScreen) markRead(state)
 }
 
 const chat = createSlice({
 	name: 'chat',
-	initialState: { messages: [], outbox: [], hasOlder: false, line: 'connecting' },
+	initialState: {
+		messages: [],
+		outbox: [],
+		hasOlder: false,
+		lastReadId: null,
+		isOnScreen: false,
+		connection: 'connecting',
+	},
 	reducers: {
 		historyArrived: (state, { payload: history }) => {
 			const isJoined = state.messages.some(({ id }) => id === history[0]?.id)
@@ -29,10 +41,17 @@ const chat = createSlice({
 				state.hasOlder = history.length >= HISTORY_SIZE
 			}
 			merge(state, history)
-			state.line = 'open'
+			state.connection = 'open'
 		},
-		lineFailed: (state) => {
-			state.line = 'failed'
+		connectionFailed: (state) => {
+			state.connection = 'failed'
+		},
+		chatOpened: (state) => {
+			state.isOnScreen = true
+			markRead(state)
+		},
+		chatClosed: (state) => {
+			state.isOnScreen = false
 		},
 		messageArrived: (state, { payload }) => merge(state, [payload]),
 		messageQueued: (state, { payload }) => {
@@ -55,12 +74,23 @@ const chat = createSlice({
 	selectors: {
 		selectChat: (state) => state,
 		selectNextToSend: (state) => state.outbox.find(({ refusal }) => !refusal),
+		// A reply that the buyer has answered was read, perhaps on another phone.
+		selectUnreadReplyCount: ({ messages, lastReadId }) =>
+			messages.length - 1 - messages.findLastIndex(({ id, author }) => id === lastReadId || author === 'buyer'),
 		selectUnsentCount: (state) => state.outbox.length,
 	},
 })
 
-export const { historyArrived, lineFailed, messageArrived, messageRefused, messageWithdrawn } = chat.actions
-export const { selectChat, selectNextToSend, selectUnsentCount } = chat.selectors
+export const {
+	chatOpened,
+	chatClosed,
+	historyArrived,
+	connectionFailed,
+	messageArrived,
+	messageRefused,
+	messageWithdrawn,
+} = chat.actions
+export const { selectChat, selectNextToSend, selectUnreadReplyCount, selectUnsentCount } = chat.selectors
 export default chat.reducer
 
 /** Puts a message in the outbox, which is the only way out, online or not. */
@@ -70,9 +100,10 @@ export const queueMessage = (text, orderRef) => (dispatch, getState) => {
 }
 
 /** What of the chat stays on the device: the whole outbox, and the latest messages. */
-export const keptChatOf = ({ messages, outbox, hasOlder }) => ({
+export const toStoredChat = ({ messages, outbox, hasOlder, lastReadId }) => ({
 	...chat.getInitialState(),
 	outbox,
+	lastReadId,
 	messages: messages.slice(-HISTORY_SIZE),
 	hasOlder: hasOlder || messages.length > HISTORY_SIZE,
 })

@@ -1,7 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createMigrate, createTransform } from 'redux-persist'
 import { baseApi } from '../api/baseApi'
-import { keptChatOf } from './chat'
+// RTK Query drops the stored data of an endpoint that it does not know, and screens load only when they are opened.
+import '../api/catalogApi'
+import '../api/ordersApi'
+import '../api/paymentsApi'
+import '../api/shopApi'
+import { toStoredChat } from './chat'
 import { splitOrderLists, toStoredOrder } from './storedOrders'
 
 // When a stored reply changes shape, raise the version and add a migration: buyers must keep their orders offline.
@@ -50,7 +55,7 @@ export const persistence = {
 	whitelist: [baseApi.reducerPath, 'alerts', 'chat', 'purchases', 'settings', 'signIn', 'user'],
 	transforms: [
 		createTransform(toStoredCache, null, { whitelist: [baseApi.reducerPath] }),
-		createTransform(keptChatOf, null, { whitelist: ['chat'] }),
+		createTransform(toStoredChat, null, { whitelist: ['chat'] }),
 	],
 	migrate: createMigrate(MIGRATIONS),
 	// The default gives up on a slow disk after 5 s, and then overwrites it with an empty state.

@@ -7,6 +7,10 @@ const { profile, updateProfile } = accountApi.endpoints
 /** The signed-in buyer, or null. */
 export const selectUser = (state) => state.user
 
+/** Whether the buyer has any of the three toggles on. */
+export const selectWantsAlerts = ({ user }) =>
+	Boolean(user?.notifyOrders || user?.notifyReminders || user?.notifyOffers)
+
 export default createReducer(null, (builder) =>
 	builder
 		.addCase(sessionStarted, (user, { payload }) => payload.user)

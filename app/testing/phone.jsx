@@ -34,6 +34,10 @@ export const openApp = async ({ session, link } = {}) => {
 	return running
 }
 
+/** Runs `work` once the app has done all that it had queued on the system's alerts. */
+export const afterAlerts = (work, store = running.store) =>
+	store.dispatch((dispatch, getState, { alertQueue }) => alertQueue(work))
+
 /** Ends the app as the system would: the disk and the keychain keep what they hold. */
 export const closeApp = async () => {
 	if (!running) return
@@ -47,7 +51,7 @@ export const closeApp = async () => {
 	view.unmount()
 	await pause(0)
 	store.dispatch(baseApi.util.resetApiState())
-	await store.dispatch((dispatch, getState, { alertQueue }) => alertQueue(() => {}))
+	await afterAlerts(() => {}, store)
 }
 
 /** Closes the app and opens it again. */
@@ -98,4 +102,4 @@ export const see = async (text) => (await screen.findAllByText(text))[0]
 
 /** Waits until an app that was just opened has its socket up and its push token saved. */
 export const untilPushesFlow = ({ store }) =>
-	waitFor(() => expect(store.getState()).toMatchObject({ chat: { line: 'open' }, user: { pushToken: 'socket' } }))
+	waitFor(() => expect(store.getState()).toMatchObject({ chat: { connection: 'open' }, user: { pushToken: 'socket' } }))

@@ -3,7 +3,7 @@ import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/style
 import { FONT } from './tokens'
 
 /** Our tokens in the shape that Paper takes. */
-export const paperThemeOf = ({ mode, colors }) => {
+export const toPaperTheme = ({ mode, colors }) => {
 	const base = mode === 'dark' ? MD3DarkTheme : MD3LightTheme
 	return {
 		...base,
@@ -25,7 +25,7 @@ export const paperThemeOf = ({ mode, colors }) => {
 const face = (fontFamily) => ({ fontFamily, fontWeight: 'normal' })
 
 /** Our tokens in the shape that React Navigation takes. */
-export const navigationThemeOf = ({ mode, colors }) => ({
+export const toNavigationTheme = ({ mode, colors }) => ({
 	dark: mode === 'dark',
 	colors: {
 		primary: colors.accent,

@@ -16,7 +16,7 @@ const ProfileFields = ({ form }) => {
 			<Choices
 				label={t('auth.operator')}
 				columns={2}
-				options={OPERATOR_OPTIONS}
+				options={[...OPERATOR_OPTIONS, { value: null, title: t('auth.noOperator') }]}
 				value={form.values.preferredOperator}
 				onChange={(operator) => form.setFieldValue('preferredOperator', operator)}
 			/>

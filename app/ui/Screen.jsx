@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { View } from 'react-native'
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { KeyboardAwareScrollView, KeyboardStickyView } from '../device/input'
 import { SPACE, themedStyles } from '../theme'
 import Fill from './atoms/Fill'
 import Header from './Header'

@@ -1,28 +1,33 @@
-import { useMemo } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 import { StyleSheet, useColorScheme, View } from 'react-native'
 import { SystemBars } from 'react-native-edge-to-edge'
 import { PaperProvider } from 'react-native-paper'
-import { Toaster } from 'sonner-native'
-import { ThemeContext, THEMES, TYPE } from '../theme'
-import { paperThemeOf } from '../theme/libraryThemes'
+import { ThemeContext, THEMES } from '../theme'
+import { toPaperTheme } from '../theme/libraryThemes'
 import Icon from './atoms/Icon'
+import { loadOnUse } from './loadOnUse'
 
 const PAPER_SETTINGS = { icon: Icon }
 
-/** Follows the system's theme, and hands it to our atoms, to Paper, to the system bars and to toasts. */
+// Toasts bring the animation and gesture libraries, so they load once the first screen is up.
+const TOASTS_DELAY = 1500
+const Toasts = loadOnUse(() => import('./Toasts'))
+
+/** Follows the system's theme, and hands it to our atoms, to Paper and to the system bars. */
 const ThemedRoot = ({ children }) => {
 	const theme = useColorScheme() === 'dark' ? THEMES.dark : THEMES.light
-	const paperTheme = useMemo(() => paperThemeOf(theme), [theme])
-	const toastOptions = {
-		style: { ...theme.surface, borderColor: theme.colors.accent },
-		titleStyle: { ...TYPE.strong, fontWeight: 'normal', color: theme.colors.text },
-	}
+	const paperTheme = useMemo(() => toPaperTheme(theme), [theme])
+	const [hasStarted, setHasStarted] = useState(false)
+	useEffect(() => {
+		const timer = setTimeout(() => setHasStarted(true), TOASTS_DELAY)
+		return () => clearTimeout(timer)
+	}, [])
 	return (
 		<ThemeContext value={theme}>
 			<PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
 				<SystemBars style="auto" />
 				<View style={[styles.root, { backgroundColor: theme.colors.background }]}>{children}</View>
-				<Toaster theme={theme.mode} position="top-center" toastOptions={toastOptions} />
+				{hasStarted ? <Toasts /> : null}
 			</PaperProvider>
 		</ThemeContext>
 	)

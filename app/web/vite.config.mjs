@@ -19,11 +19,24 @@ const worklets = {
 	},
 }
 
+// A phone has all of its code installed. A browser must download the rest early, or a screen could not open offline.
+const preloadScreens = {
+	name: 'preload-screens',
+	transformIndexHtml: (html, { bundle, chunk: entry }) =>
+		Object.values(bundle)
+			.filter(({ type, fileName }) => type === 'chunk' && ![entry.fileName, ...entry.imports].includes(fileName))
+			.map(({ fileName }) => ({
+				tag: 'link',
+				attrs: { rel: 'modulepreload', fetchpriority: 'low', href: `/app/${fileName}` },
+				injectTo: 'body',
+			})),
+}
+
 /** The phone app's own source, built for a browser. */
 export default defineConfig({
 	root: import.meta.dirname,
 	base: '/app/',
-	plugins: [worklets],
+	plugins: [preloadScreens, worklets],
 	define: { global: 'globalThis', __DEV__: 'false', 'process.env.SHOP_URL': 'location.origin' },
 	resolve: {
 		alias: { 'react-native': 'react-native-web' },

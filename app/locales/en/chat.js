@@ -3,7 +3,7 @@ export default {
 	agent: 'Support',
 	empty: 'How can we help?',
 	emptyHint: 'Ask us about an order, a payment or a delivery.',
-	lineFailed: 'The chat is reconnecting. Your messages will leave as soon as it is back.',
+	reconnecting: 'The chat is reconnecting. Your messages will leave as soon as it is back.',
 	older: 'Show older messages',
 	about: 'About {{ref}}',
 	dropOrder: 'Remove the order reference',

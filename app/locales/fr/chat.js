@@ -3,7 +3,7 @@ export default {
 	agent: 'Conseiller',
 	empty: 'Besoin d’aide ?',
 	emptyHint: 'Écrivez-nous au sujet d’une commande, d’un paiement ou d’une livraison.',
-	lineFailed: 'Le chat se reconnecte. Vos messages partiront dès son retour.',
+	reconnecting: 'Le chat se reconnecte. Vos messages partiront dès son retour.',
 	older: 'Voir les messages précédents',
 	about: 'Au sujet de {{ref}}',
 	dropOrder: 'Retirer la référence de la commande',

@@ -127,14 +127,25 @@ test('a slow reply from before an edit does not bring the old name back', async 
 	expect(await findControl(/Awa Koné/)).toBeOnTheScreen()
 })
 
-test('the push token is saved at sign-in and cleared at sign-out', async () => {
+test('the preferred operator can be unset', async () => {
+	const buyer = await shop.signIn(undefined, { fullName: 'Client Test', preferredOperator: 'wave' })
+	await openAccount(buyer)
+	await tap(/Client Test/)
+	await tap('No preference', 'radio')
+	await tap('Save')
+	await waitFor(async () => expect((await buyer.get('/me')).preferredOperator).toBeNull())
+})
+
+test('the language and the sign-out of this phone leave another phone as it was', async () => {
 	const buyer = await shop.signIn()
 	await shop.skip(61_000)
-	const otherPhone = await shop.signIn(buyer.phone)
+	const otherPhone = await shop.signIn(buyer.phone, { pushToken: 'other' })
 	await untilPushesFlow(await openAccount(buyer))
-	expect((await otherPhone.get('/me')).pushToken).toBe('socket')
-	await tap('Sign out')
-	await waitFor(async () => expect((await otherPhone.get('/me')).pushToken).toBeNull())
+	await tap('Français', 'radio')
+	await waitFor(async () => expect(await buyer.get('/me')).toMatchObject({ language: 'fr', pushToken: 'socket' }))
+	await tap('Se déconnecter')
+	await waitFor(async () => expect((await buyer.call('GET', '/me')).status).toBe(401))
+	expect(await otherPhone.get('/me')).toMatchObject({ language: 'en', pushToken: 'other' })
 })
 
 describe('a sign-out made offline', () => {

@@ -2,6 +2,7 @@ import { addressSchema } from '@installment-shopping/rules'
 import { useState } from 'react'
 import { useSelector } from 'react-redux'
 import { useAddressesQuery, useSaveAddressMutation } from '../../api/addressesApi'
+import { newIdempotencyKey } from '../../helpers/idempotencyKey'
 import { useForm } from '../../hooks/useForm'
 import { useLeaveGuard } from '../../hooks/useLeaveGuard'
 import { useI18n } from '../../hooks/useI18n'
@@ -22,11 +23,15 @@ const BLANK = { label: '', city: '', commune: '', landmark: '', lat: null, lng: 
 const Form = ({ address, canBecomeDefault }) => {
 	const { t } = useI18n()
 	const [saveAddress] = useSaveAddressMutation()
+	const [key] = useState(newIdempotencyKey)
 	const form = useForm({
 		schema: addressSchema,
 		initialValues: address,
 		onSubmit: async (fields) => {
-			await saveAddress({ ...fields, id: address.id }).unwrap()
+			const { error } = await saveAddress({ ...fields, id: address.id, key })
+			// An earlier try was saved but its reply was lost, and the buyer has edited the form since.
+			if (error?.code === 'idempotency_mismatch') await saveAddress({ ...fields, id: error.id }).unwrap()
+			else if (error) throw error
 			guard.leave()
 		},
 	})

@@ -94,3 +94,13 @@ test('an address is edited, then deleted', async () => {
 	await see('No addresses yet')
 	expect((await buyer.get('/addresses')).items).toEqual([])
 })
+
+test.each(['Bureau', 'Atelier'])('saved again as %s after a lost reply, it is one address', async (label) => {
+	const buyer = await shop.signIn()
+	await typeNewAddress(buyer)
+	shop.line.loseReply('POST /addresses')
+	await tap('Save')
+	await see(/cannot be reached/)
+	await fill('Label', label)
+	expect(await save(buyer)).toMatchObject([{ label }])
+})

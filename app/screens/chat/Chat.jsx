@@ -1,10 +1,11 @@
-import { useMemo, useRef } from 'react'
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback, useMemo, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GiftedChat } from 'react-native-gifted-chat'
 import { useDispatch, useSelector } from 'react-redux'
 import { useIsOnline } from '../../hooks/useIsOnline'
 import { useI18n } from '../../hooks/useI18n'
-import { messageWithdrawn, queueMessage, selectChat } from '../../store/chat'
+import { chatClosed, chatOpened, messageWithdrawn, queueMessage, selectChat } from '../../store/chat'
 import { SPACE } from '../../theme'
 import Text from '../../ui/atoms/Text'
 import EmptyState from '../../ui/EmptyState'
@@ -21,17 +22,24 @@ const BUYER = { _id: 'buyer' }
 const KEYBOARD = { behavior: 'padding', automaticOffset: true, keyboardVerticalOffset: 0 }
 
 // The client id is the key, so a bubble stays in place when the server confirms it.
-const rowOf = (message) => ({ ...message, _id: `${message.author}:${message.clientId}`, user: { _id: message.author } })
+const toRow = (message) => ({ ...message, _id: `${message.author}:${message.clientId}`, user: { _id: message.author } })
 
 /** The one conversation with support. Gifted Chat lays it out; its parts are ours, for the theme and the language. */
 const Chat = ({ navigation, route }) => {
 	const { t, day } = useI18n()
 	const dispatch = useDispatch()
 	const isOnline = useIsOnline()
-	const { messages, outbox, hasOlder, line } = useSelector(selectChat)
+	const { messages, outbox, hasOlder, connection } = useSelector(selectChat)
 	const composer = useRef()
 	const orderRef = route.params?.orderRef
-	const rows = useMemo(() => [...messages, ...outbox].map(rowOf).reverse(), [messages, outbox])
+	const rows = useMemo(() => [...messages, ...outbox].map(toRow).reverse(), [messages, outbox])
+
+	useFocusEffect(
+		useCallback(() => {
+			dispatch(chatOpened())
+			return () => dispatch(chatClosed())
+		}, [dispatch]),
+	)
 
 	const dropOrderRef = () => navigation.setParams({ orderRef: undefined })
 	const send = ([{ text }]) => {
@@ -46,7 +54,7 @@ const Chat = ({ navigation, route }) => {
 	// The list is upside down, and turns this view back through its style.
 	const empty = (
 		<View style={styles.empty}>
-			{isOnline && line === 'connecting' ? (
+			{isOnline && connection === 'connecting' ? (
 				<QueryState query={{}} />
 			) : (
 				<EmptyState icon="headset" title={t('chat.empty')} text={t('chat.emptyHint')} />
@@ -56,7 +64,11 @@ const Chat = ({ navigation, route }) => {
 
 	return (
 		<Screen title={t('chat.title')} leave={null} scroll={false}>
-			<Notice tone="warning" text={isOnline && line === 'failed' && t('chat.lineFailed')} style={styles.notice} />
+			<Notice
+				tone="warning"
+				text={isOnline && connection === 'failed' && t('chat.reconnecting')}
+				style={styles.notice}
+			/>
 			<GiftedChat
 				messages={rows}
 				user={BUYER}

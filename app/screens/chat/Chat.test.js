@@ -1,10 +1,21 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor, within } from '@testing-library/react-native'
 import { createSocket } from '../../api/socket'
 import { selectChat } from '../../store/chat'
 import { measureChat, openChat, say } from '../../testing/chat'
-import { closeApp, fill, openApp, restartApp, see, tap } from '../../testing/phone'
+import {
+	afterAlerts,
+	closeApp,
+	fill,
+	openApp,
+	openTab,
+	restartApp,
+	see,
+	tap,
+	untilPushesFlow,
+} from '../../testing/phone'
 import { deliveredCredit, openOrder } from '../../testing/purchases'
 import { withShop } from '../../testing/shop'
+import { pressAlert, tray } from '../../testing/tray'
 
 const shop = withShop()
 const WAITING = 'Waiting to send'
@@ -107,4 +118,29 @@ test('messages older than the history come on request', async () => {
 	await waitFor(() => expect(screen.queryByText('Show older messages')).toBeNull())
 	const { messages } = selectChat(store.getState())
 	expect([messages.length, messages[0].text]).toEqual([60, 'Message 0'])
+})
+
+test('a reply from support alerts once and marks the tab until it is read, also across a restart', async () => {
+	const buyer = await shop.signIn()
+	const staff = await shop.staff()
+	const reply = (text) => staff.post(`/staff/conversations/${buyer.user.id}/messages`, { clientId: text, text })
+	const untilMarked = (count) =>
+		waitFor(() => expect(within(screen.getByLabelText(/^Chat, tab/)).queryByText(/^\d+$/)?.props.children).toBe(count))
+	await untilPushesFlow(await openApp({ session: buyer }))
+	await reply('Votre colis arrive')
+	await untilMarked(1)
+	await waitFor(() => expect(tray.shown).toMatchObject([{ title: 'Customer service', body: 'Votre colis arrive' }]))
+
+	await closeApp()
+	await reply('Il est à Yopougon')
+	await untilPushesFlow(await openApp())
+	await untilMarked(2)
+	act(() => pressAlert(tray.shown[0]))
+	await measureChat()
+	await reply('Le voici')
+	await see('Le voici')
+	await openTab('Home')
+	await afterAlerts(() => expect(tray.shown).toHaveLength(1))
+	await untilPushesFlow(await restartApp())
+	await untilMarked(undefined)
 })

@@ -8,7 +8,7 @@ import Notice from '../../ui/Notice'
 
 const ICONS = { sent: 'check', waiting: 'clock', refused: 'circle-exclamation' }
 
-const stateOf = ({ id, refusal }) => {
+const deliveryState = ({ id, refusal }) => {
 	if (refusal) return 'refused'
 	return id ? 'sent' : 'waiting'
 }
@@ -22,7 +22,7 @@ const MessageBubble = ({ message, onEdit }) => {
 	const { t } = useI18n()
 	const isOwn = message.author === 'buyer'
 	const tone = isOwn ? 'onPrimary' : 'text'
-	const state = stateOf(message)
+	const state = deliveryState(message)
 	const time = timeOfDay(message.createdAt)
 	const ownNote = state === 'sent' ? time : t(`chat.states.${state}`)
 	return (

@@ -1,10 +1,28 @@
 import { SECOND } from '@installment-shopping/rules'
 import { useEffect } from 'react'
+import { AppState } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import { sendMessage } from '../../api/chatApi'
 import { listenTo } from '../../api/socket'
 import config from '../../config'
-import { historyArrived, lineFailed, messageArrived, messageRefused, selectNextToSend } from '../../store/chat'
+import { showChatReply } from '../../store/alerts'
+import {
+	connectionFailed,
+	historyArrived,
+	messageArrived,
+	messageRefused,
+	selectChat,
+	selectNextToSend,
+} from '../../store/chat'
+import { selectWantsAlerts } from '../../store/user'
+import { CHAT_TARGET } from '../notifications/target'
+
+const receive = (message) => (dispatch, getState) => {
+	dispatch(messageArrived(message))
+	const isSeen = selectChat(getState()).isOnScreen && AppState.currentState !== 'background'
+	if (message.author === 'agent' && !isSeen && selectWantsAlerts(getState()))
+		dispatch(showChatReply(message.text, CHAT_TARGET))
+}
 
 // The outbox leaves one message at a time, which keeps it in order whatever is lost on the way.
 const useSending = (socket, queued) => {
@@ -39,8 +57,8 @@ export const useChatSocket = (socket) => {
 		() =>
 			listenTo(socket, {
 				history: (messages) => dispatch(historyArrived(messages)),
-				'message:new': (message) => dispatch(messageArrived(message)),
-				connect_error: () => dispatch(lineFailed()),
+				'message:new': (message) => dispatch(receive(message)),
+				connect_error: () => dispatch(connectionFailed()),
 			}),
 		[dispatch, socket],
 	)

@@ -16,18 +16,18 @@ import PagedList from '../../ui/PagedList'
 import Screen from '../../ui/Screen'
 import NotificationRow from './NotificationRow'
 import PermissionBanner from './PermissionBanner'
+import { findTarget, openTarget } from './target'
 
-/** The inbox. A row opens its order, and an offer opens Home, where the carousel has it. */
+/** The inbox. A row opens its order, its offer's product or the chat. */
 const Notifications = ({ navigation }) => {
 	const { t, failure } = useI18n()
 	const inbox = useInboxInfiniteQuery()
 	const [markRead] = useMarkReadMutation()
 	const [markAllRead, { isLoading }] = useMarkAllReadMutation()
 
-	const open = ({ id, read, orderId }) => {
-		if (!read) markRead(id)
-		if (orderId) navigation.navigate(ROUTES.ORDER, { orderId })
-		else navigation.navigate(ROUTES.HOME)
+	const open = (notification) => {
+		if (!notification.read) markRead(notification.id)
+		openTarget(navigation, findTarget(notification))
 	}
 	const readAll = async () => {
 		const { error } = await markAllRead()
@@ -55,6 +55,7 @@ const Notifications = ({ navigation }) => {
 			title={t('common.tabs.Notifications')}
 			leave={null}
 			scroll={false}
+			hasData={Boolean(inbox.data)}
 			action={<IconButton icon="gear" label={t('notifications.settings.title')} onPress={openSettings} />}
 		>
 			<PagedList

@@ -15,9 +15,11 @@ afterEach(() => {
 	config.pushScript = null
 })
 
-const publishOffer = async (title) => {
+const publishOffer = async (title, productId) => {
 	const now = await shop.now()
-	await (await shop.staff()).post('/staff/offers', { title, startsAt: after(now, -HOUR), endsAt: after(now, DAY) })
+	await (
+		await shop.staff()
+	).post('/staff/offers', { title, productId, startsAt: after(now, -HOUR), endsAt: after(now, DAY) })
 	await shop.skip(1000)
 }
 
@@ -46,6 +48,21 @@ test('acceptance check 12: with the offers toggle off, a published offer sends n
 	expect(shownTexts().join()).not.toContain('février')
 	await see('Order confirmed')
 	expect(screen.queryByText('Soldes de février')).toBeNull()
+})
+
+test('an offer opens its product, from its alert and from the inbox', async () => {
+	const product = await shop.addProduct({ description: 'Écran en promotion' })
+	await untilPushesFlow(await openApp({ session: await shop.signIn() }))
+	await publishOffer('Offre télé', product.id)
+	await untilShown(/Offre télé/)
+	act(() => pressAlert(tray.shown.at(-1)))
+	await see('Écran en promotion')
+
+	await tap('Back')
+	await openTab('Notifications')
+	await waitFor(() => expect(screen.queryByText('Écran en promotion')).toBeNull())
+	await tap(/Offre télé.+New/)
+	expect(await see('Écran en promotion')).toBeOnTheScreen()
 })
 
 test('with the orders toggle off, an update reaches the inbox and its badge but shows no alert', async () => {

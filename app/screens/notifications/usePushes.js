@@ -7,18 +7,13 @@ import { baseApi } from '../../api/baseApi'
 import { listenTo } from '../../api/socket'
 import config from '../../config'
 import { askForAlerts } from '../../device/alerts'
-import { ROUTES } from '../../routes'
 import { showPush } from '../../store/alerts'
-import { selectUser } from '../../store/user'
+import { selectWantsAlerts } from '../../store/user'
+import { CHAT_TARGET, findTarget, openTarget } from './target'
 
 // A push that names no order may be about any.
-const refreshOf = ({ type, orderId }) =>
+const refreshSubject = ({ type, orderId }) =>
 	orderId ? refreshOrder(orderId) : baseApi.util.invalidateTags(['Notification', type === 'offer' ? 'Offer' : 'Order'])
-
-const selectWantsAlerts = (state) => {
-	const user = selectUser(state)
-	return Boolean(user?.notifyOrders || user?.notifyReminders || user?.notifyOffers)
-}
 
 /** Shows pushes, refreshes what they are about, and follows taps. Gives the channel's token once it is known. */
 export const usePushes = (socket) => {
@@ -35,23 +30,17 @@ export const usePushes = (socket) => {
 	useEffect(() => {
 		channel.register().then(setToken)
 		return channel.onMessage((push) => {
-			dispatch(refreshOf(push))
-			if (!push.silent) dispatch(showPush(push))
+			dispatch(refreshSubject(push))
+			const target = findTarget(push)
+			// The chat shows its own alert, with the message's text.
+			if (!push.silent && target !== CHAT_TARGET) dispatch(showPush(push, target))
 		})
 	}, [channel, dispatch])
 
-	// What was pushed while the line was down is only in the inbox.
-	useEffect(() => listenTo(socket.io, { reconnect: () => dispatch(refreshOf({})) }), [dispatch, socket])
+	// What was pushed while the socket was down is only in the inbox.
+	useEffect(() => listenTo(socket.io, { reconnect: () => dispatch(refreshSubject({})) }), [dispatch, socket])
 
-	useEffect(
-		() =>
-			channel.onOpen(({ orderId }) =>
-				orderId
-					? navigation.navigate(ROUTES.ORDER, { orderId })
-					: navigation.navigate(ROUTES.TABS, { screen: ROUTES.NOTIFICATIONS }, { pop: true }),
-			),
-		[channel, navigation],
-	)
+	useEffect(() => channel.onOpen((target) => openTarget(navigation, target)), [channel, navigation])
 
 	return token
 }

@@ -1,31 +1,40 @@
-import { after, LIMITS, MINUTE, reminderMomentOf, SECOND, timeOf } from '@installment-shopping/rules'
+import { after, DAY, LIMITS, MINUTE, reminderMomentOf, SECOND, timeOf } from '@installment-shopping/rules'
 import { screen, waitFor } from '@testing-library/react-native'
 import { CREDIT } from '../../../server/testing/driver.js'
-import { inTurn } from '../../helpers/inTurn'
-import { openApp, openTab, restartApp, see, setAppState, tap, untilPushesFlow } from '../../testing/phone'
+import {
+	afterAlerts,
+	closeApp,
+	openApp,
+	openTab,
+	restartApp,
+	see,
+	setAppState,
+	tap,
+	untilPushesFlow,
+} from '../../testing/phone'
 import { deliveredCredit } from '../../testing/purchases'
 import { withShop } from '../../testing/shop'
 import { ring, tray } from '../../testing/tray'
 
 const shop = withShop()
 
-const tagOf = (order, index) => `reminder:${order.id}:${index}`
-const momentOf = (order, index) => reminderMomentOf(order.installments[index - 1].dueDate, order.frequency)
+const reminderTag = (order, index) => `reminder:${order.id}:${index}`
+const reminderTime = (order, index) => reminderMomentOf(order.installments[index - 1].dueDate, order.frequency)
 const shownWith = (tag) => tray.shown.filter(({ id }) => id === tag)
 
 const untilWaiting = (order, first, count) =>
 	waitFor(() =>
 		expect(new Set(tray.waiting.keys())).toEqual(
-			new Set(Array.from({ length: count }, (_, n) => tagOf(order, first + n))),
+			new Set(Array.from({ length: count }, (_, n) => reminderTag(order, first + n))),
 		),
 	)
 
 // A push refreshes the inbox, so its row proves that the push has come.
 const serverReminds = async (order) => {
 	await openTab('Notifications')
-	await shop.moveClock(after(momentOf(order, 1), MINUTE))
+	await shop.moveClock(after(reminderTime(order, 1), MINUTE))
 	await see('Installment due')
-	await inTurn(() => {})
+	await afterAlerts(() => {})
 }
 
 test('the next 30 reminders wait on the phone without amounts, and follow payments and the toggle', async () => {
@@ -35,10 +44,10 @@ test('the next 30 reminders wait on the phone without amounts, and follow paymen
 	await untilWaiting(order, 1, 30)
 
 	// The shop's clock is ahead of the phone's, and the alarm allows for it.
-	const waitInShop = timeOf(momentOf(order, 1)) - (await shop.now())
-	const errorOf = ({ trigger }) => Math.abs(trigger.timestamp - Date.now() - waitInShop)
-	await waitFor(() => expect(errorOf(tray.waiting.get(tagOf(order, 1)))).toBeLessThan(60 * SECOND))
-	expect(tray.waiting.get(tagOf(order, 1)).notification.body).toMatch(
+	const waitInShop = timeOf(reminderTime(order, 1)) - (await shop.now())
+	const timeError = ({ trigger }) => Math.abs(trigger.timestamp - Date.now() - waitInShop)
+	await waitFor(() => expect(timeError(tray.waiting.get(reminderTag(order, 1)))).toBeLessThan(60 * SECOND))
+	expect(tray.waiting.get(reminderTag(order, 1)).notification.body).toMatch(
 		/^An installment of CMD-\w+ is due on \d+ \w+ \d+\.$/,
 	)
 
@@ -66,7 +75,7 @@ test('a credit beyond the first page of orders is reminded too, and still after 
 	shop.line.cut()
 	await restartApp()
 	await see(/You are offline/)
-	await inTurn(() => {})
+	await afterAlerts(() => {})
 	expect(tray.waiting.size).toBe(6)
 })
 
@@ -74,11 +83,11 @@ test('a reminder that the phone has shown is not shown again by the push, even a
 	const { buyer, order } = await deliveredCredit(shop)
 	await openApp({ session: buyer })
 	await untilWaiting(order, 1, 6)
-	await inTurn(() => ring(tagOf(order, 1)))
+	await afterAlerts(() => ring(reminderTag(order, 1)))
 
 	await untilPushesFlow(await restartApp())
 	await serverReminds(order)
-	expect(shownWith(tagOf(order, 1))).toHaveLength(1)
+	expect(shownWith(reminderTag(order, 1))).toHaveLength(1)
 	await untilWaiting(order, 2, 5)
 })
 
@@ -89,6 +98,38 @@ test('a push that comes first takes the place of the phone’s reminder', async 
 
 	await serverReminds(order)
 	setAppState('active')
-	expect(shownWith(tagOf(order, 1))).toMatchObject([{ body: expect.stringContaining('16,000') }])
+	expect(shownWith(reminderTag(order, 1))).toMatchObject([{ body: expect.stringContaining('16,000') }])
 	await untilWaiting(order, 2, 5)
+})
+
+describe('after the owner corrects an order', () => {
+	const correct = async (order, action, body) =>
+		(await shop.staff()).post(`/staff/orders/${order.id}/${action}`, { reason: 'Erreur de saisie', ...body })
+	const undoDelivery = (order) => correct(order, 'status', { status: 'out_for_delivery' })
+
+	test.each([
+		['a write-off', (order) => correct(order, 'write-off')],
+		['a return', (order) => correct(order, 'return', { refund: 0, restock: true })],
+		['an undone delivery', undoDelivery],
+	])('%s ends the phone’s reminders', async (name, act) => {
+		const { buyer, order } = await deliveredCredit(shop)
+		await untilPushesFlow(await openApp({ session: buyer }))
+		await untilWaiting(order, 1, 6)
+		await act(order)
+		await untilWaiting(order, 0, 0)
+	})
+
+	test('a delivery made again while the app was closed is reminded anew, even if its first reminder had shown', async () => {
+		const { buyer, order } = await deliveredCredit(shop)
+		await openApp({ session: buyer })
+		await untilWaiting(order, 1, 6)
+		await closeApp()
+		ring(reminderTag(order, 1))
+		await undoDelivery(order)
+		await shop.skip(5 * DAY)
+		await shop.setStatus(order.id, 'delivered')
+
+		await openApp()
+		await untilWaiting(order, 1, 6)
+	})
 })

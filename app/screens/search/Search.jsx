@@ -24,6 +24,8 @@ const Search = () => {
 	const [hasPrices, setHasPrices] = useState(false)
 	const categories = useCategoriesQuery(undefined, { refetchOnMountOrArgChange: false })
 	const results = useSearchProductsInfiniteQuery(filters.applied)
+	// With no results, the button stands under the message instead.
+	const canClear = filters.isFiltering && results.currentData?.pages[0].items.length !== 0
 
 	const header = (
 		<>
@@ -55,15 +57,17 @@ const Search = () => {
 						/>
 					))}
 				</Row>
-			) : (
-				<Button
-					variant="link"
-					icon="sliders"
-					title={t('search.byPrice')}
-					onPress={() => setHasPrices(true)}
-					style={styles.reveal}
-				/>
-			)}
+			) : null}
+			{!hasPrices || canClear ? (
+				<Row spread style={styles.links}>
+					{hasPrices ? null : (
+						<Button variant="link" icon="sliders" title={t('search.byPrice')} onPress={() => setHasPrices(true)} />
+					)}
+					{canClear ? (
+						<Button variant="link" title={t('search.clear')} onPress={filters.clear} style={styles.clear} />
+					) : null}
+				</Row>
+			) : null}
 		</>
 	)
 	const empty = filters.isFiltering ? (
@@ -78,7 +82,7 @@ const Search = () => {
 	)
 
 	return (
-		<Screen title={t('search.title')} scroll={false}>
+		<Screen title={t('search.title')} scroll={false} hasData={Boolean(results.currentData)}>
 			<ProductGrid query={results} header={header} empty={empty} keyboardDismissMode={DISMISS} />
 		</Screen>
 	)
@@ -87,7 +91,8 @@ const Search = () => {
 const styles = StyleSheet.create({
 	prices: { alignItems: 'flex-start' },
 	price: { flex: 1 },
-	reveal: { alignSelf: 'flex-start', marginVertical: -SPACE.sm },
+	links: { marginVertical: -SPACE.sm },
+	clear: { marginLeft: 'auto' },
 })
 
 export default Search

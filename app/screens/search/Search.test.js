@@ -34,3 +34,13 @@ test('prices are read as people type them, and a range upside down is explained 
 	await see('The maximum price is below the minimum.')
 	expect(shop.line.calls.filter(({ call }) => call.includes('maxPrice'))).toEqual([])
 })
+
+test('filters can be cleared while there are results too', async () => {
+	await see(TELEVISION)
+	expect(screen.queryByText('Clear filters')).toBeNull()
+	await tap('Beauté', 'radio')
+	await waitFor(() => expect(screen.queryByText(TELEVISION)).toBeNull())
+	await screen.findAllByText(/FCFA\/day/)
+	await tap('Clear filters')
+	expect(await see(TELEVISION)).toBeOnTheScreen()
+})

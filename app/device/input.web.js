@@ -1,0 +1,3 @@
+// A browser handles gestures and the keyboard by itself.
+export { Fragment as InputRoot } from 'react'
+export { ScrollView as KeyboardAwareScrollView, View as KeyboardStickyView } from 'react-native'
