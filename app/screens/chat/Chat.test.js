@@ -123,7 +123,7 @@ test('messages older than the history come on request', async () => {
 test('a reply from support alerts once and marks the tab until it is read, also across a restart', async () => {
 	const buyer = await shop.signIn()
 	const staff = await shop.staff()
-	const reply = (text) => staff.post(`/staff/conversations/${buyer.user.id}/messages`, { clientId: text, text })
+	const reply = (text) => staff.post(`/staff/chats/${buyer.user.id}/messages`, { clientId: text, text })
 	const untilMarked = (count) =>
 		waitFor(() => expect(within(screen.getByLabelText(/^Chat, tab/)).queryByText(/^\d+$/)?.props.children).toBe(count))
 	await untilPushesFlow(await openApp({ session: buyer }))
