@@ -1,6 +1,7 @@
 import { Linking, Platform } from 'react-native'
 import { ROUTES } from './routes'
 
+const isTrue = (text) => text === 'true'
 const PLAN_NUMBERS = { qty: Number, count: Number, downPayment: Number, creditTotal: Number }
 
 /** Deep links on a phone, and the address bar of the web build, which is served under /app/. */
@@ -24,9 +25,10 @@ const linking = {
 			[ROUTES.SIMULATOR]: { path: 'products/:productId/credit', parse: PLAN_NUMBERS },
 			[ROUTES.PLAN_SCHEDULE]: { path: 'schedule', parse: PLAN_NUMBERS },
 			[ROUTES.CHECKOUT]: { path: 'products/:productId/checkout', parse: PLAN_NUMBERS },
-			[ROUTES.PAY]: { path: 'orders/:orderId/pay', parse: { amount: Number, editable: (text) => text === 'true' } },
+			[ROUTES.PAY]: { path: 'orders/:orderId/pay', parse: { amount: Number, blank: isTrue } },
 			[ROUTES.PAYMENT]: 'payments/:paymentId',
 			[ROUTES.AWAITED_PAYMENT]: 'orders/:orderId/payment',
+			[ROUTES.RECEIPT]: { path: 'payments/:paymentId/receipt', parse: { isDirect: isTrue } },
 			[ROUTES.ORDER]: 'orders/:orderId',
 			[ROUTES.ORDER_SCHEDULE]: 'orders/:orderId/schedule',
 			[ROUTES.ORDER_PAYMENTS]: 'orders/:orderId/payments',

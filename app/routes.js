@@ -14,10 +14,11 @@ export const ROUTES = {
 	SIMULATOR: 'Simulator', // { productId, qty?, frequency?, count?, downPayment? }
 	PLAN_SCHEDULE: 'PlanSchedule', // { creditTotal, frequency, count, downPayment }
 	CHECKOUT: 'Checkout', // { productId, mode, qty, frequency?, count?, downPayment?, addressId?, operator? }
-	PAY: 'Pay', // { orderId, amount?, editable?, operator? }
+	PAY: 'Pay', // { orderId, amount?, blank?, operator? }
 	PAYMENT: 'Payment', // { paymentId }
 	AWAITED_PAYMENT: 'AwaitedPayment', // { orderId }
-	ORDER: 'Order', // { orderId }
+	RECEIPT: 'Receipt', // { paymentId, isDirect? }
+	ORDER: 'Order', // { orderId, paidPaymentId? }
 	ORDER_SCHEDULE: 'OrderSchedule', // { orderId }
 	ORDER_PAYMENTS: 'OrderPayments', // { orderId }
 

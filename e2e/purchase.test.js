@@ -98,8 +98,10 @@ test('Wave is approved on its own page, and the app then shows the order', async
 })
 
 test('in French with text at 130%, no amount of a large credit is split or runs off the screen', async () => {
-	const [product, buyer] = await Promise.all([shop.addProduct({ cashPrice: 20_000_000 }), shop.signIn()])
-	const { id } = await buyer.buy(product, { ...CREDIT, downPayment: 4_800_000, expectedTotal: 24_000_000 })
+	const [product, buyer] = await Promise.all([shop.addProduct({ cashPrice: 20_000_000, minDownPct: 5 }), shop.signIn()])
+	const ceiling = { creditCeiling: 50_000_000, reason: 'Grossiste' }
+	await (await shop.staff()).patch(`/staff/buyers/${buyer.user.id}`, ceiling)
+	const { id } = await buyer.buy(product, { ...CREDIT, downPayment: 2_000_000, expectedTotal: 24_000_000 })
 	await shop.deliver(id)
 	await shop.skip(70 * DAY)
 	const page = await openPhone(browser, { locale: 'fr-FR' })
@@ -107,8 +109,10 @@ test('in French with text at 130%, no amount of a large credit is split or runs 
 		[`products/${product.id}`]: 'Prix à crédit',
 		[`products/${product.id}/credit`]: 'Vous payez',
 		[`products/${product.id}/checkout?mode=cash&qty=1`]: 'À payer aujourd’hui',
-		[`orders/${id}`]: 'Payer le retard',
-		[`orders/${id}/pay?editable=true&amount=5000000`]: 'Il restera à payer',
+		home: 'en retard',
+		orders: 'Reste à payer en tout',
+		[`orders/${id}`]: 'Autre montant',
+		[`orders/${id}/pay`]: 'Il restera',
 	}
 	for (const [path, text] of Object.entries(screens)) {
 		await openSignedIn(page, shop.url, buyer, path)

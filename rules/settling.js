@@ -1,7 +1,6 @@
 import { LIMITS } from './limits.js'
 import { balanceOf, isBilling, isCancelled, isConfirmed } from './orderStatus.js'
 import { paidCountOf, shareOf } from './schedule.js'
-import { arrearsOf } from './standing.js'
 
 /** What a payment can be for. */
 export const PAYMENT_KINDS = ['cash_full', 'down_payment', 'installment']
@@ -36,9 +35,6 @@ export const paymentProblemOf = (order, { kind, amount }) => {
 	const { completed, partial } = previewSettling(order, amount)
 	return completed && !partial ? null : { code: 'amount_below_minimum', min: Math.min(LIMITS.minPayment, balance) }
 }
-
-/** The payment that clears the arrears, or 0 when nothing is late. */
-export const catchUpAmountOf = (order, now) => arrearsOf(order, now).amount
 
 /**
  * Splits money that an operator has taken into what the order takes and what goes back. The order may have moved

@@ -31,7 +31,7 @@ export const pagedList = (requestOf) => ({
 })
 
 /** The rows of every loaded page. */
-export const itemsOf = (data) => data?.pages?.flatMap(({ items }) => items) ?? []
+export const itemsOf = (data) => data?.pages.flatMap(({ items }) => items) ?? []
 
 /** A record as some cached list holds it, so that its screen paints at once, and offline. */
 export const selectListed = (state, endpoints, id) =>

@@ -13,7 +13,6 @@ const LIST_TAGS = ['Order', 'OrderList']
 
 const orderPath = (id) => `/orders/${encodeURIComponent(id)}`
 const orderTag = (id) => ({ type: 'Order', id })
-const provideOrderTag = (data, error, id) => [orderTag(id)]
 
 // Totals and reminders need every current order, so all pages are read before any is shown.
 const readCurrentOrders = async (arg, api, options, send) => {
@@ -43,7 +42,7 @@ const updateCurrentOrders = (recipe) => async (dispatch) => {
 }
 
 const saveOrder =
-	({ payments, directPayments, refunds, ...row }) =>
+	({ payments, directPayments, directPaymentCount, refunds, ...row }) =>
 	(dispatch) => {
 		dispatch(
 			updateCurrentOrders((rows) => {
@@ -69,7 +68,7 @@ export const ordersApi = baseApi.injectEndpoints({
 		order: build.query({
 			query: (id) => ({ url: orderPath(id), params: BRIEF }),
 			transformResponse: addRowFields,
-			providesTags: provideOrderTag,
+			providesTags: (data, error, id) => [orderTag(id)],
 			// Long enough to read a receipt and come back to the same screen.
 			keepUnusedDataFor: 600,
 			onQueryStarted: async (id, { dispatch, queryFulfilled }) => {
@@ -78,8 +77,8 @@ export const ordersApi = baseApi.injectEndpoints({
 			},
 		}),
 		orderPayments: build.infiniteQuery({
-			...pagedList((id) => ({ url: `${orderPath(id)}/payments` })),
-			providesTags: provideOrderTag,
+			...pagedList(({ id, list }) => ({ url: `${orderPath(id)}/${list}` })),
+			providesTags: (data, error, { id }) => [orderTag(id)],
 		}),
 		payment: build.query({
 			query: (id) => `/payments/${encodeURIComponent(id)}`,

@@ -15,7 +15,7 @@ test('French and English have the same strings, with the same blanks', () => {
 })
 
 test('plurals and amounts come out right without the plural rules that Hermes lacks', () => {
-	const arrears = (lng, count) => i18n.t('orders.arrears', { lng, count, amount: 16_000 })
-	expect(arrears('en', 1)).toBe('1 installment is late: 16,000\u00a0FCFA.')
-	expect(arrears('fr', 2)).toBe('2 versements en retard\u00a0: 16\u00a0000\u00a0FCFA.')
+	const plan = (lng, count) => i18n.t('orders.share.plan.daily', { lng, count, installment: 16_000 })
+	expect(plan('en', 1)).toBe('1 installment of 16,000\u00a0FCFA')
+	expect(plan('fr', 2)).toBe('2 versements de 16\u00a0000\u00a0FCFA, un par jour')
 })

@@ -30,6 +30,7 @@ const SCREENS = {
 		[ROUTES.PAY]: loadOnUse(() => import('../screens/payment/Pay')),
 		[ROUTES.PAYMENT]: loadOnUse(() => import('../screens/payment/PaymentStatus')),
 		[ROUTES.AWAITED_PAYMENT]: loadOnUse(() => import('../screens/payment/AwaitedPayment')),
+		[ROUTES.RECEIPT]: loadOnUse(() => import('../screens/receipt/Receipt')),
 		[ROUTES.ORDER]: loadOnUse(() => import('../screens/orders/OrderDetail')),
 		[ROUTES.ORDER_SCHEDULE]: loadOnUse(() => import('../screens/orders/OrderSchedule')),
 		[ROUTES.ORDER_PAYMENTS]: loadOnUse(() => import('../screens/orders/OrderPayments')),

@@ -1,3 +1,4 @@
+import { after, DAY, HOUR } from '@installment-shopping/rules'
 import { within } from '@testing-library/react-native'
 import { CREDIT } from '../../server/testing/driver.js'
 import { fill, openApp, see, tap } from './phone'
@@ -38,6 +39,12 @@ export const deliveredCredit = async (shop, terms) => {
 	await shop.deliver(id)
 	return { buyer, order: await buyer.get(`/orders/${id}`) }
 }
+
+/** The terms of 30 × 3,200, one a day. */
+export const DAILY = { frequency: 'daily', count: 30 }
+
+/** Moves the shop's clock to 09:00, so many days after an order's delivery. */
+export const moveToDay = (shop, order, days) => shop.moveClock(after(order.deliveredOn, days * DAY + 9 * HOUR))
 
 /** Opens the app on an order. */
 export const openOrder = (buyer, order) => openApp({ session: buyer, link: `orders/${order.id}` })

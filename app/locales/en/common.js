@@ -14,6 +14,8 @@ export default {
 	offlineMoney: 'Buying and paying need a connection.',
 	outOfStock: 'Out of stock',
 	from: { daily: 'from {{amount, money}}/day', monthly: 'from {{amount, money}}/month' },
+	fact: '{{label}}: {{value}}',
+	share: { copied: 'Text copied', failed: 'This could not be shared.' },
 	seller: { soldBy: 'Sold by {{name}}', call: 'Call {{phone}}' },
 	tabs: { Home: 'Home', Orders: 'Orders', Chat: 'Chat', Notifications: 'Notifications' },
 	errors: {

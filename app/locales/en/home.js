@@ -1,5 +1,21 @@
 export default {
 	search: 'Search the shop',
+	due: {
+		next: 'Next: {{amount, money}} {{when}}',
+		nextDate: 'Next installment {{when}}',
+		more_one: 'See the other credit to pay',
+		more_other: 'See the {{count}} other credits to pay',
+		payFor: 'Pay {{amount, money}} for {{product}}',
+		follow: 'Follow',
+		followFor: 'Follow the payment for {{product}}',
+		states: {
+			late: 'late',
+			pending: 'payment pending',
+			reserved: 'pay within {{minutes}} min',
+			unknown: 'payment to check',
+			lapsed: 'time is up',
+		},
+	},
 	categories: 'Categories',
 	all: 'All',
 	empty: 'No products yet',

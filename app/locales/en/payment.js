@@ -1,16 +1,4 @@
 export default {
-	title: 'Pay {{ref}}',
-	amount: 'Amount',
-	usualAmounts: 'Usual amounts',
-	usual: { next: 'Next', arrears: 'Arrears', balance: 'Balance' },
-	preview: {
-		range_one: 'Installment {{first}}',
-		range_other: 'Installments {{first}} to {{last}}',
-		settled_one: 'will be paid',
-		settled_other: 'will be paid',
-		partial: '{{paidAmount, amount}} of {{amount, amount}}',
-		balance: 'Left to pay after',
-	},
 	payWith: 'Pay with',
 	chooseOperator: 'Choose an operator.',
 	wallet: '{{operator}} number',
@@ -47,9 +35,7 @@ export default {
 		open: 'Open {{operator}}',
 		share: 'Send the link to whoever pays',
 		message: 'Pay {{amount, money}} to Petit à Petit with {{operator}}: {{url}}',
-		copied: 'Link copied',
 		cannotOpen: 'No app on this phone can open the page.',
-		cannotShare: 'The link could not be shared.',
 	},
 	mayLeave: 'You can leave this screen: the result will show in your orders. Do not pay a second time.',
 	stillPending:

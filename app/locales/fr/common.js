@@ -14,6 +14,8 @@ export default {
 	offlineMoney: 'Il faut une connexion pour acheter et payer.',
 	outOfStock: 'Rupture de stock',
 	from: { daily: 'dès {{amount, money}}/jour', monthly: 'dès {{amount, money}}/mois' },
+	fact: '{{label}} : {{value}}',
+	share: { copied: 'Texte copié', failed: 'Le partage n’a pas fonctionné.' },
 	seller: { soldBy: 'Vendu par {{name}}', call: 'Appeler le {{phone}}' },
 	tabs: { Home: 'Accueil', Orders: 'Commandes', Chat: 'Chat', Notifications: 'Notifications' },
 	errors: {

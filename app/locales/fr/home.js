@@ -1,5 +1,21 @@
 export default {
 	search: 'Rechercher un produit',
+	due: {
+		next: 'Prochain : {{amount, money}} {{when}}',
+		nextDate: 'Prochain versement {{when}}',
+		more_one: 'Voir l’autre crédit à payer',
+		more_other: 'Voir les {{count}} autres crédits à payer',
+		payFor: 'Payer {{amount, money}} pour {{product}}',
+		follow: 'Suivre',
+		followFor: 'Suivre le paiement pour {{product}}',
+		states: {
+			late: 'en retard',
+			pending: 'paiement en attente',
+			reserved: 'à payer d’ici {{minutes}} min',
+			unknown: 'paiement à vérifier',
+			lapsed: 'délai dépassé',
+		},
+	},
 	categories: 'Catégories',
 	all: 'Tout',
 	empty: 'Aucun produit pour le moment',

@@ -1,16 +1,4 @@
 export default {
-	title: 'Payer {{ref}}',
-	amount: 'Montant',
-	usualAmounts: 'Montants courants',
-	usual: { next: 'Prochain', arrears: 'Retard', balance: 'Solde' },
-	preview: {
-		range_one: 'Versement {{first}}',
-		range_other: 'Versements {{first}} à {{last}}',
-		settled_one: 'sera payé',
-		settled_other: 'seront payés',
-		partial: '{{paidAmount, amount}} sur {{amount, amount}}',
-		balance: 'Il restera à payer',
-	},
 	payWith: 'Payer avec',
 	chooseOperator: 'Choisissez un opérateur.',
 	wallet: 'Numéro {{operator}}',
@@ -47,9 +35,7 @@ export default {
 		open: 'Ouvrir {{operator}}',
 		share: 'Envoyer le lien à qui paie',
 		message: 'Payez {{amount, money}} à Petit à Petit avec {{operator}} : {{url}}',
-		copied: 'Lien copié',
 		cannotOpen: 'Aucune application de ce téléphone ne peut ouvrir la page.',
-		cannotShare: 'Le lien n’a pas pu être partagé.',
 	},
 	mayLeave:
 		'Vous pouvez quitter cet écran : le résultat s’affichera dans vos commandes. Ne payez pas une seconde fois.',

@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
-import { useCategoriesQuery, useOffersQuery, useProductsInfiniteQuery } from '../../api/catalogApi'
+import { useCategoriesQuery, useOffersQuery } from '../../api/catalogApi'
+import { useCurrentOrdersQuery } from '../../api/ordersApi'
 import { usePullToRefresh } from '../../hooks/usePullToRefresh'
 import { useI18n } from '../../hooks/useI18n'
 import { ROUTES } from '../../routes'
@@ -13,18 +14,21 @@ import CategoryChips from '../../ui/CategoryChips'
 import EmptyState from '../../ui/EmptyState'
 import ProductGrid from '../../ui/ProductGrid'
 import Screen from '../../ui/Screen'
+import DueCard from './DueCard'
 import OfferCarousel from './OfferCarousel'
+import { useCategoryProducts } from './useCategoryProducts'
 
-/** The catalogue, under its offers and categories. It paints from the device's cache, then refreshes. */
+/** What is due, then the offers and the catalogue. It paints from the device's cache, then refreshes. */
 const Home = ({ navigation }) => {
 	const { t } = useI18n()
 	const [chosenId, setChosenId] = useState()
+	const orders = useCurrentOrdersQuery()
 	const offers = useOffersQuery()
 	const categories = useCategoriesQuery()
 	// Staff may delete the chosen category.
 	const categoryId = categories.data?.find(({ id }) => id === chosenId)?.id
-	const products = useProductsInfiniteQuery(categoryId)
-	const refetch = () => Promise.all([offers, categories, products].map((query) => query.refetch()))
+	const products = useCategoryProducts(categoryId)
+	const refetch = () => Promise.all([orders, offers, categories, products].map((query) => query.refetch()))
 	const pull = usePullToRefresh({ refetch })
 
 	const header = (
@@ -33,6 +37,7 @@ const Home = ({ navigation }) => {
 				<Icon name="magnifying-glass" tone="muted" />
 				<Text tone="muted">{t('home.search')}</Text>
 			</Card>
+			{orders.data ? <DueCard orders={orders.data} /> : null}
 			<OfferCarousel offers={offers.data} onOpen={(productId) => navigation.navigate(ROUTES.PRODUCT, { productId })} />
 			<CategoryChips categories={categories.data} value={categoryId} onChange={setChosenId} />
 		</>

@@ -8,6 +8,11 @@ import ConfirmDialog from '../../ui/ConfirmDialog'
 import MoneyButton from '../../ui/MoneyButton'
 import Notice from '../../ui/Notice'
 
+const chooseRefundText = ({ paidTotal, directPayments = [] }) => {
+	if (paidTotal === 0) return 'nothingPaid'
+	return directPayments.some(({ reversed }) => !reversed) ? 'refundByHand' : 'refund'
+}
+
 /** Cancels an order, after a question that names the refund. If the order leaves meanwhile, it says so. */
 const CancelOrder = ({ order }) => {
 	const { t, failure } = useI18n()
@@ -38,9 +43,7 @@ const CancelOrder = ({ order }) => {
 			<ConfirmDialog
 				visible={isAsking && canCancel(order)}
 				title={t('orders.cancel.question', { ref: order.ref })}
-				text={
-					order.paidTotal > 0 ? t('orders.cancel.refund', { amount: order.paidTotal }) : t('orders.cancel.nothingPaid')
-				}
+				text={t(`orders.cancel.${chooseRefundText(order)}`, { amount: order.paidTotal })}
 				failure={error && failure(error)}
 				confirm={{ title: t('orders.cancel.confirm'), loading: isLoading, onPress: cancel }}
 				dismissTitle={t('orders.cancel.keep')}

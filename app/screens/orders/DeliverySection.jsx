@@ -18,6 +18,7 @@ const DeliverySection = ({ order }) => {
 					name={order.productName}
 					detail={`${order.qty} × ${money(order.unitPrice)}`}
 				/>
+				<Fact label={t('payment.order')} value={order.ref} />
 				<Fact label={t('orders.placedOn')} value={moment(order.createdAt)} />
 				{order.mode === 'credit' ? <Fact label={t('checkout.downPayment')} value={money(order.downPayment)} /> : null}
 			</Card>

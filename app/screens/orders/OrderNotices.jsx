@@ -1,36 +1,51 @@
-import { arrearsOf, catchUpAmountOf } from '@installment-shopping/rules'
+import { isCancelled, isKnownOrder, MINUTE, timeOf } from '@installment-shopping/rules'
 import { useNavigation } from '@react-navigation/native'
 import { pendingPaymentOf } from '../../helpers/pendingPayment'
 import { minutesReserved } from '../../helpers/reservation'
-import { useIsOnline } from '../../hooks/useIsOnline'
 import { useI18n } from '../../hooks/useI18n'
+import { useUnpaidStage } from '../../hooks/useUnpaidStage'
 import { ROUTES } from '../../routes'
 import Notice from '../../ui/Notice'
 import PendingNotice from '../payment/PendingNotice'
 
-/** What asks for the buyer's attention: a cancellation, a pending payment, a reservation running out, arrears. */
-const OrderNotices = ({ order, now }) => {
+const JUST_PAID = 10 * MINUTE
+
+const findNewPayment = ({ payments = [] }, paidPaymentId, now) =>
+	payments.find(
+		({ id, status, createdAt }) =>
+			status === 'success' && (id === paidPaymentId || now - timeOf(createdAt) < JUST_PAID),
+	)
+
+const wasDeliveryUndone = ({ status, timeline }) =>
+	status === 'out_for_delivery' && timeline.at(-2)?.status === 'delivered'
+
+const explainEnd = (order, t) => {
+	if (isCancelled(order)) return t([`orders.cancelled.${order.cancelReason}`, 'orders.cancelled.other'])
+	if (order.closedAs) return t([`orders.closed.${order.closedAs}`, 'orders.closed.other'])
+	if (wasDeliveryUndone(order)) return t(`orders.deliveryUndone.${order.mode === 'credit' ? 'credit' : 'cash'}`)
+	return null
+}
+
+/** What asks for the buyer's attention: a new receipt, how the order ended, a pending payment, its 30 minutes. */
+const OrderNotices = ({ order, paidPaymentId, now }) => {
 	const { t } = useI18n()
 	const navigation = useNavigation()
-	const isOnline = useIsOnline()
-	const pending = pendingPaymentOf(order)
-	const arrears = arrearsOf(order, now)
-	const minutes = minutesReserved(order, now)
-	// A payment may have started since this copy was read, and a copy from the disk lists none.
-	const knowsPayments = isOnline && Boolean(order.payments)
-	const unpaidText = knowsPayments ? t('orders.reserved', { minutes }) : t('orders.unpaidWhenLastRead')
-	const catchUp = () =>
-		navigation.navigate(ROUTES.PAY, { orderId: order.id, amount: catchUpAmountOf(order, now), editable: true })
+	const unpaidStage = useUnpaidStage(order, now)
+	const paid = !isCancelled(order) && !order.closedAs && findNewPayment(order, paidPaymentId, now)
+	const seeReceipt = () => navigation.navigate(ROUTES.RECEIPT, { paymentId: paid.id })
+	const unpaidText = t(`orders.unpaid.${unpaidStage}`, { minutes: minutesReserved(order, now) })
 
 	return (
 		<>
-			<Notice tone="accent" text={order.cancelReason && t(`orders.cancelled.${order.cancelReason}`)} />
-			<PendingNotice order={order} payment={pending} now={now} />
-			<Notice tone="warning" icon="clock" text={order.status === 'awaiting_payment' && !pending && unpaidText} />
+			<Notice tone="warning" text={!isKnownOrder(order) && t('orders.needsUpdate')} />
 			<Notice
-				text={arrears.amount > 0 && t('orders.arrears', arrears)}
-				action={{ title: t('orders.payArrears'), disabled: !isOnline, onPress: catchUp }}
+				tone="success"
+				text={paid && t('orders.justPaid', { amount: paid.amount })}
+				action={{ title: t('orders.seeReceipt'), onPress: seeReceipt }}
 			/>
+			<Notice tone="accent" text={explainEnd(order, t)} />
+			{unpaidStage === 'waiting' ? null : <PendingNotice order={order} payment={pendingPaymentOf(order)} now={now} />}
+			<Notice tone="warning" icon="clock" text={unpaidStage && unpaidStage !== 'pending' && unpaidText} />
 		</>
 	)
 }

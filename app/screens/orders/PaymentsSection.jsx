@@ -3,21 +3,26 @@ import Card from '../../ui/atoms/Card'
 import Text from '../../ui/atoms/Text'
 import LinkRow from '../../ui/LinkRow'
 import Section from '../../ui/Section'
-import PaymentRow from './PaymentRow'
+import PaymentRow, { mergePayments } from './PaymentRow'
+
+const MOST_ROWS = 5
 
 /** An order's latest payments. The device keeps none, so offline there is only a word to say so. */
-const PaymentsSection = ({ order: { payments, paymentCount }, onOpen }) => {
+const PaymentsSection = ({ order: { payments, paymentCount, directPayments, directPaymentCount }, now, onOpen }) => {
 	const { t } = useI18n()
+	const latest = payments ? mergePayments(payments, directPayments).slice(0, MOST_ROWS) : []
+	const total = paymentCount + directPaymentCount
 	return (
 		<Section title={t('orders.payments.title')}>
 			<Card>
-				{payments?.length ? (
-					payments.map((payment) => <PaymentRow key={payment.id} payment={payment} />)
-				) : (
+				{latest.map((payment) => (
+					<PaymentRow key={payment.id} payment={payment} now={now} />
+				))}
+				{latest.length === 0 ? (
 					<Text tone="muted">{t(payments ? 'orders.payments.none' : 'orders.payments.notKept')}</Text>
-				)}
-				{paymentCount > payments?.length ? (
-					<LinkRow title={t('orders.payments.seeAll', { total: paymentCount })} onPress={onOpen} />
+				) : null}
+				{payments && total > latest.length ? (
+					<LinkRow title={t('orders.payments.seeAll', { total })} onPress={onOpen} />
 				) : null}
 			</Card>
 		</Section>

@@ -1,16 +1,16 @@
-import { balanceOf, totalOf } from '@installment-shopping/rules'
+import { totalOf } from '@installment-shopping/rules'
 import { View } from 'react-native'
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useI18n } from '../../hooks/useI18n'
 import { RADIUS, SPACE, themedStyles } from '../../theme'
+import Row from '../../ui/atoms/Row'
 import Text from '../../ui/atoms/Text'
 
-/** How much of an order is paid. The bar grows when a payment arrives. */
-const RepaymentBar = ({ order }) => {
+/** How much of an order is paid, over one or two `captions`. The bar grows when a payment arrives. */
+const RepaymentBar = ({ order, captions }) => {
 	const styles = useStyles()
 	const { t } = useI18n()
-	const total = totalOf(order)
-	const percent = (100 * (total - balanceOf(order))) / total
+	const percent = (100 * order.paidTotal) / totalOf(order)
 	const growth = useAnimatedStyle(() => ({ width: withTiming(`${percent}%`, { duration: 600 }) }))
 	return (
 		<View style={styles.block}>
@@ -25,9 +25,13 @@ const RepaymentBar = ({ order }) => {
 			>
 				<Animated.View style={[styles.bar, growth]} />
 			</View>
-			<Text variant="caption" tone="muted">
-				{t('orders.paidOf', { paid: order.paidTotal, total })}
-			</Text>
+			<Row spread>
+				{captions.filter(Boolean).map((caption, position) => (
+					<Text key={position} variant="caption" tone="muted">
+						{caption}
+					</Text>
+				))}
+			</Row>
 		</View>
 	)
 }

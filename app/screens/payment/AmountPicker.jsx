@@ -1,31 +1,61 @@
-import { balanceOf, catchUpAmountOf, nextPaymentOf, parseAmount } from '@installment-shopping/rules'
+import {
+	debtOf,
+	isDated,
+	LIMITS,
+	listPaymentChoices,
+	parseAmount,
+	previewSettling,
+	shownDateOf,
+} from '@installment-shopping/rules'
 import { useI18n } from '../../hooks/useI18n'
+import { useShortDays } from '../../hooks/useShortDays'
 import MoneyField from '../../ui/atoms/MoneyField'
+import Text from '../../ui/atoms/Text'
 import Choices from '../../ui/Choices'
 
 // From here on, an amount in large text is wider than a third of a small screen.
 const WIDE_AMOUNT = 1_000_000
 
-/** A free amount, with the usual ones a tap away: the next installment, the arrears and the whole balance. */
-const AmountPicker = ({ order, now, field }) => {
-	const { t, amount } = useI18n()
-	const usual = { next: nextPaymentOf(order)?.amount, arrears: catchUpAmountOf(order, now), balance: balanceOf(order) }
-	// Where two are the same amount, the later name says more.
-	const names = new Map(Object.entries(usual).map(([name, value]) => [value, name]))
-	const options = [...names]
-		.filter(([value]) => value > 0)
-		.map(([value, name]) => ({ value, title: `${t(`payment.usual.${name}`)}\n${amount(value)}` }))
+/** When the installments that an amount pays are due, in words. */
+const useDueDates = (order, amount, now) => {
+	const { t } = useI18n()
+	const { dayRange } = useShortDays(now)
+	if (!order.deliveredOn) return t('pay.dueAfterDelivery')
+	if (!amount || !isDated(order)) return undefined
+	const { completed, partial } = previewSettling(order, amount)
+	const first = completed?.first ?? partial.index
+	const last = partial?.index ?? completed.last
+	const days = dayRange(shownDateOf(order, first, now), shownDateOf(order, last, now))
+	return t(first === last ? 'pay.dueOn' : 'pay.dueBetween', { days })
+}
+
+/** A free amount, with the usual ones a tap away: what is due, a week more, and everything. */
+const AmountPicker = ({ order, now, validAmount, field }) => {
+	const { t, amount: formatAmount } = useI18n()
+	const dueDates = useDueDates(order, validAmount, now)
+	const { arrears, balance } = debtOf(order, now)
+	const options = listPaymentChoices(order, now).map(({ name, amount }) => ({
+		value: amount,
+		title: `${t(`pay.choices.${name === 'due' && arrears > 0 ? 'catchUp' : name}`)}\n${formatAmount(amount)}`,
+	}))
 	return (
 		<>
-			<MoneyField label={t('payment.amount')} {...field} />
-			<Choices
-				label={t('payment.usualAmounts')}
-				options={options}
-				columns={usual.balance < WIDE_AMOUNT ? options.length : 2}
-				value={parseAmount(field.value).value}
-				onChange={(value) => field.onChangeText(String(value))}
-				disabled={field.readOnly}
-			/>
+			<MoneyField label={t('pay.amount')} hint={dueDates} {...field} />
+			{options.length > 0 ? (
+				<Choices
+					label={t('pay.usualAmounts')}
+					options={options}
+					columns={balance < WIDE_AMOUNT ? options.length : 2}
+					value={parseAmount(field.value).value}
+					onChange={(value) => field.onChangeText(String(value))}
+					disabled={field.readOnly}
+				/>
+			) : null}
+			{balance > LIMITS.maxPayment ? (
+				<Text variant="caption" tone="muted">
+					{t('pay.inParts', { max: LIMITS.maxPayment })}
+				</Text>
+			) : null}
 		</>
 	)
 }

@@ -16,7 +16,7 @@ const Pay = ({ route: { params } }) => {
 	const operators = useOperatorsQuery()
 	if (order?.lastPayment === undefined) return <WaitingScreen title={t('payment.pay')} query={query} />
 	if (!operators.data) return <WaitingScreen title={t('payment.pay')} query={operators} />
-	return <PayForm order={order} operators={operators.data} wish={params} />
+	return <PayForm order={order} operators={operators.data} params={params} />
 }
 
 export default Pay

@@ -1,6 +1,6 @@
 import { after, DAY, HOUR, MINUTE } from '@installment-shopping/rules'
 import { screen, waitFor } from '@testing-library/react-native'
-import { ok } from '../../../server/testing/driver.js'
+import { CREDIT, ok } from '../../../server/testing/driver.js'
 import { baseApi } from '../../api/baseApi'
 import {
 	fill,
@@ -14,7 +14,16 @@ import {
 	tap,
 	untilPushesFlow,
 } from '../../testing/phone'
-import { deliveredCredit, fillWallet, onlyOrderOf, openOrder, rowOf, WALLETS } from '../../testing/purchases'
+import {
+	DAILY,
+	deliveredCredit,
+	moveToDay,
+	fillWallet,
+	onlyOrderOf,
+	openOrder,
+	rowOf,
+	WALLETS,
+} from '../../testing/purchases'
 import { withShop } from '../../testing/shop'
 
 const shop = withShop()
@@ -76,7 +85,7 @@ test('paying reads no list that is out of sight, yet the lists are right afterwa
 	shop.line.cut()
 	await restartApp()
 	await openTab('Orders')
-	await see('40,000 paid of 120,000')
+	await see(/^80,000 left/)
 	expect(await storedText()).not.toMatch(/walletNumber|refunds/)
 })
 
@@ -86,13 +95,68 @@ test('the arrears and the whole balance are one tap each', async () => {
 	await openOrder(buyer, order)
 	await tap('Pay amount')
 
-	await tap('Arrears 32,000', 'radio')
+	await tap('Catch up 32,000', 'radio')
 	await see('Installments 1 to 2')
-	await tap('Balance 96,000', 'radio')
+	await tap('Pay it all 96,000', 'radio')
 	await see('Installments 1 to 6')
 	await tap('Pay 96,000 FCFA')
 	await see('Completed')
 	expect(screen.queryByRole('button', { name: PAY_NEXT })).toBeNull()
+})
+
+test('Pay names the product, dates what it asks for, and offers a week more on a daily plan', async () => {
+	const { buyer, order } = await deliveredCredit(shop, DAILY)
+	await moveToDay(shop, order, 2)
+	await openApp({ session: buyer, link: `orders/${order.id}/pay` })
+	await see('Téléviseur test')
+	await see(/^Due from \d+.* to \d+ \w+/)
+	expect(screen.getByRole('radio', { name: 'Catch up 6,400' })).toBeChecked()
+	await tap('+ 7 days 28,800', 'radio')
+	await see('Installments 1 to 9')
+})
+
+test('an installment that is months away is not said to be due today', async () => {
+	await openCredit()
+	await tap(PAY_NEXT)
+	await see(/^Due on \d+ \w+/)
+	await findControl('Next 16,000', 'radio')
+	expect(screen.queryByText(/today/i)).toBeNull()
+})
+
+test('arrears under the minimum payment are asked for to the franc', async () => {
+	const { buyer, order } = await deliveredCredit(shop)
+	await buyer.pay(order, { amount: 15_686 })
+	await shop.moveClock(after(order.installments[0].dueDate, 2 * DAY))
+	await openApp({ session: buyer })
+	await tap(/^Pay 314 FCFA for /)
+	await tap('Pay 314 FCFA')
+	await see('40,000 paid of 120,000')
+})
+
+test('if the order changes while Pay is open, the buyer is told before they can confirm', async () => {
+	const { buyer, order } = await deliveredCredit(shop, DAILY)
+	await moveToDay(shop, order, 3)
+	await untilPushesFlow(await openApp({ session: buyer, link: `orders/${order.id}/pay` }))
+	await findControl('Pay 9,600 FCFA')
+
+	const cash = { amount: 5000, channel: 'cash', reference: order.ref }
+	await (await shop.staff()).post(`/staff/orders/${order.id}/direct-payments`, cash)
+	await see('This order has just changed. 4,600 FCFA is due today, of 91,000 FCFA left.')
+	expect(screen.queryByRole('button', { name: /^Pay \d/ })).toBeNull()
+	await tap('Review the amount')
+	await findControl('Pay 4,600 FCFA')
+})
+
+test('a balance above what one payment can carry is paid in parts', async () => {
+	const [buyer, staff] = await Promise.all([shop.signIn(), shop.staff()])
+	await staff.patch(`/staff/buyers/${buyer.user.id}`, { creditCeiling: 5_000_000, reason: 'Bon client' })
+	const product = await shop.addProduct({ cashPrice: 2_500_000 })
+	const order = await buyer.buy(product, { ...CREDIT, downPayment: 600_000, expectedTotal: 3_000_000 })
+	await openApp({ session: buyer, link: `orders/${order.id}/pay` })
+	await see('One payment is at most 2,000,000 FCFA. To pay it all, pay in several parts.')
+	expect(screen.queryByRole('radio', { name: /^Pay it all/ })).toBeNull()
+	await tap('Maximum 2,000,000', 'radio')
+	await findControl('Pay 2,000,000 FCFA')
 })
 
 test('the minimum and the balance are enforced, but never strand a small debt', async () => {

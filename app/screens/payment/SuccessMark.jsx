@@ -8,7 +8,7 @@ import { RING_SIDE } from './StageRing'
 const POP = { duration: 500, dampingRatio: 0.55 }
 
 /** A disc that springs up, then its tick, while a ripple spreads. Reanimated skips this if the phone reduces motion. */
-const SuccessMark = () => {
+const SuccessMark = ({ size = RING_SIDE }) => {
 	const styles = useStyles()
 	const disc = useSharedValue(0)
 	const tick = useSharedValue(0)
@@ -28,18 +28,18 @@ const SuccessMark = () => {
 	}))
 
 	return (
-		<View aria-hidden testID="success-mark" style={styles.frame}>
+		<View aria-hidden testID="success-mark" style={[styles.frame, { width: size, height: size }]}>
 			<Animated.View style={[StyleSheet.absoluteFill, styles.disc, rippleStyle]} />
 			<Animated.View style={[StyleSheet.absoluteFill, styles.disc, discStyle]} />
 			<Animated.View style={tickStyle}>
-				<Icon name="check" size={44} tone="background" />
+				<Icon name="check" size={0.46 * size} tone="background" />
 			</Animated.View>
 		</View>
 	)
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-	frame: { width: RING_SIDE, height: RING_SIDE, alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+	frame: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
 	disc: { borderRadius: RADIUS.pill, backgroundColor: colors.success },
 }))
 

@@ -19,6 +19,6 @@ export const usePayAgain = ({ payment, order, now }) => {
 	if (order.status === 'awaiting_payment' && !leavesTimeToApprove(order, now) && !pendingPaymentOf(order)) {
 		return (operator) => navigation.replace(ROUTES.CHECKOUT, { ...toCheckoutParams(order), operator })
 	}
-	const { orderId, amount, kind } = payment
-	return (operator) => navigation.replace(ROUTES.PAY, { orderId, amount, editable: kind === 'installment', operator })
+	const { orderId, amount } = payment
+	return (operator) => navigation.replace(ROUTES.PAY, { orderId, amount, operator })
 }

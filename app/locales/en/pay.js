@@ -1,0 +1,33 @@
+export default {
+	first: { cash_full: 'Cash price', down_payment: 'Down payment' },
+	alreadyPaid: 'The down payment of this order has just been paid. Do not pay it again.',
+	amount: 'Amount',
+	usualAmounts: 'Usual amounts',
+	choices: {
+		catchUp: 'Catch up',
+		due: 'Today',
+		next: 'Next',
+		week: '+ 7 days',
+		balance: 'Pay it all',
+		limit: 'Maximum',
+	},
+	dueOn: 'Due on {{days}}',
+	dueBetween: 'Due from {{days}}',
+	dueAfterDelivery: 'Due after delivery',
+	inParts: 'One payment is at most {{max, money}}. To pay it all, pay in several parts.',
+	preview: {
+		range_one: 'Installment {{first}}',
+		range_other: 'Installments {{first}} to {{last}}',
+		settled_one: 'will be paid',
+		settled_other: 'will be paid',
+		partial: '{{paidAmount, amount}} of {{amount, amount}}',
+		stillDue: 'Still due today',
+		next: 'Next',
+		balance: 'Left to pay after',
+	},
+	changed: {
+		due: 'This order has just changed. {{dueNow, money}} is due today, of {{balance, money}} left.',
+		nothingDue: 'This order has just changed. Nothing is due today, and {{balance, money}} is left.',
+		review: 'Review the amount',
+	},
+}

@@ -1,0 +1,33 @@
+export default {
+	first: { cash_full: 'Prix comptant', down_payment: 'Acompte' },
+	alreadyPaid: 'L’acompte de cette commande vient d’être payé. Ne le payez pas à nouveau.',
+	amount: 'Montant',
+	usualAmounts: 'Montants courants',
+	choices: {
+		catchUp: 'Être à jour',
+		due: 'Aujourd’hui',
+		next: 'Prochain',
+		week: '+ 7 jours',
+		balance: 'Tout solder',
+		limit: 'Maximum',
+	},
+	dueOn: 'Dû le {{days}}',
+	dueBetween: 'Dû du {{days}}',
+	dueAfterDelivery: 'Dû après la livraison',
+	inParts: 'Un paiement ne dépasse pas {{max, money}}. Pour tout solder, payez en plusieurs fois.',
+	preview: {
+		range_one: 'Versement {{first}}',
+		range_other: 'Versements {{first}} à {{last}}',
+		settled_one: 'sera payé',
+		settled_other: 'seront payés',
+		partial: '{{paidAmount, amount}} sur {{amount, amount}}',
+		stillDue: 'Encore dû aujourd’hui',
+		next: 'Prochain',
+		balance: 'Il restera',
+	},
+	changed: {
+		due: 'Cette commande vient de changer. À payer aujourd’hui : {{dueNow, money}}, sur {{balance, money}} restants.',
+		nothingDue: 'Cette commande vient de changer. Rien n’est à payer aujourd’hui, et il reste {{balance, money}}.',
+		review: 'Revoir le montant',
+	},
+}
