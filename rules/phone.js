@@ -1,8 +1,6 @@
 import { OPERATORS } from './operators.js'
 import { plainText, refused } from './typedText.js'
 
-export { OPERATORS }
-
 /** The country's dialling code, which every stored number starts with. */
 export const COUNTRY_CODE = '+225'
 

@@ -1,8 +1,8 @@
 import Joi from 'joi'
 import { amountField, textField } from './fields.js'
 import { LIMITS } from './limits.js'
+import { OPERATORS } from './operators.js'
 import { balanceOf, isBilling, isCancelled, isConfirmed, ORDER_STATUSES } from './orderStatus.js'
-import { OPERATORS } from './phone.js'
 import { mobileField } from './schemas.js'
 import { plainText } from './typedText.js'
 
