@@ -3,7 +3,7 @@ import { EventEmitter } from 'node:events'
 /** The clock of a live shop. */
 export const systemClock = { now: () => new Date() }
 
-/** Work that goes on after its request has been answered, and that a stop waits for. */
+/** Background tasks. They go on after their request has been answered, and a shutdown waits for them. */
 const createTasks = (log) => {
 	const running = new Set()
 	return {
@@ -21,7 +21,7 @@ const createTasks = (log) => {
 }
 
 /**
- * What all of the server's logic is handed: `db` (with its `relayPool` on PostgreSQL), `clock`, `operators`, `sms` and
+ * The dependencies that the server's functions receive: `db` (with its `relayPool` on PostgreSQL), `clock`, `operators`, `sms` and
  * `log`. Its `events` carry what a committed transaction announced.
  */
 export const createShop = ({ db, relayPool, clock, operators, sms, log }) => ({

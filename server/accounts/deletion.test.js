@@ -21,7 +21,8 @@ test('deletion is refused while a credit is owed, and allowed once it is repaid'
 })
 
 test('an unpaid credit order is no debt: it is cancelled, and the number is free again', async () => {
-	const [buyer, product] = [await shop.signIn(), await shop.addProduct()]
+	const buyer = await shop.signIn()
+	const product = await shop.addProduct()
 	const order = await ok(buyer.order(product, CREDIT))
 	const payment = await ok(buyer.startPayment(order))
 	assert.deepEqual((await buyer.get('/me/deletion')).payments, [{ orderId: order.id, ref: order.ref, amount: 24_000 }])

@@ -1,5 +1,5 @@
 import { sql } from 'kysely'
-import { pageOf } from '../db/paging.js'
+import { fetchPage } from '../db/paging.js'
 import { asId } from '../db/values.js'
 import { found, Refusal } from '../http/refusal.js'
 import { productReplySchema } from './schemas.js'
@@ -20,7 +20,7 @@ export const searchProducts = (db, { q, categoryId, minPrice, maxPrice, cursor, 
 		.$if(categoryId !== undefined, (query) => query.where('categoryId', '=', asId(categoryId)))
 		.$if(minPrice !== undefined, (query) => query.where('cashPrice', '>=', minPrice))
 		.$if(maxPrice !== undefined, (query) => query.where('cashPrice', '<=', maxPrice))
-	return q === undefined ? pageOf(filtered, cursor) : searchPage(db, filtered, q, cursor)
+	return q === undefined ? fetchPage(filtered, cursor) : searchPage(db, filtered, q, cursor)
 }
 
 /** One product, or a 404. */

@@ -1,5 +1,5 @@
 import { dayOf, MINUTE } from '#rules'
-import { pageOf } from '../db/paging.js'
+import { fetchPage } from '../db/paging.js'
 import { consumeRateLimit } from '../db/rateWindows.js'
 import { insertRow } from '../db/rows.js'
 import { transact } from '../db/transaction.js'
@@ -36,7 +36,7 @@ const conversation = (db, userId) => db.selectFrom('chatMessages').selectAll().w
 
 /** A page of a conversation, newest first. */
 export const messagesOf = (db, userId, cursor) =>
-	pageOf(conversation(db, userId), cursor, { view: messageView, size: PAGE_SIZE })
+	fetchPage(conversation(db, userId), cursor, { view: messageView, size: PAGE_SIZE })
 
 // Makes a conversation's messages take turns, so that their ids commit in order.
 const lockConversation = async (db, userId) =>

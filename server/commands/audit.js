@@ -1,5 +1,5 @@
 import { formatMoney } from '#rules'
-import { modeOf } from '../db/migrate.js'
+import { readMode } from '../db/migrate.js'
 import { UsageError } from '../db/usageError.js'
 import { auditBooks } from '../ledger/audit.js'
 import { withDatabase } from './database.js'
@@ -7,7 +7,7 @@ import { withDatabase } from './database.js'
 /** `audit`: checks the books and exits 1 if anything is off. It only reads. */
 export const run = async (options) => {
 	const { orderCount, totals, findings } = await withDatabase(options, async (db) => {
-		if (!(await modeOf(db))) throw new UsageError('This database holds no shop.')
+		if (!(await readMode(db))) throw new UsageError('This database holds no shop.')
 		return auditBooks(db)
 	})
 	const money = (account) => formatMoney(totals[account], 'en')

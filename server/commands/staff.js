@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto'
 import { text } from 'node:stream/consumers'
 import { ROLES } from '#rules'
-import { migrate, modeOf } from '../db/migrate.js'
+import { migrate, readMode } from '../db/migrate.js'
 import { transact } from '../db/transaction.js'
 import { UsageError } from '../db/usageError.js'
 import { systemClock } from '../shop.js'
@@ -49,7 +49,7 @@ export const run = async (options, [verb, typedName = '', ...extra]) => {
 	const password = setsPassword && (isGiven ? await readPassword() : randomBytes(15).toString('base64url'))
 	const passwordHash = password && (await hashPassword(password))
 	await withDatabase(options, async (db) => {
-		await migrate(db, (await modeOf(db)) ?? 'live')
+		await migrate(db, (await readMode(db)) ?? 'live')
 		await transact({ db, clock: systemClock }, async (tx) => {
 			if (!(await change(tx, username, { passwordHash, role }))) throw new UsageError(`${username} ${refusal}.`)
 			await logAction(tx, { author: '(command line)', action: `staff.${verb}`, target: username, details: { role } })

@@ -25,7 +25,7 @@ const poolOfOne = (engine) => {
 	return { connect, end: () => enqueue(() => engine.close()) }
 }
 
-/** Two engines on one folder silently lose rows. The system drops this lock when its process dies. */
+/** Two processes on one folder would silently lose rows. The system drops this lock when its process dies. */
 const lockFolder = (folder) => {
 	mkdirSync(folder, { recursive: true })
 	const lock = openSync(join(folder, 'lock'), 'a+')

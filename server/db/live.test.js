@@ -57,7 +57,7 @@ test('through PgBouncer, purchases go through at once and their pushes cross pro
 	assert.equal((await spawnCli(['audit'], { env: { DATABASE_URL: pooler.url } }).finished).code, 0)
 })
 
-test('a pooler with no direct address is refused before anything is written', ON_POSTGRES, async (t) => {
+test('a pooler with no direct URL is refused before anything is written', ON_POSTGRES, async (t) => {
 	const directUrl = await createDatabase()
 	const pooler = await startPgBouncer(directUrl)
 	t.after(pooler.stop)
@@ -65,7 +65,7 @@ test('a pooler with no direct address is refused before anything is written', ON
 	assert.equal((await runSql(directUrl, `select from pg_tables where schemaname = 'public'`)).rowCount, 0)
 })
 
-test('a direct address to another database is refused', ON_POSTGRES, async () => {
+test('a direct URL to another database is refused', ON_POSTGRES, async () => {
 	await assert.rejects(openLiveDatabase(await createDatabase(), await createDatabase()), /the same database/)
 })
 

@@ -31,11 +31,11 @@ export const refuseNewerDatabase = async (db) => {
 }
 
 /** 'demo' or 'live', or undefined for a database that no shop has used. */
-export const modeOf = async (db) =>
+export const readMode = async (db) =>
 	(await hasTable(db, 'shop')) ? (await db.selectFrom('shop').select('mode').executeTakeFirst())?.mode : undefined
 
 const refuseOtherMode = async (db, mode) => {
-	const marked = await modeOf(db)
+	const marked = await readMode(db)
 	if (marked && marked !== mode) {
 		throw new UsageError(`This database belongs to a ${marked} shop, and cannot be used by a ${mode} one.`)
 	}

@@ -15,7 +15,7 @@ const asPage = (rows, view, size = LIMITS.pageSize) => {
 }
 
 /** One page of a query. It pages by position, so the last page costs what the first does. */
-export const pageOf = async (query, cursor, { view, ...options } = {}) =>
+export const fetchPage = async (query, cursor, { view, ...options } = {}) =>
 	asPage(await before(query, cursor, options).execute(), view, options.size)
 
 /** A list that is always whole, in the same shape as a page. */

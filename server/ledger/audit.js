@@ -4,21 +4,21 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres'
 import { hasSchedule, holdsStock, isConfirmed, isHistory, nextDueDateOf, paidCountOf, totalOf } from '#rules'
 import { CURRENCY, replayEntries, totalsOf } from './entries.js'
 
-const ORDERS_AT_A_TIME = 500
+const ORDERS_PER_BATCH = 500
 const RELATED = ['ledger', 'payments', 'refunds', 'holds', 'directPayments']
 
-const sumOf = (rows, status) => rows.reduce((sum, row) => sum + (row.status === status ? row.amount : 0), 0)
+const sumWithStatus = (rows, status) => rows.reduce((sum, row) => sum + (row.status === status ? row.amount : 0), 0)
 
 const differences = (checks) =>
 	checks
 		.filter(([, stored, expected]) => !isDeepStrictEqual(stored, expected))
 		.map(([what, stored, expected]) => `${what} is ${stored}, but the ledger gives ${expected}`)
 
-const asideChecks = ({ refunds, holds }, totals) => [
-	['the total of refunds owed', sumOf(refunds, 'owed'), totals.refundOwed],
-	['the total of refunds sent', sumOf(refunds, 'sent'), totals.refundSent],
-	['the money held', sumOf(holds, 'held'), totals.held],
-	['the shortfall', sumOf(holds, 'short'), totals.shortfall],
+const refundAndHoldChecks = ({ refunds, holds }, totals) => [
+	['the total of refunds owed', sumWithStatus(refunds, 'owed'), totals.refundOwed],
+	['the total of refunds sent', sumWithStatus(refunds, 'sent'), totals.refundSent],
+	['the money held', sumWithStatus(holds, 'held'), totals.held],
+	['the shortfall', sumWithStatus(holds, 'short'), totals.shortfall],
 ]
 
 const paymentCheck = (payment, ledger) => [
@@ -44,12 +44,12 @@ const orderDifferences = (order) => {
 		['the amount written off', order.writtenOff, totals.writtenOff],
 		['the way it was closed', order.closedAs, rebuilt.closedAs],
 		['having refunded more than it took', false, totals.applied < 0 && !mayBeOverRefunded],
-		['being paid for and standing', isConfirmed(order), rebuilt.paidTotal >= firstPayment],
+		['being confirmed', isConfirmed(order), rebuilt.paidTotal >= firstPayment],
 		['holding no money', !isConfirmed(order), rebuilt.paidTotal === 0],
 		['being in History', order.inHistory, isHistory(rebuilt)],
 		['the next due date', order.nextDueOn, nextDueDateOf(rebuilt)],
 		...(hasSchedule(order) ? [['the count of paid installments', paidCountOf(order), paidCountOf(rebuilt)]] : []),
-		...asideChecks(order, totals),
+		...refundAndHoldChecks(order, totals),
 		...order.payments.map((payment) => paymentCheck(payment, order.ledger)),
 		...order.directPayments.map((direct) => directPaymentCheck(direct, order.ledger)),
 	])
@@ -67,7 +67,7 @@ const auditOrders = async (db, findings) => {
 			)
 			.where('seq', '>', seq)
 			.orderBy('seq')
-			.limit(ORDERS_AT_A_TIME)
+			.limit(ORDERS_PER_BATCH)
 			.execute()
 		if (orders.length === 0) return count
 		for (const order of orders) {
@@ -84,7 +84,9 @@ const auditUnmatchedMoney = async (db) => {
 			db.selectFrom(table).selectAll().where('orderId', 'is', null).execute(),
 		),
 	)
-	return differences(asideChecks({ refunds, holds }, totalsOf(ledger))).map((text) => `Money of no order: ${text}`)
+	return differences(refundAndHoldChecks({ refunds, holds }, totalsOf(ledger))).map(
+		(text) => `Money of no order: ${text}`,
+	)
 }
 
 /** Every franc that an operator last stated must be in a payment, a direct payment or a hold. Other checks tie those to the ledger. */
@@ -99,10 +101,10 @@ const auditStatements = async (db) => {
 			select sum(case status when 'short' then -amount else amount end) as amount from holds
 			where (operator, reference, currency) = (stated.operator, stated.reference, stated.currency)
 				and transaction_id is not distinct from stated.transaction_id and status <> 'corrected'
-		) as aside
+		) as in_holds
 		left join direct_payments as direct on channel = stated.operator and stated.currency = ${CURRENCY}
 			and reference_key(direct.reference) = reference_key(stated.transaction_id) and reversed_at is null
-		cross join lateral (select coalesce(payments.amount, direct.amount, 0) + coalesce(aside.amount, 0) as booked) as books
+		cross join lateral (select coalesce(payments.amount, direct.amount, 0) + coalesce(in_holds.amount, 0) as booked) as books
 		where stated.amount <> booked`.execute(db)
 	return rows.map(({ ref, orderId, operator, reference, transactionId, amount, booked }) => {
 		const owner = ref ? `Order ${ref} (${orderId})` : 'Money of no order'

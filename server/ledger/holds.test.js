@@ -17,7 +17,7 @@ const report = async (fields, operator = 'mtn') => {
 	})
 	assert.equal(statusCode, 200)
 }
-const holdsOf = async (reference) =>
+const listHolds = async (reference) =>
 	(await staff.get('/staff/holds')).items.filter((hold) => hold.reference === reference)
 
 const pendingInstallment = async () => {
@@ -28,7 +28,7 @@ const pendingInstallment = async () => {
 test('money with an unknown reference is held once, and staff can refund it once', async () => {
 	await Promise.all([1, 2, 3].map(() => report({ reference: 'not-ours', amount: 7000 })))
 	await report({ reference: 'not-ours', amount: 7000, transactionId: undefined })
-	const [hold, ...others] = await holdsOf('not-ours')
+	const [hold, ...others] = await listHolds('not-ours')
 	assert.deepEqual([hold.amount, hold.reason, hold.buyer, others], [7000, 'unknown_reference', null, []])
 	assert.equal((await auditBooks(shop.db)).totals.held, 7000)
 	await staff.post(`/staff/holds/${hold.id}/refund`)
@@ -47,7 +47,7 @@ test('a wrong amount, currency or operator is held and never applied', async () 
 	]) {
 		const { read, reference } = await pendingInstallment()
 		await report({ reference, ...fields }, operator)
-		assert.deepEqual([(await read()).balance, (await holdsOf(reference)).length], [96_000, 1])
+		assert.deepEqual([(await read()).balance, (await listHolds(reference)).length], [96_000, 1])
 	}
 })
 
@@ -57,18 +57,18 @@ test('when the operator corrects the amount, the money moves from the hold to th
 	assert.equal((await read()).payments[0].failureReason, 'amount_mismatch')
 	await report({ reference, amount: 16_000 })
 	await report({ reference, amount: 160 })
-	assert.deepEqual([(await read()).balance, await holdsOf(reference)], [80_000, []])
+	assert.deepEqual([(await read()).balance, await listHolds(reference)], [80_000, []])
 })
 
 test('held money that was refunded is not applied as well, and the rest of a corrected amount is held', async () => {
 	const { read, reference } = await pendingInstallment()
 	await report({ reference, amount: 15_000 })
-	await staff.post(`/staff/holds/${(await holdsOf(reference))[0].id}/refund`)
+	await staff.post(`/staff/holds/${(await listHolds(reference))[0].id}/refund`)
 	for (const amount of [16_000, 15_000, 16_000]) await report({ reference, amount })
 	const { balance, refunds } = await read()
 	assert.deepEqual([balance, refunds.map(({ amount }) => amount)], [96_000, [15_000]])
 
-	const [rest, ...others] = await holdsOf(reference)
+	const [rest, ...others] = await listHolds(reference)
 	assert.deepEqual([rest.amount, rest.reason, rest.paymentId, others], [1000, 'understated', reference, []])
 	await staff.post(`/staff/holds/${rest.id}/refund`)
 	await shop.skip(1)
@@ -79,7 +79,7 @@ test('held money that was refunded is not applied as well, and the rest of a cor
 test('a second transaction under one reference is held, and returned by hand', async () => {
 	const { read, reference } = await pendingInstallment()
 	for (const transactionId of ['T1', 'T2', 'T2', 'T1']) await report({ reference, amount: 16_000, transactionId })
-	const [hold, ...others] = await holdsOf(reference)
+	const [hold, ...others] = await listHolds(reference)
 	assert.deepEqual([(await read()).balance, hold.reason, others], [80_000, 'paid_twice', []])
 	await staff.post(`/staff/holds/${hold.id}/refund`)
 	await shop.skip(1)

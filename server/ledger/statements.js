@@ -25,6 +25,7 @@ const findKnownTransactionId = async (db, statement, payment) => {
 /** The id of the transaction that a statement is about. Only two different ids mean different money. */
 const identifyTransaction = async (db, statement, payment) => {
 	const transactionId = statement.transactionId ?? (await findKnownTransactionId(db, statement, payment))
+	if (!transactionId) return null
 	// Earlier statements that gave no id were about this transaction.
 	for (const table of ['holds', 'statements']) {
 		const unnamed = db.updateTable(table).where(hasReference(statement)).where('transactionId', 'is', null)

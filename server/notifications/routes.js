@@ -1,6 +1,6 @@
 import Joi from 'joi'
 import { idField } from '#rules'
-import { pageOf } from '../db/paging.js'
+import { fetchPage } from '../db/paging.js'
 import { asId } from '../db/values.js'
 import { found } from '../http/refusal.js'
 import { cursorQuery, routeSchema, extend, nothing, page, integer } from '../http/schemas.js'
@@ -19,7 +19,7 @@ export const notificationRoutes = async (app, { shop: { db } }) => {
 		'/notifications',
 		routeSchema('The inbox', inboxReplySchema, { querystring: cursorQuery }),
 		async ({ user, query }) => ({
-			...(await pageOf(inboxOf(user).selectAll(), query.cursor, {
+			...(await fetchPage(inboxOf(user).selectAll(), query.cursor, {
 				view: (row) => notificationView(row, user.language),
 			})),
 			...(await inboxOf(user).select(db.fn.countAll().as('unread')).where('read', '=', false).executeTakeFirst()),

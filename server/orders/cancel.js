@@ -8,7 +8,7 @@ import { noticeOf, notify } from '../notifications/notify.js'
 import { lockOrder, saveOrder } from './store.js'
 import { recordAbandonedOrder } from './unpaidLimits.js'
 
-/** Has the order's pending payments asked about and closed where the operator allows. Nobody waits for that. */
+/** Marks the order's pending payments, so that a job asks their operator about them and closes them if it can. */
 export const abandonPendingPayments = async ({ db, now, announce }, orderId) => {
 	const payments = await db
 		.updateTable('payments')
@@ -20,7 +20,7 @@ export const abandonPendingPayments = async ({ db, now, announce }, orderId) => 
 	for (const { operator } of payments) announce('operatorWork', operator)
 }
 
-/** Cancels a locked order that still stands: the stock returns, and all that was paid is owed back. */
+/** Cancels a locked order: the stock returns, and all that was paid is owed back. */
 export const cancelLocked = async (tx, order, reason) => {
 	if (order.status === 'awaiting_payment' && reason !== 'staff') await recordAbandonedOrder(tx, order)
 	await refundApplied(tx, order.id)

@@ -1,5 +1,5 @@
 import { sql } from 'kysely'
-import { pageOf } from '../db/paging.js'
+import { fetchPage } from '../db/paging.js'
 import { asId } from '../db/values.js'
 import { extend, integer, nullable } from '../http/schemas.js'
 import { orderReplySchema, orderView, paymentReplySchema, paymentView } from './views.js'
@@ -21,7 +21,7 @@ const rowView = ({ lastPayment, ...order }, now) => ({
 
 /** A page of a buyer's orders, newest first. A pending payment counts as the last one, even after a newer failure. */
 export const listOrders = ({ db, clock }, userId, { scope, productId, cursor }) =>
-	pageOf(
+	fetchPage(
 		db
 			.selectFrom('orders')
 			.selectAll()

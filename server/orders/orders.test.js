@@ -9,7 +9,7 @@ const shop = await startTestShop()
 after(shop.stop)
 const staff = await shop.staff()
 
-const stockOf = async (product) => (await shop.get(`/products/${product.id}`)).stock
+const readStock = async (product) => (await shop.get(`/products/${product.id}`)).stock
 const setUp = async (fields) => ({ buyer: await shop.signIn(), product: await shop.addProduct(fields) })
 
 test('an order reserves stock and keeps the product as it was', async () => {
@@ -17,7 +17,7 @@ test('an order reserves stock and keeps the product as it was', async () => {
 	const order = await ok(buyer.order(product, { ...CREDIT, qty: 2, expectedTotal: 240_000, downPayment: '48 000' }))
 	assert.match(order.ref, /^CMD-[A-Z0-9]{6}$/)
 	assert.deepEqual(
-		[order.status, order.balance, order.creditStatus, await stockOf(product)],
+		[order.status, order.balance, order.creditStatus, await readStock(product)],
 		['awaiting_payment', 240_000, null, 8],
 	)
 	assert.deepEqual(order.installments.map(({ index, amount, dueDate }) => [index, amount, dueDate]).at(-1), [
@@ -42,7 +42,7 @@ test('a refused order names its cause and reserves nothing', async () => {
 	await staff.patch(`/staff/products/${product.id}`, { cashPrice: 110_000 })
 	assert.equal((await refused(buyer.order(product), 409, 'price_changed')).total, 110_000)
 	assert.equal((await refused(buyer.order(product, CREDIT), 409, 'price_changed')).total, 132_000)
-	assert.deepEqual([await stockOf(product), (await buyer.get('/orders')).items], [2, []])
+	assert.deepEqual([await readStock(product), (await buyer.get('/orders')).items], [2, []])
 })
 
 test('one key makes one order, however often it is sent, and a refusal does not use it up', async () => {
@@ -61,7 +61,7 @@ test('200 buyers racing for 10 items get exactly 10 orders', async () => {
 	await Promise.all(buyers.map((buyer) => buyer.address()))
 	const replies = await Promise.all(buyers.map((buyer) => buyer.order(product)))
 	const count = (outcome) => replies.filter(({ body }) => (body.error?.code ?? body.status) === outcome).length
-	assert.deepEqual([count('awaiting_payment'), count('out_of_stock'), await stockOf(product)], [10, 190, 0])
+	assert.deepEqual([count('awaiting_payment'), count('out_of_stock'), await readStock(product)], [10, 190, 0])
 })
 
 test('a buyer holds three unpaid orders at most, even asking all at once', async () => {
@@ -80,12 +80,12 @@ test('an unpaid order is cancelled at 30 minutes, and cannot be paid then even i
 	const { buyer, product } = await setUp()
 	const order = await ok(buyer.order(product))
 	await shop.skip(29 * MINUTE)
-	assert.equal(await stockOf(product), 9)
+	assert.equal(await readStock(product), 9)
 	await shop.parts.clock.set(+(await shop.now()) + MINUTE)
 	await refused(buyer.startPayment(order), 409, 'order_expired')
 	await shop.skip(1)
 	const { status, balance, cancelReason } = await buyer.get(`/orders/${order.id}`)
-	assert.deepEqual([status, balance, cancelReason, await stockOf(product)], ['cancelled', 0, 'unpaid', 10])
+	assert.deepEqual([status, balance, cancelReason, await readStock(product)], ['cancelled', 0, 'unpaid', 10])
 })
 
 test('cancelling from all sides at once returns the stock and the money once', async () => {
@@ -96,7 +96,7 @@ test('cancelling from all sides at once returns the stock and the money once', a
 		buyer.post(`/orders/${order.id}/cancel`),
 		shop.setStatus(order.id, 'cancelled'),
 	])
-	assert.deepEqual([(await buyer.get(`/orders/${order.id}`)).refunds.length, await stockOf(product)], [1, 10])
+	assert.deepEqual([(await buyer.get(`/orders/${order.id}`)).refunds.length, await readStock(product)], [1, 10])
 	await refused(
 		staff.call('POST', `/staff/orders/${order.id}/status`, { body: { status: 'preparing' } }),
 		409,
@@ -123,7 +123,8 @@ test('delivery goes step by step, can step back once out, and closes cancellatio
 
 test('History holds the cancelled, and those both delivered and fully paid', async () => {
 	const { buyer, product, order: credit } = await shop.deliveredCredit()
-	const [paid, cancelled] = [await buyer.buy(product), await ok(buyer.order(product))]
+	const paid = await buyer.buy(product)
+	const cancelled = await ok(buyer.order(product))
 	await buyer.post(`/orders/${cancelled.id}/cancel`)
 	const idsIn = async (scope) => (await buyer.get(`/orders?scope=${scope}`)).items.map(({ id }) => id)
 	assert.deepEqual([await idsIn('current'), await idsIn('history')], [[paid.id, credit.id], [cancelled.id]])

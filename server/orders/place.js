@@ -18,7 +18,7 @@ const checkTotal = (terms, expectedTotal) => {
 	if (totalOf(terms) !== expectedTotal) throw new Refusal(409, 'price_changed', { total: totalOf(terms) })
 }
 
-const termsOf = (product, request) => {
+const priceOrder = (product, request) => {
 	if (request.mode === 'cash') {
 		const terms = { cashTotal: cashTotalOf(product, request.qty) }
 		checkTotal(terms, request.expectedTotal)
@@ -59,7 +59,7 @@ const createOrder = async (tx, { id, userId }, request) => {
 	const credit = request.mode === 'credit' && (await readCredit(tx, buyer))
 	// The terms come from the locked product, so no price change can slip in. A refusal rolls the reservation back.
 	const product = await reserveStock(db, request.productId, request.qty)
-	const terms = termsOf(product, request)
+	const terms = priceOrder(product, request)
 	refuseProblem(firstPaymentProblemOf(terms))
 	if (credit) refuseProblem(creditProblemOf(credit, terms))
 	return insertOrder(db, {

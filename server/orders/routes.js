@@ -1,6 +1,6 @@
 import Joi from 'joi'
 import { idField, orderSchema } from '#rules'
-import { pageOf } from '../db/paging.js'
+import { fetchPage } from '../db/paging.js'
 import { asId } from '../db/values.js'
 import { found } from '../http/refusal.js'
 import { cursorQuery, routeSchema, idempotentHeaders, page } from '../http/schemas.js'
@@ -54,7 +54,7 @@ export const orderRoutes = async (app, { shop }) => {
 		(table, view) =>
 		async ({ user, params, query }) => {
 			const order = found(await orderQuery(db, { id: asId(params.id), userId: user.id }).executeTakeFirst(), 'order')
-			return pageOf(db.selectFrom(table).selectAll().where('orderId', '=', order.id), query.cursor, { view })
+			return fetchPage(db.selectFrom(table).selectAll().where('orderId', '=', order.id), query.cursor, { view })
 		}
 
 	app.get(

@@ -8,7 +8,7 @@ const backingOff = (shortest, longest) => (createdAt, now) =>
 	after(now, Math.min(longest, Math.max(shortest, (now - createdAt) / 2)))
 
 const whilePending = backingOff(15 * SECOND, HOUR)
-// Operators do take money after saying no, and the callback for that can be lost too.
+// An operator can take the money after reporting a failure, and the callback for that can be lost too.
 const afterFailure = backingOff(5 * MINUTE, 12 * HOUR)
 
 /** When to ask about a payment next. */

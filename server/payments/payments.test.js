@@ -16,7 +16,7 @@ const unpaidOrder = async (terms) => {
 }
 const paidAmountsOf = ({ installments }) => installments.map(({ paidAmount }) => paidAmount)
 
-test('a payment is pending until the operator’s word, then confirms the order and notifies', async () => {
+test('a payment is pending until the operator reports, then confirms the order and notifies', async () => {
 	const { buyer, order, read } = await unpaidOrder()
 	const payment = await ok(buyer.startPayment(order, { operator: 'orange', walletNumber: '07 11 22 00 03' }))
 	assert.deepEqual([payment.status, payment.walletNumber], ['pending', '•••• 0003'])
@@ -161,7 +161,8 @@ test('a start call with no answer stays pending, and expires ten minutes on if t
 })
 
 test('after 72 hours a pending payment is listed for staff, who can ask again', async (t) => {
-	const [{ buyer, order, read }, staff] = [await shop.deliveredCredit(), await shop.staff()]
+	const { buyer, order, read } = await shop.deliveredCredit()
+	const staff = await shop.staff()
 	const { id } = await ok(buyer.startPayment(order, { amount: 16_000 }))
 	const isListed = async () => (await staff.get('/staff/payments')).items.some((payment) => payment.id === id)
 	await shop.skip(71 * HOUR)

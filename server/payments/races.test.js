@@ -186,9 +186,12 @@ describe('requests that race', ON_POSTGRES, () => {
 		test('money that staff are refunding is not also applied by a correction', async () => {
 			const { buyer, order, read } = await shop.deliveredCredit()
 			const { id } = await ok(buyer.startPayment(order, { amount: 16_000 }))
-			await sendSuccess(id, 1600)
+			await sendSuccess(id, 1600, 'MP-HELD')
 			const hold = (await staff.get('/staff/holds')).items.find(({ paymentId }) => paymentId === id)
-			await race(shop.db, 'ledger', [() => staff.post(`/staff/holds/${hold.id}/refund`), () => sendSuccess(id, 16_000)])
+			await race(shop.db, 'ledger', [
+				() => staff.post(`/staff/holds/${hold.id}/refund`),
+				() => sendSuccess(id, 16_000, 'MP-HELD'),
+			])
 			assert.equal((await read()).balance, 96_000)
 			assert.deepEqual((await auditBooks(shop.db)).findings, [])
 		})

@@ -11,7 +11,7 @@ const staff = await shop.staff()
 const { mtn } = shop.parts.operators
 
 const ORANGE = { operator: 'orange', walletNumber: '0700000003' }
-const refundsOf = async (buyer, order) =>
+const readRefunds = async (buyer, order) =>
 	(await buyer.get(`/orders/${order.id}`)).refunds.map(({ amount, status }) => `${amount} ${status}`)
 const queuedFor = async (order) =>
 	(await staff.get('/staff/refunds')).items.filter(({ orderId }) => orderId === order.id)
@@ -32,7 +32,8 @@ const twoOpenPayments = async (buyer, order, fields) => {
 }
 
 test('a success at minute 31 leaves the order cancelled, returns the stock once and refunds once', async () => {
-	const [buyer, product] = [await shop.signIn(), await shop.addProduct()]
+	const buyer = await shop.signIn()
+	const product = await shop.addProduct()
 	const order = await ok(buyer.order(product))
 	const payment = await ok(buyer.startPayment(order))
 	await shop.skip(31 * MINUTE)
@@ -40,7 +41,7 @@ test('a success at minute 31 leaves the order cancelled, returns the stock once 
 	await Promise.all([1, 2, 3].map(() => runDueJobs(shop.parts)))
 	const { status, paidTotal } = await buyer.get(`/orders/${order.id}`)
 	assert.deepEqual([status, paidTotal, (await shop.get(`/products/${product.id}`)).stock], ['cancelled', 0, 10])
-	assert.deepEqual(await refundsOf(buyer, order), ['100000 sent'])
+	assert.deepEqual(await readRefunds(buyer, order), ['100000 sent'])
 	assert.equal(
 		(await shop.db.selectFrom('demoRefunds').selectAll().where('reference', '=', payment.id).execute()).length,
 		1,
@@ -53,7 +54,7 @@ test('of two down payments approved at once, one confirms and the other goes bac
 	await Promise.all((await twoOpenPayments(buyer, order)).map(({ id }) => shop.decide(id)))
 	await shop.skip(1)
 	assert.deepEqual(
-		[(await buyer.get(`/orders/${order.id}`)).paidTotal, await refundsOf(buyer, order)],
+		[(await buyer.get(`/orders/${order.id}`)).paidTotal, await readRefunds(buyer, order)],
 		[24_000, ['24000 sent']],
 	)
 })
@@ -62,7 +63,7 @@ test('the part above the balance goes back, by hand on Wave', async () => {
 	const { buyer, order, read } = await shop.deliveredCredit()
 	for (const { id } of await twoOpenPayments(buyer, order, { amount: 50_000, operator: 'wave' })) await shop.decide(id)
 	await shop.skip(1)
-	assert.deepEqual([(await read()).creditStatus, await refundsOf(buyer, order)], ['completed', ['4000 owed']])
+	assert.deepEqual([(await read()).creditStatus, await readRefunds(buyer, order)], ['completed', ['4000 owed']])
 	assert.equal((await queuedFor(order))[0].queueReason, 'unsupported')
 })
 
@@ -72,7 +73,7 @@ test('cancelling refunds each payment to its own wallet', async () => {
 	await buyer.pay(order, { amount: 5000, operator: 'wave' })
 	const { balance, creditStatus } = await buyer.post(`/orders/${order.id}/cancel`)
 	await shop.skip(1)
-	assert.deepEqual([balance, creditStatus, await refundsOf(buyer, order)], [0, null, ['5000 sent', '24000 owed']])
+	assert.deepEqual([balance, creditStatus, await readRefunds(buyer, order)], [0, null, ['5000 sent', '24000 owed']])
 })
 
 test('staff get an Orange refund with its transaction id, and can record it only once', async () => {
@@ -82,7 +83,7 @@ test('staff get an Orange refund with its transaction id, and can record it only
 	assert.deepEqual([refund.transactionId, refund.buyer.phone], [order.payments[0].providerRef, buyer.phone])
 	const replies = await Promise.all([recordTransfer(refund), recordTransfer(refund)])
 	assert.deepEqual(replies.map(({ status }) => status).sort(), [200, 409])
-	assert.deepEqual([await refundsOf(buyer, order), await queuedFor(order)], [['100000 sent'], []])
+	assert.deepEqual([await readRefunds(buyer, order), await queuedFor(order)], [['100000 sent'], []])
 	assert.equal((await buyer.get('/notifications')).items[0].title, 'Refund sent')
 })
 
@@ -93,7 +94,7 @@ test('a refund with no answer is tried again under the same id, and staff cannot
 	await shop.skip(1)
 	await refused(recordTransfer(order.refunds[0]), 409, 'refund_not_queued')
 	await shop.skip(MINUTE)
-	assert.deepEqual(await refundsOf(buyer, order), ['100000 sent'])
+	assert.deepEqual(await readRefunds(buyer, order), ['100000 sent'])
 	assert.deepEqual(
 		refund.mock.calls.map(({ arguments: [{ id, attempt }] }) => [id, attempt]),
 		[1, 2].map((attempt) => [order.refunds[0].id, attempt]),

@@ -12,7 +12,7 @@ import { findProduct, searchProducts } from '../catalog/products.js'
 import { productQuery } from '../catalog/routes.js'
 import { addProduct, changeProduct } from '../catalog/saveProduct.js'
 import { categoryReplySchema, offerReplySchema, productReplySchema } from '../catalog/schemas.js'
-import { pageOf, wholeList } from '../db/paging.js'
+import { fetchPage, wholeList } from '../db/paging.js'
 import {
 	boolean,
 	cursorQuery,
@@ -53,7 +53,7 @@ const RESOURCES = {
 		path: '/offers',
 		replySchema: extend(offerReplySchema, { publishedAt: nullable(dateTime), productHidden: boolean }),
 		schemas: { create: offerSchema, change: offerChangeSchema, list: cursorQuery },
-		list: (db, { cursor }) => pageOf(allOffers(db), cursor),
+		list: (db, { cursor }) => fetchPage(allOffers(db), cursor),
 		find: findOffer,
 		add: addOffer,
 		change: changeOffer,

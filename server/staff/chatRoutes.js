@@ -1,6 +1,6 @@
 import { messageSchema } from '#rules'
 import { addMessage, messageReplySchema, messagesOf } from '../chat/messages.js'
-import { pageOf } from '../db/paging.js'
+import { fetchPage } from '../db/paging.js'
 import { asId } from '../db/values.js'
 import { found } from '../http/refusal.js'
 import { cursorQuery, routeSchema, boolean, dateTime, nullable, page, record, text } from '../http/schemas.js'
@@ -44,7 +44,7 @@ export const chatRoutes = async (app, { shop }) => {
 	const paged = { querystring: cursorQuery }
 
 	app.get('/chats', routeSchema('Conversations, unanswered first', page(conversationReplySchema), paged), ({ query }) =>
-		pageOf(conversations(db), query.cursor, { column: 'conversations.seq', view }),
+		fetchPage(conversations(db), query.cursor, { column: 'conversations.seq', view }),
 	)
 
 	app.get('/chats/:id', routeSchema('One conversation', conversationReplySchema), ({ params }) =>

@@ -1,6 +1,6 @@
 import { sql } from 'kysely'
 import { idField } from '#rules'
-import { pageOf } from '../db/paging.js'
+import { fetchPage } from '../db/paging.js'
 import { asId } from '../db/values.js'
 import { cursorQuery, dateTime, integer, nullable, page, record, routeSchema, text } from '../http/schemas.js'
 
@@ -67,7 +67,7 @@ const listEntries = async (db, { orderId, buyerId, cursor }) => {
 		.select('reason')
 		.$if(orderId !== undefined, (entries) => entries.where(isAboutOrder(orderId)))
 		.$if(buyerId !== undefined, (entries) => entries.where('target', '=', asId(buyerId)))
-	const { items, next } = await pageOf(query, cursor)
+	const { items, next } = await fetchPage(query, cursor)
 	const targets = new Map((await findTargets(db, items)).map((target) => [target.id, target]))
 	return { items: items.map((entry) => entryView(entry, targets.get(asId(entry.target)))), next }
 }

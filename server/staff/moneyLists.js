@@ -1,6 +1,6 @@
 import { sql } from 'kysely'
 import { after } from '#rules'
-import { pageOf } from '../db/paging.js'
+import { fetchPage } from '../db/paging.js'
 import { boolean, extend, dateTime, oneOf, nullable, record, text, integer } from '../http/schemas.js'
 import { refundReplySchema } from '../ledger/refunds.js'
 import { paymentReplySchema, paymentView } from '../orders/views.js'
@@ -51,7 +51,7 @@ const withOwner = (db, table) =>
 		.select(['orders.ref as orderRef', ...BUYER_COLUMNS])
 
 const listed = (query, cursor, view = (row) => row) =>
-	pageOf(query, cursor, { column: 'item.seq', view: (row) => view({ ...row, buyer: buyerOf(row) }) })
+	fetchPage(query, cursor, { column: 'item.seq', view: (row) => view({ ...row, buyer: buyerOf(row) }) })
 
 const REFUND_SCOPES = {
 	queued: sql`item.status = 'owed' and queue_reason is not null`,

@@ -1,6 +1,6 @@
 import { sql } from 'kysely'
 import { isConfirmed, isDay, lastLateDay, LIMITS } from '#rules'
-import { pageOf } from '../db/paging.js'
+import { fetchPage } from '../db/paging.js'
 import { Refusal } from '../http/refusal.js'
 import { boolean, extend, listOf, text } from '../http/schemas.js'
 import { readDetail } from '../orders/detail.js'
@@ -58,7 +58,7 @@ export const searchOrders = ({ db, clock }, { cursor, ...filters }) => {
 		.select([...BUYER_COLUMNS, isLateElsewhere(now).as('lateElsewhere')])
 		.where(({ and }) => and([...dueConditions, ...listOtherConditions(db, filters)]))
 	const view = (row) => ({ ...orderView(row, now), buyer: buyerOf(row) })
-	return dueConditions.length > 0 ? pageByDueDate(query, cursor, view) : pageOf(query, cursor, { view })
+	return dueConditions.length > 0 ? pageByDueDate(query, cursor, view) : fetchPage(query, cursor, { view })
 }
 
 /** An order with its buyer and the buyer's other credits, which staff weigh before preparing it. */
