@@ -11,7 +11,7 @@ const UPLOAD_LIMITS = {
 	jpeg: { megapixels: 110, side: 30_000 },
 	png: { megapixels: 50, side: 10_000 },
 	webp: { megapixels: 25, side: 10_000 },
-	heif: { megapixels: 8, side: 10_000 },
+	heif: { megapixels: 6, side: 10_000 },
 }
 const PROGRESSIVE_LIMIT = { megapixels: 13, side: 10_000 }
 

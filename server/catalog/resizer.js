@@ -14,6 +14,8 @@ const pool = new Tinypool({
 	maxThreads: 1,
 	idleTimeout: 2 * SECOND,
 })
+// The pool reports here a child that died with no work to do. The next picture starts another.
+pool.on('error', () => {})
 const queue = pLimit(1)
 
 /** Runs a function of resizeWorker.js. `readBytes` is called when its turn comes, so that waiting costs no memory. */

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict'
 import { once } from 'node:events'
+import { readFileSync } from 'node:fs'
 import { request } from 'node:http'
 import { after, test } from 'node:test'
 import sharp from 'sharp'
 import { ok } from '../testing/driver.js'
+import { waitFor } from '../testing/programs.js'
 import { refused, startTestShop } from '../testing/testShop.js'
 
 const shop = await startTestShop()
@@ -66,6 +68,15 @@ test('many who ask for one new size share one resize', async (t) => {
 	const replies = await Promise.all(Array.from({ length: 300 }, () => shop.app.inject(`${url}?w=320`)))
 	assert.ok(replies.every(({ statusCode }) => statusCode === 200))
 	assert.equal(insert.mock.callCount(), 1)
+})
+
+test('the shop outlives the process that resizes', { skip: process.platform !== 'linux' }, async () => {
+	const listChildren = () => readFileSync(`/proc/self/task/${process.pid}/children`, 'utf8').match(/\d+/g) ?? []
+	const picture = await draw(100, 100).jpeg().toBuffer()
+	await ok(upload(picture))
+	for (const pid of listChildren()) process.kill(Number(pid), 'SIGKILL')
+	await waitFor(() => listChildren().length === 0)
+	await ok(upload(picture))
 })
 
 const FILE_START = '--part\r\ncontent-disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n'
