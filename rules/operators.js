@@ -7,11 +7,12 @@ import { APPROVAL_TIME } from './limits.js'
  * - `prefix`: how its wallet numbers start. Wave serves numbers of any network.
  * - `pageMinutes`: how long its payment page lives, or null if the payer approves on the handset.
  * - `refunds`: what its API can send back: 'any' amount, a 'whole' payment, or 'none'.
+ * - `isDemoOnly`: true until the server has an adapter for it.
  */
 export const OPERATORS = {
 	orange: { name: 'Orange Money', prefix: '07', pageMinutes: 10, refunds: 'none' },
 	mtn: { name: 'MTN MoMo', prefix: '05', pageMinutes: null, refunds: 'any' },
-	moov: { name: 'Moov Money', prefix: '01', pageMinutes: null, refunds: 'any' },
+	moov: { name: 'Moov Money', prefix: '01', pageMinutes: null, refunds: 'any', isDemoOnly: true },
 	wave: { name: 'Wave', prefix: '', pageMinutes: 30, refunds: 'whole' },
 }
 

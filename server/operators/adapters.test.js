@@ -3,11 +3,12 @@ import { describe, test } from 'node:test'
 import { inspect } from 'node:util'
 import { HOUR, MINUTE, SECOND } from '#rules'
 import { NotSent, OutcomeUnknown } from './errors.js'
+import { REAL_OPERATORS } from './index.js'
 import { benchAdapter, walletOf } from './testing/adapterBench.js'
 
 const hasNoWallet = (value, operator) => !inspect(value, { depth: 9 }).includes(walletOf(operator).slice(-8))
 
-for (const operator of ['wave', 'mtn', 'orange'])
+for (const operator of REAL_OPERATORS)
 	describe(`what every adapter promises: ${operator}`, () => {
 		const isCleanUnknown = (error) => error instanceof OutcomeUnknown && hasNoWallet(error, operator)
 

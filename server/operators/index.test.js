@@ -32,14 +32,14 @@ test('a bad value is named and never quoted', () => {
 	])
 })
 
-test('a base address is HTTPS unless it is on loopback', () => {
+test('a base URL is HTTPS unless it is on loopback', () => {
 	for (const url of ['http://wave.invalid', 'http://127.0.0.1.invalid', 'wave.invalid'])
 		assert.match(configure({ ...WAVE, WAVE_BASE_URL: url })[1][0], /^WAVE_BASE_URL must be an https/)
 })
 
-test('Orange refuses a public address too long for its callback field', () => {
+test('Orange refuses a public URL too long for its callback field', () => {
 	assert.deepEqual(configure(ORANGE, `https://${'a'.repeat(55)}.invalid`), [
 		[],
-		['Orange needs a public address of at most 66 characters.'],
+		['Orange needs a public URL of at most 66 characters.'],
 	])
 })

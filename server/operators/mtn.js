@@ -7,7 +7,7 @@ import { buildCallbackUrl, isReference } from './references.js'
 import { isAccepted, isLastingRefusal, isRefusal, refusedRefund, refusedStart } from './replies.js'
 import { REPLY_FIELDS, unexpected } from './replies.js'
 import { isSameSecret, hmacSha256 } from './secrets.js'
-import { urlField, keyField } from './settings.js'
+import { urlField, keyField, readOptionalVariables } from './settings.js'
 
 const FAILURE_REASONS = new Map([
 	['NOT_ENOUGH_FUNDS', 'insufficient_funds'],
@@ -38,7 +38,7 @@ const PAYMENT_NOTES = { fr: 'Paiement Petit a Petit', en: 'Petit a Petit payment
 const REFUND_NOTE = 'Remboursement Petit a Petit'
 
 /** MTN's settings for taking payments, and their environment variables. */
-export const MTN_SETTINGS = {
+const MTN_SETTINGS = {
 	subscriptionKey: ['MTN_SUBSCRIPTION_KEY', keyField.required()],
 	apiUser: ['MTN_API_USER', keyField.required()],
 	apiKey: ['MTN_API_KEY', keyField.required()],
@@ -50,11 +50,21 @@ export const MTN_SETTINGS = {
 }
 
 /** The Disbursements keys. Without them, staff send MTN refunds by hand. */
-export const MTN_REFUND_SETTINGS = {
+const MTN_REFUND_SETTINGS = {
 	subscriptionKey: ['MTN_REFUND_SUBSCRIPTION_KEY', keyField.required()],
 	apiUser: ['MTN_REFUND_API_USER', keyField.required()],
 	apiKey: ['MTN_REFUND_API_KEY', keyField.required()],
 	allowsPartial: ['MTN_REFUND_PARTIAL', Joi.boolean().default(true)],
+}
+
+/** MTN's `{ settings, problems }` in that environment. */
+export const readSettings = (env) => {
+	const payments = readOptionalVariables(env, MTN_SETTINGS)
+	const refunds = readOptionalVariables(env, MTN_REFUND_SETTINGS)
+	const problems = [...payments.problems, ...refunds.problems]
+	if (refunds.settings && !payments.settings && problems.length === 0)
+		problems.push('The MTN_REFUND_ keys also need MTN_SUBSCRIPTION_KEY, MTN_API_USER and MTN_API_KEY.')
+	return { settings: payments.settings && { ...payments.settings, refunds: refunds.settings }, problems }
 }
 
 const isSetupError = (reply) => reply.status === 500 && SETUP_ERRORS.includes(reply.body?.code)
@@ -73,7 +83,7 @@ const readRefundOutcome = (transaction, id) => {
 }
 
 /** MTN MoMo. The payer approves on the handset. Callbacks are unsigned, so one only prompts a question to MTN. */
-export const createMtn = (settings) => {
+export const createAdapter = (settings) => {
 	const { apiKey, publicUrl, dropsLeadingZero, refunds } = settings
 	const http = createHttp('MTN', settings)
 	const collections = createProduct(http, { ...settings, product: 'collection', resource: 'requesttopay' })

@@ -78,9 +78,9 @@ test('the number can be sent without its leading zero', async (t) => {
 })
 
 test('a partial refund is paid once through lost replies and tries at once', async (t) => {
-	const { mock, paid, refundOf, wait } = await bench(t)
+	const { mock, paid, prepareRefund, wait } = await bench(t)
 	const { payment, charge } = await paid()
-	const refund = refundOf(payment, 4000)
+	const refund = prepareRefund(payment, 4000)
 	mock.refundTime = MINUTE
 	mock.failNext('drop', 'refund')
 	await assert.rejects(refund(), OutcomeUnknown)
@@ -92,23 +92,23 @@ test('a partial refund is paid once through lost replies and tries at once', asy
 	assert.equal(charge.refunded, 4000)
 })
 
-test('a refund is refused when MTN fails it or turns down the first try, and unknown otherwise', async (t) => {
-	const { mock, paid, refundOf } = await bench(t)
+test('a refund is refused when MTN fails it or turns down the first attempt, and unknown otherwise', async (t) => {
+	const { mock, paid, prepareRefund } = await bench(t)
 	const failing = await paid()
 	const other = await paid()
 	failing.charge.refusesRefunds = true
 	const note = 'MTN failed the refund NOT_ENOUGH_FUNDS'
-	assert.deepEqual(await refundOf(failing.payment)(), { status: 'refused', reason: 'shop_balance', note })
+	assert.deepEqual(await prepareRefund(failing.payment)(), { status: 'refused', reason: 'shop_balance', note })
 	mock.faultFor = ({ name }) => name === 'refund' && [403]
-	assert.equal((await refundOf(other.payment)()).status, 'refused')
-	const refund = refundOf(other.payment)
+	assert.equal((await prepareRefund(other.payment)()).status, 'refused')
+	const refund = prepareRefund(other.payment)
 	mock.failNext('drop', 'refund')
 	await assert.rejects(refund(), OutcomeUnknown)
 	await assert.rejects(refund(), /403/)
 })
 
 test('the four refusals that come as HTTP 500 fail a start and refuse a refund, and no other 500 does', async (t) => {
-	const { mock, newPayment, start, paid, refundOf } = await bench(t)
+	const { mock, newPayment, start, paid, prepareRefund } = await bench(t)
 	const { payment } = await paid()
 	const answer500 = (code) => (mock.faultFor = ({ name }) => name !== 'token' && [500, { code }])
 	for (const code of [
@@ -121,18 +121,18 @@ test('the four refusals that come as HTTP 500 fail a start and refuse a refund, 
 		const note = `MTN answered 500 ${code}`
 		const { reference, ...report } = await start(newPayment())
 		assert.deepEqual(report, { status: 'failed', reason: 'operator_unavailable', note })
-		assert.deepEqual(await refundOf(payment)(), { status: 'refused', reason: 'not_allowed', note })
+		assert.deepEqual(await prepareRefund(payment)(), { status: 'refused', reason: 'not_allowed', note })
 	}
 	answer500('INTERNAL_PROCESSING_ERROR')
 	await assert.rejects(start(newPayment()), OutcomeUnknown)
-	await assert.rejects(refundOf(payment)(), OutcomeUnknown)
+	await assert.rejects(prepareRefund(payment)(), OutcomeUnknown)
 })
 
 test('a refund that fails with INTERNAL_PROCESSING_ERROR may have gone', async (t) => {
-	const { paid, refundOf } = await bench(t)
+	const { paid, prepareRefund } = await bench(t)
 	const { payment, charge } = await paid()
 	charge.refundError = 'INTERNAL_PROCESSING_ERROR'
-	assert.equal((await refundOf(payment)()).status, 'unconfirmed')
+	assert.equal((await prepareRefund(payment)()).status, 'unconfirmed')
 })
 
 test('refunds need the Disbursements keys, and partial ones can be turned off', async (t) => {

@@ -7,7 +7,7 @@ import { callsPerSecondField } from './pacing.js'
 import { buildCallbackUrl, isReference, buildReturnUrl } from './references.js'
 import { isRefusal, readReply, refusedStart, REPLY_FIELDS, unexpected } from './replies.js'
 import { sha256, isSameSecret } from './secrets.js'
-import { urlField, keyField } from './settings.js'
+import { urlField, keyField, readOptionalVariables } from './settings.js'
 import { withTokens } from './tokens.js'
 
 const MAX_URL_LENGTH = 120
@@ -15,7 +15,7 @@ const MAX_URL_LENGTH = 120
 const PAGE_GRACE = MINUTE
 
 /** Orange's settings and their environment variables. */
-export const ORANGE_SETTINGS = {
+const ORANGE_SETTINGS = {
 	clientId: ['ORANGE_CLIENT_ID', keyField.required()],
 	clientSecret: ['ORANGE_CLIENT_SECRET', keyField.required()],
 	merchantKey: ['ORANGE_MERCHANT_KEY', keyField.required()],
@@ -28,6 +28,14 @@ export const ORANGE_SETTINGS = {
 
 /** The longest public URL whose callback URLs Orange accepts. */
 export const MAX_PUBLIC_URL_LENGTH = MAX_URL_LENGTH - buildCallbackUrl('', 'orange', randomUUID()).length
+
+/** Orange's `{ settings, problems }` in that environment. */
+export const readSettings = (env, publicUrl) => {
+	const { settings, problems } = readOptionalVariables(env, ORANGE_SETTINGS)
+	if (settings && publicUrl?.length > MAX_PUBLIC_URL_LENGTH)
+		problems.push(`Orange needs a public URL of at most ${MAX_PUBLIC_URL_LENGTH} characters.`)
+	return { settings, problems }
+}
 
 const pageSchema = Joi.object({
 	pay_token: REPLY_FIELDS.id.required(),
@@ -45,7 +53,7 @@ const statusSchema = Joi.object({
 const newOrderId = (payment) => `${payment.id.slice(0, 18)}-${randomBytes(5).toString('hex')}`
 
 /** Orange Money Web Payment. The payer enters a one-time code on Orange's page. There is no refund or cancel call. */
-export const createOrange = (settings) => {
+export const createAdapter = (settings) => {
 	const { clientId, clientSecret, merchantKey, merchantName, environment, pageMinutes, publicUrl } = settings
 	const http = createHttp('Orange', settings)
 	const send = withTokens(http, {

@@ -6,7 +6,7 @@ import { callsPerSecondField } from './pacing.js'
 import { buildReturnUrl, isReference } from './references.js'
 import { isAccepted, isLastingRefusal, isRefusal, readFields, readReply } from './replies.js'
 import { refusedRefund, refusedStart, unexpected } from './replies.js'
-import { urlField, keyField } from './settings.js'
+import { urlField, keyField, readOptionalVariables } from './settings.js'
 import { eventDataSchema, isOpenAfterFailure, isPaid, searchSchema, sessionSchema, toReport } from './waveSession.js'
 import { isSignedBody, signBody } from './waveSignature.js'
 
@@ -14,7 +14,7 @@ const SESSIONS = '/v1/checkout/sessions'
 const EVENTS = ['checkout.session.completed', 'checkout.session.payment_failed']
 
 /** Wave's settings and their environment variables. */
-export const WAVE_SETTINGS = {
+const WAVE_SETTINGS = {
 	apiKey: ['WAVE_API_KEY', keyField.required()],
 	webhookSecret: ['WAVE_WEBHOOK_SECRET', keyField.required()],
 	signingSecret: ['WAVE_SIGNING_SECRET', keyField],
@@ -24,10 +24,13 @@ export const WAVE_SETTINGS = {
 	baseUrl: ['WAVE_BASE_URL', urlField.default('https://api.wave.com')],
 }
 
+/** Wave's `{ settings, problems }` in that environment. */
+export const readSettings = (env) => readOptionalVariables(env, WAVE_SETTINGS)
+
 const sessionPath = (sessionId) => `${SESSIONS}/${encodeURIComponent(sessionId)}`
 
 /** Wave Checkout. The payer approves on Wave's page, and Wave signs its callbacks. */
-export const createWave = (settings) => {
+export const createAdapter = (settings) => {
 	const { apiKey, webhookSecret, signingSecret, separator, refundsRepeatSafely, publicUrl } = settings
 	const http = createHttp('Wave', settings)
 

@@ -44,7 +44,7 @@ test('the event of a failure holds only the session’s id, and one about no ses
 	assert.equal(await read(mock.callbackOf({ ...charge, key: 'cos-test' })), null)
 })
 
-test('a payer whose second try beats the closing has paid', async (t) => {
+test('a payer whose second attempt beats the closing has paid', async (t) => {
 	const { mock, started, read } = await bench(t)
 	const { charge } = await started()
 	mock.decline(charge)
@@ -95,9 +95,9 @@ test('requests are signed when the key asks for it', async (t) => {
 })
 
 test('a whole payment is refunded once, however often it is tried', async (t) => {
-	const { adapter, mock, paid, refundOf } = await bench(t)
+	const { adapter, mock, paid, prepareRefund } = await bench(t)
 	const { payment, charge } = await paid()
-	const refund = refundOf(payment)
+	const refund = prepareRefund(payment)
 	mock.failNext('lose_reply', 'refund')
 	await assert.rejects(refund(), OutcomeUnknown)
 	assert.equal((await refund()).status, 'sent')
@@ -105,40 +105,40 @@ test('a whole payment is refunded once, however often it is tried', async (t) =>
 	assert.deepEqual([adapter.canRefund(16_000, 16_000), adapter.canRefund(500, 16_000)], [true, false])
 })
 
-test('a refusal counts on the first try, and not after a try that may have worked', async (t) => {
-	const { mock, paid, refundOf } = await bench(t, { mock: { repeatsRefunds: false } })
+test('a refusal counts on the first attempt, and not after one that may have worked', async (t) => {
+	const { mock, paid, prepareRefund } = await bench(t, { mock: { repeatsRefunds: false } })
 	const refused = await paid()
 	const doubtful = await paid()
 	refused.charge.refusesRefunds = true
-	assert.equal((await refundOf(refused.payment)()).status, 'refused')
-	const refund = refundOf(doubtful.payment)
+	assert.equal((await prepareRefund(refused.payment)()).status, 'refused')
+	const refund = prepareRefund(doubtful.payment)
 	mock.failNext('lose_reply', 'refund')
 	await assert.rejects(refund(), OutcomeUnknown)
 	await assert.rejects(refund(), /400 checkout-refund-failed/)
 })
 
 test('a session whose amount Wave has corrected is not refunded, since Wave would send the new amount', async (t) => {
-	const { mock, paid, refundOf } = await bench(t)
+	const { mock, paid, prepareRefund } = await bench(t)
 	const { payment, charge } = await paid()
 	mock.correct(charge, 20_000)
-	const refund = refundOf(payment)
+	const refund = prepareRefund(payment)
 	assert.deepEqual([(await refund()).status, (await refund()).status, charge.refunded], ['refused', 'unconfirmed', 0])
 })
 
 test('where refunds are known to be idempotent, a later refusal counts too', async (t) => {
-	const { mock, paid, refundOf } = await bench(t, { env: { WAVE_REFUND_IS_IDEMPOTENT: 'true' } })
+	const { mock, paid, prepareRefund } = await bench(t, { env: { WAVE_REFUND_IS_IDEMPOTENT: 'true' } })
 	const { payment, charge } = await paid()
 	charge.refusesRefunds = true
-	const refund = refundOf(payment)
+	const refund = prepareRefund(payment)
 	mock.failNext('drop', 'refund')
 	await assert.rejects(refund(), OutcomeUnknown)
 	assert.equal((await refund()).status, 'refused')
 })
 
 test("a 200 that holds a page is not Wave's word that a refund went", async (t) => {
-	const { mock, paid, refundOf } = await bench(t)
+	const { mock, paid, prepareRefund } = await bench(t)
 	const { payment, charge } = await paid()
 	charge.refusesRefunds = true
 	mock.failNext('garble', 'refund')
-	await assert.rejects(refundOf(payment)(), OutcomeUnknown)
+	await assert.rejects(prepareRefund(payment)(), OutcomeUnknown)
 })

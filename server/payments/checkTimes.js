@@ -4,16 +4,16 @@ import { after, HOUR, MINUTE, SECOND } from '#rules'
 export const ASKING_TIME = 72 * HOUR
 
 /** Waits that grow with age: often while a buyer may be watching, then seldom. */
-const backingOff = (shortest, longest) => (createdAt, now) =>
+const createBackOff = (shortest, longest) => (createdAt, now) =>
 	after(now, Math.min(longest, Math.max(shortest, (now - createdAt) / 2)))
 
-const whilePending = backingOff(15 * SECOND, HOUR)
+const whilePending = createBackOff(15 * SECOND, HOUR)
 // An operator can take the money after reporting a failure, and the callback for that can be lost too.
-const afterFailure = backingOff(5 * MINUTE, 12 * HOUR)
+const afterFailure = createBackOff(5 * MINUTE, 12 * HOUR)
 
 /** When to ask about a payment next. */
-export const nextCheckOf = ({ status, createdAt }, now) =>
+export const planNextCheck = ({ status, createdAt }, now) =>
 	(status === 'pending' ? whilePending : afterFailure)(createdAt, now)
 
 /** When to try a refund again. */
-export const nextTryOf = ({ createdAt }, now) => backingOff(30 * SECOND, HOUR)(createdAt, now)
+export const planNextRefundAttempt = ({ createdAt }, now) => createBackOff(30 * SECOND, HOUR)(createdAt, now)

@@ -2,7 +2,7 @@ import { sql } from 'kysely'
 import { after } from '#rules'
 import { BATCH } from '../db/sweep.js'
 import { callSoon } from '../operators/pacing.js'
-import { ASKING_TIME, nextCheckOf } from './checkTimes.js'
+import { ASKING_TIME, planNextCheck } from './checkTimes.js'
 import { forEachDue } from './claim.js'
 import { recordExpiryCheck } from './expiry.js'
 import { recordReport } from './reports.js'
@@ -62,7 +62,7 @@ const findDuePayments = async (db, operator, now) => {
 	return [...urgent, ...others].slice(0, BATCH)
 }
 
-const PAYMENT_QUEUE = { table: 'payments', column: 'nextCheckAt', nextTime: nextCheckOf, findDue: findDuePayments }
+const PAYMENT_QUEUE = { table: 'payments', column: 'nextCheckAt', nextTime: planNextCheck, findDue: findDuePayments }
 
 /** Asks one operator about its payments that are due, which recovers lost callbacks and lost start calls. */
 export const reconcilePayments = async (shop, operator) => {

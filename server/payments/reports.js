@@ -5,7 +5,7 @@ import { transact } from '../db/transaction.js'
 import { asId } from '../db/values.js'
 import { bookStatement, matchesPayment } from '../ledger/statements.js'
 import { noticeOf, notify } from '../notifications/notify.js'
-import { nextCheckOf } from './checkTimes.js'
+import { planNextCheck } from './checkTimes.js'
 import { lockReference } from './direct.js'
 import { reverseSameTransfer } from './sameTransfer.js'
 import { settlePayment } from './settle.js'
@@ -42,7 +42,7 @@ const failPayment = async (tx, order, payment, status, reason) => {
 	if (payment.status !== 'pending') return payment
 	// Send no notice for a payment that was replaced or whose order was cancelled.
 	if (!payment.closeRequested) await notify(tx, [noticeOf(order, 'payment_failed', { reason })])
-	const nextCheckAt = nextCheckOf({ ...payment, status }, tx.now)
+	const nextCheckAt = planNextCheck({ ...payment, status }, tx.now)
 	return updateRow(tx.db, 'payments', payment.id, { status, failureReason: reason, nextCheckAt })
 }
 

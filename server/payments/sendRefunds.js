@@ -4,7 +4,7 @@ import { BATCH } from '../db/sweep.js'
 import { transact } from '../db/transaction.js'
 import { CURRENCY } from '../ledger/entries.js'
 import { markRefundSent } from '../ledger/refunds.js'
-import { nextTryOf } from './checkTimes.js'
+import { planNextRefundAttempt } from './checkTimes.js'
 import { forEachDue } from './claim.js'
 import { findPayment, forAdapter } from './store.js'
 
@@ -68,7 +68,7 @@ const findDueRefunds = (db, operator, now) =>
 		.limit(sql.lit(BATCH))
 		.execute()
 
-const REFUND_QUEUE = { table: 'refunds', column: 'nextTryAt', nextTime: nextTryOf, findDue: findDueRefunds }
+const REFUND_QUEUE = { table: 'refunds', column: 'nextTryAt', nextTime: planNextRefundAttempt, findDue: findDueRefunds }
 
 /** Sends one operator's refunds that are due. A refund is the job's or staff's, never both, so it goes once. */
 export const sendRefunds = (shop, operator) =>

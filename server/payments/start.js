@@ -6,7 +6,7 @@ import { asId } from '../db/values.js'
 import { Refusal, refuseProblem } from '../http/refusal.js'
 import { abandonPendingPayments } from '../orders/cancel.js'
 import { lockOrder } from '../orders/store.js'
-import { nextCheckOf } from './checkTimes.js'
+import { planNextCheck } from './checkTimes.js'
 import { consumePaymentLimits } from './limits.js'
 import { sendToOperator } from './startCall.js'
 import { findPayment } from './store.js'
@@ -28,7 +28,7 @@ const createPayment = async (tx, { id, user }, request) => {
 	checkPayable(tx, order, request, pending)
 	if (pending.length > 0) await abandonPendingPayments(tx, order.id)
 	await consumePaymentLimits(tx, user.phone, request)
-	const nextCheckAt = nextCheckOf({ status: 'pending', createdAt: tx.now }, tx.now)
+	const nextCheckAt = planNextCheck({ status: 'pending', createdAt: tx.now }, tx.now)
 	return insertRow(tx.db, 'payments', { ...request, id, userId: user.id, nextCheckAt, createdAt: tx.now })
 }
 

@@ -1,18 +1,16 @@
-import { startMtnMock } from './mtnMock.js'
-import { startOrangeMock } from './orangeMock.js'
-import { startWaveMock } from './waveMock.js'
+import { REAL_OPERATORS } from '../index.js'
 
-export { startMtnMock, startOrangeMock, startWaveMock }
+export { REAL_OPERATORS }
+export { startMock as startMtnMock } from './mtnMock.js'
+export { startMock as startOrangeMock } from './orangeMock.js'
+export { startMock as startWaveMock } from './waveMock.js'
 
-/** How to start each real operator's mock. The adapters' shared tests and the trials cover every one listed. */
-export const MOCKS = { wave: startWaveMock, mtn: startMtnMock, orange: startOrangeMock }
-
-/** The operators that have a real adapter. */
-export const REAL_OPERATORS = Object.keys(MOCKS)
+/** Starts one operator's mock, which is the file `<operator>Mock.js` in this folder. */
+export const startOperatorMock = async (operator, options) => (await import(`./${operator}Mock.js`)).startMock(options)
 
 /** All the mocks by operator, with the `env` that points a shop at them. `options.now` is their clock. */
 export const startOperatorMocks = async (options) => {
-	const all = await Promise.all(Object.values(MOCKS).map((start) => start(options)))
+	const all = await Promise.all(REAL_OPERATORS.map((operator) => startOperatorMock(operator, options)))
 	return {
 		...Object.fromEntries(REAL_OPERATORS.map((operator, position) => [operator, all[position]])),
 		all,

@@ -22,11 +22,7 @@ const toEnv = (prefix, { subscription, user, key }) => ({
 })
 
 /** MTN MoMo's Collections, and the refunds of its Disbursements, on loopback. */
-export const startMtnMock = async ({
-	now = () => new Date(),
-	environment = 'mtnivorycoast',
-	currency = 'XOF',
-} = {}) => {
+export const startMock = async ({ now = () => new Date(), environment = 'mtnivorycoast', currency = 'XOF' } = {}) => {
 	const record = createRecord(now)
 	const tokens = createTokens(now)
 	const rateLimit = createRateLimit(STATUS_CALLS_A_SECOND)

@@ -14,7 +14,7 @@ const refusal = (status, code, message) => [status, { code, message, description
 const isShortText = (value) => typeof value === 'string' && value.length > 0 && value.length <= 30
 
 /** Orange Money Web Payment on loopback. */
-export const startOrangeMock = async ({ now = () => new Date(), environment = 'ci' } = {}) => {
+export const startMock = async ({ now = () => new Date(), environment = 'ci' } = {}) => {
 	const record = createRecord(now)
 	const tokens = createTokens(now)
 	const rateLimit = createRateLimit()

@@ -20,7 +20,7 @@ const isValidRequest = (body) =>
 	(body.restrict_payer_mobile === undefined || /^\+\d{8,15}$/.test(body.restrict_payer_mobile))
 
 /** Wave Checkout on loopback. `repeatsRefunds: false` refuses a second refund call where the default accepts it. */
-export const startWaveMock = async ({ now = () => new Date(), signingSecret, repeatsRefunds = true } = {}) => {
+export const startMock = async ({ now = () => new Date(), signingSecret, repeatsRefunds = true } = {}) => {
 	const record = createRecord(now)
 	const rateLimit = createRateLimit()
 	const byReference = new Map()

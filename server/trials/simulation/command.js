@@ -1,23 +1,18 @@
-import { spawn } from 'node:child_process'
+import { fork } from 'node:child_process'
 import { randomInt } from 'node:crypto'
 import { once } from 'node:events'
-import { openPostgres } from '../../db/postgres.js'
-import { startCluster } from '../../testing/postgresCluster.js'
 import { Difference } from '../testing/facts.js'
 import { readCounts } from '../testing/options.js'
+import { startFastDatabase } from './fastDatabase.js'
 import { simulate } from './simulate.js'
 
 const options = readCounts({ seed: randomInt(1, 1e9), seeds: 1, steps: 10_000, 'check-every': 10_000 })
 const { steps, 'check-every': checkEvery } = options
 
-// Nothing crashes here, so waiting for the disk would only slow the run. Tables grow fast, and need new statistics.
-const FAST_CLUSTER = { fsync: 'off', synchronous_commit: 'off', full_page_writes: 'off', autovacuum_naptime: '10s' }
-
 const report = (text) => console.log(`[${Math.round(process.uptime())} s] ${text}`)
 
 const runSeed = async (seed) => {
-	const cluster = await startCluster(FAST_CLUSTER)
-	const database = openPostgres(cluster.socketUrl)
+	const database = await startFastDatabase()
 	const onCheck = (step) => report(`Seed ${seed}, step ${step}: no difference`)
 	try {
 		report(`Seed ${seed}: ${JSON.stringify(await simulate({ seed, steps, checkEvery, database, onCheck }))}`)
@@ -26,14 +21,15 @@ const runSeed = async (seed) => {
 		process.exitCode = 1
 	} finally {
 		await database.close()
-		await cluster.stop()
 	}
 }
 
 /** Gives whether the seed passed. */
 const runInChild = async (seed) => {
-	const args = [import.meta.filename, `--seed=${seed}`, `--steps=${steps}`, `--check-every=${checkEvery}`]
-	const [code] = await once(spawn(process.execPath, args, { stdio: 'inherit' }), 'close')
+	const args = [`--seed=${seed}`, `--steps=${steps}`, `--check-every=${checkEvery}`]
+	// Most objects die young, and a larger space for new ones means fewer collections.
+	const child = fork(import.meta.filename, args, { execArgv: ['--max-semi-space-size=64'] })
+	const [code] = await once(child, 'close')
 	return code === 0
 }
 

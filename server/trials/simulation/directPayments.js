@@ -10,11 +10,11 @@ const takesMoney = (order) => order?.mode === 'credit' && order.paidTotal > 0 &&
 const sendDirect = (world, order, body, headers) =>
 	world.asClerk('POST', `/orders/${order.id}/direct-payments`, body, headers)
 
-const record = async (world, order, body, charge) => {
+const record = async (world, order, body, details) => {
 	const { id } = await ok(createOnce(world, (headers) => sendDirect(world, order, body, headers)))
 	const { paidTotal } = await readOrder(world, order)
 	expectEqual(paidTotal, order.paidTotal + body.amount, `The paid total of ${order.ref} after a direct payment`)
-	world.facts.directPayments.push({ id, order, orderId: order.id, amount: body.amount, charge })
+	world.facts.directPayments.push({ id, order, orderId: order.id, amount: body.amount, ...details })
 	if (!world.random.chance(0.1)) return
 	const retyped = { ...body, amount: 1, reference: ` ${body.reference.toLowerCase()}` }
 	expectRefusal(await sendDirect(world, order, retyped), 'reference_used', 'a reference recorded twice')
@@ -34,7 +34,8 @@ const takeTransfer = async (world) => {
 	const order = await pickOpenOrder(world)
 	if (!takesMoney(order)) return
 	const charge = payAtTill(world, randomAmount(world, order))
-	await record(world, order, { amount: charge.taken, channel: 'wave', reference: charge.transactionId }, charge)
+	await record(world, order, { amount: charge.taken, channel: 'wave', reference: charge.transactionId }, { charge })
+	charge.isDirectPayment = true
 	world.lateCallbacks.push({ operator: 'wave', callback: world.mocks.wave.callbackOf(charge), mustArrive: true })
 	world.count('staff: transfer')
 }
@@ -53,13 +54,13 @@ const recordAppPayment = async (world) => {
 		return
 	}
 	charge.isRecordedByStaff = true
-	await record(world, order, body, charge)
+	await record(world, order, body, { isReplaced: true })
 	world.count('staff: payment recorded before its callback')
 }
 
 const reverse = async (world) => {
 	const direct = world.random.oneOf(world.facts.directPayments.slice(-8))
-	if (!direct || direct.charge) return
+	if (!direct || direct.isReplaced) return
 	const before = await readOrder(world, direct.order)
 	const reply = await callOwnerOnly(world, 'POST', `/direct-payments/${direct.id}/reverse`, { reason: REASON })
 	const isCancelled = before.status === 'cancelled'
@@ -73,6 +74,7 @@ const reverse = async (world) => {
 		const { paidTotal } = await readOrder(world, before)
 		expectEqual(paidTotal, before.paidTotal - removed, `The paid total of ${before.ref} after a reversal`)
 		direct.isMistake = true
+		if (direct.charge) direct.charge.isDirectPayment = false
 		world.reopen(before)
 		world.count('staff: reversal')
 	}

@@ -37,8 +37,10 @@ const compareTransactions = ({ payments, holds, ledger }, charges) => {
 		const totals = totalsOf(entriesUnder(reference))
 		const facts = chargesUnder(reference)
 		const overstated = sumBy(facts, ({ taken, stated = [taken] }) => Math.max(...stated) - taken)
+		// A transfer that staff recorded is in the books as their direct payment.
+		const received = sumBy(facts, ({ taken, isDirectPayment }) => (isDirectPayment ? 0 : taken))
 		return listUnequal(`Money under ${reference}`, [
-			['the amount received', totals.received - totals.shortfall, sumBy(facts, takenFrom)],
+			['the amount received', totals.received - totals.shortfall, received],
 			['the amount refunded', totals.refundSent, sumBy(facts, returnedFrom)],
 			['the amount still held or owed', totals.held + totals.refundOwed, 0],
 			['the shortfall', totals.shortfall, Math.min(totals.shortfall, overstated)],
@@ -61,8 +63,8 @@ const compareDirectPayments = (books, facts) => {
 	const standing = new Set(books.directPayments.filter(({ reversedAt }) => !reversedAt).map(({ id }) => id))
 	return [
 		...listUnequal('Direct payments', [['their number', books.directPayments.length, facts.directPayments.length]]),
-		...facts.directPayments.flatMap(({ id, isMistake, charge }) =>
-			listUnequal(`Direct payment ${id}`, [['standing', standing.has(id), !isMistake && !charge]]),
+		...facts.directPayments.flatMap(({ id, isMistake, isReplaced }) =>
+			listUnequal(`Direct payment ${id}`, [['standing', standing.has(id), !isMistake && !isReplaced]]),
 		),
 	]
 }
@@ -82,8 +84,8 @@ const compareOrder = (order, { charges, directPayments, entries, alarms }, facts
 	const writtenOff = lastClosing?.closedAs === 'written_off' ? total - lastClosing.paidTotal : 0
 	// An order can still be cancelled after a small write-off, and is then no longer closed.
 	const closing = isCancelled ? undefined : lastClosing
-	const atCounter = directPayments.filter(({ isMistake, charge }) => !isMistake && !charge)
-	const cameIn = sumBy(charges, takenFrom) + sumBy(atCounter, ({ amount }) => amount)
+	const standing = directPayments.filter(({ isMistake, isReplaced }) => !isMistake && !isReplaced)
+	const cameIn = sumBy(charges, takenFrom) + sumBy(standing, ({ amount }) => amount)
 	const wentOut = sumBy(charges, returnedFrom) + (facts.handedBack.get(order.id) ?? 0)
 	// A return leaves the paid total as it was. A shortfall is bounded for each transaction above.
 	const paid = cameIn - wentOut + (closing?.refund ?? 0) + totalsOf(entries).shortfall

@@ -5,7 +5,7 @@
 export const createFacts = () => ({
 	/** The units that each product has received from its supplier. */
 	supplied: new Map(),
-	/** `{ id, orderId, amount, isMistake, charge }`. With a `charge`, the money is that of an operator's transaction. */
+	/** `{ id, orderId, amount, isMistake, isReplaced }`. One is replaced if it was really a payment made in the app. */
 	directPayments: [],
 	/** By order: `{ closedAs, paidTotal, refund, isRestocked }` at the moment when staff closed it. */
 	closings: new Map(),

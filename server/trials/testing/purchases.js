@@ -26,7 +26,9 @@ export const randomOrder = (random, product, addressId) => {
 
 /** A payment on an order that still owes: what is asked, the balance, nearly all of it or any part. */
 export const randomPayment = (random, order) => {
-	const [next, balance, operator] = [nextPaymentOf(order), balanceOf(order), random.oneOf(REAL_OPERATORS)]
+	const next = nextPaymentOf(order)
+	const balance = balanceOf(order)
+	const operator = random.oneOf(REAL_OPERATORS)
 	const amounts = [next.amount, balance, Math.max(1, balance - random.between(1, 499)), random.between(1, balance)]
 	const amount = next.kind === 'installment' ? random.oneOf(amounts) : next.amount
 	return { orderId: order.id, kind: next.kind, amount, operator, walletNumber: walletOf(operator) }
