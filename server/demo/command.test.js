@@ -79,12 +79,16 @@ test('staff accounts and the audit work from the command line', async () => {
 	const password = /shown only now: (\S+)/.exec((await run('staff', 'add', 'caisse', ...data)).output)[1]
 	assert.match((await run('staff', 'add', 'caisse', ...data)).output, /already exists/)
 	await spawnCli(['staff', 'add', 'depot', '--password-stdin', ...data], { input: `${password}\r\n` }).finished
+	await spawnCli(['staff', 'add', 'guichet', '--role', 'clerk', '--password-stdin', ...data], { input: password })
+		.finished
+	assert.match((await run('staff', 'add', 'autre', '--role', 'boss', ...data)).output, /one of: owner, clerk/)
 	await run('staff', 'disable', 'caisse', ...data)
 	const again = await startCli(['demo', '--port', '0', ...data])
 	const signIn = async (username) =>
-		(await driveShop(again.url).call('POST', '/staff/session', { body: { username, password } })).status
-	const statuses = [await signIn('depot'), await signIn('caisse')]
-	assert.deepEqual([...statuses, (await again.stop()).code], [201, 400, 0])
+		(await driveShop(again.url).call('POST', '/staff/session', { body: { username, password } })).body
+	const answers = [(await signIn('depot')).role, (await signIn('guichet')).role, (await signIn('caisse')).error?.code]
+	assert.deepEqual([...answers, (await again.stop()).code], ['owner', 'clerk', 'wrong_credentials', 0])
+	assert.match((await run('staff', 'change', 'guichet', '--role', 'owner', ...data)).output, /Changed guichet/)
 
 	assert.equal((await run('audit', ...data)).code, 0)
 	const { db, close } = await openEmbedded(demo.data)

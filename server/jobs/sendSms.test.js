@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
 import { LANGUAGES } from '#rules'
+import { smsTexts } from '../notifications/messages/fr.js'
 import { writeSms } from '../notifications/sms.js'
 import { SmsNotSent } from '../sms/errors.js'
 import { CREDIT } from '../testing/driver.js'
@@ -75,9 +76,10 @@ test('an SMS that may have gone is not sent again, and the others wait for the n
 	assert.deepEqual(texts.map(({ length }) => length).sort(), [0, 1, 1])
 })
 
-test('the longest late SMS is one message of the 7-bit alphabet', () => {
+test('the longest SMS of each kind is one message of the 7-bit alphabet', () => {
+	const details = { amount: 2e9, balance: 2e9, ref: 'CMD-7K4M2X', sellerPhone: '+2252700000000' }
 	for (const language of LANGUAGES) {
-		const text = writeSms({ kind: 'late', details: { amount: 2e9, sellerPhone: '+2252700000000' } }, language)
-		assert.match(text, /^[ -Z_a-zéèà]{60,160}$/)
+		for (const kind of Object.keys(smsTexts))
+			assert.match(writeSms({ kind, details }, language), /^[ -Z_a-zéèà]{60,160}$/)
 	}
 })
