@@ -1,3 +1,4 @@
+import { sql } from 'kysely'
 import { after, DAY, MINUTE } from '#rules'
 import { isReadOnlyError } from '../db/postgres.js'
 import { lockBuyer } from '../db/buyerLock.js'
@@ -19,14 +20,13 @@ export const openSession = async ({ db, now }, userId, language) => {
 	return token
 }
 
-const findUser = (db, tokenHash) =>
-	db
-		.selectFrom('sessions')
-		.innerJoin('users', 'users.id', 'sessions.userId')
-		.selectAll('users')
-		.select(['lastUsedAt', 'pushToken', 'sessions.language as sessionLanguage'])
-		.where('tokenHash', '=', tokenHash)
-		.executeTakeFirst()
+// Every buyer's call runs this, and plain SQL costs much less to compile than the query builder.
+const findUser = async (db, tokenHash) => {
+	const { rows } = await sql`
+		select users.*, last_used_at, push_token, sessions.language as session_language
+		from sessions join users on users.id = user_id where token_hash = ${tokenHash}`.execute(db)
+	return rows[0]
+}
 
 const recordUse = async (db, tokenHash, now) => {
 	try {

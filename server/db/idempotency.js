@@ -4,13 +4,13 @@ import { Refusal } from '../http/refusal.js'
 import { asJson } from './values.js'
 
 // The insert is also the lock: a repeat that arrives while the first request is running waits here for its commit.
-const claimKey = (db, { owner, scope, key, target = '', body }, recordId) =>
-	db
-		.insertInto('idempotencyKeys')
-		.values({ owner, scope, key, target, body: asJson(body), recordId })
-		.onConflict((conflict) => conflict.doNothing())
-		.returning('recordId')
-		.executeTakeFirst()
+const claimKey = async (db, { owner, scope, key, target = '', body }, recordId) => {
+	const { rows } = await sql`
+		insert into idempotency_keys (owner, scope, key, target, body, record_id)
+		values (${owner}, ${scope}, ${key}, ${target}, ${asJson(body)}, ${recordId})
+		on conflict do nothing returning true`.execute(db)
+	return rows.length > 0
+}
 
 const isKey =
 	({ owner, scope, key }) =>

@@ -21,22 +21,29 @@ const addUse = async ({ db, now }, limit, subject, max) => {
 	return rows.length > 0
 }
 
-/** Refuses if the limit has no room for one more use. `expectedUses` have not been recorded yet, but count too. */
-export const checkRateLimit = async ({ db, now }, limit, subject, expectedUses = 0) => {
-	const since = after(now, -limit.window)
-	const { rows } = await sql`
-		select hit from rate_windows, unnest(hits) hit
-		where key = ${hashKey(limit, subject)} and hit > ${since} order by hit`.execute(db)
+/** SQL for the times of the uses that still count, as an array, oldest first. */
+export const selectRateLimitUses = (now, limit, subject) => sql`array(
+	select hit from rate_windows, unnest(hits) hit
+	where key = ${hashKey(limit, subject)} and hit > ${after(now, -limit.window)} order by hit
+)`
+
+/** Refuses if those `uses` leave no room for one more. `expectedUses` have not been recorded yet, but count too. */
+export const checkRateLimit = (now, limit, uses, expectedUses = 0) => {
 	// There is room again once this use has left the window.
-	const blocking = rows[rows.length + expectedUses - limit.max]
-	if (!blocking) return
-	throw new Refusal(429, limit.code, { retryAfter: Math.ceil((timeOf(blocking.hit) - timeOf(since)) / SECOND) })
+	const blockingUse = uses[uses.length + expectedUses - limit.max]
+	if (!blockingUse) return
+	throw new Refusal(429, limit.code, {
+		retryAfter: Math.ceil((timeOf(blockingUse) + limit.window - timeOf(now)) / SECOND),
+	})
 }
 
 /** Counts one use, or refuses it. */
 export const consumeRateLimit = async (tx, limit, subject) => {
-	// The check refuses, unless another request has just given a use back.
-	while (!(await addUse(tx, limit, subject, limit.max))) await checkRateLimit(tx, limit, subject)
+	while (!(await addUse(tx, limit, subject, limit.max))) {
+		const { uses } = await tx.db.selectNoFrom(selectRateLimitUses(tx.now, limit, subject).as('uses')).executeTakeFirst()
+		// This refuses, unless another request has just given a use back.
+		checkRateLimit(tx.now, limit, uses)
+	}
 }
 
 /** Counts one use that cannot be refused. `checkRateLimit` then refuses what would lead to more. */

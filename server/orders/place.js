@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto'
+import { sql } from 'kysely'
 import { cashTotalOf, creditProblemOf, firstPaymentProblemOf, quoteCredit, totalOf } from '#rules'
 import { reserveStock } from '../catalog/products.js'
 import { lockBuyer } from '../db/buyerLock.js'
@@ -31,13 +32,12 @@ const priceOrder = (product, request) => {
 	return quote
 }
 
-const findAddress = (db, userId, id) =>
-	db
-		.selectFrom('addresses')
-		.select(['label', 'city', 'commune', 'landmark', 'phone', 'lat', 'lng'])
-		.where('id', '=', id)
-		.where('userId', '=', userId)
-		.executeTakeFirst()
+/** SQL for a copy of one of the buyer's addresses, or for null if they have none with that id. */
+const copyAddress = (userId, id) => sql`(
+	select to_jsonb(address) from (
+		select label, city, commune, landmark, phone, lat, lng from addresses where id = ${id} and user_id = ${userId}
+	) as address
+)`
 
 const insertOrder = async (db, values) => {
 	const order = await db
@@ -55,14 +55,13 @@ const createOrder = async (tx, { id, userId }, request) => {
 	const buyer = await lockBuyer(db, userId)
 	if (request.replaces) await cancelReplacedOrder(tx, userId, request)
 	await checkUnpaidLimits(tx, buyer)
-	const address = found(await findAddress(db, userId, request.addressId), 'address')
 	const credit = request.mode === 'credit' && (await readCredit(tx, buyer))
 	// The terms come from the locked product, so no price change can slip in. A refusal rolls the reservation back.
 	const product = await reserveStock(db, request.productId, request.qty)
 	const terms = priceOrder(product, request)
 	refuseProblem(firstPaymentProblemOf(terms))
 	if (credit) refuseProblem(creditProblemOf(credit, terms))
-	return insertOrder(db, {
+	const order = await insertOrder(db, {
 		id,
 		userId,
 		buyerName: buyer.fullName,
@@ -73,7 +72,7 @@ const createOrder = async (tx, { id, userId }, request) => {
 		qty: request.qty,
 		mode: request.mode,
 		addressId: request.addressId,
-		addressSnapshot: asJson(address),
+		addressSnapshot: copyAddress(userId, request.addressId),
 		status: 'awaiting_payment',
 		timeline: asJson([{ status: 'awaiting_payment', at: now }]),
 		createdAt: now,
@@ -83,6 +82,8 @@ const createOrder = async (tx, { id, userId }, request) => {
 		frequency: terms.frequency,
 		count: terms.count,
 	})
+	found(order.addressSnapshot, 'address')
+	return order
 }
 
 /** Reserves the stock and makes the order. A repeat under the same key returns only the first order's id. */
