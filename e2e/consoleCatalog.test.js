@@ -162,6 +162,8 @@ describe('the catalogue in the console', () => {
 		await staff.see(/still has products/)
 		const names = (await read('categories')).items.map(({ name }) => name)
 		assert.ok(names.includes(used.name) && !names.includes('Jardin'))
+		await staff.open('/audit-log')
+		await staff.see('demo deleted the category “Jardin”.')
 	})
 
 	test('a category’s name that is in use is refused under its field, and what was typed stays', async (t) => {

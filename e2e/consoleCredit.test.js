@@ -41,12 +41,12 @@ describe('a delivered credit in the console', () => {
 		await recordCash(order, 'B-1')
 		const staff = await suite.signedIn(t, orderPage(order), { role: 'clerk' })
 		await staff.press('Record a payment')
-		for (const [amount, cause] of [
-			['25,5', /^FCFA has no decimals/],
-			['90 000', /more than the balance of 80,000/],
-			['5.000', /reference/],
+		for (const [amount, reference, cause] of [
+			['25,5', 'B-2', /^FCFA has no decimals/],
+			['90 000', 'B-2', /more than the balance of 80,000/],
+			['5.000', 'b-1', /already counted/],
 		]) {
-			await staff.fill({ [AMOUNT]: amount, Reference: 'b-1' })
+			await staff.fill({ [AMOUNT]: amount, Reference: reference })
 			await staff.press('Record it')
 			await staff.see(cause, staff.dialog.locator('.MuiFormHelperText-root.Mui-error'))
 		}

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict'
 import { after, before, test } from 'node:test'
 import { startDemo } from '../server/testing/cliProcess.js'
-import { driveShop } from '../server/testing/driver.js'
+import { CREDIT, driveShop } from '../server/testing/driver.js'
 import { launchBrowser, openPhone } from './testing/browser.js'
 import { buyerOn, openSignedIn } from './testing/buyer.js'
-import { makePicture } from './testing/consoleSuite.js'
+import { makePicture, orderPage } from './testing/consoleSuite.js'
 import { openConsole } from './testing/staff.js'
 
 let browser, demo
@@ -67,4 +67,59 @@ test('staff add a product, a buyer orders it, staff deliver it and answer a chat
 	await buyer.see('Au fond du carton.')
 
 	assert.deepEqual([...staff.page.errors, ...phone.errors], [])
+})
+
+/** A delivered credit with 96,000 left, open in the buyer's app and in the console of someone with that role. */
+const openCredit = async (t, phoneNumber, role) => {
+	const shop = driveShop(demo.url)
+	const account = await shop.signIn(phoneNumber)
+	const order = await shop.deliver((await account.buy(await shop.addProduct(), CREDIT)).id)
+	const phone = await openPhone(browser)
+	await openSignedIn(phone, demo.url, account, `orders/${order.id}`)
+	const staff = await openConsole(browser, shop, { role })
+	await staff.open(orderPage(order))
+	t.after(async () => {
+		await Promise.all([phone.context().close(), staff.page.context().close()])
+		assert.deepEqual([...staff.page.errors, ...phone.errors], [])
+	})
+	const buyer = buyerOn(phone)
+	await buyer.see(/96,000/)
+	return { order, staff, buyer }
+}
+
+test('a clerk records cash, and the buyer sees it with its receipt', async (t) => {
+	const { staff, buyer } = await openCredit(t, '+2250720000001', 'clerk')
+	await staff.press('Record a payment')
+	await staff.fill({ 'Amount received (FCFA)': '20 000', Reference: 'R-0042' })
+	await staff.press('Record it')
+	await staff.see(/Payment of 20,000\sFCFA recorded/)
+
+	await buyer.see(/76,000/)
+	await buyer.tap(/Cash at the shop/)
+	await buyer.see('R-0042')
+	await buyer.see('1 of 6')
+	await buyer.see(/^4,000 of 16,000/)
+})
+
+test('an owner takes a return, and the buyer follows the refund until it is sent', async (t) => {
+	const { order, staff, buyer } = await openCredit(t, '+2250720000002', 'owner')
+	await staff.press('Take a return')
+	await staff.fill({ 'Amount to refund (FCFA)': '30 000', Reason: 'Dented door' })
+	await staff.choose('The goods', 'Go back in stock')
+	await staff.press('Yes, take them back')
+	await staff.see(/cannot be more than the 24,000/, staff.dialog)
+	await staff.fill({ 'Amount to refund (FCFA)': '19 000' })
+	await staff.press('Yes, take them back')
+	await staff.see('The goods went back in stock.', staff.section('Log of this order'))
+
+	await buyer.see(/^The shop took the item back/)
+	await buyer.see(/19,000/)
+	await buyer.see('On its way')
+
+	await staff.page.getByRole('link', { name: 'See Refunds' }).click()
+	await staff.press('Take this refund', staff.row(order.ref))
+	await staff.press('Record transfer', staff.row(order.ref))
+	await staff.fill({ 'Transfer id': 'MP270106.R1' })
+	await staff.press('Mark as sent')
+	await buyer.see('Refunded')
 })

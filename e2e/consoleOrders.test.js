@@ -111,7 +111,7 @@ describe('orders in the console', () => {
 		assert.equal(await link.getAttribute('href'), 'tel:+2250505050505')
 		await staff.press(/^Copy/, staff.row(order.ref))
 		await staff.see('Number copied')
-		assert.equal(await staff.page.evaluate(() => navigator.clipboard.readText()), buyer.phone)
+		assert.equal(await staff.page.evaluate(() => navigator.clipboard.readText()), '+2250505050505')
 		assert.match(staff.page.url(), /#\/orders$/)
 	})
 

@@ -26,6 +26,7 @@ describe('the product form', () => {
 		assert.equal(await staff.field('Description').inputValue(), 'Neuve')
 		await staff.press('Enregistrer')
 		await staff.see('Enregistré. Stock disponible : 14')
+		await staff.row('Radio gardée').waitFor()
 		const saved = await shop.get(`/products/${product.id}`)
 		assert.deepEqual([saved.name, saved.stock, saved.description], ['Radio gardée', 14, 'Neuve'])
 

@@ -71,8 +71,8 @@ export const describeEntry = (entry, i18n) => {
 		oldPhone: old?.phone,
 		ref: order?.ref ?? t('audit.noOrder'),
 		buyer: buyer?.fullName || t('audit.unknownBuyer'),
-		name: targetName ?? details.name ?? details.title ?? t('audit.deleted'),
-		amount: amount ? money(amount) : t('audit.balance'),
+		name: details.name ?? details.title ?? targetName ?? t('audit.deleted'),
+		amount: amount ? money(amount, details.currency) : t('audit.balance'),
 		status: details.status && t(`status.${details.status}`),
 		channel: details.channel && t(`columns.channels.${details.channel}`),
 	})

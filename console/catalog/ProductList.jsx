@@ -19,7 +19,7 @@ const displayStatus = ({ active, stock }) => {
 	return stock > 0 ? 'onSale' : 'soldOut'
 }
 
-/** The whole catalogue, hidden products included. */
+/** The whole catalogue, hidden products included. Its filters are stored, so they outlast a visit to a form. */
 export const ProductList = () => {
 	const { money } = useI18n()
 	const { data: categories } = useGetList('categories')
@@ -40,6 +40,7 @@ export const ProductList = () => {
 	}
 	return (
 		<CursorList
+			storeKey="products.filters"
 			filters={FILTERS}
 			columns={columns}
 			rowPath={productPath}

@@ -4,7 +4,7 @@ import { useIsMutating } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { Form, SaveButton, Title, useNotify, useResourceContext } from 'react-admin'
 import { useFormContext } from 'react-hook-form'
-import { useBeforeUnload, useLocation, useNavigate, useParams } from 'react-router'
+import { useBeforeUnload, useNavigate, useParams } from 'react-router'
 import { shopNow } from '../api/client.js'
 import { useShopQuery } from '../api/hooks.js'
 import { useI18n } from '../locales/useI18n.js'
@@ -20,7 +20,7 @@ const KeepDraft = ({ editing: { keep, hasEdits } }) => {
 	return null
 }
 
-const OpenForm = ({ onSaved, onRestart, onBack, children, ...target }) => {
+const OpenForm = ({ onLeave, onRestart, children, ...target }) => {
 	const { t, language } = useI18n()
 	const { form } = target
 	const notify = useNotify()
@@ -40,7 +40,7 @@ const OpenForm = ({ onSaved, onRestart, onBack, children, ...target }) => {
 		try {
 			const saved = await editing.save(typed)
 			notify(form.doneText?.(t, saved) ?? 'common.saved', { type: 'success' })
-			await (onSaved ?? onRestart)()
+			await (onLeave ?? onRestart)()
 		} catch ({ message, body }) {
 			// react-admin shows what is returned under the fields.
 			if (body?.field in form.fields) return { [body.field]: message }
@@ -76,7 +76,7 @@ const OpenForm = ({ onSaved, onRestart, onBack, children, ...target }) => {
 				)}
 				<Stack direction="row" spacing={1} sx={{ mt: 2 }}>
 					<SaveButton alwaysEnable={editing.isResumed && !isUploading} disabled={isUploading} />
-					{onBack && <Button onClick={onBack}>{t('common.back')}</Button>}
+					{onLeave && <Button onClick={onLeave}>{t('common.back')}</Button>}
 				</Stack>
 			</Card>
 		</Form>
@@ -101,24 +101,14 @@ export const ShopForm = ({ readPath, ...props }) => {
 /** Adds a record to the current resource, or edits the one in the URL, and then returns to the list. */
 export const RecordForm = (props) => {
 	const { id } = useParams()
-	const { key } = useLocation()
 	const resource = useResourceContext()
 	const navigate = useNavigate()
 	const path = `/staff/${resource}`
 	const toList = () => navigate(`/${resource}`)
-	// Going back keeps the list's filters and position. The first page of a tab has nothing to go back to.
-	const back = () => (key === 'default' ? toList() : navigate(-1))
 	return (
 		<>
 			<Title title={`${resource}.${id ? 'edit' : 'add'}`} />
-			<ShopForm
-				key={id}
-				path={path}
-				readPath={id && `${path}/${id}`}
-				onSaved={id ? back : toList}
-				onBack={back}
-				{...props}
-			/>
+			<ShopForm key={id} path={path} readPath={id && `${path}/${id}`} onLeave={toList} {...props} />
 		</>
 	)
 }

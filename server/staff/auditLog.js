@@ -29,8 +29,8 @@ const pickOldValues = (before, after, body) =>
 	)
 
 /**
- * A route handler whose change and log entry commit together. The entry holds the request's body unless `details`
- * says otherwise, as it must for a buyer's words, which the log could never erase. With `readAgain`, a repeat under
+ * A route handler whose change and log entry commit together. The entry holds the request's body or
+ * `details(result)`, which a buyer's words need, since the log could never erase them. With `readAgain`, a repeat under
  * the same Idempotency-Key changes nothing. It is answered by `readAgain(db, id)`, with the id of the first result.
  * With `before(db, id)`, which reads the record, the entry also holds the old values of the fields that changed.
  */
@@ -46,7 +46,7 @@ export const logged =
 					author: staff.username,
 					action,
 					target: params.id ?? result.id,
-					details: details ?? body,
+					details: details ? details(result) : body,
 					old: earlier && pickOldValues(earlier, result, body),
 				})
 				return result

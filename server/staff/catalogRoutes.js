@@ -68,7 +68,7 @@ const resourceRoutes = (
 	{ path, replySchema, schemas, view = (row) => row, list, find, add, change, remove },
 ) => {
 	const read = async (db, id) => view(await find(db, id))
-	const changing = (verb, write, options) =>
+	const loggedAs = (verb, write, options) =>
 		logged(shop, `${name}.${verb}`, async (tx, request) => view(await write(tx, request)), options)
 
 	app.get(path, routeSchema(`List: ${name}`, page(replySchema), { querystring: schemas.list }), async ({ query }) => {
@@ -79,18 +79,20 @@ const resourceRoutes = (
 	app.post(
 		path,
 		routeSchema(`Add: ${name}`, replySchema, { body: schemas.create, headers: idempotentHeaders, status: 201 }),
-		changing('add', (tx, { body }) => add(tx, body), { readAgain: read }),
+		loggedAs('add', (tx, { body }) => add(tx, body), { readAgain: read }),
 	)
 	app.patch(
 		`${path}/:id`,
 		routeSchema(`Edit: ${name}`, replySchema, { body: schemas.change, headers: idempotentHeaders }),
-		changing('change', (tx, { params, body }) => change(tx, params.id, body), { readAgain: read, before: find }),
+		loggedAs('change', (tx, { params, body }) => change(tx, params.id, body), { readAgain: read, before: find }),
 	)
 	if (!remove) return
 	app.delete(
 		`${path}/:id`,
 		routeSchema(`Delete: ${name}`, replySchema),
-		changing('remove', (tx, { params }) => remove(tx, params.id)),
+		loggedAs('remove', (tx, { params }) => remove(tx, params.id), {
+			details: (row) => ({ name: row.name ?? row.title }),
+		}),
 	)
 }
 

@@ -60,6 +60,8 @@ export const chatRoutes = async (app, { shop }) => {
 	app.post(
 		'/chats/:id/messages',
 		routeSchema('Write to the buyer', messageReplySchema, { body: messageSchema, status: 201 }),
-		logged(shop, 'chat.reply', (tx, { params, body }) => addMessage(tx, params.id, 'agent', body), { details: {} }),
+		logged(shop, 'chat.reply', (tx, { params, body }) => addMessage(tx, params.id, 'agent', body), {
+			details: () => ({}),
+		}),
 	)
 }

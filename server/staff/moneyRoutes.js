@@ -68,7 +68,7 @@ export const moneyRoutes = async (app, { shop }) => {
 		'/refunds/:id/give-back',
 		routeSchema('Give back a refund, unpaid', takenRefundReplySchema),
 		logged(shop, 'refund.giveBack', (tx, { params, staff }) => giveRefundBack(tx, params.id, staff), {
-			details: {},
+			details: () => ({}),
 		}),
 	)
 
@@ -101,7 +101,9 @@ export const moneyRoutes = async (app, { shop }) => {
 	app.post(
 		'/holds/:id/refund',
 		routeSchema('Refund held money', refundReplySchema),
-		logged(shop, 'hold.refund', (tx, { params }) => refundHold(tx, params.id), { details: {} }),
+		logged(shop, 'hold.refund', (tx, { params }) => refundHold(tx, params.id), {
+			details: ({ currency }) => ({ currency }),
+		}),
 	)
 
 	app.get(

@@ -56,7 +56,7 @@ export default {
 		quoted: '“%{text}”',
 		blank: 'blank',
 		balance: 'the balance',
-		deleted: 'deleted',
+		deleted: '(no longer exists)',
 		noOrder: 'no order',
 		unknownBuyer: 'a buyer',
 		shopCeiling: 'the shop’s',

@@ -60,7 +60,7 @@ export default {
 		quoted: '« %{text} »',
 		blank: 'vide',
 		balance: 'le reste',
-		deleted: 'supprimée',
+		deleted: '(n’existe plus)',
 		noOrder: 'sans commande',
 		unknownBuyer: 'sans nom',
 		shopCeiling: 'celui de la boutique',
