@@ -1,6 +1,6 @@
 import { digest } from '../db/values.js'
 import { found, Refusal, refuseProblem } from '../http/refusal.js'
-import { resize } from './resizer.js'
+import { makeSize, shrinkUpload } from './resizer.js'
 
 /** The widths in which a picture is served. */
 export const IMAGE_WIDTHS = [160, 320, 640, 1024]
@@ -20,7 +20,7 @@ export const storeImage = async (db, bytes) => {
 
 /** An upload as it is stored: upright, no larger than is ever served, and without its camera's metadata. */
 export const cleanUpload = async (bytes) => {
-	const { value, problem } = await resize('shrinkUpload', () => bytes, IMAGE_WIDTHS.at(-1))
+	const { value, problem } = await shrinkUpload(bytes, IMAGE_WIDTHS.at(-1))
 	refuseProblem(problem)
 	return value
 }
@@ -43,7 +43,7 @@ const readOrMakeSize = async (db, imageId, width) => {
 	if (found(image, 'picture').bytes) return image.bytes
 	const readSource = async () =>
 		(await db.selectFrom('images').select('bytes').where('id', '=', imageId).executeTakeFirst()).bytes
-	const bytes = await resize('makeSize', readSource, width)
+	const bytes = await makeSize(readSource, width)
 	await db
 		.insertInto('imageSizes')
 		.values({ imageId, width, bytes })

@@ -73,7 +73,7 @@ test('many who ask for one new size share one resize', async (t) => {
 test('the shop outlives the process that resizes', { skip: process.platform !== 'linux' }, async () => {
 	const listChildren = () => readFileSync(`/proc/self/task/${process.pid}/children`, 'utf8').match(/\d+/g) ?? []
 	const picture = await draw(100, 100).jpeg().toBuffer()
-	await ok(upload(picture))
+	await download(`${(await ok(upload(picture))).url}?w=160`)
 	for (const pid of listChildren()) process.kill(Number(pid), 'SIGKILL')
 	await waitFor(() => listChildren().length === 0)
 	await ok(upload(picture))
