@@ -4,7 +4,7 @@ import { found } from '../http/refusal.js'
 import { dateTime, extend, integer, nullable, record, text } from '../http/schemas.js'
 import { creditReplySchema, readCredit } from '../orders/creditLimit.js'
 
-/** What a query must select from `users` for `buyerOf`. */
+/** What a query must select from `users` for `buyerView`. */
 export const BUYER_COLUMNS = ['users.id as buyerId', 'users.phone', 'fullName', 'deletionRequestedAt', 'erasedAt']
 
 export const buyerReplySchema = record({
@@ -16,7 +16,7 @@ export const buyerReplySchema = record({
 })
 
 /** A buyer as staff see them. `eraseBy` warns that the account is deleted, and when its details go at the latest. */
-export const buyerOf = (row) =>
+export const buyerView = (row) =>
 	row.buyerId && {
 		id: row.buyerId,
 		phone: row.phone,
@@ -35,7 +35,7 @@ export const readBuyer = async (shop, id) => {
 	const query = shop.db.selectFrom('users').selectAll().where('id', '=', asId(id))
 	const user = found(await query.executeTakeFirst(), 'account')
 	const { creditCeiling } = user
-	return { ...buyerOf({ ...user, buyerId: user.id }), creditCeiling, credit: await readCredit(shop, user) }
+	return { ...buyerView({ ...user, buyerId: user.id }), creditCeiling, credit: await readCredit(shop, user) }
 }
 
 /** Locks buyers for staff, deleted accounts too. They are locked in id order, so that two callers never deadlock. */

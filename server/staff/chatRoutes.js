@@ -5,7 +5,7 @@ import { asId } from '../db/values.js'
 import { found } from '../http/refusal.js'
 import { cursorQuery, routeSchema, boolean, dateTime, nullable, page, record, text } from '../http/schemas.js'
 import { logged } from './auditLog.js'
-import { BUYER_COLUMNS, buyerOf, buyerReplySchema } from './buyers.js'
+import { BUYER_COLUMNS, buyerView, buyerReplySchema } from './buyers.js'
 
 const conversationReplySchema = record({
 	id: text,
@@ -28,7 +28,7 @@ const conversations = (db) =>
 			...BUYER_COLUMNS,
 		])
 
-const view = (row) => ({ ...row, id: row.buyerId, buyer: buyerOf(row) })
+const view = (row) => ({ ...row, id: row.buyerId, buyer: buyerView(row) })
 
 // Staff can write first, so a buyer who has never written has an empty conversation.
 const findConversation = async (db, userId) => {

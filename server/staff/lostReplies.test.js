@@ -12,14 +12,16 @@ const underOneKey = () => {
 	const headers = { 'idempotency-key': randomUUID() }
 	return (method, path, body) => staff.call(method, `/staff/${path}`, { body, headers })
 }
-const stockOf = async ({ id }) => (await staff.get(`/staff/products/${id}`)).stock
+const readStock = async ({ id }) => (await staff.get(`/staff/products/${id}`)).stock
 
 test('a stock save that is repeated, even at once, moves the stock once and keeps the sales between', async () => {
-	const [product, buyer, send] = [await shop.addProduct({ stock: 10 }), await shop.signIn(), underOneKey()]
+	const product = await shop.addProduct({ stock: 10 })
+	const buyer = await shop.signIn()
+	const send = underOneKey()
 	const save = () => ok(send('PATCH', `products/${product.id}`, { stock: 15, stockSeen: 10 }))
 	await Promise.all([save(), save(), save()])
 	await ok(buyer.order(product))
-	assert.deepEqual([(await save()).stock, await stockOf(product)], [14, 14])
+	assert.deepEqual([(await save()).stock, await readStock(product)], [14, 14])
 	const { items } = await staff.get('/staff/audit-log')
 	assert.deepEqual(
 		items.filter(({ target }) => target === product.id).map(({ action }) => action),
@@ -28,7 +30,9 @@ test('a stock save that is repeated, even at once, moves the stock once and keep
 })
 
 test('another change under a used key is refused, with what the key saved', async () => {
-	const [product, other, send] = [await shop.addProduct(), await shop.addProduct(), underOneKey()]
+	const product = await shop.addProduct()
+	const other = await shop.addProduct()
+	const send = underOneKey()
 	const saved = { stock: 15, stockSeen: 10 }
 	await ok(send('PATCH', `products/${product.id}`, saved))
 	for (const request of [
@@ -39,11 +43,12 @@ test('another change under a used key is refused, with what the key saved', asyn
 		const error = await refused(send(...request), 409, 'idempotency_mismatch')
 		assert.deepEqual([error.id, error.saved], [product.id, saved])
 	}
-	assert.deepEqual([await stockOf(product), await stockOf(other)], [15, 10])
+	assert.deepEqual([await readStock(product), await readStock(other)], [15, 10])
 })
 
 test('a refused save does not use up its key', async () => {
-	const [product, send] = [await shop.addProduct({ stock: 1 }), underOneKey()]
+	const product = await shop.addProduct({ stock: 1 })
+	const send = underOneKey()
 	await refused(send('PATCH', `products/${product.id}`, { categoryId: 'none' }), 404, 'not_found')
 	assert.equal((await ok(send('PATCH', `products/${product.id}`, { stock: 3, stockSeen: 1 }))).stock, 3)
 })
@@ -72,7 +77,7 @@ test('a repeated write-off, cancellation or reply needs no key to count once', a
 
 	const paid = await buyer.buy(product)
 	await shop.setStatus(paid.id, 'cancelled')
-	assert.deepEqual([(await shop.setStatus(paid.id, 'cancelled')).refunds.length, await stockOf(product)], [1, 9])
+	assert.deepEqual([(await shop.setStatus(paid.id, 'cancelled')).refunds.length, await readStock(product)], [1, 9])
 
 	const chat = `/staff/chats/${buyer.user.id}/messages`
 	for (let tries = 0; tries < 2; tries++) await staff.post(chat, { clientId: 'one', text: 'Bonjour' })

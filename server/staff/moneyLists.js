@@ -5,7 +5,7 @@ import { boolean, extend, dateTime, oneOf, nullable, record, text, integer } fro
 import { refundReplySchema } from '../ledger/refunds.js'
 import { paymentReplySchema, paymentView } from '../orders/views.js'
 import { ASKING_TIME } from '../payments/checkTimes.js'
-import { BUYER_COLUMNS, buyerOf, buyerReplySchema } from './buyers.js'
+import { BUYER_COLUMNS, buyerView, buyerReplySchema } from './buyers.js'
 
 const owner = { orderId: nullable(text), orderRef: nullable(text), buyer: nullable(buyerReplySchema) }
 
@@ -51,7 +51,7 @@ const withOwner = (db, table) =>
 		.select(['orders.ref as orderRef', ...BUYER_COLUMNS])
 
 const listed = (query, cursor, view = (row) => row) =>
-	fetchPage(query, cursor, { column: 'item.seq', view: (row) => view({ ...row, buyer: buyerOf(row) }) })
+	fetchPage(query, cursor, { column: 'item.seq', view: (row) => view({ ...row, buyer: buyerView(row) }) })
 
 const REFUND_SCOPES = {
 	queued: sql`item.status = 'owed' and queue_reason is not null`,

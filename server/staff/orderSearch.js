@@ -5,7 +5,7 @@ import { Refusal } from '../http/refusal.js'
 import { boolean, extend, listOf, text } from '../http/schemas.js'
 import { readDetail } from '../orders/detail.js'
 import { directPaymentReplySchema, orderDetailReplySchema, orderReplySchema, orderView } from '../orders/views.js'
-import { BUYER_COLUMNS, buyerDetailReplySchema, buyerOf, buyerReplySchema, readBuyer } from './buyers.js'
+import { BUYER_COLUMNS, buyerDetailReplySchema, buyerView, buyerReplySchema, readBuyer } from './buyers.js'
 import { listDueConditions, listOtherConditions } from './orderFilters.js'
 
 export const staffOrderReplySchema = extend(orderReplySchema, { buyer: buyerReplySchema, lateElsewhere: boolean })
@@ -57,7 +57,7 @@ export const searchOrders = ({ db, clock }, { cursor, ...filters }) => {
 		.selectAll('orders')
 		.select([...BUYER_COLUMNS, isLateElsewhere(now).as('lateElsewhere')])
 		.where(({ and }) => and([...dueConditions, ...listOtherConditions(db, filters)]))
-	const view = (row) => ({ ...orderView(row, now), buyer: buyerOf(row) })
+	const view = (row) => ({ ...orderView(row, now), buyer: buyerView(row) })
 	return dueConditions.length > 0 ? pageByDueDate(query, cursor, view) : fetchPage(query, cursor, { view })
 }
 

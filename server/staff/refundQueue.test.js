@@ -16,7 +16,8 @@ const member = async (username) => {
 	const { token } = await openStaffSession(shop.parts, username)
 	return (move, { id }, body) => shop.call('POST', `/staff/refunds/${id}/${move}`, { token, body })
 }
-const [caisse, depot] = [await member('caisse'), await member('depot')]
+const caisse = await member('caisse')
+const depot = await member('depot')
 
 const owedRefund = async (wallet) => {
 	const order = await (await shop.signIn()).buy(await shop.addProduct(), {}, wallet)
@@ -27,14 +28,15 @@ const queuedRefund = async () => {
 	await shop.skip(MINUTE)
 	return refund
 }
-const holderOf = async (refund) => (await staff.get('/staff/refunds')).items.find(({ id }) => id === refund.id).takenBy
+const findHolder = async (refund) =>
+	(await staff.get('/staff/refunds')).items.find(({ id }) => id === refund.id).takenBy
 
 test('of two who take a refund at once, one gets it and the other is told who', async () => {
 	const refund = await queuedRefund()
 	const replies = await Promise.all([caisse('take', refund), depot('take', refund)])
 	const [won, lost] = replies.sort((a, b) => a.status - b.status)
 	const { takenBy } = await refused(lost, 409, 'refund_taken')
-	assert.deepEqual([won.body.takenBy, await holderOf(refund)], [takenBy, takenBy])
+	assert.deepEqual([won.body.takenBy, await findHolder(refund)], [takenBy, takenBy])
 })
 
 test('only the one who has a refund records it or gives it back, and a repeat changes nothing', async () => {
@@ -45,7 +47,7 @@ test('only the one who has a refund records it or gives it back, and a repeat ch
 	await refused(depot('sent', refund, TRANSFER), 409, 'refund_taken')
 	await refused(depot('give-back', refund), 409, 'refund_taken')
 	for (let tries = 0; tries < 2; tries++) await ok(caisse('give-back', refund))
-	assert.equal(await holderOf(refund), null)
+	assert.equal(await findHolder(refund), null)
 	await ok(depot('take', refund))
 	assert.equal((await ok(depot('sent', refund, TRANSFER))).status, 'sent')
 	for (const move of ['take', 'give-back', 'sent'])
@@ -53,7 +55,8 @@ test('only the one who has a refund records it or gives it back, and a repeat ch
 })
 
 test('a refund is taken over by naming who has it, even a disabled account, and the log says so', async () => {
-	const [refund, absent] = [await queuedRefund(), await member('absent')]
+	const refund = await queuedRefund()
+	const absent = await member('absent')
 	await ok(absent('take', refund))
 	await changeStaff(shop.parts, 'absent', { disabledAt: new Date() })
 	await ok(caisse('take', refund, { from: 'absent' }))

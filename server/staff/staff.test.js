@@ -33,10 +33,8 @@ test('saving a product never overwrites stock that orders reserved meanwhile', a
 })
 
 test('a category in use cannot be deleted, and an offer cannot end before it starts', async () => {
-	const [used, empty] = [
-		await staff.post('/staff/categories', { name: 'A' }),
-		await staff.post('/staff/categories', { name: 'B' }),
-	]
+	const used = await staff.post('/staff/categories', { name: 'A' })
+	const empty = await staff.post('/staff/categories', { name: 'B' })
 	await shop.addProduct({ categoryId: used.id })
 	await refused(staff.call('DELETE', `/staff/categories/${used.id}`), 409, 'category_in_use')
 	await staff.delete(`/staff/categories/${empty.id}`)
