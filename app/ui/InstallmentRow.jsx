@@ -10,8 +10,7 @@ const InstallmentRow = ({ order, index, now, style }) => {
 	const { t, money } = useI18n()
 	const { shortDay } = useShortDays(now)
 	const { amount, paidAmount, dueDate, status } = installmentAt(order, index, now)
-	const day = shortDay(shownDateOf(order, index, now))
-	const date = dueDate ? day : t('orders.schedule.around', { day })
+	const date = dueDate ? shortDay(dueDate) : t('orders.schedule.around', { day: shownDateOf(order, index, now) })
 	const lines = [
 		`${t('orders.schedule.number', { index })} · ${date}`,
 		paidAmount > 0 && paidAmount < amount && t('orders.schedule.paidSoFar', { paidAmount }),

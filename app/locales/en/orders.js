@@ -114,7 +114,7 @@ export default {
 		number: 'No. {{index}}',
 		numbers: 'No. {{first}} to {{last}}',
 		paidThrough: 'Paid through {{day}}',
-		around: 'around {{day}}',
+		around: 'around {{day, day}}',
 		paidSoFar: '{{paidAmount, amount}} paid',
 		estimated: 'These dates are estimates. They are set on the day of delivery.',
 		seeAll: 'See all {{total}} installments',

@@ -114,7 +114,7 @@ export default {
 		number: 'N° {{index}}',
 		numbers: 'N° {{first}} à {{last}}',
 		paidThrough: 'Payé jusqu’au {{day}}',
-		around: 'vers le {{day}}',
+		around: 'vers le {{day, day}}',
 		paidSoFar: '{{paidAmount, amount}} payés',
 		estimated: 'Ces dates sont estimées. Elles sont fixées le jour de la livraison.',
 		seeAll: 'Voir les {{total}} versements',
