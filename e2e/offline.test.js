@@ -15,6 +15,8 @@ const openHome = async (page) => {
 	const buyer = await shop.signIn()
 	await openSignedIn(page, shop.url, buyer)
 	await buyerOn(page).see('Téléviseur 32 pouces')
+	// The other screens are still being downloaded.
+	await page.waitForLoadState('networkidle')
 	return buyer
 }
 

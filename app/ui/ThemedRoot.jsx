@@ -9,9 +9,10 @@ import { loadOnUse } from './loadOnUse'
 
 const PAPER_SETTINGS = { icon: Icon }
 
-// Toasts bring the animation and gesture libraries, so they load once the first screen is up.
+// Toasts bring the animation and gesture libraries, so they load once the first screen is up. If a browser
+// cannot download them, the app goes on without.
 const TOASTS_DELAY = 1500
-const Toasts = loadOnUse(() => import('./Toasts'))
+const Toasts = loadOnUse(() => import('./Toasts').catch(() => ({ default: () => null })))
 
 /** Follows the system's theme, and hands it to our atoms, to Paper and to the system bars. */
 const ThemedRoot = ({ children }) => {
