@@ -18,9 +18,9 @@ export const storeImage = async (db, bytes) => {
 	return `/media/${id}.webp`
 }
 
-/** An upload as it is stored: upright, no larger than is ever served, and without its camera's metadata. */
-export const cleanUpload = async (bytes) => {
-	const { value, problem } = await shrinkUpload(bytes, IMAGE_WIDTHS.at(-1))
+/** An uploaded file as it is stored: upright, no larger than is ever served, and without its camera's metadata. */
+export const cleanUpload = async (path) => {
+	const { value, problem } = await shrinkUpload(path, IMAGE_WIDTHS.at(-1))
 	refuseProblem(problem)
 	return value
 }

@@ -15,7 +15,7 @@ const UPLOAD_LIMITS = {
 }
 const PROGRESSIVE_LIMIT = { megapixels: 13, side: 10_000 }
 
-const open = (bytes) => sharp(bytes, { limitInputPixels: false, autoOrient: true, failOn: 'error' })
+const open = (input) => sharp(input, { limitInputPixels: false, autoOrient: true, failOn: 'error' })
 
 const findProblem = ({ format, isProgressive, width, height }) => {
 	if (!UPLOAD_LIMITS[format]) return { code: 'image_unreadable' }
@@ -25,11 +25,11 @@ const findProblem = ({ format, isProgressive, width, height }) => {
 }
 
 /** Gives `{ value }`, an upload as WebP of at most that width, or `{ problem }`. */
-export const shrinkUpload = async ({ bytes, width }) => {
+export const shrinkUpload = async ({ path, width }) => {
 	try {
-		const problem = findProblem(await open(bytes).metadata())
+		const problem = findProblem(await open(path).metadata())
 		if (problem) return { problem }
-		const image = open(bytes).resize(width, MAX_HEIGHT, { fit: 'inside', withoutEnlargement: true })
+		const image = open(path).resize(width, MAX_HEIGHT, { fit: 'inside', withoutEnlargement: true })
 		return { value: await image.webp({ quality: 92 }).toBuffer() }
 	} catch {
 		return { problem: { code: 'image_unreadable' } }

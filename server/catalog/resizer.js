@@ -21,9 +21,9 @@ const queue = pLimit(1)
 const run = (name, task) => pool.run(task, { name, signal: AbortSignal.timeout(MINUTE) })
 
 /** Gives `{ value }`, an upload as WebP of at most that width, or `{ problem }`. */
-export const shrinkUpload = (bytes, width) =>
+export const shrinkUpload = (path, width) =>
 	// The next job gets a new process, so that one large picture's memory is not added to another's.
-	queue(() => run('shrinkUpload', { bytes, width }).finally(() => pool.recycleWorkers()))
+	queue(() => run('shrinkUpload', { path, width }).finally(() => pool.recycleWorkers()))
 
 /** A stored picture as WebP of that width. `readBytes` is called in its turn, so that waiting costs no memory. */
 export const makeSize = (readBytes, width) => queue(async () => run('makeSize', { bytes: await readBytes(), width }))
