@@ -86,7 +86,7 @@ export const returnSchema = Joi.object({
 /** Changing a buyer's number, their ceiling, or both. A null ceiling means the shop's. */
 export const buyerChangeSchema = Joi.object({
 	// Only a mobile number can receive a sign-in code.
-	phone: mobileField,
+	phone: mobileField.when('creditCeiling', { not: Joi.exist(), then: Joi.required() }),
 	creditCeiling: anyAmount.allow(null),
 	reason: reasonField.required(),
 })

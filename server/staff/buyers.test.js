@@ -42,6 +42,7 @@ test('an account with no order gives way, and one with any order does not', asyn
 	await refused(change(buyer, { phone: taken.phone, creditCeiling: 5 }), 409, 'phone_in_use')
 	await refused(change(buyer, { phone: '27 22 44 55 66' }), 400, 'phone_not_mobile')
 	await refused(change(buyer, { phone: '0544332200', reason: '' }), 400, 'field_required')
+	await refused(change(buyer, { ceiling: 0 }), 400, 'field_required')
 	assert.equal((await buyer.get('/me/credit')).ceiling, 1_000_000)
 
 	const empty = await shop.signIn()

@@ -72,6 +72,8 @@ const matchesSearch = (q) => {
 	return sql`orders.id = any (array(${sql.join(readings, sql` union all `)}))`
 }
 
+const TAKINGS_FILTERS = ['paidFrom', 'paidTo', 'channel', 'direct', 'recordedBy']
+
 const matchesTakings = (db, { paidFrom, paidTo, channel, direct, recordedBy }) => {
 	const paid = db
 		.selectFrom(takings({ from: paidFrom ?? '2000-01-01', to: paidTo ?? '2999-12-31' }))
@@ -93,11 +95,12 @@ export const listDueConditions = ({ owing, due, late, minDaysLate, maxDaysLate }
 
 /** The other conditions that a list's filters ask for. */
 export const listOtherConditions = (db, filters) => {
-	const { q, status, buyerId, paidFrom, paidTo } = filters
+	const { q, status, buyerId } = filters
+	const isAboutTakings = TAKINGS_FILTERS.some((name) => filters[name] !== undefined)
 	return [
 		q && matchesSearch(q),
 		status && sql`orders.status = ${status}`,
 		buyerId && sql`orders.user_id = ${asId(buyerId)}`,
-		(paidFrom || paidTo) && matchesTakings(db, filters),
+		isAboutTakings && matchesTakings(db, filters),
 	].filter(Boolean)
 }

@@ -121,6 +121,7 @@ test('takings are by day, channel and author, leave out what was reversed, and l
 	assert.deepEqual(await findIds({ channel: 'cash' }), sortedIds([first, second]))
 	assert.deepEqual(await findIds({ recordedBy: 'demo' }), [second.id])
 	assert.deepEqual(await findIds({ channel: 'mtn', direct: false }), [first.id])
+	assert.deepEqual(sortedIds(await listOrders({ channel: 'mtn', direct: true })), [second.id])
 	await refused(clerk.call('GET', '/staff/orders?paidFrom=2027-02-30'), 400, 'date_range')
 	await shop.skip(DAY)
 	assert.equal((await owner.get('/staff/portfolio')).takings.length, 3)
