@@ -13,7 +13,8 @@ export const Schedule = ({ order }) => {
 		dueDate: ({ dueDate }) => (dueDate ? day(dueDate) : t('orders.undated')),
 		amount: ({ amount }) => money(amount),
 		paid: ({ paidAmount }) => money(paidAmount),
-		status: ({ status }) => <Status value={status} />,
+		// Nothing is upcoming on a closed order.
+		status: ({ status }) => <Status value={status === 'paid' ? status : (order.closedAs ?? status)} />,
 	}
 	return (
 		<Section title={t('orders.schedule', { paid, count: order.count })} flush>

@@ -11,7 +11,8 @@ export const ActionButton = ({ method, path, body, doneText, question, disabled,
 		<>
 			<Button
 				variant="outlined"
-				disabled={disabled || isPending || dialog.isOpening}
+				disabled={disabled || isPending}
+				loading={dialog.isOpening}
 				onClick={question ? dialog.open : send}
 				{...buttonProps}
 			>

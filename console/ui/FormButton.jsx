@@ -80,7 +80,7 @@ export const FormButton = ({ children, color, variant = 'outlined', size, ...for
 	const dialog = useDialog()
 	return (
 		<>
-			<Button {...{ color, variant, size }} disabled={dialog.isOpening} onClick={dialog.open}>
+			<Button {...{ color, variant, size }} loading={dialog.isOpening} onClick={dialog.open}>
 				{children}
 			</Button>
 			{dialog.isOpen && <FormDialog {...form} color={color} onClose={dialog.close} />}

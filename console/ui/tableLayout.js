@@ -16,8 +16,18 @@ const AMOUNTS = [
 ]
 
 // The least room, in pixels, in which a column stays readable.
-const WIDTHS = { number: 50, status: 120, action: 130, order: 150, buyer: 160, source: 200, channel: 160, credits: 60 }
-const TEXTS = ['product', 'offer', 'reason', 'lastMessage', 'change', 'target']
+const WIDTHS = {
+	number: 50,
+	status: 120,
+	action: 130,
+	order: 150,
+	buyer: 160,
+	source: 200,
+	channel: 160,
+	credits: 60,
+	phone: 150,
+}
+const TEXTS = ['product', 'offer', 'reason', 'lastMessage', 'message', 'change', 'target']
 
 const minWidth = (name) => WIDTHS[name] ?? (TEXTS.includes(name) ? 160 : AMOUNTS.includes(name) ? 115 : 90)
 

@@ -37,7 +37,8 @@ test('messages keep their order, and older ones page', async (t) => {
 test('staff see unanswered conversations first, and their reply reaches that buyer alone', async (t) => {
 	const desk = connectSocket(t, shop.url, { token: staff.token, staff: true })
 	await desk.heard('connect')
-	const [waiting, answered] = [await chatting(t), await chatting(t)]
+	const waiting = await chatting(t)
+	const answered = await chatting(t)
 	const order = await ok(answered.buyer.order(await shop.addProduct()))
 	await waiting.send({ clientId: '1', text: 'Allô ?' })
 	await answered.send({ clientId: '1', text: 'Où en est-elle ?', orderRef: order.ref })

@@ -35,7 +35,7 @@ const messageView = ({ seq, userId, clientId, author, text, orderRef, createdAt 
 const conversation = (db, userId) => db.selectFrom('chatMessages').selectAll().where('userId', '=', asId(userId))
 
 /** A page of a conversation, newest first. */
-export const messagesOf = (db, userId, cursor) =>
+export const listMessages = (db, userId, cursor) =>
 	fetchPage(conversation(db, userId), cursor, { view: messageView, size: PAGE_SIZE })
 
 // Makes a conversation's messages take turns, so that their ids commit in order.

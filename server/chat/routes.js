@@ -1,11 +1,11 @@
 import { cursorQuery, routeSchema, page } from '../http/schemas.js'
-import { messageReplySchema, messagesOf } from './messages.js'
+import { messageReplySchema, listMessages } from './messages.js'
 
 /** The part of the chat that is not on the socket: older messages. */
 export const chatRoutes = async (app, { shop }) => {
 	app.get(
 		'/chat/messages',
 		routeSchema('The conversation, newest first', page(messageReplySchema), { querystring: cursorQuery }),
-		({ user, query }) => messagesOf(shop.db, user.id, query.cursor),
+		({ user, query }) => listMessages(shop.db, user.id, query.cursor),
 	)
 }

@@ -2,7 +2,7 @@ import pLimit from 'p-limit'
 import { messageSchema } from '#rules'
 import { checked } from '../http/input.js'
 import { Refusal } from '../http/refusal.js'
-import { addMessage, messagesOf } from './messages.js'
+import { addMessage, listMessages } from './messages.js'
 
 /**
  * Serves one buyer's socket: the history at once, then each `message:send` in the order it came. `authorize` runs
@@ -24,7 +24,7 @@ export const serveChat = (shop, socket, authorize) => {
 		}
 	}
 
-	enqueue('chat history', async () => socket.emit('history', (await messagesOf(shop.db, userId)).items.reverse()))
+	enqueue('chat history', async () => socket.emit('history', (await listMessages(shop.db, userId)).items.reverse()))
 
 	socket.on('message:send', (...args) => {
 		const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : () => {}

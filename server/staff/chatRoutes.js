@@ -1,5 +1,5 @@
 import { messageSchema } from '#rules'
-import { addMessage, messageReplySchema, messagesOf } from '../chat/messages.js'
+import { addMessage, messageReplySchema, listMessages } from '../chat/messages.js'
 import { fetchPage } from '../db/paging.js'
 import { asId } from '../db/values.js'
 import { found } from '../http/refusal.js'
@@ -54,7 +54,7 @@ export const chatRoutes = async (app, { shop }) => {
 	app.get(
 		'/chats/:id/messages',
 		routeSchema('Its messages, newest first', page(messageReplySchema), paged),
-		({ params, query }) => messagesOf(db, params.id, query.cursor),
+		({ params, query }) => listMessages(db, params.id, query.cursor),
 	)
 
 	app.post(
