@@ -21,9 +21,10 @@ export const openLine = async (serverUrl) => {
 		const { method, url, headers } = incoming
 		const body = await buffer(incoming).catch(() => '')
 		const call = `${method} ${url}`
-		const { lose, hold } = takeFault(call)
+		const { lose, hold, delay } = takeFault(call)
 		line.calls.push({ call, headers, body: String(body) })
 		if (lose === 'request') return outgoing.destroy()
+		await delay?.()
 		const sent = rewriting ? rewriting.request(String(body)) : body
 		const sentHeaders = { ...headers, 'content-length': Buffer.byteLength(sent), 'accept-encoding': 'identity' }
 		request({ hostname, port, method, path: url, headers: sentHeaders, agent: false }, async (reply) => {
@@ -64,6 +65,8 @@ export const openLine = async (serverUrl) => {
 		loseRequest: (call) => faults.push({ call, lose: 'request' }),
 		/** Keeps back the reply to the next such call. Once it is held, gives the function that lets it go. */
 		holdReply: (call) => new Promise((onHeld) => faults.push({ call, hold: () => new Promise(onHeld) })),
+		/** The same, but the call is held before it reaches the server. */
+		holdRequest: (call) => new Promise((onHeld) => faults.push({ call, delay: () => new Promise(onHeld) })),
 		/** No such call reaches the server until `restore`. */
 		block: (call) => faults.push({ call, lose: 'request', lasts: true }),
 		/** Plays a newer server: `request` and `reply` each turn a body's text into another. */

@@ -25,7 +25,8 @@ export const cancelLocked = async (tx, order, reason) => {
 	if (order.status === 'awaiting_payment' && reason !== 'staff') await recordAbandonedOrder(tx, order)
 	await refundApplied(tx, order.id)
 	await abandonPendingPayments(tx, order.id)
-	await notify(tx, [noticeOf(order, 'cancelled', { reason, amount: order.paidTotal })])
+	// The buyer is paying the new order at this moment, and "Order cancelled" would make them stop.
+	if (reason !== 'replaced') await notify(tx, [noticeOf(order, 'cancelled', { reason, amount: order.paidTotal })])
 	await saveOrder(tx, order, { status: 'cancelled', cancelReason: reason, paidTotal: 0, closedAs: null })
 	await releaseStock(tx.db, order.productId, order.qty)
 }

@@ -21,7 +21,7 @@ const setUp = async (fields) => {
 }
 
 test('a new order takes the last unit from the unpaid one that it replaces, once', async () => {
-	const { product, replace, readOld } = await setUp({ stock: 1 })
+	const { buyer, product, replace, readOld } = await setUp({ stock: 1 })
 	const headers = { 'idempotency-key': 'replace-1' }
 	const order = await ok(replace(CREDIT, headers))
 	assert.equal((await ok(replace(CREDIT, headers))).id, order.id)
@@ -29,6 +29,7 @@ test('a new order takes the last unit from the unpaid one that it replaces, once
 	const { status, cancelReason } = await readOld()
 	assert.deepEqual([status, cancelReason, order.status], ['cancelled', 'replaced', 'awaiting_payment'])
 	assert.equal((await shop.get(`/products/${product.id}`)).stock, 0)
+	assert.deepEqual((await buyer.get('/notifications')).items, [])
 })
 
 test('an order with a pending payment, however old, or a paid one is never replaced', async () => {

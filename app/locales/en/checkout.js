@@ -54,18 +54,17 @@ export default {
 			title: 'Checking your last purchase',
 			text: 'If you approved a payment, do not pay again. The result will show here as soon as the shop answers.',
 		},
-		paid: { title: 'Your payment went through', text: 'Order {{ref}} is confirmed. Do not pay again.' },
+		paid: { title: 'Your payment went through', text: 'Your order is confirmed. Do not pay again.' },
 		pending: {
 			title: 'Your payment has started',
-			text: 'The payment of order {{ref}} is pending. If you approved it, do not pay again.',
+			text: 'It is not confirmed yet. If you approved it, do not pay again.',
 		},
 		refunded: {
 			title: 'Your order was cancelled',
-			text: 'Your payment went through, but order {{ref}} was cancelled. The order shows your refund.',
+			text: 'Your payment went through, but the order was cancelled. Open it to follow your refund.',
 		},
-		bought: { title: 'You have already bought this', text: 'Order {{ref}} is confirmed. Do you want another one?' },
+		bought: { title: 'You have already bought this', text: 'Your order is confirmed. Do you want another one?' },
 		amountPaid: 'Paid',
-		total: 'Total',
 		buyAnother: 'Buy another',
 	},
 }

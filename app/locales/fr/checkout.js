@@ -56,22 +56,21 @@ export default {
 		},
 		paid: {
 			title: 'Votre paiement est bien passé',
-			text: 'La commande {{ref}} est confirmée. Ne payez pas à nouveau.',
+			text: 'Votre commande est confirmée. Ne payez pas à nouveau.',
 		},
 		pending: {
 			title: 'Votre paiement est lancé',
-			text: 'Le paiement de la commande {{ref}} est en attente. Si vous l’avez validé, ne payez pas à nouveau.',
+			text: 'Il n’est pas encore confirmé. Si vous l’avez validé, ne payez pas à nouveau.',
 		},
 		refunded: {
 			title: 'Votre commande a été annulée',
-			text: 'Votre paiement est passé, mais la commande {{ref}} a été annulée. Votre remboursement y est indiqué.',
+			text: 'Votre paiement est passé, mais la commande a été annulée. Ouvrez-la pour suivre votre remboursement.',
 		},
 		bought: {
 			title: 'Vous avez déjà acheté ce produit',
-			text: 'La commande {{ref}} est confirmée. En voulez-vous un autre ?',
+			text: 'Votre commande est confirmée. En voulez-vous un autre ?',
 		},
 		amountPaid: 'Payé',
-		total: 'Total',
 		buyAnother: 'En acheter un autre',
 	},
 }

@@ -1,4 +1,3 @@
-import { totalOf } from '@installment-shopping/rules'
 import { useNavigation } from '@react-navigation/native'
 import { useDispatch } from 'react-redux'
 import { pendingPaymentOf } from '../../helpers/pendingPayment'
@@ -20,7 +19,7 @@ const EarlierPurchase = ({ purchase: { order, outcome, isFromAttempt }, onBuyAno
 	const { t, money, moment } = useI18n()
 	const navigation = useNavigation()
 	const dispatch = useDispatch()
-	const pending = pendingPaymentOf(order)
+	const pending = outcome === 'pending' && pendingPaymentOf(order)
 
 	const acknowledge = () => isFromAttempt && dispatch(attemptEnded(order.productId))
 	const open = () => {
@@ -44,7 +43,7 @@ const EarlierPurchase = ({ purchase: { order, outcome, isFromAttempt }, onBuyAno
 			<EmptyState
 				icon={ICONS[outcome]}
 				title={t(`checkout.earlier.${outcome}.title`)}
-				text={t(`checkout.earlier.${outcome}.text`, { ref: order.ref })}
+				text={t(`checkout.earlier.${outcome}.text`)}
 			/>
 			<Card>
 				<ItemRow
@@ -52,11 +51,11 @@ const EarlierPurchase = ({ purchase: { order, outcome, isFromAttempt }, onBuyAno
 					name={order.qty > 1 ? `${order.qty} × ${order.productName}` : order.productName}
 					detail={moment(order.createdAt)}
 				/>
+				<Fact label={t('payment.order')} value={order.ref} />
+				{pending ? <Fact label={t('payment.status.pending')} value={money(pending.amount)} tone="warning" /> : null}
 				{order.paidTotal > 0 ? (
 					<Fact label={t('checkout.earlier.amountPaid')} value={money(order.paidTotal)} tone="success" />
-				) : (
-					<Fact label={t('checkout.earlier.total')} value={money(totalOf(order))} />
-				)}
+				) : null}
 			</Card>
 		</Screen>
 	)

@@ -85,7 +85,7 @@ test('the order is the plan that the simulator showed', async () => {
 
 	await expectFact('Then, daily', '364 × 520 and 720')
 	await tap('Pay 50,000 FCFA')
-	await see('Up to date')
+	await see('Your payment of 50,000 FCFA has arrived.')
 	expect(await onlyOrderOf(buyer)).toMatchObject({
 		qty: 2,
 		frequency: 'daily',

@@ -1,7 +1,8 @@
 import { creditTermsOf } from '@installment-shopping/rules'
 import { useNavigation } from '@react-navigation/native'
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { useDispatch } from 'react-redux'
+import useLatestCallback from 'use-latest-callback'
 import { useI18n } from '../../hooks/useI18n'
 import { ROUTES } from '../../routes'
 import { planConfirmed } from '../../store/purchases'
@@ -14,24 +15,39 @@ import Screen from '../../ui/Screen'
 import CreditLimitNotice from './CreditLimitNotice'
 import { countAvailable } from './earlierOrders'
 import PlanPicker from './PlanPicker'
-import { choosePlan, quoteTypedAmount } from './purchase'
+import { choosePlan } from './purchase'
 import QuantityRow from './QuantityRow'
 import QuoteCard from './QuoteCard'
+import QuoteProvider, { useQuote } from './QuoteProvider'
 import { useCreditLimit } from './useCreditLimit'
 
 const UNDER_MINIMUM = ['amount_required', 'down_payment_too_low']
 
 // Every amount is under the minimum while it is being typed. The hint says so in place, and the figures do not jump.
-const DownPaymentField = ({ minDown, problem, ...props }) => {
-	const { t, problem: describe } = useI18n()
-	const minimum = describe({ code: 'down_payment_too_low', min: minDown })
-	const error = UNDER_MINIMUM.includes(problem?.code) ? minimum : describe(problem)
-	return <MoneyField label={t('checkout.downPayment')} hint={minimum} error={error} {...props} />
+const DownPaymentField = ({ label }) => {
+	const { problem: describe } = useI18n()
+	const { quote, creditProblem, text, setText } = useQuote()
+	const minimum = describe({ code: 'down_payment_too_low', min: quote.minDown })
+	const error = UNDER_MINIMUM.includes(quote.problem?.code) ? minimum : describe(quote.problem)
+	return (
+		<>
+			<MoneyField label={label} hint={minimum} error={error} value={text} onChangeText={setText} />
+			{creditProblem ? (
+				<CreditLimitNotice problem={creditProblem} onChooseDownPayment={(amount) => setText(String(amount))} />
+			) : null}
+		</>
+	)
 }
 
-// Null means that the buyer has typed nothing, and then the down payment follows the minimum.
-const chooseFirstText = (product, { qty = 1, downPayment }) =>
-	!downPayment || downPayment === creditTermsOf(product, qty)?.minDown ? null : String(downPayment)
+// With a handler that stays the same, a key draws the button only when it turns on or off.
+const MemoButton = memo(MoneyButton)
+
+const ContinueButton = ({ title, onContinue }) => {
+	const { quote, creditProblem } = useQuote()
+	const isRefused = Boolean(quote.problem || creditProblem)
+	const press = useLatestCallback(() => onContinue(quote.downPayment))
+	return <MemoButton title={title} disabled={isRefused} onPress={press} />
+}
 
 /** Shows what a credit costs as the buyer shapes it, with the same rules that the server will apply. */
 const SimulatorForm = ({ product, wish, unpaid }) => {
@@ -41,7 +57,6 @@ const SimulatorForm = ({ product, wish, unpaid }) => {
 	const checkCredit = useCreditLimit(unpaid)
 	const [qty, setQty] = useState(wish.qty ?? 1)
 	const [wishedPlan, setWishedPlan] = useState(wish)
-	const [typed, setTyped] = useState(() => chooseFirstText(product, wish))
 
 	const title = t('checkout.simulatorTitle')
 	const terms = creditTermsOf(product, qty)
@@ -55,38 +70,39 @@ const SimulatorForm = ({ product, wish, unpaid }) => {
 		)
 	}
 
-	const { frequency, count } = choosePlan(product, wishedPlan)
-	const text = typed ?? String(terms.minDown)
-	const quote = quoteTypedAmount(product, { qty, frequency, count }, text)
-	const { downPayment, creditTotal } = quote
-	// While the amount is unusable, the notice is about the minimum, so it does not come and go with each key.
-	const creditProblem = checkCredit(quote.problem ? { ...terms, downPayment: terms.minDown } : quote)
-
-	const openSchedule = () => navigation.navigate(ROUTES.PLAN_SCHEDULE, { frequency, count, downPayment, creditTotal })
-	const checkOut = () => {
-		const plan = { productId: product.id, mode: 'credit', qty, frequency, count, downPayment }
-		dispatch(planConfirmed(plan))
-		navigation.navigate(ROUTES.CHECKOUT, plan, { pop: true, merge: true })
+	const plan = choosePlan(product, wishedPlan)
+	const openSchedule = (downPayment) =>
+		navigation.navigate(ROUTES.PLAN_SCHEDULE, { ...plan, downPayment, creditTotal: terms.creditTotal })
+	const checkOut = (downPayment) => {
+		const choices = { productId: product.id, mode: 'credit', qty, ...plan, downPayment }
+		dispatch(planConfirmed(choices))
+		navigation.navigate(ROUTES.CHECKOUT, choices, { pop: true, merge: true })
 	}
 
 	const footer = (
 		<>
-			<CreditLimitNotice problem={creditProblem} onChooseDownPayment={(amount) => setTyped(String(amount))} />
 			<OfflineNotice />
-			<MoneyButton title={t('common.continue')} disabled={Boolean(quote.problem || creditProblem)} onPress={checkOut} />
+			<ContinueButton title={t('common.continue')} onContinue={checkOut} />
 		</>
 	)
 
 	return (
-		<Screen title={title} footer={footer}>
-			{item}
-			<PlanPicker product={product} frequency={frequency} count={count} onChange={setWishedPlan} />
-			<DownPaymentField minDown={terms.minDown} problem={quote.problem} value={text} onChangeText={setTyped} />
-			<QuoteCard quote={quote} onOpenSchedule={openSchedule} />
-			<Text variant="caption" tone="muted">
-				{t('checkout.smallPrint')}
-			</Text>
-		</Screen>
+		<QuoteProvider
+			product={product}
+			choices={{ qty, ...plan }}
+			firstDownPayment={wish.downPayment}
+			checkCredit={checkCredit}
+		>
+			<Screen title={title} footer={footer}>
+				{item}
+				<PlanPicker product={product} {...plan} onChange={setWishedPlan} />
+				<DownPaymentField label={t('checkout.downPayment')} />
+				<QuoteCard plan={plan} terms={terms} onOpenSchedule={openSchedule} />
+				<Text variant="caption" tone="muted">
+					{t('checkout.smallPrint')}
+				</Text>
+			</Screen>
+		</QuoteProvider>
 	)
 }
 
