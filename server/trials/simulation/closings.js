@@ -4,6 +4,9 @@ import { expectEqual, expectRefusal } from '../testing/facts.js'
 import { pickOpenOrder, readOrder } from './buyers.js'
 import { callOwnerOnly, REASON } from './staff.js'
 
+// Enough to keep some buyers late, and few enough that their reminders do not slow the run.
+const UNPAID_CREDITS_KEPT = 6
+
 const hasPendingPayment = async ({ shop }, order) => {
 	const pending = shop.db.selectFrom('payments').select('id').where('status', '=', 'pending')
 	return Boolean(await pending.where('orderId', '=', order.id).executeTakeFirst())
@@ -15,8 +18,17 @@ const recordClosing = (world, order, detail, closing) => {
 	world.count(`staff: ${closing.closedAs}`)
 }
 
+/** A credit that has long gone unpaid. Its buyer may still pay, if the write-off does not come first. */
+const takeOldestUnpaid = (world) => {
+	const order = world.unpaidCredits.shift()
+	world.reopen(order)
+	return readOrder(world, order)
+}
+
 const writeOff = async (world) => {
-	const order = await pickOpenOrder(world)
+	const order = await (world.unpaidCredits.length > UNPAID_CREDITS_KEPT
+		? takeOldestUnpaid(world)
+		: pickOpenOrder(world))
 	if (!order || order.paidTotal === 0 || balanceOf(order) === 0) return
 	const path = `/orders/${order.id}/write-off`
 	if (balanceOf(order) < 500) {

@@ -1,4 +1,4 @@
-import { nextStatusesOf } from '#rules'
+import { isBilling, nextStatusesOf } from '#rules'
 import { ok } from '../../testing/driver.js'
 import { payQueuedRefunds, refundHeldMoney } from '../testing/backOffice.js'
 import { addTo, expectEqual } from '../testing/facts.js'
@@ -24,7 +24,11 @@ const moveOrder = async (world) => {
 	const status = world.random.chance(0.1) ? choices.at(-1) : choices.find((choice) => choice !== 'cancelled')
 	if (!status) return
 	await ok(world.asClerk('POST', `/orders/${order.id}/status`, { status, from: order.status }))
-	if (status === 'delivered') world.delivered.push(order)
+	if (status !== 'delivered') return
+	world.delivered.push(order)
+	if (!isBilling(order) || !world.random.chance(0.5)) return
+	world.orders = world.orders.filter(({ id }) => id !== order.id)
+	world.unpaidCredits.push(order)
 }
 
 // The stock that staff last saw is long out of date, so only the difference may count.

@@ -42,6 +42,8 @@ export const createWorld = async (seed, database) => {
 		/** The orders that may still need something, each `{ id, buyer }`. */
 		orders: [],
 		delivered: [],
+		/** Delivered credits whose buyers have stopped paying, oldest first. */
+		unpaidCredits: [],
 		payments: [],
 		/** Each `{ payment, charge }` whose money was taken, and those among them whose amount was stated wrongly. */
 		paid: [],
