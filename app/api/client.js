@@ -11,10 +11,10 @@ export const isRefusal = (error) => error.status >= 400 && error.status < 500
  * plain data, since axios's own holds the request and so the wallet number: the server's `{ status, code, message }`,
  * or `{ code: 'timeout' | 'unreachable' }`.
  */
-export const createClient = ({ getToken, getLanguage, onReply, onSilence, onUnauthorized }) => {
+export const createClient = ({ getToken, getLanguage, onReply, onNoReply, onUnauthorized }) => {
 	const http = axios.create({ validateStatus: null })
-	const silence = (code) => {
-		onSilence()
+	const reportNoReply = (code) => {
+		onNoReply()
 		return { error: { code } }
 	}
 
@@ -25,11 +25,11 @@ export const createClient = ({ getToken, getLanguage, onReply, onSilence, onUnau
 			timeout: config.requestTimeout,
 			headers: { 'Accept-Language': getLanguage(), Authorization: token && `Bearer ${token}`, ...headers },
 		}).catch(({ code }) => ({ failure: TIMEOUT_CODES.includes(code) ? 'timeout' : 'unreachable' }))
-		if (reply.failure) return silence(reply.failure)
+		if (reply.failure) return reportNoReply(reply.failure)
 
-		// A carrier's top-up page or a gateway's error is not the shop speaking.
+		// A carrier's top-up page or a gateway's error does not come from the shop.
 		const shopTime = reply.headers['shop-time']
-		if (!shopTime) return silence('unreachable')
+		if (!shopTime) return reportNoReply('unreachable')
 		if (reply.status < 500) onReply(shopTime)
 		if (reply.status === 401 && token && token === getToken()) onUnauthorized()
 		return reply.status < 400 ? { data: reply.data } : { error: { ...reply.data?.error, status: reply.status } }

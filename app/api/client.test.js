@@ -6,28 +6,28 @@ import { createClient, isRefusal } from './client'
 const SHOP = { 'shop-time': '2027-01-06T08:00:00.000Z', 'content-type': 'application/json' }
 let server
 
-const clientOf = async (answer, getToken = () => 'token') => {
+const createTestClient = async (answer, getToken = () => 'token') => {
 	server = createServer(answer)
 	await once(server.listen(0, '127.0.0.1'), 'listening')
 	Object.assign(config, { shopUrl: `http://127.0.0.1:${server.address().port}`, requestTimeout: 15_000 })
-	const told = { onReply: jest.fn(), onSilence: jest.fn(), onUnauthorized: jest.fn() }
+	const told = { onReply: jest.fn(), onNoReply: jest.fn(), onUnauthorized: jest.fn() }
 	return { ...told, send: createClient({ ...told, getToken, getLanguage: () => 'fr' }) }
 }
 
 afterEach(() => server.close().closeAllConnections())
 
 test('a carrier’s page is no reply, whatever its status', async () => {
-	const { send, onSilence, onUnauthorized } = await clientOf(({ url }, reply) =>
+	const { send, onNoReply, onUnauthorized } = await createTestClient(({ url }, reply) =>
 		reply.writeHead(Number(url.slice(1))).end('<h1>Rechargez</h1>'),
 	)
 	for (const status of [200, 401, 502])
 		expect(await send({ url: `/${status}` })).toEqual({ error: { code: 'unreachable' } })
-	expect(onSilence).toHaveBeenCalledTimes(3)
+	expect(onNoReply).toHaveBeenCalledTimes(3)
 	expect(onUnauthorized).not.toHaveBeenCalled()
 })
 
 test('a timeout is no refusal, and its error holds nothing of the request', async () => {
-	const { send } = await clientOf(() => {})
+	const { send } = await createTestClient(() => {})
 	config.requestTimeout = 50
 	const { error } = await send({ method: 'POST', url: '/payments', data: { walletNumber: '+2250700000001' } })
 	expect(error).toEqual({ code: 'timeout' })
@@ -36,7 +36,7 @@ test('a timeout is no refusal, and its error holds nothing of the request', asyn
 
 test('a 401 ends the session that was refused, and not one begun since', async () => {
 	let token = 'first'
-	const { send, onUnauthorized } = await clientOf(
+	const { send, onUnauthorized } = await createTestClient(
 		(request, reply) => reply.writeHead(401, SHOP).end('{}'),
 		() => token,
 	)

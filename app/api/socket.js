@@ -1,7 +1,7 @@
 import { io } from 'socket.io-client'
 import config from '../config'
 
-/** The line that carries chat and pushes for `{ token, language }`. It is not connected yet. */
+/** The socket that carries chat and pushes for `{ token, language }`. It is not connected yet. */
 export const createSocket = (auth) =>
 	io(config.shopUrl, {
 		auth,

@@ -11,7 +11,7 @@ import { useIsOnline } from './useIsOnline'
 const { onFocus, onFocusLost } = baseApi.internalActions
 
 /**
- * Keeps the online state true to life, refreshes what is on show when the buyer returns to the app, and finishes a
+ * Keeps the online state up to date, refreshes the screen's data when the buyer returns to the app, and finishes a
  * sign-out that the server has not heard of.
  */
 export const useConnectionWatch = () => {

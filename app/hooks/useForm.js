@@ -8,19 +8,19 @@ import { useI18n } from './useI18n'
  * throws a call's error, that shows under the field it names, or else in `failure`.
  */
 export const useForm = ({ schema, initialValues, onSubmit }) => {
-	const words = useI18n()
+	const i18n = useI18n()
 	const isSending = useRef(false)
 
 	const formik = useFormik({
 		initialValues,
 		validate: (values) =>
-			Object.fromEntries(validate(schema, values).problems.map((problem) => [problem.field, words.problem(problem)])),
+			Object.fromEntries(validate(schema, values).problems.map((problem) => [problem.field, i18n.problem(problem)])),
 		onSubmit: async (values, { setFieldError, setStatus }) => {
 			setStatus(undefined)
 			try {
 				await onSubmit(validate(schema, values).value)
 			} catch (error) {
-				if (error.field in values) setFieldError(error.field, words.failure(error))
+				if (error.field in values) setFieldError(error.field, i18n.failure(error))
 				else setStatus(error)
 			}
 		},
@@ -42,5 +42,5 @@ export const useForm = ({ schema, initialValues, onSubmit }) => {
 		error: formik.touched[name] ? formik.errors[name] : undefined,
 	})
 
-	return { ...formik, submit, field, failure: formik.status && words.failure(formik.status) }
+	return { ...formik, submit, field, failure: formik.status && i18n.failure(formik.status) }
 }

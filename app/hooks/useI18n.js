@@ -15,7 +15,7 @@ export const useI18n = () => {
 			day: (value) => formatDay(value, language),
 			moment: (value) => formatMoment(value, language),
 			problem: (problem) => (problem ? problemText(problem, language) : undefined),
-			/** A failed call, in the server's own words where it gave some. */
+			/** The message for a failed call: the server's own, if it sent one. */
 			failure: (error) =>
 				error.status && error.message ? error.message : t([`common.errors.${error.code}`, 'common.errors.unknown']),
 		}),

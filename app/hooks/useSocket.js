@@ -7,7 +7,7 @@ import { endSession, selectToken } from '../store/session'
 import { selectLanguage } from '../store/settings'
 import { useIsOnline } from './useIsOnline'
 
-/** The session's socket, connected whenever the shop is in reach. */
+/** The session's socket, connected whenever the shop can be reached. */
 export const useSocket = () => {
 	const dispatch = useDispatch()
 	const token = useSelector(selectToken)
@@ -22,7 +22,7 @@ export const useSocket = () => {
 			if (reason.data?.code === 'unauthorized') return dispatch(endSession())
 			// Socket.IO reconnects by itself, except after the server has turned it away.
 			if (!socket.active) timer = setTimeout(() => socket.connect(), config.reconnectInterval)
-			// A dropped line is often the first sign of being offline.
+			// A dropped socket is often the first sign of being offline.
 			return dispatch(probeServer())
 		}
 		const stopListening = listenTo(socket, { disconnect: recover, connect_error: recover })

@@ -2,16 +2,16 @@ import * as en from './en'
 import * as fr from './fr'
 import i18n from '.'
 
-const entriesOf = (strings, path = '') =>
+const listEntries = (strings, path = '') =>
 	Object.entries(strings).flatMap(([name, value]) =>
-		typeof value === 'string' ? [[path + name, value]] : entriesOf(value, `${path}${name}.`),
+		typeof value === 'string' ? [[path + name, value]] : listEntries(value, `${path}${name}.`),
 	)
 
-const blanksOf = (strings) =>
-	Object.fromEntries(entriesOf(strings).map(([key, text]) => [key, (text.match(/(?<={{)\w+/g) ?? []).sort()]))
+const listPlaceholders = (strings) =>
+	Object.fromEntries(listEntries(strings).map(([key, text]) => [key, (text.match(/(?<={{)\w+/g) ?? []).sort()]))
 
 test('French and English have the same strings, with the same blanks', () => {
-	expect(blanksOf(fr)).toEqual(blanksOf(en))
+	expect(listPlaceholders(fr)).toEqual(listPlaceholders(en))
 })
 
 test('plurals and amounts come out right without the plural rules that Hermes lacks', () => {

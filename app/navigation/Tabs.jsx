@@ -1,10 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { useIsFocused } from '@react-navigation/native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
+import { unreadOf, useInboxInfiniteQuery } from '../api/notificationsApi'
 import { useI18n } from '../hooks/useI18n'
 import { ROUTES } from '../routes'
 import Home from '../screens/home/Home'
-import { useUnreadCount } from '../screens/notifications/useUnreadCount'
 import { selectUnreadReplyCount } from '../store/chat'
 import { SIZE, TYPE, useTheme } from '../theme'
 import Icon from '../ui/atoms/Icon'
@@ -30,6 +31,14 @@ const ICONS = {
 }
 
 const toBadge = (count) => (count > 99 ? '99+' : count || undefined)
+
+const selectCount = ({ data }) => ({ unread: unreadOf(data) })
+
+// The number on the tab. News that comes while another screen covers the tabs is fetched on the way back.
+const useUnreadCount = () => {
+	const options = { skip: !useIsFocused(), refetchOnMountOrArgChange: false, selectFromResult: selectCount }
+	return useInboxInfiniteQuery(undefined, options).unread
+}
 
 /** The four tabs. They last as long as the session, and so does the work behind them. */
 const Tabs = () => {

@@ -5,7 +5,7 @@ import { test } from 'node:test'
 import sharp from 'sharp'
 import { APP, IOS_TARGET, packageFolder, readText } from './project.mjs'
 import {
-	buildSettingsOf,
+	readBuildSettings,
 	filesOfPhase,
 	infoPlist,
 	phases,
@@ -29,7 +29,7 @@ test('every file that the project names exists, or is one that CocoaPods generat
 	const generated = path.join(APP, 'ios/Pods/Target Support Files', `Pods-${target.name}`)
 	for (const { location } of projectFiles) assert.ok(location.startsWith(generated) || existsSync(location), location)
 	for (const name of ['Debug', 'Release'])
-		assert.ok(existsSync(path.join(APP, 'ios', buildSettingsOf(name).INFOPLIST_FILE)))
+		assert.ok(existsSync(path.join(APP, 'ios', readBuildSettings(name).INFOPLIST_FILE)))
 	assert.ok(readText('ios/Podfile').includes(`target '${target.name}' do`))
 })
 
@@ -54,7 +54,7 @@ test('the id and the deep link scheme are the same as on Android', () => {
 	const [scheme] = infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes
 	assert.ok(readText('android/app/src/main/AndroidManifest.xml').includes(`android:scheme="${scheme}"`))
 	for (const name of ['Debug', 'Release']) {
-		const id = buildSettingsOf(name).PRODUCT_BUNDLE_IDENTIFIER
+		const id = readBuildSettings(name).PRODUCT_BUNDLE_IDENTIFIER
 		assert.ok(readText('android/app/build.gradle').includes(`applicationId "${id}"`), name)
 	}
 })

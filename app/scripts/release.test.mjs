@@ -3,7 +3,7 @@ import { execFileSync, spawnSync } from 'node:child_process'
 import path from 'node:path'
 import { test } from 'node:test'
 import { ANDROID_MAIN, APP, IOS_TARGET, packageFolder, readText, readXml } from './project.mjs'
-import { buildSettingsOf, infoPlist, phases } from './xcodeProject.mjs'
+import { readBuildSettings, infoPlist, phases } from './xcodeProject.mjs'
 
 const { application } = readXml(ANDROID_MAIN, 'AndroidManifest.xml').manifest
 const gradle = readText('android/app/build.gradle')
@@ -83,7 +83,7 @@ test('a release is signed with the upload key or not at all, and Git ignores key
 })
 
 test('an iOS release asks for a source map, as the measured bundles do', () => {
-	assert.match(buildSettingsOf('Release').SOURCEMAP_FILE, /\.map$/)
+	assert.match(readBuildSettings('Release').SOURCEMAP_FILE, /\.map$/)
 })
 
 test('Android and iOS carry the version in package.json, which the app compares with the shop’s minimum', () => {
@@ -91,5 +91,5 @@ test('Android and iOS carry the version in package.json, which the app compares 
 	assert.match(version, /^\d{1,3}\.\d{1,3}\.\d{1,3}$/)
 	assert.match(gradle, /def appVersion = .+file\("\.\.\/\.\.\/package\.json"\)\)\.version$/m)
 	assert.match(gradle, /versionName = appVersion$/m)
-	for (const name of ['Debug', 'Release']) assert.equal(buildSettingsOf(name).MARKETING_VERSION, version)
+	for (const name of ['Debug', 'Release']) assert.equal(readBuildSettings(name).MARKETING_VERSION, version)
 })

@@ -18,7 +18,7 @@ export const phases = target.buildPhases.map((id) => objects[id])
 export const infoPlist = plist.parse(readText(IOS_TARGET, 'Info.plist'))
 
 /** The target's own settings in Debug or Release. */
-export const buildSettingsOf = (name) =>
+export const readBuildSettings = (name) =>
 	objects[target.buildConfigurationList].buildConfigurations
 		.map((id) => objects[id])
 		.find((configuration) => configuration.name === name).buildSettings

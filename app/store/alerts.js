@@ -2,7 +2,7 @@ import { remindersOf, SECOND, timeOf } from '@installment-shopping/rules'
 import { createSlice } from '@reduxjs/toolkit'
 import { scheduleAlert, showAlert, unscheduleAlert, waitingAlertIds } from '../device/alerts'
 import i18n from '../locales'
-import { selectClockOffset, selectLanguage, shopTimeOf } from './settings'
+import { selectClockOffset, selectLanguage, selectShopTime } from './settings'
 import { selectUser } from './user'
 
 // iOS holds 64 at most.
@@ -72,7 +72,7 @@ export const planReminders = (orders) =>
 	queueForBuyer(async (state, t) => {
 		const waiting = await waitingAlertIds()
 		const { taken, dueDates = {} } = state.alerts
-		const now = shopTimeOf(state)
+		const now = selectShopTime(state)
 		const reminders = listReminders(orders, now)
 		const isAhead = ({ at }) => timeOf(at) > now + LEAD_TIME
 		// A delivery that is undone and made again gives the same tags new dates.

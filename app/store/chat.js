@@ -1,6 +1,6 @@
 import { createSlice, nanoid } from '@reduxjs/toolkit'
 import { chatApi } from '../api/chatApi'
-import { shopTimeOf } from './settings'
+import { selectShopTime } from './settings'
 
 // The length of the server's `history`, and of what the device keeps.
 const HISTORY_SIZE = 50
@@ -95,7 +95,7 @@ export default chat.reducer
 
 /** Puts a message in the outbox, which is the only way out, online or not. */
 export const queueMessage = (text, orderRef) => (dispatch, getState) => {
-	const createdAt = new Date(shopTimeOf(getState())).toISOString()
+	const createdAt = new Date(selectShopTime(getState())).toISOString()
 	dispatch(chat.actions.messageQueued({ clientId: nanoid(), author: 'buyer', text, orderRef, createdAt }))
 }
 

@@ -1,7 +1,7 @@
 import { SECOND, timeOf } from '@installment-shopping/rules'
 import { createSlice } from '@reduxjs/toolkit'
 import { baseApi } from '../api/baseApi'
-import { clockCorrected, shopTimeOf } from './settings'
+import { clockCorrected, selectShopTime } from './settings'
 
 // A smaller gap is only the reply's travel time.
 const CLOCK_TOLERANCE = 3 * SECOND
@@ -22,7 +22,7 @@ export default connection.reducer
 
 /** Any reply gives the shop's time and proves that we are online; what is on show is then refreshed. */
 export const serverAnswered = (shopTime) => (dispatch, getState) => {
-	if (Math.abs(timeOf(shopTime) - shopTimeOf(getState())) > CLOCK_TOLERANCE) {
+	if (Math.abs(timeOf(shopTime) - selectShopTime(getState())) > CLOCK_TOLERANCE) {
 		dispatch(clockCorrected(timeOf(shopTime) - Date.now()))
 	}
 	if (selectIsOnline(getState())) return

@@ -26,8 +26,8 @@ const slices = combineReducers({
 })
 
 // Whatever is not named here belongs to the buyer and goes with their session, from memory and so from disk.
-const deviceStateOf = (state) => ({ connection: state.connection, settings: state.settings, signIn: state.signIn })
-const rootReducer = (state, action) => slices(sessionEnded.match(action) ? deviceStateOf(state) : state, action)
+const pickDeviceState = (state) => ({ connection: state.connection, settings: state.settings, signIn: state.signIn })
+const rootReducer = (state, action) => slices(sessionEnded.match(action) ? pickDeviceState(state) : state, action)
 
 /** The store. It starts at once to read the device's cache, and `cacheLoaded` resolves when that is done. */
 export const createStore = (...watchers) => {
@@ -35,7 +35,7 @@ export const createStore = (...watchers) => {
 		getToken: () => selectToken(store.getState()),
 		getLanguage: () => selectLanguage(store.getState()),
 		onReply: (shopTime) => store.dispatch(serverAnswered(shopTime)),
-		onSilence: () => store.dispatch(wentOffline()),
+		onNoReply: () => store.dispatch(wentOffline()),
 		onUnauthorized: () => store.dispatch(endSession()),
 	})
 	const store = configureStore({

@@ -19,4 +19,4 @@ export const { selectLanguage, selectClockOffset } = settings.selectors
 export default settings.reducer
 
 /** The shop's time in epoch milliseconds. A cheap phone's own clock is often wrong. */
-export const shopTimeOf = (state) => Date.now() + selectClockOffset(state)
+export const selectShopTime = (state) => Date.now() + selectClockOffset(state)

@@ -27,7 +27,7 @@ export const nativeNotifee = {
 }
 
 /** The time of a waiting notification comes, and the system shows it. */
-export const ring = (id) => {
+export const fireAlert = (id) => {
 	show(tray.waiting.get(id).notification)
 	tray.waiting.delete(id)
 }

@@ -4,7 +4,7 @@ import { COLORS, RADIUS } from './tokens'
 
 export * from './tokens'
 
-const themeOf = (mode, tintAlpha) => {
+const buildTheme = (mode, tintAlpha) => {
 	const colors = COLORS[mode]
 	return {
 		mode,
@@ -17,7 +17,7 @@ const themeOf = (mode, tintAlpha) => {
 }
 
 /** The two themes, by the system's name for them. */
-export const THEMES = { dark: themeOf('dark', '1F'), light: themeOf('light', '14') }
+export const THEMES = { dark: buildTheme('dark', '1F'), light: buildTheme('light', '14') }
 
 /** Carries the theme that the system asks for. */
 export const ThemeContext = createContext(THEMES.light)

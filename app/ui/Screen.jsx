@@ -2,13 +2,22 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { KeyboardAwareScrollView, KeyboardStickyView } from '../device/input'
+import { useI18n } from '../hooks/useI18n'
+import { useIsOnline } from '../hooks/useIsOnline'
 import { SPACE, themedStyles } from '../theme'
 import Fill from './atoms/Fill'
 import Header from './Header'
-import OfflineBanner from './OfflineBanner'
+import Notice from './Notice'
 
 // Keeps the error under a focused field in sight too.
 const ROOM_UNDER_FIELD = 64
+
+const OfflineBanner = ({ hasData }) => {
+	const styles = useStyles()
+	const { t } = useI18n()
+	const text = t(hasData ? 'common.offline' : 'common.offlineNoData')
+	return useIsOnline() ? null : <Notice tone="warning" icon="wifi" text={text} style={styles.banner} />
+}
 
 /**
  * Every screen's frame: safe areas, header, offline banner, scrolling content, and a `footer` for the main action,
@@ -61,6 +70,7 @@ const Screen = ({
 
 const useStyles = themedStyles(({ colors }) => ({
 	screen: { flex: 1, backgroundColor: colors.background },
+	banner: { marginHorizontal: SPACE.md, marginBottom: SPACE.sm, paddingVertical: SPACE.sm },
 	content: { flexGrow: 1, paddingHorizontal: SPACE.md, paddingBottom: SPACE.md, gap: SPACE.block },
 	footer: {
 		paddingHorizontal: SPACE.md,

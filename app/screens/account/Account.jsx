@@ -13,11 +13,11 @@ import DeleteAccount from './DeleteAccount'
 import MenuRow from './MenuRow'
 import SignOut from './SignOut'
 
-// Each in its own words, so that a buyer lost in the other language finds it.
+// Not translated, so that a buyer who cannot read the current language still finds theirs.
 const LANGUAGE_NAMES = { fr: 'Français', en: 'English' }
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, title: LANGUAGE_NAMES[value] }))
 
-/** The buyer's profile and settings, and the two ways out. */
+/** The buyer's profile and settings, with sign-out and deletion. */
 const Account = ({ navigation }) => {
 	const { t } = useI18n()
 	const dispatch = useDispatch()

@@ -75,10 +75,8 @@ test('a deletion that never arrived is not announced at sign-out', async () => {
 
 test('the question lists an open delivery, payment and refund', async () => {
 	const [buyer, product] = await Promise.all([shop.signIn(), shop.addProduct()])
-	const [coming, cancelled] = [
-		await buyer.buy(product),
-		await buyer.buy(product, {}, { operator: 'orange', walletNumber: '0700000003' }),
-	]
+	const coming = await buyer.buy(product)
+	const cancelled = await buyer.buy(product, {}, { operator: 'orange', walletNumber: '0700000003' })
 	await buyer.post(`/orders/${cancelled.id}/cancel`)
 	const { body: unpaid } = await buyer.order(product)
 	await buyer.startPayment(unpaid)

@@ -4,7 +4,7 @@ import Icon from '../../ui/atoms/Icon'
 import RowCard from '../../ui/atoms/RowCard'
 import Text from '../../ui/atoms/Text'
 
-/** A line of the account that leads to a screen. */
+/** A row of the Account screen that opens another screen. */
 const MenuRow = ({ icon, title, detail, onPress }) => (
 	<RowCard label={detail ? `${title}, ${detail}` : title} onPress={onPress}>
 		<Icon name={icon} size={18} tone="accent" style={styles.icon} />

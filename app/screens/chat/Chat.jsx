@@ -3,10 +3,12 @@ import { useCallback, useMemo, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GiftedChat } from 'react-native-gifted-chat'
 import { useDispatch, useSelector } from 'react-redux'
+import { useLazyOlderMessagesQuery } from '../../api/chatApi'
 import { useIsOnline } from '../../hooks/useIsOnline'
 import { useI18n } from '../../hooks/useI18n'
 import { chatClosed, chatOpened, messageWithdrawn, queueMessage, selectChat } from '../../store/chat'
 import { SPACE } from '../../theme'
+import Button from '../../ui/atoms/Button'
 import Text from '../../ui/atoms/Text'
 import EmptyState from '../../ui/EmptyState'
 import Notice from '../../ui/Notice'
@@ -14,7 +16,6 @@ import QueryState from '../../ui/QueryState'
 import Screen from '../../ui/Screen'
 import Composer from './Composer'
 import MessageBubble from './MessageBubble'
-import OlderMessages from './OlderMessages'
 
 const BUYER = { _id: 'buyer' }
 // The chat starts under our header, which Gifted Chat's own offset does not count. Its default behavior moves the
@@ -23,6 +24,18 @@ const KEYBOARD = { behavior: 'padding', automaticOffset: true, keyboardVerticalO
 
 // The client id is the key, so a bubble stays in place when the server confirms it.
 const toRow = (message) => ({ ...message, _id: `${message.author}:${message.clientId}`, user: { _id: message.author } })
+
+// Fetches the messages that came `before` the oldest one held. The chat's slice takes them in.
+const OlderMessages = ({ before }) => {
+	const { t, failure } = useI18n()
+	const [fetchOlder, { isFetching, error }] = useLazyOlderMessagesQuery({ refetchOnFocus: false })
+	return (
+		<>
+			<Notice text={error && !isFetching && failure(error)} />
+			<Button variant="link" title={t('chat.older')} loading={isFetching} onPress={() => fetchOlder(before)} />
+		</>
+	)
+}
 
 /** The one conversation with support. Gifted Chat lays it out; its parts are ours, for the theme and the language. */
 const Chat = ({ navigation, route }) => {

@@ -40,7 +40,7 @@ const Composer = ({ ref, orderRef, onDropOrderRef, onSend }) => {
 					<IconButton icon="xmark" tone="muted" label={t('chat.dropOrder')} onPress={onDropOrderRef} />
 				</Row>
 			) : null}
-			<Row style={styles.line}>
+			<Row style={styles.inputRow}>
 				<TextInput
 					multiline
 					aria-label={t('chat.message')}
@@ -70,7 +70,7 @@ const SIDE = SIZE.touch + SPACE.xs
 const useStyles = themedStyles(({ colors, surface, tint }) => ({
 	composer: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, gap: SPACE.sm },
 	subject: { paddingLeft: SPACE.block, borderRadius: RADIUS.sm, backgroundColor: tint('accent') },
-	line: { alignItems: 'flex-end' },
+	inputRow: { alignItems: 'flex-end' },
 	input: {
 		...surface,
 		...TYPE.input,

@@ -8,7 +8,7 @@ import { readProductOrders } from '../../api/purchasesApi'
 import { useForm } from '../../hooks/useForm'
 import { useI18n } from '../../hooks/useI18n'
 import { ROUTES } from '../../routes'
-import { shopTimeOf } from '../../store/settings'
+import { selectShopTime } from '../../store/settings'
 import { useOnePayment } from '../payment/useOnePayment'
 import { useWalletDefaults } from '../payment/useWalletDefaults'
 import { goesToAddress, reviewOrders } from './earlierOrders'
@@ -32,7 +32,7 @@ export const useCheckout = ({ purchase, earlier, operators, retryOperator }) => 
 	const buy = async (wallet) => {
 		const { attempt } = earlier
 		const orders = await dispatch(readProductOrders(purchase.product.id))
-		const now = shopTimeOf(store.getState())
+		const now = selectShopTime(store.getState())
 		const { purchases, unpaid } = reviewOrders(orders, attempt, now)
 		// The screen now shows that purchase.
 		if (findUnacknowledged(purchases)) return

@@ -1,9 +1,12 @@
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
-import { useCategoriesQuery, useOffersQuery } from '../../api/catalogApi'
+import { useSelector } from 'react-redux'
+import { itemsOf } from '../../api/baseApi'
+import { catalogApi, useCategoriesQuery, useOffersQuery, useProductsInfiniteQuery } from '../../api/catalogApi'
 import { useCurrentOrdersQuery } from '../../api/ordersApi'
 import { usePullToRefresh } from '../../hooks/usePullToRefresh'
 import { useI18n } from '../../hooks/useI18n'
+import { useIsOnline } from '../../hooks/useIsOnline'
 import { ROUTES } from '../../routes'
 import { SPACE } from '../../theme'
 import Card from '../../ui/atoms/Card'
@@ -16,7 +19,20 @@ import ProductGrid from '../../ui/ProductGrid'
 import Screen from '../../ui/Screen'
 import DueCard from './DueCard'
 import OfferCarousel from './OfferCarousel'
-import { useCategoryProducts } from './useCategoryProducts'
+
+const selectAllProducts = catalogApi.endpoints.products.select(undefined)
+
+// The query for a category's products, or for all. Offline, a category that is not cached is picked out of all.
+const useCategoryProducts = (categoryId) => {
+	const query = useProductsInfiniteQuery(categoryId)
+	const isOnline = useIsOnline()
+	const all = useSelector((state) => selectAllProducts(state).data)
+	const picked = useMemo(() => {
+		const items = itemsOf(all).filter((product) => product.categoryId === categoryId)
+		return items.length > 0 ? { pages: [{ items }] } : undefined
+	}, [all, categoryId])
+	return query.currentData || isOnline ? query : { ...query, currentData: picked, hasNextPage: false }
+}
 
 /** What is due, then the offers and the catalogue. It paints from the device's cache, then refreshes. */
 const Home = ({ navigation }) => {

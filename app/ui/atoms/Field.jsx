@@ -55,15 +55,22 @@ const Field = ({ label, hint, error, prefix, suffix, variant = 'input', onBlur, 
 }
 
 // A line height would push the text off centre in an iOS input.
-const faceOf = ({ fontFamily, fontSize }) => ({ fontFamily, fontSize })
+const withoutLineHeight = ({ fontFamily, fontSize }) => ({ fontFamily, fontSize })
 
 const useStyles = themedStyles(({ colors, surface }) => ({
 	field: { gap: SPACE.xs },
 	frame: { ...surface, paddingHorizontal: SPACE.md },
 	focused: { borderColor: colors.accent },
 	invalid: { borderColor: colors.danger },
-	input: { ...faceOf(TYPE.input), flex: 1, minWidth: 0, minHeight: SIZE.control - 2, padding: 0, color: colors.text },
-	figure: faceOf(TYPE.figure),
+	input: {
+		...withoutLineHeight(TYPE.input),
+		flex: 1,
+		minWidth: 0,
+		minHeight: SIZE.control - 2,
+		padding: 0,
+		color: colors.text,
+	},
+	figure: withoutLineHeight(TYPE.figure),
 	multiline: { minHeight: 88, paddingVertical: SPACE.md, textAlignVertical: 'top' },
 }))
 

@@ -1,6 +1,5 @@
 import { after, DAY, LIMITS, MINUTE, reminderMomentOf, SECOND, timeOf } from '@installment-shopping/rules'
 import { screen, waitFor } from '@testing-library/react-native'
-import { CREDIT } from '../../../server/testing/driver.js'
 import {
 	afterAlerts,
 	closeApp,
@@ -14,7 +13,7 @@ import {
 } from '../../testing/phone'
 import { deliveredCredit } from '../../testing/purchases'
 import { withShop } from '../../testing/shop'
-import { ring, tray } from '../../testing/tray'
+import { fireAlert, tray } from '../../testing/tray'
 
 const shop = withShop()
 
@@ -67,7 +66,7 @@ test('a credit beyond the first page of orders is reminded too, and still after 
 	for (let bought = 0; bought < LIMITS.pageSize; bought += 1) {
 		// A buyer may start only so many payments in a row.
 		await shop.skip(20 * MINUTE)
-		await buyer.buy(product, CREDIT)
+		await buyer.buy(product)
 	}
 	await openApp({ session: buyer })
 	await untilWaiting(order, 1, 6)
@@ -83,7 +82,7 @@ test('a reminder that the phone has shown is not shown again by the push, even a
 	const { buyer, order } = await deliveredCredit(shop)
 	await openApp({ session: buyer })
 	await untilWaiting(order, 1, 6)
-	await afterAlerts(() => ring(reminderTag(order, 1)))
+	await afterAlerts(() => fireAlert(reminderTag(order, 1)))
 
 	await untilPushesFlow(await restartApp())
 	await serverReminds(order)
@@ -124,7 +123,7 @@ describe('after the owner corrects an order', () => {
 		await openApp({ session: buyer })
 		await untilWaiting(order, 1, 6)
 		await closeApp()
-		ring(reminderTag(order, 1))
+		fireAlert(reminderTag(order, 1))
 		await undoDelivery(order)
 		await shop.skip(5 * DAY)
 		await shop.setStatus(order.id, 'delivered')
