@@ -1,7 +1,7 @@
 import { dayOf, timeOf } from './dates.js'
 import { FREQUENCY_RULES, isKnownFrequency } from './frequencies.js'
 import { LIMITS } from './limits.js'
-import { balanceOf, isKnownStatus } from './orderStatus.js'
+import { balanceOf, isConfirmed, isKnownStatus } from './orderStatus.js'
 import { countDatedThrough, elapsedCountOf, hasSchedule, paidCountOf, shownDateOf, unpaidThrough } from './schedule.js'
 import { nextPaymentOf } from './settling.js'
 import { dueNowOf, standingOf } from './standing.js'
@@ -57,8 +57,10 @@ export const summarizeDebts = (orders, now) => {
 }
 
 /** What Pay starts with: all that is due now, or else the next payment, within what one payment can carry. */
-export const suggestPayment = (order, now) =>
-	Math.min(LIMITS.maxPayment, dueNowOf(order, now) || (nextPaymentOf(order)?.amount ?? 0))
+export const suggestPayment = (order, now) => {
+	const next = isKnownOrder(order) || !isConfirmed(order) ? nextPaymentOf(order) : null
+	return Math.min(LIMITS.maxPayment, debtOf(order, now).dueNow || (next?.amount ?? 0))
+}
 
 /**
  * The amounts that Pay offers for a confirmed credit, smallest first, as `{ name, amount }`: `due` or `next`, `week`

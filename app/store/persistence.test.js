@@ -25,7 +25,7 @@ test('a cache written by release 0.2.0 opens whole, with no network', async () =
 	await tap('History', 'radio')
 	await see('Lampe')
 	await tap('Current', 'radio')
-	await tap(/Radio.*CMD-/)
+	await tap(/^CMD-/)
 	await see('44,000 paid of 120,000')
 })
 

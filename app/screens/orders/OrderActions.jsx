@@ -1,4 +1,4 @@
-import { dueNowOf, nextPaymentOf, suggestPayment } from '@installment-shopping/rules'
+import { dueNowOf, isKnownOrder, nextPaymentOf, suggestPayment } from '@installment-shopping/rules'
 import { useNavigation } from '@react-navigation/native'
 import { StyleSheet } from 'react-native'
 import { isAwaitingApproval, pendingPaymentOf } from '../../helpers/pendingPayment'
@@ -15,6 +15,7 @@ const InstallmentActions = ({ order, now, pay }) => {
 	const amount = suggestPayment(order, now)
 	const isPart = amount < Math.max(next, dueNowOf(order, now))
 	const payAnother = { variant: 'secondary', title: t('orders.payAmount'), onPress: pay({ blank: true }) }
+	if (!isKnownOrder(order)) return <MoneyButton title={t('payment.pay')} onPress={pay()} />
 	if (amount <= next) {
 		return (
 			<>

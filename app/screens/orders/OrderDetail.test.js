@@ -41,7 +41,7 @@ test('acceptance check 7: an installment unpaid past its date is late, as is the
 	await shop.moveClock(after(lateMoment, -30 * MINUTE))
 	await openOrder(buyer, order)
 	await (await rowOf(/^No\. 1 /)).findByText('Due')
-	expect(screen.getByText('Up to date')).toBeOnTheScreen()
+	expect(screen.getByText('Today')).toBeOnTheScreen()
 	const before = await buyer.get('/notifications')
 
 	await shop.moveClock(after(lateMoment, MINUTE))
@@ -49,7 +49,7 @@ test('acceptance check 7: an installment unpaid past its date is late, as is the
 	await see('1 day late')
 	expect(screen.getByText('All of it is late')).toBeOnTheScreen()
 	expect((await rowOf(/^No\. 1 /)).getByText('Late')).toBeOnTheScreen()
-	expect(screen.queryByText('Up to date')).toBeNull()
+	expect(screen.queryByText('Today')).toBeNull()
 	expect((await onlyOrderOf(buyer)).creditStatus).toBe('late')
 
 	const [notice, ...older] = (await buyer.get('/notifications')).items
@@ -110,7 +110,7 @@ test('an order that went out for delivery meanwhile is not cancelled, and the bu
 	await openOrder(buyer, order)
 	await tap('Cancel order')
 	await see('Yes, cancel it')
-	shop.line.block(`GET /orders/${order.id}`)
+	shop.line.block('GET /orders')
 	await shop.setStatus(order.id, 'preparing')
 	await shop.setStatus(order.id, 'out_for_delivery')
 	const { body } = await buyer.call('POST', `/orders/${order.id}/cancel`)
@@ -130,7 +130,7 @@ test('an order that leaves while its cancel dialog is open promises no refund', 
 	await setAppState('active')
 
 	await see(`${order.ref} can no longer be cancelled`)
-	await waitFor(() => expect(screen.queryByText(/will be refunded/)).toBeNull())
+	await waitFor(() => expect(screen.queryByText(/will be refunded/)).not.toBeOnTheScreen())
 })
 
 test('offline, an order whose payment has started does not ask to be paid', async () => {

@@ -54,7 +54,7 @@ test('a return takes the credit off Home, and its refund can be followed', async
 	await untilPushesFlow(await openApp({ session: buyer }))
 	await see('To pay today')
 	await askStaff(`orders/${order.id}/return`, { refund: 20_000, restock: true, reason })
-	await waitFor(() => expect(screen.queryByText('To pay today')).toBeNull())
+	await waitFor(() => expect(screen.queryByText('To pay today')).not.toBeOnTheScreen())
 
 	await openTab('Orders')
 	await tap('See History')

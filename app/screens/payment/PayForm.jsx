@@ -34,7 +34,7 @@ import WalletFields from './WalletFields'
 const choosePurpose = (order, { amount, blank }, now) => {
 	const kind = nextPaymentOf(order)?.kind
 	const asked = kind === 'installment' ? (blank ? '' : amount) : undefined
-	return { orderId: order.id, kind, amount: String(asked ?? suggestPayment(order, now)) }
+	return { orderId: order.id, kind, amount: String(asked ?? (suggestPayment(order, now) || '')) }
 }
 
 /** Why the order can take no such payment at all, in words. A problem with the amount is the field's to show. */
@@ -73,7 +73,7 @@ const PayForm = ({ order, operators, params }) => {
 
 	// An amount that the buyer chose stays. The suggested one follows the order.
 	const reviewAmount = () => {
-		if (amount === change.suggestedBefore) form.setFieldValue('amount', String(suggestPayment(order, now)))
+		if (amount === change.suggestedBefore) form.setFieldValue('amount', String(suggestPayment(order, now) || ''))
 		change.acknowledge()
 	}
 

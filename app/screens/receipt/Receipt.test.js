@@ -49,7 +49,7 @@ test('a past payment opens its receipt as it was then', async () => {
 	const { buyer, order } = await deliveredCredit(shop)
 	await buyer.pay(order, { amount: 16_000 })
 	await openOrder(buyer, order)
-	await tap(/^24,000\sFCFA.*Receipt/s)
+	await tap(/Down payment$/)
 	expect((await rowOf('Purpose')).getByText('Down payment')).toBeOnTheScreen()
 	expect((await rowOf('Left after this payment')).getByText('96,000 FCFA')).toBeOnTheScreen()
 })
