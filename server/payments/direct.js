@@ -1,5 +1,5 @@
 import { sql } from 'kysely'
-import { balanceOf, directPaymentProblemOf, isCancelled, settle } from '#rules'
+import { balanceOf, directPaymentProblemOf, isCancelled, parsePhone, settle } from '#rules'
 import { insertRow, updateRow } from '../db/rows.js'
 import { asId } from '../db/values.js'
 import { found, Refusal, refuseProblem } from '../http/refusal.js'
@@ -38,6 +38,15 @@ const refuseUsedReference = async (db, { channel, reference }) => {
 	if (rows.length > 0) throw new Refusal(409, 'reference_used', { field: 'reference', orderRef: rows[0].ref })
 }
 
+// A reference stays in the books after the buyer's erasure, and their number would not tell two transfers apart.
+const refuseBuyerPhone = async (db, order, reference) => {
+	const { value: phone } = parsePhone(reference)
+	if (!phone) return
+	const buyer = await db.selectFrom('users').select('phone').where('id', '=', order.userId).executeTakeFirst()
+	if ([buyer.phone, order.addressSnapshot?.phone].includes(phone))
+		throw new Refusal(400, 'reference_is_phone', { field: 'reference' })
+}
+
 const tellBuyer = async (tx, order, kind, amount) => {
 	const details = { amount, balance: balanceOf(order) }
 	await notify(tx, [noticeOf(order, kind, details)])
@@ -51,6 +60,7 @@ export const recordDirectPayment = async (tx, orderId, { amount, channel, refere
 	// First, because a repeat would also fail the other checks, and this is the cause.
 	await refuseUsedReference(tx.db, { channel, reference })
 	refuseProblem(directPaymentProblemOf(order, amount))
+	await refuseBuyerPhone(tx.db, order, reference)
 	checkAmountsSeen(order, { expectedBalance })
 	const fields = { orderId: order.id, amount, channel, reference, recordedBy: author, createdAt: tx.now }
 	const direct = await insertRow(tx.db, 'directPayments', fields)

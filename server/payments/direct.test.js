@@ -100,6 +100,14 @@ test('the id of a payment or of held money cannot be recorded, on any channel', 
 	}
 })
 
+test('the buyer’s phone number is refused as a reference, but another run of ten digits is not', async () => {
+	const { buyer, order } = await confirmedCredit()
+	for (const reference of [buyer.phone, order.addressSnapshot.phone.slice(4)]) {
+		await refused(record(order, { reference }), 400, 'reference_is_phone')
+	}
+	await ok(record(order, { reference: '0512345678' }))
+})
+
 test('a reversal reopens a completed credit, frees the reference, tells the buyer and counts once', async () => {
 	const { buyer, order, read } = await shop.deliveredCredit()
 	const direct = await ok(record(order, { amount: 96_000, reference: 'R-1' }))

@@ -62,6 +62,7 @@ export default {
 	order_moved: ({ status }) => `This order has moved on. It is now: ${STATUS_LABELS.en.order[status]}.`,
 	amount_changed: ({ paidTotal, balance }) =>
 		`The amounts have changed: ${money(paidTotal)} is paid and ${money(balance)} remains. Check them and try again.`,
+	reference_is_phone: 'This is the buyer’s phone number. Enter the transfer’s id, or the receipt’s number.',
 	reference_used: ({ orderRef }) =>
 		`This reference is already counted, ${orderRef ? `on order ${orderRef}` : 'as held money'}.`,
 	refund_already_sent: 'This payment has already been refunded, so it cannot be reversed.',

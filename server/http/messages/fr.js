@@ -81,6 +81,7 @@ export default {
 		`Cette commande a changé d’état. Elle est maintenant : ${STATUS_LABELS.fr.order[status]}.`,
 	amount_changed: ({ paidTotal, balance }) =>
 		`Les montants ont changé : ${money(paidTotal)} sont payés et il reste ${money(balance)}. Vérifiez-les, puis réessayez.`,
+	reference_is_phone: 'C’est le numéro du client. Saisissez l’identifiant du transfert, ou le numéro du reçu.',
 	reference_used: ({ orderRef }) =>
 		`Cette référence est déjà comptée, ${orderRef ? `sur la commande ${orderRef}` : 'comme somme retenue'}.`,
 	refund_already_sent: 'Ce paiement a déjà été remboursé : il ne peut plus être annulé.',
