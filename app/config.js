@@ -7,6 +7,8 @@ const config = {
 	requestTimeout: 15_000,
 	pollInterval: 5000,
 	reconnectInterval: 3000,
+	// Toasts bring the animation and gesture libraries, so they load this long after the start.
+	toastsDelay: 1500,
 	// A list of pushes to play in place of the server's: see docs/notifications.md.
 	pushScript: null,
 }

@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs'
+import { dirname, join } from 'node:path'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 import { AppState, Linking } from 'react-native'
@@ -10,6 +12,13 @@ import { createStore } from '../store'
 import { startSession } from '../store/session'
 import { keychain } from './keychain'
 import { resetTray } from './tray'
+
+// Jest compiles a module when it is first loaded. In the middle of a test, that could outlast a call's timeout.
+for (const folder of ['auth', 'navigation', 'screens', 'ui']) {
+	const path = join(dirname(require.resolve('../App')), folder)
+	const components = readdirSync(path, { recursive: true }).filter((file) => file.endsWith('.jsx'))
+	components.forEach((file) => require(join(path, file)))
+}
 
 let running = null
 

@@ -19,7 +19,7 @@ export const withShop = (...args) => {
 
 	beforeEach(async () => {
 		shop.line = await openLine(demo.url)
-		Object.assign(config, { shopUrl: shop.line.url, pollInterval: 300, reconnectInterval: 300 })
+		Object.assign(config, { shopUrl: shop.line.url, pollInterval: 300, reconnectInterval: 300, toastsDelay: 0 })
 	})
 
 	afterEach(async () => {

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from 'react'
 import { StyleSheet, useColorScheme, View } from 'react-native'
 import { SystemBars } from 'react-native-edge-to-edge'
 import { PaperProvider } from 'react-native-paper'
+import config from '../config'
 import { ThemeContext, THEMES } from '../theme'
 import { toPaperTheme } from '../theme/libraryThemes'
 import Icon from './atoms/Icon'
@@ -9,9 +10,7 @@ import { loadOnUse } from './loadOnUse'
 
 const PAPER_SETTINGS = { icon: Icon }
 
-// Toasts bring the animation and gesture libraries, so they load once the first screen is up. If a browser
-// cannot download them, the app goes on without.
-const TOASTS_DELAY = 1500
+// If a browser cannot download the toasts, the app goes on without them.
 const Toasts = loadOnUse(() => import('./Toasts').catch(() => ({ default: () => null })))
 
 /** Follows the system's theme, and hands it to our atoms, to Paper and to the system bars. */
@@ -20,7 +19,7 @@ const ThemedRoot = ({ children }) => {
 	const paperTheme = useMemo(() => toPaperTheme(theme), [theme])
 	const [hasStarted, setHasStarted] = useState(false)
 	useEffect(() => {
-		const timer = setTimeout(() => setHasStarted(true), TOASTS_DELAY)
+		const timer = setTimeout(() => setHasStarted(true), config.toastsDelay)
 		return () => clearTimeout(timer)
 	}, [])
 	return (

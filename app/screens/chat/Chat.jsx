@@ -1,9 +1,11 @@
-import { useFocusEffect } from '@react-navigation/native'
-import { useCallback, useMemo, useRef } from 'react'
+import { useIsFocused } from '@react-navigation/native'
+import { useEffect, useMemo, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GiftedChat } from 'react-native-gifted-chat'
 import { useDispatch, useSelector } from 'react-redux'
+import { itemsOf } from '../../api/baseApi'
 import { useLazyOlderMessagesQuery } from '../../api/chatApi'
+import { notificationsApi, useMarkReadMutation } from '../../api/notificationsApi'
 import { useIsOnline } from '../../hooks/useIsOnline'
 import { useI18n } from '../../hooks/useI18n'
 import { chatClosed, chatOpened, messageWithdrawn, queueMessage, selectChat } from '../../store/chat'
@@ -14,6 +16,7 @@ import EmptyState from '../../ui/EmptyState'
 import Notice from '../../ui/Notice'
 import QueryState from '../../ui/QueryState'
 import Screen from '../../ui/Screen'
+import { CHAT_TARGET, findTarget } from '../notifications/target'
 import Composer from './Composer'
 import MessageBubble from './MessageBubble'
 
@@ -37,6 +40,23 @@ const OlderMessages = ({ before }) => {
 	)
 }
 
+// While the chat is on screen its replies count as read, and so does the inbox's notice that support has written.
+const useMarkAsRead = () => {
+	const dispatch = useDispatch()
+	const isFocused = useIsFocused()
+	const [markRead] = useMarkReadMutation()
+	const { data: inbox } = notificationsApi.endpoints.inbox.useInfiniteQueryState()
+	const noticeId = itemsOf(inbox).find((notice) => !notice.read && findTarget(notice) === CHAT_TARGET)?.id
+
+	useEffect(() => {
+		dispatch(isFocused ? chatOpened() : chatClosed())
+	}, [dispatch, isFocused])
+
+	useEffect(() => {
+		if (isFocused && noticeId) markRead(noticeId)
+	}, [isFocused, markRead, noticeId])
+}
+
 /** The one conversation with support. Gifted Chat lays it out; its parts are ours, for the theme and the language. */
 const Chat = ({ navigation, route }) => {
 	const { t, day } = useI18n()
@@ -44,15 +64,9 @@ const Chat = ({ navigation, route }) => {
 	const isOnline = useIsOnline()
 	const { messages, outbox, hasOlder, connection } = useSelector(selectChat)
 	const composer = useRef()
+	useMarkAsRead()
 	const orderRef = route.params?.orderRef
 	const rows = useMemo(() => [...messages, ...outbox].map(toRow).reverse(), [messages, outbox])
-
-	useFocusEffect(
-		useCallback(() => {
-			dispatch(chatOpened())
-			return () => dispatch(chatClosed())
-		}, [dispatch]),
-	)
 
 	const dropOrderRef = () => navigation.setParams({ orderRef: undefined })
 	const send = ([{ text }]) => {

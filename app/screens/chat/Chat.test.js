@@ -139,6 +139,7 @@ test('a reply from support alerts once and marks the tab until it is read, also 
 	await measureChat()
 	await reply('Le voici')
 	await see('Le voici')
+	await waitFor(async () => expect((await buyer.get('/notifications')).unread).toBe(0))
 	await openTab('Home')
 	await afterAlerts(() => expect(tray.shown).toHaveLength(1))
 	await untilPushesFlow(await restartApp())
