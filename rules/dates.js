@@ -39,14 +39,18 @@ export const lateMomentOf = (dueDate) => after(dueDate, LATE_AFTER)
 /** The latest due date that is already late at that moment. */
 export const lastLateDay = (now) => dayOf(after(now, -LATE_AFTER))
 
+// French writes the first day of a month as "1er".
+const formatDate = (day, pattern, language) => {
+	const text = format(inUtc(day), pattern, { locale: LOCALES[language] })
+	return language === 'fr' ? text.replace(/^1 /, '1er ') : text
+}
+
 /** "6 févr. 2027" or "6 Feb 2027", whatever the device's time zone. */
-export const formatDay = (day, language) => format(inUtc(day), 'd MMM yyyy', { locale: LOCALES[language] })
+export const formatDay = (day, language) => formatDate(day, 'd MMM yyyy', language)
 
 /** "6 févr." in the current year, and the whole date in another. */
 export const formatShortDay = (day, now, language) =>
-	inUtc(day).getFullYear() === inUtc(now).getFullYear()
-		? format(inUtc(day), 'd MMM', { locale: LOCALES[language] })
-		: formatDay(day, language)
+	inUtc(day).getFullYear() === inUtc(now).getFullYear() ? formatDate(day, 'd MMM', language) : formatDay(day, language)
 
 /** The time of day in Côte d'Ivoire. */
 export const formatTime = (moment) => format(inUtc(moment), 'HH:mm')

@@ -9,6 +9,7 @@ import {
 	dueDatesThrough,
 	formatDay,
 	formatMoment,
+	formatShortDay,
 	installmentAt,
 	remindersOf,
 } from './index.js'
@@ -54,6 +55,8 @@ for (const [zone, januaryOffset] of Object.entries(ZONES)) {
 
 		test('days and moments are shown as in Côte d’Ivoire', () => {
 			assert.deepEqual([formatDay('2027-02-06', 'fr'), formatDay('2027-02-06', 'en')], ['6 févr. 2027', '6 Feb 2027'])
+			assert.equal(formatShortDay('2027-06-01', '2027-12-31T23:30:00Z', 'fr'), '1er juin')
+			assert.equal(formatShortDay('2027-06-01', '2028-01-01T00:30:00Z', 'en'), '1 Jun 2027')
 			assert.equal(formatMoment('2027-02-06T23:30:00Z', 'en'), '6 Feb 2027, 23:30')
 		})
 

@@ -10,7 +10,7 @@ export const useShortDays = (now) => {
 	const dayRange = (first, last) => {
 		if (first === last) return shortDay(last)
 		const isOneMonth = first.slice(0, MONTH_LENGTH) === last.slice(0, MONTH_LENGTH)
-		const from = isOneMonth ? Number(first.slice(-2)) : shortDay(first)
+		const from = isOneMonth ? shortDay(first).split(' ')[0] : shortDay(first)
 		return t('orders.dayRange', { from, to: shortDay(last) })
 	}
 	return { shortDay, dayRange }

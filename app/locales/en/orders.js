@@ -129,7 +129,7 @@ export default {
 		title: 'Refunds',
 		status: { owed: 'On its way', sent: 'Refunded' },
 		toWallet: 'By {{operator}}, to the wallet that paid (number given: {{walletNumber}})',
-		byHand: 'From the shop, in a way agreed with you',
+		byHand: 'From the shop itself',
 		needsConnection: 'A refund is on its way. Following it needs a connection.',
 		why: {
 			returned: 'The item was returned.',

@@ -129,7 +129,7 @@ export default {
 		title: 'Remboursements',
 		status: { owed: 'En cours', sent: 'Remboursé' },
 		toWallet: 'Par {{operator}}, au compte qui a payé (numéro indiqué : {{walletNumber}})',
-		byHand: 'Remis par la boutique, qui convient du moyen avec vous',
+		byHand: 'Remis par la boutique elle-même',
 		needsConnection: 'Un remboursement est en cours. Il faut une connexion pour le suivre.',
 		why: {
 			returned: 'L’article a été retourné.',

@@ -52,7 +52,8 @@ const useNextAmount = (order, now) => {
 	if (dueNow > 0) return { amount: dueNow, when: t('orders.card.toPay') }
 	const next = isKnownOrder(order) && nextPaymentOf(order)
 	if (!next) return null
-	if (next.kind !== 'installment') return { amount: next.amount, when: t('orders.card.toPay') }
+	// The badge already says that a first payment is awaited.
+	if (next.kind !== 'installment') return { amount: next.amount }
 	const when = nextDueOn ? t('orders.onDay', { day: shortDay(nextDueOn) }) : t('orders.afterDelivery')
 	return { amount: next.amount, when }
 }

@@ -37,7 +37,8 @@ const Orders = ({ navigation }) => {
 	)
 
 	const currentOrders = sortByUrgency(current.data ?? [], now)
-	const pastOrders = itemsOf(past.data)
+	// A reversed payment or an undone delivery can bring an order back to Current.
+	const pastOrders = itemsOf(past.data).filter(({ id }) => !currentOrders.some((order) => order.id === id))
 	const { balance } = summarizeDebts(currentOrders, now)
 	const total = (
 		<View style={styles.total}>

@@ -21,7 +21,7 @@ export const mergePayments = (payments, directPayments) =>
 	)
 
 const describePayment = ({ kind, operator, walletNumber, status, failureReason }, { t, language }, nameOperator) => ({
-	source: `${nameOperator(operator)} ${walletNumber}`,
+	source: `${nameOperator(operator)} ${walletNumber.replace(' ', '\u00a0')}`,
 	remark: failureReason ? failureText(failureReason, language) : kind === 'down_payment' && t('checkout.downPayment'),
 	badge: status !== 'success' && {
 		title: t([`payment.status.${status}`, 'orders.unknownStatus']),
