@@ -1,9 +1,6 @@
-import { useQueryClient } from '@tanstack/react-query'
-import { useEffect } from 'react'
 import { AppBar, Layout, LocalesMenuButton, RefreshIconButton, ToggleThemeButton } from 'react-admin'
-import { io } from 'socket.io-client'
-import { session } from '../api/client.js'
 import { useShopQuery } from '../api/hooks.js'
+import { useLiveChat } from '../chat/useLiveChat.js'
 import { Loaded } from '../ui/Loaded.jsx'
 import { MainMenu } from './MainMenu.jsx'
 
@@ -49,29 +46,6 @@ const LAYOUT_STYLE = {
 	},
 }
 
-/** Reads the chats at once when one changes, and after a reconnection, which may have missed a change. */
-const useLiveChat = () => {
-	const queryClient = useQueryClient()
-	useEffect(() => {
-		const socket = io({ transports: ['websocket'], auth: { token: session.read()?.token, staff: true } })
-		const refresh = async () => {
-			// A first read still under way would otherwise be kept, though it began before the change.
-			await queryClient.cancelQueries({ queryKey: ['chats'] })
-			await Promise.all(['chats', '/staff/waiting'].map((name) => queryClient.invalidateQueries({ queryKey: [name] })))
-		}
-		socket.on('connect', refresh).on('chat:changed', refresh)
-		// Socket.IO does not try again by itself once the shop has answered, even with a passing error.
-		let timer
-		socket.on('connect_error', ({ data }) => {
-			if (data?.code === 'server_error') timer = setTimeout(() => socket.connect(), RETRY_DELAY)
-		})
-		return () => {
-			clearTimeout(timer)
-			socket.close()
-		}
-	}, [queryClient])
-}
-
 const Frame = ({ children }) => {
 	useLiveChat()
 	return (
@@ -83,8 +57,8 @@ const Frame = ({ children }) => {
 
 /** The frame around every signed-in page. It waits for the session, which brings the role and the shop's time. */
 export const Shell = ({ children }) => {
-	const member = useShopQuery('/staff/session')
-	if (!member.data) return <Loaded query={member} />
+	const session = useShopQuery('/staff/session')
+	if (!session.data) return <Loaded query={session} />
 	// A colleague may sign in from another tab. The key then closes every open form.
-	return <Frame key={member.data.username}>{children}</Frame>
+	return <Frame key={session.data.username}>{children}</Frame>
 }
