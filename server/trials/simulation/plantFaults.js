@@ -27,7 +27,9 @@ const plant = async (fault) => {
 	return found?.step ?? 1
 }
 
-const lastStep = Math.max(...(await pMap(PLANTED_FAULTS, plant, { concurrency: availableParallelism() })))
+// After an error the other runs still finish, so that each stops its cluster.
+const caughtAt = await pMap(PLANTED_FAULTS, plant, { concurrency: availableParallelism(), stopOnError: false })
+const lastStep = Math.max(...caughtAt)
 const unplanted = await simulateWith(null, lastStep)
 if (unplanted) throw new Error(`The server fails with nothing planted: ${unplanted.difference}`)
 console.log(`Nothing planted: no difference in ${lastStep} steps of seed ${seed}.`)

@@ -13,6 +13,12 @@ export const PLANTED_FAULTS = [
 		put: 'true',
 	},
 	{
+		name: 'A correction leaves held money as it was',
+		file: 'ledger/statements.js',
+		find: /if \(current \? .*\) continue/,
+		put: 'if (current || difference === 0) continue',
+	},
+	{
 		name: 'A start call with no answer counts as failed',
 		file: 'payments/startCall.js',
 		find: /err instanceof NotSent/,
@@ -38,7 +44,7 @@ export const PLANTED_FAULTS = [
 	},
 	{
 		name: 'A transfer counts both as a direct payment and as a payment',
-		file: 'payments/direct.js',
+		file: 'payments/sameTransfer.js',
 		find: /if \(!match\) return/,
 		put: 'if (true) return',
 	},
