@@ -40,6 +40,7 @@ export default {
 	addAddress: 'Add an address',
 	priceChanged: 'The price has changed: the total is now {{now, money}} instead of {{before, money}}.',
 	soldOut: 'This product has just sold out. You have paid nothing.',
+	noOtherLeft: 'There is no other one in stock.',
 	fewLeft_one: 'Only 1 is left. Lower the quantity.',
 	fewLeft_other: 'Only {{count}} are left. Lower the quantity.',
 	downPaymentProblem: 'Your down payment no longer fits this price. {{problem}}.',

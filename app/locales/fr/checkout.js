@@ -40,6 +40,7 @@ export default {
 	addAddress: 'Ajouter une adresse',
 	priceChanged: 'Le prix a changé : le total est de {{now, money}} au lieu de {{before, money}}.',
 	soldOut: 'Ce produit vient d’être épuisé. Vous n’avez rien payé.',
+	noOtherLeft: 'Il n’y en a pas d’autre en stock.',
 	fewLeft_one: 'Il n’en reste qu’un. Réduisez la quantité.',
 	fewLeft_other: 'Il n’en reste que {{count}}. Réduisez la quantité.',
 	downPaymentProblem: 'Votre acompte ne convient plus à ce prix. {{problem}}.',

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { trigger } from 'react-native-haptic-feedback'
-import { fill, findControl, openApp, openTab, see, tap, typeKeys } from '../../testing/phone'
+import { fill, findControl, openApp, openTab, restartApp, see, tap, typeKeys } from '../../testing/phone'
 import { onlyOrderOf, openCheckout, openProduct, WALLET_LABEL, WALLETS } from '../../testing/purchases'
 import { withShop } from '../../testing/shop'
 
@@ -132,6 +132,16 @@ test('an address that is edited elsewhere during checkout is shown before anythi
 	await tap(PAY)
 	await see('Confirm on your phone')
 	expect((await onlyOrderOf(buyer)).addressSnapshot.city).toBe('Bouaké')
+})
+
+test('a frequency that is newer than the app gets no figures, and cannot be bought', async () => {
+	const { product } = await openProduct(shop)
+	await restartApp({
+		link: `products/${product.id}/checkout?mode=credit&qty=1&frequency=weekly&count=6&downPayment=24000`,
+	})
+	await see('This duration is not offered for this product.')
+	expect(screen.queryByText(/6 × /)).toBeNull()
+	expect(screen.getByRole('button', { name: 'Pay 24,000 FCFA' })).toBeDisabled()
 })
 
 test('Checkout names the seller', async () => {

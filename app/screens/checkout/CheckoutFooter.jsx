@@ -24,7 +24,8 @@ const CheckoutFooter = ({ form, purchase: { product, choices, address }, stock, 
 	const isSettled = !form.isSubmitting && earlier.isKnown && !earlier.query.isFetching
 	const creditProblem = isSettled && quote && !problem ? checkCredit(quote) : null
 	const lacksStock = isSettled && stock < choices.qty
-	const stockText = stock > 0 ? t('checkout.fewLeft', { count: stock }) : t('checkout.soldOut')
+	const soldOutText = t(earlier.purchases.length > 0 ? 'checkout.noOtherLeft' : 'checkout.soldOut')
+	const stockText = stock > 0 ? t('checkout.fewLeft', { count: stock }) : soldOutText
 	const problemText = OUT_OF_BOUNDS.includes(problem?.code)
 		? t('checkout.downPaymentProblem', { problem: describe(problem) })
 		: describe(problem)

@@ -112,6 +112,16 @@ test('a purchase of the last 24 hours is pointed out, and another takes a delibe
 	expect(await listOrders(buyer)).toHaveLength(2)
 })
 
+test('a buyer who paid for the last unit is never told that they have paid nothing', async () => {
+	const { buyer, product } = await openProduct(shop, { stock: 1 })
+	await tap('Buy cash')
+	await findControl(PAY)
+	await buyer.buy(product)
+	await restartApp({ link: `products/${product.id}/checkout?mode=cash&qty=1` })
+	await tap('Buy another')
+	await see('There is no other one in stock.')
+})
+
 test('a purchase made on another phone while Checkout is open stops the tap', async () => {
 	const { buyer, product } = await openCheckout(shop, WALLETS.staysPending)
 	await ok(buyer.startPayment(await ok(buyer.order(product))))

@@ -29,7 +29,7 @@ const SummaryCard = ({ price: { firstPayment, quote }, onEditPlan, disabled }) =
 				<Text tone="muted">{t('checkout.dueToday')}</Text>
 				<HeroAmount value={firstPayment} />
 			</View>
-			{quote?.installment ? <CreditFacts quote={quote} /> : null}
+			{quote && !quote.problem ? <CreditFacts quote={quote} /> : null}
 			{quote ? <LinkRow title={t('checkout.editPlan')} disabled={disabled} onPress={onEditPlan} /> : null}
 		</Card>
 	)
