@@ -120,7 +120,7 @@ describe('the shop’s settings', () => {
 		await changeSettings({ sellerName: 'Boutique Test', sellerPhone: '27 20 00 00 01' })
 		await openApp({ session: await shop.signIn(), link: 'account' })
 		await see('Sold by Boutique Test')
-		shop.line.cut()
+		shop.network.cut()
 		await restartApp({ link: 'account' })
 		await tap('Call +225 27 20 00 00 01')
 		expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+2252720000001')

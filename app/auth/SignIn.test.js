@@ -27,7 +27,7 @@ test('a pasted SMS signs in, and refusing the consent turns all three toggles of
 	await tap('Send me notifications', 'switch')
 	await tap('Save')
 	await see('Search the shop')
-	expect(JSON.parse(shop.line.callsTo('PATCH /me')[0].body)).toMatchObject({
+	expect(JSON.parse(shop.network.callsTo('PATCH /me')[0].body)).toMatchObject({
 		notifyOrders: false,
 		notifyReminders: false,
 		notifyOffers: false,
@@ -53,7 +53,7 @@ test('wrong codes show the server’s words, and after five even the right one i
 
 test('after a lost reply the buyer still reaches the code, and can ask for another when the countdown ends', async () => {
 	await openApp()
-	shop.line.loseReply('POST /auth/code')
+	shop.network.loseReply('POST /auth/code')
 	await askForCode('0700000013')
 	await see(/cannot be reached/)
 	await tap('Get a code')
@@ -81,7 +81,7 @@ test('killed while the buyer reads the SMS, the app reopens on the code, and the
 	await tap('Sign out')
 	await findControl('Get a code')
 	await waitFor(async () => expect(await storedText()).not.toContain('0700000015'))
-	expect(shop.line.callsTo('POST /auth/code')).toHaveLength(1)
+	expect(shop.network.callsTo('POST /auth/code')).toHaveLength(1)
 })
 
 test('a buyer who goes back to change the number is not returned to the code', async () => {
@@ -102,7 +102,7 @@ test('just after a sign-out, no code is sent, so the app says to wait and stays 
 })
 
 test('offline, sign-in does not claim to show saved data', async () => {
-	shop.line.cut()
+	shop.network.cut()
 	await openApp()
 	await askForCode('0700000017')
 	await see('You are offline.')
@@ -120,7 +120,7 @@ test('a server that does not answer in time gives a spinner, then the retry mess
 	await see('The shop is taking too long to answer. Try again.')
 	silent.close().closeAllConnections()
 
-	Object.assign(config, { shopUrl: shop.line.url, requestTimeout })
+	Object.assign(config, { shopUrl: shop.network.url, requestTimeout })
 	await tap('Get a code')
 	expect(await see('Enter your code')).toBeOnTheScreen()
 })

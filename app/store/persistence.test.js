@@ -14,7 +14,7 @@ const shop = withShop()
 test('a cache written by release 0.2.0 opens whole, with no network', async () => {
 	await AsyncStorage.setItem('persist:shop', JSON.stringify(cacheOfLastRelease))
 	await saveSecret('session', 'any-token')
-	shop.line.cut()
+	shop.network.cut()
 	await openApp()
 	await see('Téléviseur 32 pouces')
 	await see('Électroménager')
@@ -40,7 +40,7 @@ test('an order beyond the first page can be read after a start offline', async (
 	await openApp({ session: buyer, link: 'orders' })
 	await see(/CMD-/)
 
-	shop.line.cut()
+	shop.network.cut()
 	await restartApp({ link: `orders/${order.id}` })
 	await see('24,000 paid of 120,000')
 })

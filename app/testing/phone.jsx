@@ -109,6 +109,9 @@ export const typeKeys = async (label, keys) => {
 /** Waits for a text to be on show. */
 export const see = async (text) => (await screen.findAllByText(text))[0]
 
+/** Waits for a text to leave. It compares a count, because Jest takes seconds to print an element at each try. */
+export const untilGone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0))
+
 /** Waits until an app that was just opened has its socket up and its push token saved. */
 export const untilPushesFlow = ({ store }) =>
 	waitFor(() => expect(store.getState()).toMatchObject({ chat: { connection: 'open' }, user: { pushToken: 'socket' } }))

@@ -1,12 +1,12 @@
 import { startDemo } from '../../server/testing/cliProcess.js'
 import { driveShop } from '../../server/testing/driver.js'
 import config from '../config'
-import { openLine } from './line'
+import { openNetwork } from './network'
 import { wipeDevice } from './phone'
 
 /**
  * Gives a test file a real demo server of its own, and each test a new install of the app that talks to it. The
- * result holds the server's driver and the `line` between the two, from the first test on.
+ * result holds the server's driver and the `network` between the two, from the first test on.
  */
 export const withShop = (...args) => {
 	const shop = {}
@@ -18,13 +18,13 @@ export const withShop = (...args) => {
 	})
 
 	beforeEach(async () => {
-		shop.line = await openLine(demo.url)
-		Object.assign(config, { shopUrl: shop.line.url, pollInterval: 300, reconnectInterval: 300, toastsDelay: 0 })
+		shop.network = await openNetwork(demo.url)
+		Object.assign(config, { shopUrl: shop.network.url, pollInterval: 300, reconnectInterval: 300, toastsDelay: 0 })
 	})
 
 	afterEach(async () => {
 		await wipeDevice()
-		shop.line.close()
+		shop.network.close()
 	})
 
 	afterAll(() => demo.stop())

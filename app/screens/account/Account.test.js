@@ -49,7 +49,7 @@ test.each(['at once', 'after a restart'])('a deletion whose reply is lost is sti
 	await untilPushesFlow(await openAccount(buyer))
 	await tap('Delete my account')
 	await findControl('Delete for good')
-	shop.line.cut()
+	shop.network.cut()
 	await tap('Delete for good')
 	await see(/may already be deleted/)
 	expect(screen.queryByText('Keep my account')).toBeNull()
@@ -57,14 +57,14 @@ test.each(['at once', 'after a restart'])('a deletion whose reply is lost is sti
 	await buyer.call('DELETE', '/me')
 
 	if (when === 'after a restart') await restartApp()
-	shop.line.restore()
+	shop.network.restore()
 	expect(await see('Your account is deleted.')).toBeOnTheScreen()
 })
 
 test('a deletion that never arrived is not announced at sign-out', async () => {
 	await openAccount(await shop.signIn())
 	await tap('Delete my account')
-	shop.line.loseRequest('DELETE /me')
+	shop.network.loseRequest('DELETE /me')
 	await tap('Delete for good')
 	await see(/may already be deleted/)
 	await restartApp({ link: 'account' })
@@ -112,7 +112,7 @@ test('the profile and the language are saved, and the language outlives a restar
 
 test('a slow reply from before an edit does not bring the old name back', async () => {
 	// The first such call saves the push token.
-	const held = shop.line.holdReply('PATCH /me')
+	const held = shop.network.holdReply('PATCH /me')
 	const { store } = await openAccount(await shop.signIn())
 	const release = await held
 	await tap(/Client Test/)
@@ -150,7 +150,7 @@ describe('a sign-out made offline', () => {
 	const signOutOffline = async () => {
 		const buyer = await shop.signIn()
 		await untilPushesFlow(await openAccount(buyer))
-		shop.line.cut()
+		shop.network.cut()
 		await tap('Sign out')
 		await findControl('Get a code')
 		expect((await buyer.call('GET', '/me')).status).toBe(200)
@@ -163,7 +163,7 @@ describe('a sign-out made offline', () => {
 		await findControl('Get a code')
 		expect(await storedText()).not.toContain(buyer.token)
 
-		shop.line.restore()
+		shop.network.restore()
 		await waitFor(() => expect(keychain.size).toBe(0))
 		expect((await buyer.call('GET', '/me')).status).toBe(401)
 	})
@@ -173,7 +173,7 @@ describe('a sign-out made offline', () => {
 		await buyer.post('/auth/logout')
 		const next = await shop.signIn()
 		const { store } = await restartApp({ session: next })
-		shop.line.restore()
+		shop.network.restore()
 		await waitFor(() => expect([...keychain.keys()]).toEqual([SESSION_ENTRY]))
 		await untilPushesFlow({ store })
 		expect((await next.call('GET', '/me')).status).toBe(200)
@@ -191,7 +191,7 @@ describe('nothing of the last buyer is left', () => {
 		},
 		'a 401': async (buyer) => {
 			await buyer.post('/auth/logout')
-			shop.line.restore()
+			shop.network.restore()
 		},
 	}
 
@@ -199,7 +199,7 @@ describe('nothing of the last buyer is left', () => {
 		const { buyer, order } = await deliveredCredit(shop)
 		await openApp({ session: buyer })
 		await waitFor(() => expect(tray.waiting.size).toBe(6))
-		shop.line.cut()
+		shop.network.cut()
 		await openChat()
 		await say('Message secret')
 		await leaveBy[way](buyer)
@@ -209,12 +209,12 @@ describe('nothing of the last buyer is left', () => {
 		)
 		expect([keychain.has(SESSION_ENTRY), tray.waiting.size]).toEqual([false, 0])
 
-		shop.line.restore()
+		shop.network.restore()
 		const next = await shop.signIn()
 		await restartApp({ session: next })
 		await openTab('Orders')
 		await see('No orders yet')
-		shop.line.cut()
+		shop.network.cut()
 		await restartApp()
 		await openTab('Orders')
 		await see('No orders yet')

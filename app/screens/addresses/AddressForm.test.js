@@ -1,6 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import Geolocation from 'react-native-geolocation-service'
-import { fill, openApp, see, tap } from '../../testing/phone'
+import { fill, openApp, see, tap, untilGone } from '../../testing/phone'
 import { withShop } from '../../testing/shop'
 
 const shop = withShop()
@@ -67,13 +67,13 @@ test('a second address takes the position that was read, and can become the defa
 
 test('typed text outlives a failed save, and is not dropped without a question', async () => {
 	await typeNewAddress(await shop.signIn())
-	shop.line.loseRequest('POST /addresses')
+	shop.network.loseRequest('POST /addresses')
 	await tap('Save')
 	await see(/cannot be reached/)
 
 	await tap('Back')
 	await tap('Keep editing')
-	await waitFor(() => expect(screen.queryByText('Keep editing')).toBeNull())
+	await untilGone('Keep editing')
 	expect(screen.getByLabelText('Landmark')).toHaveDisplayValue(TYPED.Landmark)
 	await tap('Back')
 	await tap('Discard my changes')
@@ -98,7 +98,7 @@ test('an address is edited, then deleted', async () => {
 test.each(['Bureau', 'Atelier'])('saved again as %s after a lost reply, it is one address', async (label) => {
 	const buyer = await shop.signIn()
 	await typeNewAddress(buyer)
-	shop.line.loseReply('POST /addresses')
+	shop.network.loseReply('POST /addresses')
 	await tap('Save')
 	await see(/cannot be reached/)
 	await fill('Label', label)

@@ -12,6 +12,7 @@ import {
 	see,
 	tap,
 	untilPushesFlow,
+	untilGone,
 } from '../../testing/phone'
 import { deliveredCredit, openOrder } from '../../testing/purchases'
 import { withShop } from '../../testing/shop'
@@ -36,7 +37,7 @@ test('acceptance check 10: messages sent offline are queued, delivered on reconn
 	await openChat()
 	await see('How can we help?')
 
-	shop.line.cut()
+	shop.network.cut()
 	await see(/You are offline/)
 	for (const text of ['Bonjour', 'Où est ma télé ?', 'Merci']) await say(text)
 	await restartApp()
@@ -44,7 +45,7 @@ test('acceptance check 10: messages sent offline are queued, delivered on reconn
 	expect(await screen.findAllByText(WAITING)).toHaveLength(3)
 	expect(await sentBy(buyer)).toEqual([])
 
-	shop.line.restore()
+	shop.network.restore()
 	await seeReplyTo('Merci')
 	expect(screen.queryByText(WAITING)).toBeNull()
 	expect((await sentBy(buyer)).map(({ text }) => text)).toEqual(['Bonjour', 'Où est ma télé ?', 'Merci'])
@@ -52,7 +53,7 @@ test('acceptance check 10: messages sent offline are queued, delivered on reconn
 
 test('one client id sent four times makes one message', async () => {
 	const buyer = await shop.signIn()
-	shop.line.cut()
+	shop.network.cut()
 	const { store } = await openApp({ session: buyer })
 	await openChat()
 	await say('Allô')
@@ -60,7 +61,7 @@ test('one client id sent four times makes one message', async () => {
 
 	// As if three tries had arrived, and each acknowledgement had been lost.
 	await closeApp()
-	shop.line.restore()
+	shop.network.restore()
 	await sendFromElsewhere(buyer, Array(3).fill({ clientId, text }))
 	await openApp()
 	await openChat()
@@ -115,7 +116,7 @@ test('messages older than the history come on request', async () => {
 	const { store } = await openApp({ session: buyer })
 	await openChat()
 	await tap('Show older messages')
-	await waitFor(() => expect(screen.queryByText('Show older messages')).toBeNull())
+	await untilGone('Show older messages')
 	const { messages } = selectChat(store.getState())
 	expect([messages.length, messages[0].text]).toEqual([60, 'Message 0'])
 })

@@ -1,6 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { trigger } from 'react-native-haptic-feedback'
-import { fill, findControl, openApp, openTab, restartApp, see, tap, typeKeys } from '../../testing/phone'
+import { fill, findControl, openApp, openTab, restartApp, see, tap, typeKeys, untilGone } from '../../testing/phone'
 import { onlyOrderOf, openCheckout, openProduct, WALLET_LABEL, WALLETS } from '../../testing/purchases'
 import { withShop } from '../../testing/shop'
 
@@ -59,7 +59,7 @@ test('a wallet that cannot pay says why, and orders nothing', async () => {
 		await tap(PAY)
 		await see(message)
 	}
-	expect(shop.line.callsTo('POST /orders')).toEqual([])
+	expect(shop.network.callsTo('POST /orders')).toEqual([])
 })
 
 test('a changed price is explained, and only the new one can be paid', async () => {
@@ -82,7 +82,7 @@ test('after a refusal, a new quantity leaves one total and no old warning', asyn
 	await tap('One more')
 	await see('25,000 FCFA each, cash')
 	await see(/the total is now 50,000 FCFA/)
-	await waitFor(() => expect(screen.queryByText(/total is now 25,000/)).toBeNull())
+	await untilGone(/total is now 25,000/)
 
 	await changeProduct(product, { stock: 1 })
 	await tap('Pay 50,000 FCFA')
@@ -127,7 +127,7 @@ test('an address that is edited elsewhere during checkout is shown before anythi
 	await tap(PAY)
 	await see(/^Bouaké/)
 	await see('This address has just been changed. Check it, then pay.')
-	expect(shop.line.callsTo('POST /payments')).toEqual([])
+	expect(shop.network.callsTo('POST /payments')).toEqual([])
 
 	await tap(PAY)
 	await see('Confirm on your phone')

@@ -13,10 +13,10 @@ const listOrders = async (buyer) => (await buyer.get('/orders')).items
 
 /** Taps Pay. The server starts the payment, but its reply is lost and the network stays down. */
 const payAndLoseReply = async (buyer, button = PAY) => {
-	const held = shop.line.holdReply('POST /payments')
+	const held = shop.network.holdReply('POST /payments')
 	await tap(button)
 	await held
-	shop.line.cut()
+	shop.network.cut()
 	await see(/The shop did not answer/)
 	const order = await onlyOrderOf(buyer)
 	return { order, payment: order.payments[0] }
@@ -45,7 +45,7 @@ test('a payment whose reply was lost is found after Back, even for the last unit
 	await see('Checking your last purchase')
 	expect(screen.queryByRole('button', { name: 'Buy cash' })).toBeNull()
 
-	shop.line.restore()
+	shop.network.restore()
 	await see(WENT_THROUGH)
 	await see(new RegExp(order.ref))
 	await tap('See my order')
@@ -60,7 +60,7 @@ test('on credit, Back leads to the simulator, which tells the same', async () =>
 	await fillWallet(WALLETS.staysPending)
 	const { payment } = await payAndLoseReply(buyer, 'Pay 24,000 FCFA')
 	await tap('Back')
-	shop.line.restore()
+	shop.network.restore()
 	await see('Your payment has started')
 
 	await shop.decide(payment.id)
@@ -77,7 +77,7 @@ test('the attempt outlives a restart and a day, without its wallet, and is told 
 	await shop.decide(payment.id)
 	await shop.skip(2 * DAY)
 
-	shop.line.restore()
+	shop.network.restore()
 	await openApp({ link: `products/${product.id}` })
 	await see(WENT_THROUGH)
 	await tap('Buy another')
@@ -94,7 +94,7 @@ test('a lost payment that came too late says that it is refunded', async () => {
 	await shop.skip(31 * MINUTE)
 	await shop.decide(payment.id)
 
-	shop.line.restore()
+	shop.network.restore()
 	await openApp({ link: `products/${product.id}` })
 	await see(/^Your payment went through, but the order was cancelled/)
 })
@@ -127,7 +127,7 @@ test('a purchase made on another phone while Checkout is open stops the tap', as
 	await ok(buyer.startPayment(await ok(buyer.order(product))))
 	await tap(PAY)
 	await see('Your payment has started')
-	expect(shop.line.callsTo('POST /')).toEqual([])
+	expect(shop.network.callsTo('POST /')).toEqual([])
 })
 
 test('an unpaid order is replaced when its address has been edited since', async () => {
@@ -174,7 +174,7 @@ test('an order that is paid just before its replacement arrives is kept', async 
 	await tap('Buy cash')
 	await tap('One more')
 	await fillWallet(WALLETS.staysPending)
-	const held = shop.line.holdRequest('POST /orders')
+	const held = shop.network.holdRequest('POST /orders')
 	await tap('Pay 200,000 FCFA')
 	const release = await held
 	await buyer.pay(old)

@@ -8,7 +8,7 @@ const shop = withShop()
 const PAY = 'Pay 100,000 FCFA'
 const NO_ANSWER = /The shop did not answer/
 
-const keysOf = (call) => shop.line.callsTo(call).map(({ headers }) => headers['idempotency-key'])
+const keysOf = (call) => shop.network.callsTo(call).map(({ headers }) => headers['idempotency-key'])
 
 const expectOneOrderAndPayment = async (buyer) => {
 	await see('Confirm on your phone')
@@ -29,7 +29,7 @@ test('a double tap makes one order and one payment', async () => {
 
 test('after the order’s reply is lost, a retry finds that order, even if it took the last item', async () => {
 	const { buyer } = await openCheckout(shop, WALLETS.staysPending, { stock: 1 })
-	shop.line.loseReply('POST /orders')
+	shop.network.loseReply('POST /orders')
 	await tap(PAY)
 	await see(NO_ANSWER)
 	expect(screen.queryByText(/sold out/)).toBeNull()
@@ -41,7 +41,7 @@ test('after the order’s reply is lost, a retry finds that order, even if it to
 
 test('an edit after the order’s reply is lost replaces that order', async () => {
 	const { buyer } = await openCheckout(shop, WALLETS.staysPending)
-	shop.line.loseReply('POST /orders')
+	shop.network.loseReply('POST /orders')
 	await tap(PAY)
 	await see(NO_ANSWER)
 	await tap('One more')
@@ -53,7 +53,7 @@ test('an edit after the order’s reply is lost replaces that order', async () =
 test('a retry of an order or a payment that never arrived keeps its key', async () => {
 	const { buyer } = await openCheckout(shop, WALLETS.staysPending)
 	for (const call of ['POST /orders', 'POST /payments']) {
-		shop.line.loseRequest(call)
+		shop.network.loseRequest(call)
 		await tap(PAY)
 		await waitFor(() => expect(keysOf(call)).toHaveLength(1))
 		await see(NO_ANSWER)
@@ -68,14 +68,14 @@ test('a retry of an order or a payment that never arrived keeps its key', async 
 
 test('after the payment’s reply is lost, the payment is found with no further tap', async () => {
 	const { buyer } = await openCheckout(shop, WALLETS.staysPending)
-	shop.line.loseReply('POST /payments')
+	shop.network.loseReply('POST /payments')
 	await tap(PAY)
 	await expectOneOrderAndPayment(buyer)
 })
 
 test('leaving after only the payment failed, then buying again, takes up the same order', async () => {
 	const { buyer } = await openCheckout(shop, WALLETS.staysPending)
-	shop.line.loseRequest('POST /payments')
+	shop.network.loseRequest('POST /payments')
 	await tap(PAY)
 	await see(/is reserved for you/)
 	await tap('Back')
@@ -89,7 +89,7 @@ test('leaving after only the payment failed, then buying again, takes up the sam
 
 test('an order that lapsed while its reply was lost gives way to a new one', async () => {
 	const { buyer } = await openCheckout(shop, WALLETS.staysPending)
-	shop.line.loseReply('POST /orders')
+	shop.network.loseReply('POST /orders')
 	await tap(PAY)
 	await see(NO_ANSWER)
 	await shop.skip(31 * MINUTE)
@@ -104,7 +104,7 @@ test('an order that lapsed while its reply was lost gives way to a new one', asy
 
 test('the full wallet number is in no action, state or storage, and the disk holds no payment', async () => {
 	const { buyer, store, actions } = await openCheckout(shop, WALLETS.staysPending)
-	shop.line.loseRequest('POST /payments')
+	shop.network.loseRequest('POST /payments')
 	await tap(PAY)
 	await see(NO_ANSWER)
 	await tap(PAY)
@@ -115,7 +115,7 @@ test('the full wallet number is in no action, state or storage, and the disk hol
 	await closeApp()
 	const disk = await storedText()
 
-	expect(shop.line.callsTo('POST /payments')[0].body).toContain('0711220003')
+	expect(shop.network.callsTo('POST /payments')[0].body).toContain('0711220003')
 	expect(memory).toContain('•••• 0003')
 	expect(disk).toContain((await onlyOrderOf(buyer)).ref)
 	for (const text of [memory, disk]) expect(text).not.toMatch(/07\W?11\W?22\W?00\W?03/)

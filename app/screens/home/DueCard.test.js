@@ -34,7 +34,7 @@ test('from a cold start with no network, the amount due turns over at 23:59 and 
 	await openApp({ session: buyer })
 	await seeAmount('3,200')
 	const shopTime = timeOf(await shop.now())
-	shop.line.cut()
+	shop.network.cut()
 	const { store } = await restartApp()
 	await see('Buying and paying need a connection.')
 	await seeAmount('3,200')

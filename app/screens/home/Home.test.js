@@ -10,14 +10,14 @@ test('acceptance check 8: offline, Home shows cached products with the banner, a
 	await see('Téléviseur 32 pouces')
 	await see(/Un frigo/)
 
-	shop.line.cut()
+	shop.network.cut()
 	await restartApp()
 	await see(BANNER)
 	await tap(/Téléviseur 32 pouces/)
 	for (const name of ['Buy cash', 'Buy on credit']) expect(await screen.findByRole('button', { name })).toBeDisabled()
 	await see('Buying and paying need a connection.')
 
-	shop.line.restore()
+	shop.network.restore()
 	await findControl('Buy cash')
 	expect(screen.queryByText(BANNER)).toBeNull()
 })
@@ -45,9 +45,9 @@ test('a chip narrows the grid to its category, and an empty one says so', async 
 })
 
 test('with no cache and no server, Home says why and fills by itself later', async () => {
-	shop.line.cut()
+	shop.network.cut()
 	await openApp({ session: await shop.signIn() })
 	await see('This could not be loaded')
-	shop.line.restore()
+	shop.network.restore()
 	expect(await see('Téléviseur 32 pouces')).toBeOnTheScreen()
 })

@@ -1,11 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native'
-import { openApp, restartApp, see, tap } from '../../testing/phone'
+import { openApp, restartApp, see, tap, untilGone } from '../../testing/phone'
 import { withShop } from '../../testing/shop'
 
 const shop = withShop()
 
 const editProduct = async ({ id }, changes) => (await shop.staff()).patch(`/staff/products/${id}`, changes)
-const untilGone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull())
 
 test('a product found to be repriced or hidden brings Home up to date', async () => {
 	const [repriced, hidden, hiddenLater] = (await shop.get('/products')).items
@@ -22,7 +20,7 @@ test('a product found to be repriced or hidden brings Home up to date', async ()
 	await tap(new RegExp(hiddenLater.name))
 	await tap('Back')
 	await untilGone(hiddenLater.name)
-	expect(shop.line.callsTo(`GET /products/${hiddenLater.id}`)).toHaveLength(1)
+	expect(shop.network.callsTo(`GET /products/${hiddenLater.id}`)).toHaveLength(1)
 })
 
 test('offline, a category that was never opened shows its cached products', async () => {
@@ -32,7 +30,7 @@ test('offline, a category that was never opened shows its cached products', asyn
 	await openApp({ session: await shop.signIn() })
 	await see(items[0].name)
 	await see(category.name)
-	shop.line.cut()
+	shop.network.cut()
 	await restartApp()
 	await tap(category.name, 'radio')
 	await untilGone(items[0].name)

@@ -4,7 +4,17 @@ import { act, screen, waitFor } from '@testing-library/react-native'
 import { Linking, Platform } from 'react-native'
 import config from '../../config'
 import { watchAlertTaps } from '../../device/alerts'
-import { closeApp, findControl, openApp, openTab, see, setAppState, tap, untilPushesFlow } from '../../testing/phone'
+import {
+	closeApp,
+	findControl,
+	openApp,
+	openTab,
+	see,
+	setAppState,
+	tap,
+	untilPushesFlow,
+	untilGone,
+} from '../../testing/phone'
 import { deliveredCredit, openOrder } from '../../testing/purchases'
 import { withShop } from '../../testing/shop'
 import { pressAlert, tray } from '../../testing/tray'
@@ -60,7 +70,7 @@ test('an offer opens its product, from its alert and from the inbox', async () =
 
 	await tap('Back')
 	await openTab('Notifications')
-	await waitFor(() => expect(screen.queryByText('Écran en promotion')).toBeNull())
+	await untilGone('Écran en promotion')
 	await tap(/Offre télé/)
 	expect(await see('Écran en promotion')).toBeOnTheScreen()
 })
@@ -93,13 +103,13 @@ test('with permission denied the inbox still fills, under a banner that leaves o
 	await openApp({ session: buyer, link: 'notifications' })
 	await findControl(/Order delivered/)
 	await tap('Mark all as read')
-	await waitFor(() => expect(screen.queryByText('New')).toBeNull())
+	await untilGone('New')
 
 	await tap('Turn on alerts')
 	await waitFor(() => expect(Linking.openSettings).toHaveBeenCalled())
 	tray.isAllowed = true
 	setAppState('active')
-	await waitFor(() => expect(screen.queryByText(/Alerts are off/)).toBeNull())
+	await untilGone(/Alerts are off/)
 })
 
 test('the local channel plays its script, and a tap on an offer opens the inbox', async () => {

@@ -71,7 +71,7 @@ test('a credit beyond the first page of orders is reminded too, and still after 
 	await openApp({ session: buyer })
 	await untilWaiting(order, 1, 6)
 
-	shop.line.cut()
+	shop.network.cut()
 	await restartApp()
 	await see(/You are offline/)
 	await afterAlerts(() => {})

@@ -110,7 +110,7 @@ test('an order that went out for delivery meanwhile is not cancelled, and the bu
 	await openOrder(buyer, order)
 	await tap('Cancel order')
 	await see('Yes, cancel it')
-	shop.line.block('GET /orders')
+	shop.network.block('GET /orders')
 	await shop.setStatus(order.id, 'preparing')
 	await shop.setStatus(order.id, 'out_for_delivery')
 	const { body } = await buyer.call('POST', `/orders/${order.id}/cancel`)
@@ -141,7 +141,7 @@ test('offline, an order whose payment has started does not ask to be paid', asyn
 	await openTab('Orders')
 	await see(new RegExp(order.ref))
 
-	shop.line.cut()
+	shop.network.cut()
 	await restartApp({ link: `orders/${order.id}` })
 	await see(/If you approved a payment, do not pay again/)
 	expect(screen.queryByText(/^Pay within/)).toBeNull()
@@ -174,7 +174,7 @@ test('a long schedule opens on what is due next, and downloads no row', async ()
 	await see('730 installments')
 	await see(/^No\. 401 /)
 	expect(screen.getAllByText(/^No\. /).length).toBeLessThan(50)
-	for (const { call } of shop.line.callsTo('GET /orders/')) expect(call).toContain('view=brief')
+	for (const { call } of shop.network.callsTo('GET /orders/')) expect(call).toContain('view=brief')
 })
 
 test('every payment can be listed, past the latest five', async () => {
@@ -192,7 +192,7 @@ test('offline after a restart, the order and its schedule are there, without its
 	await openTab('Orders')
 	await see(/days? late$/)
 
-	shop.line.cut()
+	shop.network.cut()
 	await restartApp({ link: `orders/${order.id}` })
 	await see('To pay today')
 	await see(/They are not kept on this phone/)

@@ -44,7 +44,7 @@ test('a refund that is owed shows on its card, and offline it says that it needs
 	await tap('See History')
 	await see('Refund of 24,000 FCFA on its way')
 
-	shop.line.cut()
+	shop.network.cut()
 	await restartApp({ link: `orders/${order.id}` })
 	await see('A refund is on its way. Following it needs a connection.')
 })
@@ -69,7 +69,7 @@ describe('an order from a later server', () => {
 	const openRewritten = async (change, link) => {
 		const { buyer, order } = await deliveredCredit(shop, DAILY)
 		await moveToDay(shop, order, 2)
-		shop.line.rewrite({ request: (text) => text, reply: change })
+		shop.network.rewrite({ request: (text) => text, reply: change })
 		await openApp({ session: buyer, link: link?.(order) })
 		return order
 	}

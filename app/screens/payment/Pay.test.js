@@ -73,16 +73,16 @@ test('paying reads no list that is out of sight, yet the lists are right afterwa
 	await untilPushesFlow({ store })
 	await see('24,000 paid of 120,000')
 	await Promise.all(store.dispatch(baseApi.util.getRunningQueriesThunk()))
-	shop.line.calls.length = 0
+	shop.network.calls.length = 0
 
 	await tap(PAY_NEXT)
 	await tap('Pay 16,000 FCFA')
 	await see('40,000 paid of 120,000')
-	expect([...shop.line.callsTo('GET /orders?'), ...shop.line.callsTo('GET /notifications')]).toEqual([])
+	expect([...shop.network.callsTo('GET /orders?'), ...shop.network.callsTo('GET /notifications')]).toEqual([])
 
 	await tap('Back')
 	await see(String((await buyer.get('/notifications')).unread))
-	shop.line.cut()
+	shop.network.cut()
 	await restartApp()
 	await openTab('Orders')
 	await see(/^80,000 left/)
@@ -180,8 +180,8 @@ test('changing the operator after a lost reply does not pay a second installment
 	await tap(PAY_NEXT)
 	await fillWallet(WALLETS.staysPending)
 	// The app stays blind to the order until the first payment has succeeded, so the server would accept a second.
-	shop.line.block('GET /orders')
-	shop.line.loseReply('POST /payments')
+	shop.network.block('GET /orders')
+	shop.network.loseReply('POST /payments')
 	await tap('Pay 16,000 FCFA')
 	await see(/The shop did not answer/)
 	await shop.decide((await installmentPaymentsOf(buyer))[0].id)
@@ -189,10 +189,10 @@ test('changing the operator after a lost reply does not pay a second installment
 	await tap('Wave', 'radio')
 	await tap('Pay 16,000 FCFA')
 	await findControl('Pay 16,000 FCFA')
-	shop.line.restore()
+	shop.network.restore()
 	await setAppState('active')
 	await see('40,000 paid of 120,000')
-	expect(shop.line.callsTo('POST /payments')).toHaveLength(1)
+	expect(shop.network.callsTo('POST /payments')).toHaveLength(1)
 })
 
 test('a payment that another device has just started is shown instead of a second', async () => {
@@ -223,12 +223,12 @@ test('an old pending payment that succeeds while a second is being prepared is s
 test('Pay is disabled with a notice while the shop is out of reach, and comes back by itself', async () => {
 	await openCredit()
 	await findControl(PAY_NEXT)
-	shop.line.cut()
+	shop.network.cut()
 	await setAppState('active')
 	await see('Buying and paying need a connection.')
 	for (const name of [PAY_NEXT, 'Pay amount']) expect(screen.getByRole('button', { name })).toBeDisabled()
 
-	shop.line.restore()
+	shop.network.restore()
 	await findControl(PAY_NEXT)
 })
 
@@ -237,9 +237,9 @@ test('starting an installment spends data only on the payment and its polls', as
 	await tap(PAY_NEXT)
 	await fillWallet(WALLETS.staysPending)
 	await tap('Pay 263 FCFA')
-	await waitFor(() => expect(shop.line.callsTo('GET /payments/').length).toBeGreaterThanOrEqual(6))
+	await waitFor(() => expect(shop.network.callsTo('GET /payments/').length).toBeGreaterThanOrEqual(6))
 
-	const calls = shop.line.calls.map(({ call }) => call)
+	const calls = shop.network.calls.map(({ call }) => call)
 	const sinceStart = calls.slice(calls.indexOf('POST /payments'))
 	expect(sinceStart.filter((call) => call.startsWith('GET /orders'))).toEqual([])
 })

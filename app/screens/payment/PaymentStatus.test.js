@@ -31,7 +31,7 @@ const openPending = async (wallet) => {
 	return { buyer, order, payment }
 }
 
-const polls = () => shop.line.callsTo('GET /payments/').length
+const polls = () => shop.network.callsTo('GET /payments/').length
 const expectNoPolling = async () => {
 	const wait = () => new Promise((resolve) => setTimeout(resolve, 4 * config.pollInterval))
 	await wait()
@@ -85,12 +85,12 @@ test('the operator’s page opens outside the app, and its link can be shared', 
 
 test('a failed poll is not a failed payment', async () => {
 	const { payment } = await openPending()
-	shop.line.cut()
+	shop.network.cut()
 	await see(/You are offline/)
 	expect(screen.getByText('Confirm on your phone')).toBeOnTheScreen()
 
 	await shop.decide(payment.id)
-	shop.line.restore()
+	shop.network.restore()
 	await see('Paid in full')
 })
 
@@ -241,16 +241,16 @@ test('killed during a payment, the app reopens on it, and celebrates a success t
 	expect(disk).not.toContain(payment.id)
 
 	await shop.decide(payment.id)
-	shop.line.cut()
+	shop.network.cut()
 	await openApp()
 	await see('Checking your payment')
-	shop.line.restore()
+	shop.network.restore()
 	await see('100,000 FCFA received. Thank you!')
 	await see('Paid in full')
 
 	await restartApp()
 	await screen.findByLabelText(/^Home, tab/)
-	expect(shop.line.callsTo('POST /payments')).toEqual([])
+	expect(shop.network.callsTo('POST /payments')).toEqual([])
 })
 
 test('an old link shows a past payment with its date, and does not celebrate it', async () => {
@@ -265,7 +265,7 @@ test('an old link shows a past payment with its date, and does not celebrate it'
 
 test('an operator that is newer than the app shows under the server’s name, and can be paid with', async () => {
 	const rename = (text) => text.replaceAll('"mtn"', '"djamo"').replaceAll('MTN MoMo', 'Djamo')
-	shop.line.rewrite({ reply: rename, request: (text) => text.replaceAll('"djamo"', '"mtn"') })
+	shop.network.rewrite({ reply: rename, request: (text) => text.replaceAll('"djamo"', '"mtn"') })
 	await openCheckout(shop, '05 00 00 00 03')
 	await tap('Djamo', 'radio')
 	await see('From Djamo 05 00 00 00 03')

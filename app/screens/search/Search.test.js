@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native'
-import { fill, openApp, see, tap } from '../../testing/phone'
+import { fill, openApp, see, tap, untilGone } from '../../testing/phone'
 import { withShop } from '../../testing/shop'
 
 const shop = withShop()
@@ -12,7 +12,7 @@ beforeEach(async () => {
 
 test('words are found whatever their accents and order, and a search with no results can be cleared', async () => {
 	await fill('Product', '90 REFRIG')
-	await waitFor(() => expect(screen.queryByText(TELEVISION)).toBeNull())
+	await untilGone(TELEVISION)
 	await see('Réfrigérateur 90 litres')
 
 	await tap('Beauté', 'radio')
@@ -26,20 +26,20 @@ test('prices are read as people type them, and a range upside down is explained 
 	await shop.addProduct({ name: 'Groupe électrogène', cashPrice: 7_000_000 })
 	await tap('Filter by price')
 	await fill('Minimum price', '6.000.000')
-	await waitFor(() => expect(shop.line.callsTo('GET /products?minPrice=6000000')).toHaveLength(1))
+	await waitFor(() => expect(shop.network.callsTo('GET /products?minPrice=6000000')).toHaveLength(1))
 	await see('Groupe électrogène')
 	expect(screen.queryByText(TELEVISION)).toBeNull()
 
 	await fill('Maximum price', '25 000 FCFA')
 	await see('The maximum price is below the minimum.')
-	expect(shop.line.calls.filter(({ call }) => call.includes('maxPrice'))).toEqual([])
+	expect(shop.network.calls.filter(({ call }) => call.includes('maxPrice'))).toEqual([])
 })
 
 test('filters can be cleared while there are results too', async () => {
 	await see(TELEVISION)
 	expect(screen.queryByText('Clear filters')).toBeNull()
 	await tap('Beauté', 'radio')
-	await waitFor(() => expect(screen.queryByText(TELEVISION)).toBeNull())
+	await untilGone(TELEVISION)
 	await screen.findAllByText(/FCFA\/day/)
 	await tap('Clear filters')
 	expect(await see(TELEVISION)).toBeOnTheScreen()

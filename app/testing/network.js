@@ -4,7 +4,7 @@ import { connect } from 'node:net'
 import { buffer } from 'node:stream/consumers'
 
 /** The network between the app and a server on loopback, which a test can cut, and which lists the `calls` made. */
-export const openLine = async (serverUrl) => {
+export const openNetwork = async (serverUrl) => {
 	const { hostname, port } = new URL(serverUrl)
 	const sockets = new Set()
 	let isCut = false
@@ -22,7 +22,7 @@ export const openLine = async (serverUrl) => {
 		const body = await buffer(incoming).catch(() => '')
 		const call = `${method} ${url}`
 		const { lose, hold, delay } = takeFault(call)
-		line.calls.push({ call, headers, body: String(body) })
+		network.calls.push({ call, headers, body: String(body) })
 		if (lose === 'request') return outgoing.destroy()
 		await delay?.()
 		const sent = rewriting ? rewriting.request(String(body)) : body
@@ -54,11 +54,11 @@ export const openLine = async (serverUrl) => {
 
 	await once(proxy.listen(0, '127.0.0.1'), 'listening')
 
-	const line = {
+	const network = {
 		url: `http://127.0.0.1:${proxy.address().port}`,
 		calls: [],
 		/** The calls that start with, say, 'POST /payments'. */
-		callsTo: (start) => line.calls.filter(({ call }) => call.startsWith(start)),
+		callsTo: (start) => network.calls.filter(({ call }) => call.startsWith(start)),
 		/** The next such call reaches the server, but its reply never comes back. */
 		loseReply: (call) => faults.push({ call, lose: 'reply' }),
 		/** The next such call never reaches the server. */
@@ -82,9 +82,9 @@ export const openLine = async (serverUrl) => {
 			faults = []
 		},
 		close: () => {
-			line.cut()
+			network.cut()
 			proxy.close()
 		},
 	}
-	return line
+	return network
 }
