@@ -6,6 +6,8 @@ import Card from './atoms/Card'
 import Text from './atoms/Text'
 import LinkRow from './LinkRow'
 
+const formatOnOneLine = (phone) => formatPhone(phone).replaceAll(' ', '\u00a0')
+
 /** Who sells, and a link that calls them, which works with no data. Draws nothing until the owner fills these in. */
 const SellerCard = () => {
 	const { t } = useI18n()
@@ -18,7 +20,7 @@ const SellerCard = () => {
 			<Text variant="strong">{t('common.seller.soldBy', { name: sellerName || t('common.appName') })}</Text>
 			{sellerAddress ? <Text tone="muted">{sellerAddress}</Text> : null}
 			{sellerPhone ? (
-				<LinkRow icon="phone" title={t('common.seller.call', { phone: formatPhone(sellerPhone) })} onPress={call} />
+				<LinkRow icon="phone" title={t('common.seller.call', { phone: formatOnOneLine(sellerPhone) })} onPress={call} />
 			) : null}
 		</Card>
 	)

@@ -49,7 +49,7 @@ export default {
 	addressChanged: 'Cette adresse vient d’être modifiée. Vérifiez-la, puis payez.',
 	replaces: 'Cet achat remplace votre commande non payée {{ref}}.',
 	reserved: 'La commande {{ref}} vous est réservée. Il ne reste qu’à la payer.',
-	limit: { payArrears: 'Payer le retard', useDownPayment: 'Mettre {{downPayment, money}} d’acompte' },
+	limit: { payArrears: 'Payer le retard', useDownPayment: 'Verser {{downPayment, money}}' },
 	earlier: {
 		unknown: {
 			title: 'Nous vérifions votre dernier achat',

@@ -8,7 +8,7 @@ const shop = withShop()
 const PAY = 'Pay 100,000 FCFA'
 const NO_ANSWER = /The shop did not answer/
 
-const keysOf = (call) => shop.network.callsTo(call).map(({ headers }) => headers['idempotency-key'])
+const listKeysSent = (call) => shop.network.callsTo(call).map(({ headers }) => headers['idempotency-key'])
 
 const expectOneOrderAndPayment = async (buyer) => {
 	await see('Confirm on your phone')
@@ -23,8 +23,8 @@ test('a double tap makes one order and one payment', async () => {
 	fireEvent.press(button)
 	fireEvent.press(button)
 	await expectOneOrderAndPayment(buyer)
-	expect(keysOf('POST /orders')).toHaveLength(1)
-	expect(keysOf('POST /payments')).toHaveLength(1)
+	expect(listKeysSent('POST /orders')).toHaveLength(1)
+	expect(listKeysSent('POST /payments')).toHaveLength(1)
 })
 
 test('after the order’s reply is lost, a retry finds that order, even if it took the last item', async () => {
@@ -55,13 +55,13 @@ test('a retry of an order or a payment that never arrived keeps its key', async 
 	for (const call of ['POST /orders', 'POST /payments']) {
 		shop.network.loseRequest(call)
 		await tap(PAY)
-		await waitFor(() => expect(keysOf(call)).toHaveLength(1))
+		await waitFor(() => expect(listKeysSent(call)).toHaveLength(1))
 		await see(NO_ANSWER)
 	}
 	await tap(PAY)
 	await expectOneOrderAndPayment(buyer)
 	for (const call of ['POST /orders', 'POST /payments']) {
-		const [first, ...others] = keysOf(call)
+		const [first, ...others] = listKeysSent(call)
 		expect(others).toEqual([first])
 	}
 })
