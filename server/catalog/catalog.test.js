@@ -19,6 +19,26 @@ test('the catalogue pages 20 at a time, with no product twice or missing when on
 	assert.equal(new Set([...first.items, ...second.items].map(({ id }) => id)).size, 26)
 })
 
+test('a listed product is the same as when read alone, and shows an edit or a sale at once', async () => {
+	const name = 'Écran 24" \\ <b>à l’œil</b> 🙂'
+	const product = await shop.addProduct({ name, description: 'Un\ndeux', creditMarkupPct: 12.5, keywords: 'moniteur' })
+	const readListed = async () => (await shop.get('/products')).items[0]
+	assert.deepEqual(await readListed(), await shop.get(`/products/${product.id}`))
+	await staff.patch(`/staff/products/${product.id}`, { cashPrice: 90_000 })
+	await (await shop.signIn()).order(product, { expectedTotal: 90_000 })
+	const { cashPrice, stock } = await readListed()
+	assert.deepEqual([cashPrice, stock], [90_000, 9])
+	await staff.patch(`/staff/products/${product.id}`, { active: false })
+	assert.notEqual((await readListed()).id, product.id)
+})
+
+test('a list that exactly fills a page has no next one', async () => {
+	const { id: categoryId } = await staff.post('/staff/categories', { name: 'Vingt' })
+	for (let count = 0; count < 20; count++) await shop.addProduct({ categoryId })
+	const { items, next } = await shop.get(`/products?categoryId=${categoryId}`)
+	assert.deepEqual([items.length, next], [20, null])
+})
+
 test('category and price filters combine, with inclusive bounds typed as people do', async () => {
 	const { id: categoryId } = await staff.post('/staff/categories', { name: 'Jardin' })
 	for (const cashPrice of [9999, 10_000, 25_000, 25_001])

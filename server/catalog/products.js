@@ -1,11 +1,15 @@
 import { sql } from 'kysely'
-import { fetchPage } from '../db/paging.js'
+import { fetchPage, fetchPageAsJson } from '../db/paging.js'
 import { asId } from '../db/values.js'
 import { found, Refusal } from '../http/refusal.js'
 import { productReplySchema } from './schemas.js'
 import { searchPage } from './search.js'
 
-const COLUMNS = ['seq', ...Object.keys(productReplySchema.properties)]
+const FIELDS = Object.keys(productReplySchema.properties)
+const COLUMNS = ['seq', ...FIELDS]
+
+const selectAsField = (field) => `${field.replace(/[A-Z]/g, '_$&').toLowerCase()} as "${field}"`
+const PRODUCT_JSON = sql.raw(`(select row_to_json(product) from (select ${FIELDS.map(selectAsField)}) as product)`)
 
 // Buyers search by keywords but never see them, so they are not sent over a buyer's data.
 const products = (db, { withHidden }) =>
@@ -14,13 +18,25 @@ const products = (db, { withHidden }) =>
 		.select(COLUMNS)
 		.$call((query) => (withHidden ? query.select('keywords') : query.where(sql`active`)))
 
+const applyFilters = (query, { categoryId, minPrice, maxPrice }) =>
+	query
+		.$if(categoryId !== undefined, (narrowed) => narrowed.where('categoryId', '=', asId(categoryId)))
+		.$if(minPrice !== undefined, (narrowed) => narrowed.where('cashPrice', '>=', minPrice))
+		.$if(maxPrice !== undefined, (narrowed) => narrowed.where('cashPrice', '<=', maxPrice))
+
 /** A page of the catalogue: newest first, or best first for a search. Only staff see hidden products. */
-export const searchProducts = (db, { q, categoryId, minPrice, maxPrice, cursor, withHidden }) => {
-	const filtered = products(db, { withHidden })
-		.$if(categoryId !== undefined, (query) => query.where('categoryId', '=', asId(categoryId)))
-		.$if(minPrice !== undefined, (query) => query.where('cashPrice', '>=', minPrice))
-		.$if(maxPrice !== undefined, (query) => query.where('cashPrice', '<=', maxPrice))
+export const searchProducts = (db, { q, cursor, withHidden, ...filters }) => {
+	const filtered = applyFilters(products(db, { withHidden }), filters)
 	return q === undefined ? fetchPage(filtered, cursor) : searchPage(db, filtered, q, cursor)
+}
+
+/** What `searchProducts` gives a buyer who typed nothing, as JSON text that PostgreSQL writes. Nothing is cached. */
+export const browseProductsAsJson = (db, { cursor, ...filters }) => {
+	const shown = db
+		.selectFrom('products')
+		.selectAll()
+		.where(sql`active`)
+	return fetchPageAsJson(db, applyFilters(shown, filters), cursor, PRODUCT_JSON)
 }
 
 /** One product, or a 404. */

@@ -6,7 +6,7 @@ import { cursorField, routeSchema, page } from '../http/schemas.js'
 import { listCategories } from './categories.js'
 import { createImageReader, IMAGE_WIDTHS } from './images.js'
 import { listOffers } from './offers.js'
-import { findProduct, searchProducts } from './products.js'
+import { browseProductsAsJson, findProduct, searchProducts } from './products.js'
 import { categoryReplySchema, offerReplySchema, productReplySchema } from './schemas.js'
 
 /** The catalogue's filters with a place in the results. */
@@ -34,7 +34,10 @@ export const catalogRoutes = async (app, { shop }) => {
 	app.get(
 		'/products',
 		routeSchema('Browse or search', page(productReplySchema), { querystring: productQuery }),
-		({ query }) => searchProducts(db, query),
+		({ query }, reply) => {
+			reply.type('application/json; charset=utf-8')
+			return query.q === undefined ? browseProductsAsJson(db, query) : searchProducts(db, query)
+		},
 	)
 
 	app.get('/products/:id', routeSchema('One product', productReplySchema), ({ params }) => findProduct(db, params.id))

@@ -18,5 +18,16 @@ const asPage = (rows, view, size = LIMITS.pageSize) => {
 export const fetchPage = async (query, cursor, { view, ...options } = {}) =>
 	asPage(await before(query, cursor, options).execute(), view, options.size)
 
+/**
+ * The same page as the JSON text of a reply, for a list so busy that reading rows and writing JSON would take most of
+ * the server's time. `itemJson` is the SQL for one item's JSON, from the query's columns.
+ */
+export const fetchPageAsJson = async (db, query, cursor, itemJson) => {
+	const { rows } = await sql`
+		select seq, ${itemJson}::text as json from ${before(query, cursor)} as page order by seq desc`.execute(db)
+	const { items, next } = asPage(rows, ({ json }) => json)
+	return `{"items":[${items.join(',')}],"next":${JSON.stringify(next)}}`
+}
+
 /** A list that is always whole, in the same shape as a page. */
 export const wholeList = (items) => ({ items, next: null })
