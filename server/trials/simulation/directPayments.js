@@ -83,7 +83,7 @@ const reverse = async (world) => {
 /** What staff do with money that comes outside the app, by weight. */
 export const DIRECT_PAYMENT_STEPS = [
 	[3, takeCash],
-	[0.6, takeTransfer],
+	[1.5, takeTransfer],
 	[3, recordAppPayment],
 	[0.7, reverse],
 ]

@@ -34,7 +34,7 @@ const sendCallback = async (world, operator, charge, mustArrive) => {
 /** The operator takes a payment's money, and now and then states the wrong amount. */
 export const approve = (world, payment, charge, { late = false } = {}) => {
 	const { random, clock } = world
-	const isWrong = statesAmounts(payment.operator) && random.chance(0.03)
+	const isWrong = statesAmounts(payment.operator) && random.chance(0.1)
 	const amount = isWrong ? random.between(1, 2 * charge.amount) : charge.amount
 	if (!world.mocks[payment.operator].approve(charge, { amount, late })) return false
 	charge.refusesRefunds = random.chance(0.1)
