@@ -30,7 +30,7 @@ const readScreen = (page) =>
 	page.evaluate(() => ({
 		text: document.body.innerText,
 		buttons: [...document.querySelectorAll('[role="button"]:not([aria-disabled="true"])')]
-			.filter((button) => button.checkVisibility())
+			.filter((button) => button.checkVisibility({ visibilityProperty: true }))
 			.map((button) => button.ariaLabel),
 	}))
 

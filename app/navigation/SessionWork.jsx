@@ -2,6 +2,7 @@ import { useEffect } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 import { useProfileQuery, useUpdateProfileMutation } from '../api/accountApi'
 import { useCurrentOrdersQuery, usePastOrdersInfiniteQuery } from '../api/ordersApi'
+import { paymentsApi } from '../api/paymentsApi'
 import { useIsOnline } from '../hooks/useIsOnline'
 import { useSocket } from '../hooks/useSocket'
 import { useChatSocket } from '../screens/chat/useChatSocket'
@@ -38,6 +39,8 @@ const SessionWork = () => {
 	// Kept fresh so that they are there offline. The reminders do the same for the current orders.
 	useProfileQuery()
 	usePastOrdersInfiniteQuery()
+	// Read at each start, so that Pay opens with no wait.
+	paymentsApi.useOperatorsQuery(undefined, { refetchOnFocus: false, refetchOnReconnect: false })
 
 	const socket = useSocket()
 	useChatSocket(socket)

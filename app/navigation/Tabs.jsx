@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { useIsFocused } from '@react-navigation/native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
-import { unreadOf, useInboxInfiniteQuery } from '../api/notificationsApi'
+import { useUnreadCountQuery } from '../api/notificationsApi'
 import { useI18n } from '../hooks/useI18n'
 import { ROUTES } from '../routes'
 import Home from '../screens/home/Home'
@@ -32,12 +32,10 @@ const ICONS = {
 
 const toBadge = (count) => (count > 99 ? '99+' : count || undefined)
 
-const selectCount = ({ data }) => ({ unread: unreadOf(data) })
-
 // The number on the tab. News that comes while another screen covers the tabs is fetched on the way back.
 const useUnreadCount = () => {
-	const options = { skip: !useIsFocused(), refetchOnMountOrArgChange: false, selectFromResult: selectCount }
-	return useInboxInfiniteQuery(undefined, options).unread
+	const options = { skip: !useIsFocused(), refetchOnMountOrArgChange: false }
+	return useUnreadCountQuery(undefined, options).data?.unread
 }
 
 /** The four tabs. They last as long as the session, and so does the work behind them. */

@@ -38,3 +38,12 @@ textarea {
 textarea {
 	field-sizing: content;
 }
+
+/*
+ * A covered screen keeps its layout, as on a phone. With no size, a list there would take its rows for empty, draw
+ * them all, and download their pictures.
+ */
+[aria-hidden='true'][style*='display: none'] {
+	display: flex !important;
+	visibility: hidden;
+}

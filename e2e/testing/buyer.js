@@ -48,7 +48,9 @@ export const enlargeText = (page, scale = 1.3) =>
 export const brokenAmountsOn = (page) =>
 	page.evaluate(async () => {
 		await document.fonts.ready
-		const texts = [...document.querySelectorAll('[dir="auto"]')].flatMap((element) => [...element.childNodes])
+		const texts = [...document.querySelectorAll('[dir="auto"]')]
+			.filter((element) => element.checkVisibility({ visibilityProperty: true }))
+			.flatMap((element) => [...element.childNodes])
 		const isBroken = (node, { 0: amount, index }) => {
 			const range = new Range()
 			range.setStart(node, index)

@@ -35,7 +35,8 @@ test('notices name the product, and count as read once their amount is paid or t
 	assert.deepEqual(await unreadRemindersOf(buyer), ['Installment due'])
 	await buyer.post('/notifications/read', { orderId: 'another' })
 	assert.equal((await unreadRemindersOf(buyer)).length, 1)
-	await buyer.post('/notifications/read', { orderId: order.id })
+	assert.equal((await buyer.get('/notifications/unread')).unread, (await buyer.get('/notifications')).unread)
+	assert.deepEqual(await buyer.post('/notifications/read', { orderId: order.id }), { unread: 0 })
 	assert.equal((await buyer.get('/notifications')).unread, 0)
 })
 

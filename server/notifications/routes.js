@@ -3,17 +3,20 @@ import { idField } from '#rules'
 import { fetchPage } from '../db/paging.js'
 import { asId } from '../db/values.js'
 import { found } from '../http/refusal.js'
-import { cursorQuery, routeSchema, extend, nothing, page, integer } from '../http/schemas.js'
+import { cursorQuery, routeSchema, extend, page, record, integer } from '../http/schemas.js'
 import { markingRead } from './inbox.js'
 import { notificationReplySchema, notificationView } from './views.js'
 
-const inboxReplySchema = extend(page(notificationReplySchema), { unread: integer })
+const unreadReplySchema = record({ unread: integer })
+const inboxReplySchema = extend(page(notificationReplySchema), unreadReplySchema.properties)
 const readSchema = Joi.object({ read: Joi.boolean().required() })
 const readManySchema = Joi.object({ orderId: idField })
 
 /** A buyer's inbox. */
 export const notificationRoutes = async (app, { shop: { db } }) => {
 	const inboxOf = (user) => db.selectFrom('notifications').where('userId', '=', user.id)
+	const countUnread = (user) =>
+		inboxOf(user).select(db.fn.countAll().as('unread')).where('read', '=', false).executeTakeFirst()
 
 	app.get(
 		'/notifications',
@@ -22,8 +25,12 @@ export const notificationRoutes = async (app, { shop: { db } }) => {
 			...(await fetchPage(inboxOf(user).selectAll(), query.cursor, {
 				view: (row) => notificationView(row, user.language),
 			})),
-			...(await inboxOf(user).select(db.fn.countAll().as('unread')).where('read', '=', false).executeTakeFirst()),
+			...(await countUnread(user)),
 		}),
+	)
+
+	app.get('/notifications/unread', routeSchema('How many are unread', unreadReplySchema), ({ user }) =>
+		countUnread(user),
 	)
 
 	app.patch(
@@ -43,11 +50,12 @@ export const notificationRoutes = async (app, { shop: { db } }) => {
 
 	app.post(
 		'/notifications/read',
-		routeSchema('Mark all as read, or those of one order', nothing, { body: readManySchema, status: 204 }),
+		routeSchema('Mark all as read, or those of one order', unreadReplySchema, { body: readManySchema }),
 		async ({ user, body: { orderId } }) => {
 			await markingRead(db, user.id)
 				.$if(orderId !== undefined, (query) => query.where('orderId', '=', asId(orderId)))
 				.execute()
+			return countUnread(user)
 		},
 	)
 }
