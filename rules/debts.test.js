@@ -17,23 +17,13 @@ import {
 	suggestPayment,
 	summarizeDebts,
 } from './index.js'
-import { anyCredit, creditOrder, holds } from './testing/arbitraries.js'
+import { anyCredit, creditOrder, freezer, holds } from './testing/arbitraries.js'
 
 const NOW = '2027-05-12T09:00:00Z'
 const anyCreditAndMoment = fc
 	.tuple(anyCredit, fc.nat(900), fc.constantFrom(0, 600, 1439))
 	.map(([order, days, minutes]) => ({ order, now: after(order.deliveredOn, days * DAY + minutes * MINUTE) }))
 
-// 180 × 700, of which 31 are paid: the 32nd fell on 9 May.
-const freezer = creditOrder({
-	id: 'freezer',
-	creditTotal: 231_250,
-	downPayment: 105_250,
-	frequency: 'daily',
-	count: 180,
-	paidTotal: 126_950,
-	deliveredOn: '2027-04-07',
-})
 const television = creditOrder({ id: 'television', paidTotal: 40_000, deliveredOn: '2027-03-12' })
 const fan = creditOrder({ id: 'fan', deliveredOn: '2027-05-01' })
 const onItsWay = creditOrder({ id: 'onItsWay', status: 'preparing', deliveredOn: null })

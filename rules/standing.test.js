@@ -17,23 +17,13 @@ import {
 	settle,
 	standingOf,
 } from './index.js'
-import { anyCredit, creditOrder, holds } from './testing/arbitraries.js'
+import { anyCredit, creditOrder, freezer, holds } from './testing/arbitraries.js'
 
 const NOTHING_DUE = { arrears: 0, dueNow: 0, daysLate: 0, nextDueOn: null }
 const anyMinuteOfDay = fc.oneof(fc.constantFrom(0, 1438, 1439), fc.nat(1439))
 const anyCreditAndMoment = fc
 	.tuple(anyCredit, fc.nat(900), anyMinuteOfDay)
 	.map(([order, days, minutes]) => ({ order, now: after(order.deliveredOn, days * DAY + minutes * MINUTE) }))
-
-// 180 × 700, of which 31 are paid: the 32nd fell on 9 May.
-const freezer = creditOrder({
-	creditTotal: 231_250,
-	downPayment: 105_250,
-	frequency: 'daily',
-	count: 180,
-	paidTotal: 126_950,
-	deliveredOn: '2027-04-07',
-})
 
 test('three days behind, the arrears and today’s installment are due', () => {
 	assert.deepEqual(standingOf(freezer, '2027-05-12T09:00Z'), {

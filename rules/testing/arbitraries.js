@@ -20,6 +20,17 @@ export const creditOrder = (fields) => {
 	}
 }
 
+/** 180 × 700, of which 31 are paid: the 32nd fell on 9 May. */
+export const freezer = creditOrder({
+	id: 'freezer',
+	creditTotal: 231_250,
+	downPayment: 105_250,
+	frequency: 'daily',
+	count: 180,
+	paidTotal: 126_950,
+	deliveredOn: '2027-04-07',
+})
+
 const anyPlan = fc.oneof(
 	fc.record({ frequency: fc.constant('daily'), count: fc.integer({ min: 1, max: 730 }) }),
 	fc.record({ frequency: fc.constant('monthly'), count: fc.integer({ min: 1, max: 60 }) }),
