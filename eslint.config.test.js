@@ -43,7 +43,8 @@ const check = async (file, { refused = [], allowed = [] }) => {
 for (const [name, layers] of Object.entries(LAYERS)) {
 	test(`imports run only downward in ${name}`, async () => {
 		for (const [position, layer] of layers.entries()) {
-			const [refused, allowed] = [layers.slice(0, position).flat(), layers.slice(position + 1).flat()]
+			const refused = layers.slice(0, position).flat()
+			const allowed = layers.slice(position + 1).flat()
 			for (const file of layer) await check(file, { refused, allowed })
 		}
 	})

@@ -44,7 +44,8 @@ describe('the packed shop', () => {
 		const order = await (await shop.signIn()).buy((await shop.get('/products')).items[0])
 
 		const page = await openPage(browser)
-		const [traffic, staff] = [watchTraffic(page), staffOn(page, demo.url)]
+		const traffic = watchTraffic(page)
+		const staff = staffOn(page, demo.url)
 		await page.goto(demo.url)
 		await staff.see(/^Confirmed/)
 		await page.frameLocator('iframe').getByRole('textbox').first().waitFor()

@@ -38,7 +38,7 @@ const findFittingDownPayment = ({ available }, { creditTotal, minDown, maxDown }
 }
 
 /** Why a buyer with that summary cannot have the credit that `quoteCredit` describes, or null when they can. */
-export const creditProblemOf = (credit, quote) => {
+export const findCreditProblem = (credit, quote) => {
 	const { arrears, creditWhileLate, lateOrderId, available } = credit
 	if (arrears > 0 && !creditWhileLate) return { code: 'credit_late', arrears, orderId: lateOrderId }
 	if (financedOf(quote) <= available) return null

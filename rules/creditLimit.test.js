@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
-import { creditProblemOf, LANGUAGES, LIMITS, problemText, quoteCredit, summarizeCredit } from './index.js'
+import { findCreditProblem, LANGUAGES, LIMITS, problemText, quoteCredit, summarizeCredit } from './index.js'
 import { anyCredit, anyDay, creditOrder, holds } from './testing/arbitraries.js'
 
 const POLICY = { ceiling: 1_000_000, creditWhileLate: false }
@@ -31,7 +31,7 @@ test('open credits count for their balance, unpaid ones for what they would fina
 
 test('a late buyer is led to the credit that is longest late, unless the shop lends while late', () => {
 	const orders = [creditOrder({ id: 'recent', deliveredOn: '2027-02-01' }), creditOrder({ id: 'old' })]
-	const problemAt = (now, policy) => creditProblemOf(summarizeCredit(orders, policy, now), quote(100_000, 24_000))
+	const problemAt = (now, policy) => findCreditProblem(summarizeCredit(orders, policy, now), quote(100_000, 24_000))
 	assert.equal(problemAt('2027-02-06T23:58:59Z', POLICY), null)
 	assert.deepEqual(problemAt('2027-03-02', POLICY), { code: 'credit_late', arrears: 32_000, orderId: 'old' })
 	assert.equal(problemAt('2027-03-02', { ...POLICY, creditWhileLate: true }), null)
@@ -39,7 +39,7 @@ test('a late buyer is led to the credit that is longest late, unless the shop le
 
 test('the ceiling may be reached to the franc, and a ceiling of 0 stops all credit', () => {
 	const problemUnder = (ceiling) =>
-		creditProblemOf(summarizeCredit([], { ...POLICY, ceiling }, 0), quote(100_000, 24_000))
+		findCreditProblem(summarizeCredit([], { ...POLICY, ceiling }, 0), quote(100_000, 24_000))
 	assert.equal(problemUnder(96_000), null)
 	assert.deepEqual(problemUnder(95_999), { code: 'credit_ceiling', available: 95_999, downPayment: 24_001 })
 	assert.deepEqual(problemUnder(999), { code: 'credit_ceiling', available: 999, downPayment: null })
@@ -52,10 +52,10 @@ test('the down payment that is named is the least that would be accepted', () =>
 		const credit = summarizeCredit([], { ...POLICY, ceiling }, 0)
 		const isAccepted = (downPayment) => {
 			const terms = quote(cashPrice, downPayment)
-			return !terms.problem && downPayment <= LIMITS.maxPayment && !creditProblemOf(credit, terms)
+			return !terms.problem && downPayment <= LIMITS.maxPayment && !findCreditProblem(credit, terms)
 		}
 		const { minDown, maxDown } = quote(cashPrice, 0)
-		const problem = creditProblemOf(credit, quote(cashPrice, minDown))
+		const problem = findCreditProblem(credit, quote(cashPrice, minDown))
 		if (!problem) return isAccepted(minDown)
 		for (const language of LANGUAGES) assert.doesNotMatch(problemText(problem, language), /null|undefined/)
 		if (problem.downPayment === null) return !isAccepted(Math.min(maxDown, LIMITS.maxPayment))
@@ -68,7 +68,7 @@ test('an accepted order never takes a buyer past the ceiling', () => {
 	holds(fc.array(anyCredit, { maxLength: 4 }), anyCredit, anyCeiling, anyDay, (orders, terms, ceiling, now) => {
 		const policy = { ceiling, creditWhileLate: true }
 		const placed = { ...terms, status: 'awaiting_payment', paidTotal: 0, deliveredOn: null }
-		const isAccepted = !creditProblemOf(summarizeCredit(orders, policy, now), placed)
+		const isAccepted = !findCreditProblem(summarizeCredit(orders, policy, now), placed)
 		assert.equal(isAccepted, summarizeCredit([...orders, placed], policy, now).owed <= ceiling)
 	})
 })

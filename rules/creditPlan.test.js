@@ -2,12 +2,12 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import {
 	creditTermsOf,
-	draftOrderOf,
+	buildDraftOrder,
 	lowestInstallmentOf,
 	problemText,
 	quoteCredit,
-	scheduleOf,
-	yearlyRateOf,
+	buildSchedule,
+	computeYearlyRate,
 } from './index.js'
 
 const PRODUCT = {
@@ -19,7 +19,7 @@ const PRODUCT = {
 }
 const quote = (plan, product) =>
 	quoteCredit({ ...PRODUCT, ...product }, { qty: 1, frequency: 'monthly', count: 6, ...plan })
-const amountsOf = (quoted) => scheduleOf(draftOrderOf(quoted), 0).map(({ amount }) => amount)
+const amountsOf = (quoted) => buildSchedule(buildDraftOrder(quoted), 0).map(({ amount }) => amount)
 
 test('a down payment under the minimum still gets its figures, and cannot be confirmed', () => {
 	const quoted = quote({ downPayment: 20_000 })
@@ -58,8 +58,8 @@ test('"from X" uses the longest daily plan, else the longest monthly one', () =>
 })
 
 test('20% over six months with 24,000 down is 85% a year, 128% compounded', () => {
-	const { nominal, compounded } = yearlyRateOf(quote({ downPayment: 24_000 }))
+	const { nominal, compounded } = computeYearlyRate(quote({ downPayment: 24_000 }))
 	assert.deepEqual([Math.round(nominal), Math.round(compounded)], [85, 128])
-	assert.equal(Math.round(yearlyRateOf(quote({ downPayment: 22_000 }, { creditMarkupPct: 0 })).nominal), 0)
-	assert.equal(yearlyRateOf(quote({ downPayment: 100_000 })), null)
+	assert.equal(Math.round(computeYearlyRate(quote({ downPayment: 22_000 }, { creditMarkupPct: 0 })).nominal), 0)
+	assert.equal(computeYearlyRate(quote({ downPayment: 100_000 })), null)
 })

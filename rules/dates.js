@@ -11,22 +11,22 @@ const LOCALES = { fr, en: enUS }
 const inUtc = (moment) => new UTCDateMini(moment)
 
 /** Epoch milliseconds of a moment, or of a day's start. */
-export const timeOf = (moment) => new Date(moment).getTime()
+export const toEpochMs = (moment) => new Date(moment).getTime()
 
 /** The moment a length of time after another. */
-export const after = (moment, milliseconds) => new Date(timeOf(moment) + milliseconds)
+export const after = (moment, milliseconds) => new Date(toEpochMs(moment) + milliseconds)
 
 /** The calendar day on which a moment falls in Côte d'Ivoire. */
 export const dayOf = (moment) => new Date(moment).toISOString().slice(0, 10)
 
 /** Whether a text is a real calendar day of this millennium, written YYYY-MM-DD. */
-export const isDay = (text) => /^2\d{3}-/.test(text) && !Number.isNaN(timeOf(text)) && dayOf(text) === text
+export const isDay = (text) => /^2\d{3}-/.test(text) && !Number.isNaN(toEpochMs(text)) && dayOf(text) === text
 
 /** The same day so many months later, or that month's last day. */
 export const monthsAfter = (day, count) => addMonths(inUtc(day), count)
 
 /** How many days the second day is after the first. */
-export const daysBetween = (first, second) => (timeOf(second) - timeOf(first)) / DAY
+export const daysBetween = (first, second) => (toEpochMs(second) - toEpochMs(first)) / DAY
 
 /** How many months the second day's month is after the first's. */
 export const monthsBetween = (first, second) => differenceInCalendarMonths(inUtc(second), inUtc(first))

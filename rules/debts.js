@@ -1,4 +1,4 @@
-import { dayOf, timeOf } from './dates.js'
+import { dayOf, toEpochMs } from './dates.js'
 import { FREQUENCY_RULES, isKnownFrequency } from './frequencies.js'
 import { LIMITS } from './limits.js'
 import { balanceOf, isConfirmed, isKnownStatus } from './orderStatus.js'
@@ -25,13 +25,14 @@ const sumOf = (items, amountOf) => items.reduce((sum, item) => sum + amountOf(it
 const urgencyOf = (order, now) => {
 	if (order.status === 'awaiting_payment') return 0
 	const { nextDueOn } = debtOf(order, now)
-	return nextDueOn ? timeOf(nextDueOn) : Number.MAX_SAFE_INTEGER
+	return nextDueOn ? toEpochMs(nextDueOn) : Number.MAX_SAFE_INTEGER
 }
 
 /** The orders that await payment, then credits by their oldest unpaid date, then the rest, newest first. */
 export const sortByUrgency = (orders, now) =>
 	[...orders].sort(
-		(one, other) => urgencyOf(one, now) - urgencyOf(other, now) || timeOf(other.createdAt) - timeOf(one.createdAt),
+		(one, other) =>
+			urgencyOf(one, now) - urgencyOf(other, now) || toEpochMs(other.createdAt) - toEpochMs(one.createdAt),
 	)
 
 /**

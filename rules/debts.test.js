@@ -11,8 +11,8 @@ import {
 	LIMITS,
 	listPaymentChoices,
 	MINUTE,
-	paymentProblemOf,
-	scheduleOf,
+	findPaymentProblem,
+	buildSchedule,
 	sortByUrgency,
 	suggestPayment,
 	summarizeDebts,
@@ -68,7 +68,7 @@ test('every amount that Pay offers is accepted, and it starts on the first', () 
 	holds(anyCreditAndMoment, ({ order, now }) => {
 		fc.pre(isBilling(order))
 		const choices = listPaymentChoices(order, now)
-		for (const { amount } of choices) assert.equal(paymentProblemOf(order, { kind: 'installment', amount }), null)
+		for (const { amount } of choices) assert.equal(findPaymentProblem(order, { kind: 'installment', amount }), null)
 		assert.equal(suggestPayment(order, now), choices[0].amount)
 		assert.ok(choices.at(-1).amount <= LIMITS.maxPayment)
 	}))
@@ -84,7 +84,7 @@ test('a preview folds the late run, then shows today and tomorrow', () => {
 test('a preview is short, holds today’s installment, and folds exactly the late ones', () =>
 	holds(anyCreditAndMoment, ({ order, now }) => {
 		const runs = foldSchedule(order, now)
-		const schedule = scheduleOf(order, now)
+		const schedule = buildSchedule(order, now)
 		const listRun = ({ first, last }) => schedule.slice(first - 1, last)
 		const isLate = ({ status }) => status === 'late'
 		const today = schedule.find(({ dueDate }) => dueDate === dayOf(now))

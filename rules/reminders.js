@@ -1,7 +1,7 @@
-import { after, dayOf, lastLateDay, lateMomentOf, timeOf } from './dates.js'
+import { after, dayOf, lastLateDay, lateMomentOf, toEpochMs } from './dates.js'
 import { dueDateOf, reminderMomentOf } from './frequencies.js'
 import { DAY, HOUR, MINUTE } from './limits.js'
-import { elapsedCountOf, paidCountOf, shareOf } from './schedule.js'
+import { elapsedCountOf, paidCountOf, installmentAmountsOf } from './schedule.js'
 import { arrearsOf, nextDueDateOf } from './standing.js'
 
 const WEEK = 7 * DAY
@@ -19,16 +19,16 @@ export const remindersOf = (order, now, limit) => {
 	return Array.from({ length: Math.min(limit, order.count - first + 1) }, (_, offset) => {
 		const index = first + offset
 		const dueDate = dueDateOf(order.deliveredOn, order.frequency, index)
-		const { amount, paidAmount } = shareOf(order, index)
+		const { amount, paidAmount } = installmentAmountsOf(order, index)
 		const at = reminderMomentOf(dueDate, order.frequency)
 		return { tag: `reminder:${order.id}:${index}`, orderId: order.id, index, dueDate, owed: amount - paidAmount, at }
 	})
 }
 
 /** The reminder whose moment has come, if any, and the moment of the one after it. */
-export const reminderStateOf = (order, now) => {
+export const findDueReminder = (order, now) => {
 	const [first, second] = remindersOf(order, now, 2)
-	const isDue = first && timeOf(first.at) <= timeOf(now)
+	const isDue = first && toEpochMs(first.at) <= toEpochMs(now)
 	return { due: isDue ? first : null, nextAt: (isDue ? second : first)?.at ?? null }
 }
 
@@ -47,4 +47,4 @@ export const lateSmsHoursAt = (now) => {
 }
 
 /** When the SMS after this one may go. The seconds are dropped, or each week's would go a minute later. */
-export const nextLateSmsMomentOf = (sentAt) => after(sentAt, WEEK - (timeOf(sentAt) % MINUTE))
+export const nextLateSmsMomentOf = (sentAt) => after(sentAt, WEEK - (toEpochMs(sentAt) % MINUTE))

@@ -38,7 +38,7 @@ export const unpaidThrough = (order, index) =>
 	isBilling(order) ? Math.max(0, sumThrough(order, index) - repaidOf(order)) : 0
 
 /** The amount of installment `index` (from 1) and the part of it that is paid. */
-export const shareOf = (order, index) => {
+export const installmentAmountsOf = (order, index) => {
 	const before = sumThrough(order, index - 1)
 	const amount = sumThrough(order, index) - before
 	return { amount, paidAmount: Math.min(amount, Math.max(0, repaidOf(order) - before)) }
@@ -55,7 +55,7 @@ const createInstallmentReader = (order, now) => {
 	const today = dayOf(now)
 	const lateDay = lastLateDay(now)
 	return (index) => {
-		const share = shareOf(order, index)
+		const share = installmentAmountsOf(order, index)
 		const dueDate = isDated(order) ? dueDateOf(order.deliveredOn, order.frequency, index) : null
 		// What is left of a closed credit was not paid, but is never due or late.
 		const status = statusOf(share, isBilling(order) ? dueDate : null, today, lateDay)
@@ -67,7 +67,7 @@ const createInstallmentReader = (order, now) => {
 export const installmentAt = (order, index, now) => createInstallmentReader(order, now)(index)
 
 /** Every installment as it stands at that moment. */
-export const scheduleOf = (order, now) => {
+export const buildSchedule = (order, now) => {
 	const read = createInstallmentReader(order, now)
 	return hasSchedule(order) ? Array.from({ length: order.count }, (_, position) => read(position + 1)) : []
 }
@@ -76,7 +76,7 @@ export const scheduleOf = (order, now) => {
 export const shownDateOf = (order, index, now) => dueDateOf(order.deliveredOn ?? dayOf(now), order.frequency, index)
 
 /** A quote as the unpaid order it would become, so that the simulator shows the real schedule. */
-export const draftOrderOf = (quote) => ({
+export const buildDraftOrder = (quote) => ({
 	...quote,
 	id: 'draft',
 	mode: 'credit',

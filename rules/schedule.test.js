@@ -10,8 +10,8 @@ import {
 	HOUR,
 	nextDueDateOf,
 	paidCountOf,
-	reminderStateOf,
-	scheduleOf,
+	findDueReminder,
+	buildSchedule,
 } from './index.js'
 import { anyCredit, creditOrder, holds } from './testing/arbitraries.js'
 
@@ -20,7 +20,7 @@ const owedOn = (installments) => sum(installments.map(({ amount, paidAmount }) =
 
 test('installments always sum to the financed amount, and their unpaid parts to the balance', () => {
 	holds(anyCredit, (order) => {
-		const schedule = scheduleOf(order, order.deliveredOn)
+		const schedule = buildSchedule(order, order.deliveredOn)
 		const financed = order.creditTotal - order.downPayment
 		assert.equal(schedule.length, order.count)
 		assert.equal(sum(schedule.map(({ amount }) => amount)), financed)
@@ -32,7 +32,7 @@ test('installments always sum to the financed amount, and their unpaid parts to 
 test('the shortcuts agree with a walk of the whole schedule at any moment', () => {
 	holds(anyCredit, fc.integer({ min: 0, max: (900 * DAY) / HOUR }), (order, hours) => {
 		const now = after(order.deliveredOn, hours * HOUR)
-		const schedule = scheduleOf(order, now)
+		const schedule = buildSchedule(order, now)
 		const late = schedule.filter(({ status }) => status === 'late')
 		const unpaid = schedule.filter(({ status }) => status !== 'paid')
 		assert.deepEqual(arrearsOf(order, now), { amount: owedOn(late), count: late.length })
@@ -44,14 +44,16 @@ test('the shortcuts agree with a walk of the whole schedule at any moment', () =
 
 test('before delivery nothing is dated, due, late or reminded', () => {
 	const order = creditOrder({ status: 'confirmed', deliveredOn: null })
-	assert.ok(scheduleOf(order, '2030-01-01').every(({ dueDate, status }) => dueDate === null && status === 'upcoming'))
+	assert.ok(
+		buildSchedule(order, '2030-01-01').every(({ dueDate, status }) => dueDate === null && status === 'upcoming'),
+	)
 	assert.equal(creditStatusOf(order, '2030-01-01'), 'active')
-	assert.deepEqual(reminderStateOf(order, '2030-01-01'), { due: null, nextAt: null })
+	assert.deepEqual(findDueReminder(order, '2030-01-01'), { due: null, nextAt: null })
 })
 
 test('late outranks partial, which outranks due', () => {
 	const statusesAt = (now) =>
-		scheduleOf(creditOrder({ paidTotal: 44_000 }), now)
+		buildSchedule(creditOrder({ paidTotal: 44_000 }), now)
 			.slice(0, 3)
 			.map(({ status }) => status)
 	assert.deepEqual(statusesAt('2027-03-06T12:00Z'), ['paid', 'partial', 'upcoming'])
@@ -65,7 +67,7 @@ test('there is no credit status before the down payment or after cancellation', 
 })
 
 test('a reminder skips what is paid, and what is already late', () => {
-	const dueAt = (now, fields) => reminderStateOf(creditOrder(fields), now).due
+	const dueAt = (now, fields) => findDueReminder(creditOrder(fields), now).due
 	assert.equal(dueAt('2027-02-05T07:59Z'), null)
 	assert.equal(dueAt('2027-02-05T08:00Z', { paidTotal: 30_000 }).owed, 10_000)
 	assert.equal(dueAt('2027-02-05T08:00Z', { paidTotal: 40_000 }), null)

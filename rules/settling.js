@@ -1,6 +1,6 @@
 import { LIMITS } from './limits.js'
 import { balanceOf, isBilling, isCancelled, isConfirmed } from './orderStatus.js'
-import { paidCountOf, shareOf } from './schedule.js'
+import { paidCountOf, installmentAmountsOf } from './schedule.js'
 
 /** What a payment can be for. */
 export const PAYMENT_KINDS = ['cash_full', 'down_payment', 'installment']
@@ -10,18 +10,18 @@ export const nextPaymentOf = (order) => {
 	if (!isBilling(order)) return null
 	if (order.mode === 'cash') return { kind: 'cash_full', amount: order.cashTotal }
 	if (!isConfirmed(order)) return { kind: 'down_payment', amount: order.downPayment }
-	const { amount, paidAmount } = shareOf(order, paidCountOf(order) + 1)
+	const { amount, paidAmount } = installmentAmountsOf(order, paidCountOf(order) + 1)
 	return { kind: 'installment', amount: amount - paidAmount }
 }
 
 /** Why no wallet could make the first payment on these terms, or null when one can. */
-export const firstPaymentProblemOf = ({ cashTotal, downPayment }) =>
+export const findFirstPaymentProblem = ({ cashTotal, downPayment }) =>
 	(downPayment ?? cashTotal) > LIMITS.maxPayment
 		? { code: downPayment ? 'down_payment_above_limit' : 'total_above_limit', max: LIMITS.maxPayment }
 		: null
 
 /** Why the order cannot be asked to take that payment, or null when it can. */
-export const paymentProblemOf = (order, { kind, amount }) => {
+export const findPaymentProblem = (order, { kind, amount }) => {
 	if (isCancelled(order)) return { code: 'order_cancelled' }
 	const next = nextPaymentOf(order)
 	if (!next) return { code: 'nothing_owed' }
@@ -51,7 +51,7 @@ export const previewSettling = (order, amount) => {
 	const settled = { ...order, paidTotal: settle(order, { kind: 'installment', amount }).paidTotal }
 	const first = paidCountOf(order) + 1
 	const last = paidCountOf(settled)
-	const following = last < order.count ? { index: last + 1, ...shareOf(settled, last + 1) } : null
+	const following = last < order.count ? { index: last + 1, ...installmentAmountsOf(settled, last + 1) } : null
 	return {
 		completed: last >= first ? { first, last } : null,
 		partial: following?.paidAmount > 0 ? following : null,

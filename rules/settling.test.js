@@ -5,23 +5,23 @@ import {
 	after,
 	balanceOf,
 	DAY,
-	firstPaymentProblemOf,
+	findFirstPaymentProblem,
 	nextPaymentOf,
-	paymentProblemOf,
+	findPaymentProblem,
 	previewSettling,
-	scheduleOf,
+	buildSchedule,
 	settle,
 	standingOf,
 } from './index.js'
 import { anyCredit, creditOrder, holds } from './testing/arbitraries.js'
 
 const installment = (amount) => ({ kind: 'installment', amount })
-const problemOf = (order, amount) => paymentProblemOf(order, installment(amount))?.code
-const paidAmountsOf = (order) => scheduleOf(order, 0).map(({ paidAmount }) => paidAmount)
+const problemOf = (order, amount) => findPaymentProblem(order, installment(amount))?.code
+const paidAmountsOf = (order) => buildSchedule(order, 0).map(({ paidAmount }) => paidAmount)
 
 /** Settling done the long way: pour the money into each installment in turn. */
 const pour = (order, money) =>
-	scheduleOf(order, 0).map(({ amount, paidAmount }) => {
+	buildSchedule(order, 0).map(({ amount, paidAmount }) => {
 		const taken = Math.min(money, amount - paidAmount)
 		money -= taken
 		return paidAmount + taken
@@ -31,7 +31,8 @@ test('any split of the same sum settles alike, oldest first, and no franc goes m
 	holds(anyCredit, fc.array(fc.integer({ min: 1, max: 300 }), { minLength: 1, maxLength: 8 }), (start, thousandths) => {
 		const parts = thousandths.map((share) => Math.ceil((start.creditTotal * share) / 1000))
 		const total = parts.reduce((sum, part) => sum + part)
-		let [order, returned] = [start, 0]
+		let order = start
+		let returned = 0
 		for (const part of parts) {
 			const { paidTotal, surplus } = settle(order, installment(part))
 			order = { ...order, paidTotal }
@@ -60,9 +61,12 @@ test('under 500, only whole installments are accepted', () => {
 })
 
 test('a first payment that no wallet can hold is refused, with what to change', () => {
-	assert.equal(firstPaymentProblemOf({ cashTotal: 2_600_000 }).code, 'total_above_limit')
-	assert.equal(firstPaymentProblemOf({ cashTotal: 9_000_000, downPayment: 2_000_001 }).code, 'down_payment_above_limit')
-	assert.equal(firstPaymentProblemOf({ cashTotal: 9_000_000, downPayment: 2_000_000 }), null)
+	assert.equal(findFirstPaymentProblem({ cashTotal: 2_600_000 }).code, 'total_above_limit')
+	assert.equal(
+		findFirstPaymentProblem({ cashTotal: 9_000_000, downPayment: 2_000_001 }).code,
+		'down_payment_above_limit',
+	)
+	assert.equal(findFirstPaymentProblem({ cashTotal: 9_000_000, downPayment: 2_000_000 }), null)
 })
 
 test('the minimum strands no debt', () => {

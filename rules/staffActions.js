@@ -18,7 +18,7 @@ export const CHANNELS = ['cash', ...Object.keys(OPERATORS)]
 export const canTakeDirectPayment = (order) => order.mode === 'credit' && isConfirmed(order) && isBilling(order)
 
 /** Why the order cannot take a direct payment of that amount, or null when it can. There is no minimum. */
-export const directPaymentProblemOf = (order, amount) => {
+export const findDirectPaymentProblem = (order, amount) => {
 	if (isCancelled(order)) return { code: 'order_cancelled' }
 	if (order.closedAs) return { code: 'order_closed', closedAs: order.closedAs }
 	if (order.mode !== 'credit' || !isConfirmed(order)) return { code: 'not_a_confirmed_credit' }

@@ -6,12 +6,12 @@ import {
 	canReturn,
 	canTakeDirectPayment,
 	canWriteOff,
-	directPaymentProblemOf,
+	findDirectPaymentProblem,
 	directPaymentSchema,
 	isHistory,
 	remindersOf,
 	returnSchema,
-	scheduleOf,
+	buildSchedule,
 	settle,
 	standingOf,
 	validate,
@@ -21,10 +21,10 @@ import { anyCredit, anyDay, creditOrder, holds } from './testing/arbitraries.js'
 test('a direct payment is accepted exactly when the credit takes all of it', () => {
 	holds(anyCredit, fc.integer({ min: -2, max: 2 }), fc.integer({ min: 1, max: 3000 }), (order, offset, small) => {
 		for (const amount of [Math.max(1, balanceOf(order) + offset), small]) {
-			const isAccepted = directPaymentProblemOf(order, amount) === null
+			const isAccepted = findDirectPaymentProblem(order, amount) === null
 			assert.equal(isAccepted, settle(order, { kind: 'installment', amount }).surplus === 0)
 		}
-		assert.equal(canTakeDirectPayment(order), directPaymentProblemOf(order, 1) === null)
+		assert.equal(canTakeDirectPayment(order), findDirectPaymentProblem(order, 1) === null)
 	})
 })
 
@@ -37,7 +37,7 @@ test('a direct payment that cannot be taken names the cause', () => {
 		amount_above_balance: { paidTotal: 119_901 },
 	}
 	for (const [code, fields] of Object.entries(causes)) {
-		assert.equal(directPaymentProblemOf(creditOrder(fields), 100).code, code)
+		assert.equal(findDirectPaymentProblem(creditOrder(fields), 100).code, code)
 	}
 })
 
@@ -49,7 +49,7 @@ test('a closed credit asks for nothing, allows nothing, and shows as paid only w
 		assert.deepEqual([canWriteOff(order), canReturn(order), canTakeDirectPayment(order)], [false, false, false])
 		assert.deepEqual([isHistory(order), remindersOf(order, now, 1)], [true, []])
 		assert.equal(settle(order, { kind: 'installment', amount: 700 }).surplus, 700)
-		const shownAsPaid = scheduleOf(order, now).reduce((sum, { paidAmount }) => sum + paidAmount, 0)
+		const shownAsPaid = buildSchedule(order, now).reduce((sum, { paidAmount }) => sum + paidAmount, 0)
 		assert.equal(shownAsPaid, order.paidTotal - order.downPayment)
 	})
 })

@@ -13,7 +13,7 @@ import {
 	nextLateMomentOf,
 	paidThroughOf,
 	remindersOf,
-	scheduleOf,
+	buildSchedule,
 	settle,
 	standingOf,
 } from './index.js'
@@ -51,7 +51,7 @@ test('lateness turns over at 23:59, and what is due at midnight', () => {
 
 test('due now and "paid through" agree with a walk of the schedule', () => {
 	holds(anyCreditAndMoment, ({ order, now }) => {
-		const schedule = scheduleOf(order, now)
+		const schedule = buildSchedule(order, now)
 		const dated = schedule.filter(({ dueDate }) => dueDate <= dayOf(now))
 		const unpaid = dated.reduce((sum, { amount, paidAmount }) => sum + amount - paidAmount, 0)
 		assert.equal(dueNowOf(order, now), unpaid)
@@ -84,7 +84,7 @@ test('a closed credit is never due, late or reminded, and what was not paid does
 		const closed = { ...order, closedAs, writtenOff }
 		const { lastDueOn, ...standing } = standingOf(closed, now)
 		assert.deepEqual([standing, remindersOf(closed, now, 5), nextLateMomentOf(closed, now)], [NOTHING_DUE, [], null])
-		const schedule = scheduleOf(closed, now)
+		const schedule = buildSchedule(closed, now)
 		assert.ok(schedule.every(({ status }) => status !== 'late' && status !== 'due'))
 		const paid = schedule.reduce((sum, { paidAmount }) => sum + paidAmount, 0)
 		assert.equal(paid, order.paidTotal - order.downPayment)
@@ -94,7 +94,7 @@ test('a closed credit is never due, late or reminded, and what was not paid does
 test('an unknown frequency gets no dates', () => {
 	const order = creditOrder({ frequency: 'weekly' })
 	assert.deepEqual(standingOf(order, '2027-06-01'), { ...NOTHING_DUE, lastDueOn: null })
-	assert.deepEqual([scheduleOf(order, '2027-06-01'), remindersOf(order, '2027-06-01', 5)], [[], []])
+	assert.deepEqual([buildSchedule(order, '2027-06-01'), remindersOf(order, '2027-06-01', 5)], [[], []])
 })
 
 test('late SMS go from 09:00 to 18:00', () => {

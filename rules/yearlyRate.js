@@ -6,7 +6,15 @@ const HALVINGS = 100
  * What a quote costs a year, in percent: the rate at which its installments repay the part of the cash price that
  * the buyer did not put down. Null when the down payment already covers the cash price. For display only.
  */
-export const yearlyRateOf = ({ cashTotal, downPayment, frequency, count, installment, lastInstallment, financed }) => {
+export const computeYearlyRate = ({
+	cashTotal,
+	downPayment,
+	frequency,
+	count,
+	installment,
+	lastInstallment,
+	financed,
+}) => {
 	const borrowed = cashTotal - downPayment
 	if (borrowed <= 0) return null
 	const presentValue = (rate) => {

@@ -15,7 +15,7 @@ import { describeApi, guardRoutes } from './http/openapi.js'
 import { singlePageSite } from './http/pages.js'
 import { limitCalls } from './http/rateLimits.js'
 import { found, Refusal } from './http/refusal.js'
-import { tokenOf } from './http/request.js'
+import { readBearerToken } from './http/request.js'
 import { routeSchema, record, text } from './http/schemas.js'
 import { addSecurityHeaders } from './http/securityHeaders.js'
 import { notificationRoutes } from './notifications/routes.js'
@@ -35,8 +35,8 @@ const COMPRESSION = { encodings: ['br', 'gzip'], globalDecompression: false, thr
 const buyerRoutes = async (scope, { shop }) => {
 	scope.decorateRequest('user', null)
 	guardRoutes(scope, 'buyer', async (request) => {
-		request.user = await authenticateBuyer(shop, tokenOf(request))
-		scope.rememberBuyer(tokenOf(request), request.user.id)
+		request.user = await authenticateBuyer(shop, readBearerToken(request))
+		scope.rememberBuyer(readBearerToken(request), request.user.id)
 	})
 	for (const routes of [
 		profileRoutes,

@@ -1,12 +1,12 @@
-import { APPROVAL_TIME, retryAtOf, settle, timeOf } from '@installment-shopping/rules'
+import { APPROVAL_TIME, retryAtOf, settle, toEpochMs } from '@installment-shopping/rules'
 
 /** How long, in milliseconds, a payment is still polled. */
-export const approvalTimeLeft = (payment, now) => Math.max(0, timeOf(payment.createdAt) + APPROVAL_TIME - now)
+export const approvalTimeLeft = (payment, now) => Math.max(0, toEpochMs(payment.createdAt) + APPROVAL_TIME - now)
 
 /** Whether a payment is pending and still blocks a second one on its order. */
 export const isAwaitingApproval = (payment, now) =>
 	// Our copy of the shop's clock can be a few seconds behind a new payment.
-	payment?.status === 'pending' && Math.max(now, timeOf(payment.createdAt)) < timeOf(retryAtOf(payment))
+	payment?.status === 'pending' && Math.max(now, toEpochMs(payment.createdAt)) < toEpochMs(retryAtOf(payment))
 
 /** An order's latest pending payment. An order from the disk has no payments. */
 export const pendingPaymentOf = (order) => (order?.lastPayment?.status === 'pending' ? order.lastPayment : undefined)

@@ -1,4 +1,4 @@
-import { remindersOf, SECOND, timeOf } from '@installment-shopping/rules'
+import { remindersOf, SECOND, toEpochMs } from '@installment-shopping/rules'
 import { createSlice } from '@reduxjs/toolkit'
 import { scheduleAlert, showAlert, unscheduleAlert, waitingAlertIds } from '../device/alerts'
 import i18n from '../locales'
@@ -56,7 +56,7 @@ export const showChatReply = (text, target) =>
 const listReminders = (orders, now) =>
 	orders
 		.flatMap((order) => remindersOf(order, now, PLANNED_REMINDERS).map((reminder) => ({ ...reminder, ref: order.ref })))
-		.sort((one, other) => timeOf(one.at) - timeOf(other.at))
+		.sort((one, other) => toEpochMs(one.at) - toEpochMs(other.at))
 
 // It names no amount: a payment from another phone would make it wrong.
 const toAlert = ({ tag, orderId, ref, dueDate }, t) => ({
@@ -74,7 +74,7 @@ export const planReminders = (orders) =>
 		const { taken, dueDates = {} } = state.alerts
 		const now = selectShopTime(state)
 		const reminders = listReminders(orders, now)
-		const isAhead = ({ at }) => timeOf(at) > now + LEAD_TIME
+		const isAhead = ({ at }) => toEpochMs(at) > now + LEAD_TIME
 		// A delivery that is undone and made again gives the same tags new dates.
 		const hasMoved = ({ tag, dueDate }) => tag in dueDates && dueDates[tag] !== dueDate
 		const wasShown = (reminder) =>
@@ -89,7 +89,7 @@ export const planReminders = (orders) =>
 		const wanted = [...kept, ...planned].map(({ tag }) => tag)
 		await Promise.all(waiting.filter((tag) => !wanted.includes(tag)).map(unscheduleAlert))
 		const accepted = await Promise.all(
-			planned.map((reminder) => scheduleAlert(toAlert(reminder, t), timeOf(reminder.at) - selectClockOffset(state))),
+			planned.map((reminder) => scheduleAlert(toAlert(reminder, t), toEpochMs(reminder.at) - selectClockOffset(state))),
 		)
 		const nowTaken = [...kept, ...planned.filter((_, position) => accepted[position])]
 		return {

@@ -1,4 +1,4 @@
-import { SECOND, timeOf } from '@installment-shopping/rules'
+import { SECOND, toEpochMs } from '@installment-shopping/rules'
 import { createSlice } from '@reduxjs/toolkit'
 import { baseApi } from '../api/baseApi'
 import { clockCorrected, selectShopTime } from './settings'
@@ -22,8 +22,8 @@ export default connection.reducer
 
 /** Any reply gives the shop's time and proves that we are online; what is on show is then refreshed. */
 export const serverAnswered = (shopTime) => (dispatch, getState) => {
-	if (Math.abs(timeOf(shopTime) - selectShopTime(getState())) > CLOCK_TOLERANCE) {
-		dispatch(clockCorrected(timeOf(shopTime) - Date.now()))
+	if (Math.abs(toEpochMs(shopTime) - selectShopTime(getState())) > CLOCK_TOLERANCE) {
+		dispatch(clockCorrected(toEpochMs(shopTime) - Date.now()))
 	}
 	if (selectIsOnline(getState())) return
 	dispatch(connection.actions.cameOnline())

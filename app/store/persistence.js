@@ -5,7 +5,7 @@ import { baseApi } from '../api/baseApi'
 import '../api/catalogApi'
 import '../api/ordersApi'
 import '../api/paymentsApi'
-import '../api/shopApi'
+import '../api/sellerApi'
 import { toStoredChat } from './chat'
 import { splitOrderLists, toStoredOrder } from './storedOrders'
 

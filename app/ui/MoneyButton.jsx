@@ -1,4 +1,4 @@
-import { useNeedsUpdate } from '../api/shopApi'
+import { useNeedsUpdate } from '../api/sellerApi'
 import { useIsOnline } from '../hooks/useIsOnline'
 import Button from './atoms/Button'
 

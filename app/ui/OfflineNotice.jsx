@@ -1,4 +1,4 @@
-import { useNeedsUpdate } from '../api/shopApi'
+import { useNeedsUpdate } from '../api/sellerApi'
 import { openUpdate } from '../device/appStore'
 import { useIsOnline } from '../hooks/useIsOnline'
 import { useI18n } from '../hooks/useI18n'

@@ -1,6 +1,6 @@
 import { formatPhone } from '@installment-shopping/rules'
 import { Linking } from 'react-native'
-import { useShop } from '../api/shopApi'
+import { useShop } from '../api/sellerApi'
 import { useI18n } from '../hooks/useI18n'
 import Card from './atoms/Card'
 import Text from './atoms/Text'

@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { useNeedsUpdate } from '../api/shopApi'
+import { useNeedsUpdate } from '../api/sellerApi'
 import { openUpdate } from '../device/appStore'
 import { useI18n } from '../hooks/useI18n'
 import ConfirmDialog from './ConfirmDialog'

@@ -1,4 +1,4 @@
-import { after, MINUTE, timeOf } from '@installment-shopping/rules'
+import { after, MINUTE, toEpochMs } from '@installment-shopping/rules'
 import { HttpError } from 'react-admin'
 import { i18nProvider } from '../locales/index.js'
 
@@ -47,7 +47,7 @@ export const callShop = async (method, path, { query, body, key, read = (respons
 		},
 	}).catch(() => fail(0))
 	const shopTime = response.headers.get('shop-time')
-	if (shopTime) clockOffset = timeOf(shopTime) - Date.now()
+	if (shopTime) clockOffset = toEpochMs(shopTime) - Date.now()
 	if (response.ok) return Promise.resolve(read(response)).catch(() => fail(0))
 	// A proxy's own error page is not JSON.
 	const { error } = await response.json().catch(() => ({}))

@@ -1,4 +1,4 @@
-import { timeOf } from '@installment-shopping/rules'
+import { toEpochMs } from '@installment-shopping/rules'
 import { AutocompleteInput, ReferenceInput, TextInput } from 'react-admin'
 import { shopNow } from '../api/client.js'
 import { useI18n } from '../locales/useI18n.js'
@@ -18,9 +18,9 @@ const MOMENT_INPUT = {
 }
 
 const displayStatus = ({ startsAt, endsAt, productHidden }, now) => {
-	if (now >= timeOf(endsAt)) return 'ended'
+	if (now >= toEpochMs(endsAt)) return 'ended'
 	if (productHidden) return 'unseen'
-	return now < timeOf(startsAt) ? 'scheduled' : 'running'
+	return now < toEpochMs(startsAt) ? 'scheduled' : 'running'
 }
 
 /** Offers past, running and to come. */

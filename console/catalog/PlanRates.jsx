@@ -1,4 +1,4 @@
-import { countsOf, creditTermsOf, FREQUENCIES, quoteCredit, yearlyRateOf } from '@installment-shopping/rules'
+import { countsOf, creditTermsOf, FREQUENCIES, quoteCredit, computeYearlyRate } from '@installment-shopping/rules'
 import { Alert, Card } from '@mui/material'
 import { useWatch } from 'react-hook-form'
 import { readForm } from '../forms/fields.js'
@@ -18,7 +18,7 @@ const quotePlans = (product, downPayment) =>
 	FREQUENCIES.flatMap((frequency) =>
 		countsOf(product, frequency).map((count) => {
 			const quote = quoteCredit(product, { qty: 1, frequency, count, downPayment })
-			return { id: `${frequency}${count}`, ...quote, rate: yearlyRateOf(quote) }
+			return { id: `${frequency}${count}`, ...quote, rate: computeYearlyRate(quote) }
 		}),
 	)
 

@@ -1,4 +1,4 @@
-import { creditTermsOf, firstPaymentProblemOf, LIMITS } from '@installment-shopping/rules'
+import { creditTermsOf, findFirstPaymentProblem, LIMITS } from '@installment-shopping/rules'
 import { Alert } from '@mui/material'
 import { BooleanInput, ReferenceInput, SelectInput, TextInput } from 'react-admin'
 import { useWatch } from 'react-hook-form'
@@ -16,8 +16,8 @@ const PriceWarning = () => {
 	const { value: product, problems } = readForm(PRODUCT_FORM, useWatch())
 	const cashTotal = product.cashPrice
 	const creditTerms = hasValidTerms(problems) && creditTermsOf(product, 1)
-	const isCashRefused = firstPaymentProblemOf({ cashTotal })
-	const isCreditRefused = creditTerms && firstPaymentProblemOf({ cashTotal, downPayment: creditTerms.minDown })
+	const isCashRefused = findFirstPaymentProblem({ cashTotal })
+	const isCreditRefused = creditTerms && findFirstPaymentProblem({ cashTotal, downPayment: creditTerms.minDown })
 	const warning = (text) => (
 		<Alert severity="warning" sx={{ mb: 1 }}>
 			{t(`products.aboveLimit.${text}`, { max: money(LIMITS.maxPayment) })}

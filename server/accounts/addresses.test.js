@@ -30,7 +30,8 @@ test('an address saves with or without coordinates', async () => {
 
 test('there is always exactly one default', async () => {
 	const buyer = await shop.signIn()
-	const [a, b] = [await buyer.post('/addresses', place('A')), await buyer.post('/addresses', place('B'))]
+	const a = await buyer.post('/addresses', place('A'))
+	const b = await buyer.post('/addresses', place('B'))
 	assert.deepEqual(await defaultsOf(buyer), ['A'])
 	await buyer.patch(`/addresses/${b.id}`, { isDefault: true })
 	assert.deepEqual(await defaultsOf(buyer), ['B'])

@@ -1,5 +1,5 @@
 import { codeAnswerSchema, codeRequestSchema, LANGUAGES, profileChangeSchema, RESEND_TIME, SECOND } from '#rules'
-import { languageOf, tokenOf, toNetwork } from '../http/request.js'
+import { languageOf, readBearerToken, toNetwork } from '../http/request.js'
 import {
 	routeSchema,
 	boolean,
@@ -64,13 +64,13 @@ export const signInRoutes = async (app, { shop }) => {
 /** The signed-in buyer's own account. */
 export const profileRoutes = async (app, { shop }) => {
 	app.post('/auth/logout', routeSchema('End this session', nothing, { status: 204 }), (request) =>
-		signOut(shop, tokenOf(request)),
+		signOut(shop, readBearerToken(request)),
 	)
 
 	app.get('/me', routeSchema('The profile', userReplySchema), async ({ user }) => user)
 
 	app.patch('/me', routeSchema('Edit the profile', userReplySchema, { body: profileChangeSchema }), (request) =>
-		changeProfile(shop, request.user, tokenOf(request), request.body),
+		changeProfile(shop, request.user, readBearerToken(request), request.body),
 	)
 
 	app.get(

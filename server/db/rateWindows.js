@@ -1,5 +1,5 @@
 import { sql } from 'kysely'
-import { after, SECOND, timeOf } from '#rules'
+import { after, SECOND, toEpochMs } from '#rules'
 import { Refusal } from '../http/refusal.js'
 import { digest } from './values.js'
 
@@ -33,7 +33,7 @@ export const checkRateLimit = (now, limit, uses, expectedUses = 0) => {
 	const blockingUse = uses[uses.length + expectedUses - limit.max]
 	if (!blockingUse) return
 	throw new Refusal(429, limit.code, {
-		retryAfter: Math.ceil((timeOf(blockingUse) + limit.window - timeOf(now)) / SECOND),
+		retryAfter: Math.ceil((toEpochMs(blockingUse) + limit.window - toEpochMs(now)) / SECOND),
 	})
 }
 

@@ -3,7 +3,7 @@ import { LruMap } from 'toad-cache'
 import { MINUTE, SECOND } from '#rules'
 import { queueBusyCallers } from './busyCallers.js'
 import { Refusal } from './refusal.js'
-import { tokenOf, toNetwork } from './request.js'
+import { readBearerToken, toNetwork } from './request.js'
 
 // These limits are counted in each process's memory, so that a flood is refused without asking the database.
 
@@ -27,13 +27,13 @@ export const limitCalls = async (app, { unlimited = () => false, queuesBusyCalle
 	const buyersByToken = new LruMap(KEYS_KEPT)
 	app.decorate('rememberBuyer', (token, userId) => buyersByToken.set(token, userId))
 	if (queuesBusyCallers)
-		queueBusyCallers(app, (request) => buyersByToken.get(tokenOf(request)) ?? toNetwork(request.ip))
+		queueBusyCallers(app, (request) => buyersByToken.get(readBearerToken(request)) ?? toNetwork(request.ip))
 
 	await app.register(rateLimit, {
 		max: NETWORK_CALLS_PER_MINUTE,
 		timeWindow: MINUTE,
 		allowList: (request) => {
-			const userId = buyersByToken.get(tokenOf(request))
+			const userId = buyersByToken.get(readBearerToken(request))
 			return unlimited(request) || (userId !== undefined && isWithinOwnCalls(userId))
 		},
 		addHeadersOnExceeding: { 'x-ratelimit-limit': false, 'x-ratelimit-reset': false },

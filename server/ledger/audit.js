@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util'
 import { sql } from 'kysely'
 import { jsonArrayFrom } from 'kysely/helpers/postgres'
 import { hasSchedule, holdsStock, isConfirmed, isHistory, nextDueDateOf, paidCountOf, totalOf } from '#rules'
-import { CURRENCY, replayEntries, totalsOf } from './entries.js'
+import { CURRENCY, replayEntries, sumEntries } from './entries.js'
 
 const ORDERS_PER_BATCH = 500
 const RELATED = ['ledger', 'payments', 'refunds', 'holds', 'directPayments']
@@ -24,17 +24,17 @@ const refundAndHoldChecks = ({ refunds, holds }, totals) => [
 const paymentCheck = (payment, ledger) => [
 	`the money taken by payment ${payment.id}`,
 	payment.status === 'success' ? payment.amount : 0,
-	totalsOf(ledger.filter((entry) => entry.paymentId === payment.id && !entry.holdId)).received,
+	sumEntries(ledger.filter((entry) => entry.paymentId === payment.id && !entry.holdId)).received,
 ]
 
 const directPaymentCheck = (direct, ledger) => [
 	`the money taken by direct payment ${direct.id}`,
 	direct.reversedAt ? 0 : direct.amount,
-	totalsOf(ledger.filter((entry) => entry.directPaymentId === direct.id)).received,
+	sumEntries(ledger.filter((entry) => entry.directPaymentId === direct.id)).received,
 ]
 
 const orderDifferences = (order) => {
-	const totals = totalsOf(order.ledger)
+	const totals = sumEntries(order.ledger)
 	const rebuilt = { ...order, ...replayEntries(order.ledger) }
 	// Staff may have refunded a direct payment before its operator reported a smaller amount.
 	const mayBeOverRefunded = order.directPayments.some((direct) => direct.replaced)
@@ -84,7 +84,7 @@ const auditUnmatchedMoney = async (db) => {
 			db.selectFrom(table).selectAll().where('orderId', 'is', null).execute(),
 		),
 	)
-	return differences(refundAndHoldChecks({ refunds, holds }, totalsOf(ledger))).map(
+	return differences(refundAndHoldChecks({ refunds, holds }, sumEntries(ledger))).map(
 		(text) => `Money of no order: ${text}`,
 	)
 }
@@ -151,5 +151,5 @@ export const auditBooks = (outerDb) =>
 				.select(['kind', db.fn.sum('amount').as('amount')])
 				.groupBy('kind')
 				.execute()
-			return { orderCount, totals: totalsOf(sums), findings }
+			return { orderCount, totals: sumEntries(sums), findings }
 		})

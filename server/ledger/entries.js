@@ -32,7 +32,7 @@ const MOVEMENTS = {
 export const ENTRY_KINDS = Object.keys(MOVEMENTS)
 
 /** What a set of entries adds up to, account by account. */
-export const totalsOf = (entries) =>
+export const sumEntries = (entries) =>
 	Object.fromEntries(
 		ACCOUNTS.map((account) => [
 			account,
@@ -44,7 +44,7 @@ const findAmount = (entries, kind) => entries.find((entry) => entry.kind === kin
 
 /** What an order's entries say of it. A return's refund leaves the paid total, so the schedule shows what was paid. */
 export const replayEntries = (entries) => {
-	const { applied, writtenOff } = totalsOf(entries)
+	const { applied, writtenOff } = sumEntries(entries)
 	const hasKind = (kind) => entries.some((entry) => entry.kind === kind)
 	// A cancellation refunds everything. Less than 0 is left if a refunded direct payment then proves overstated.
 	if (hasKind('cancelled')) return { paidTotal: Math.max(0, applied), writtenOff, closedAs: null }

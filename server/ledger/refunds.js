@@ -1,6 +1,6 @@
 import { insertRow } from '../db/rows.js'
 import { dateTime, oneOf, nullable, record, text, integer } from '../http/schemas.js'
-import { noticeOf, notify } from '../notifications/notify.js'
+import { orderNotice, notify } from '../notifications/notify.js'
 import { addEntry, sourceOf, sourceOfDirectPayment } from './entries.js'
 
 export const refundReplySchema = record({
@@ -71,7 +71,7 @@ export const markRefundSent = async (tx, id, { transferId = null, author }) => {
 		.execute()
 	await notify(
 		tx,
-		orders.map((order) => noticeOf(order, 'refund_sent', { amount: refund.amount })),
+		orders.map((order) => orderNotice(order, 'refund_sent', { amount: refund.amount })),
 	)
 	return refund
 }

@@ -6,7 +6,7 @@ import { MINUTE } from '#rules'
 import { ok } from '../testing/driver.js'
 import { startTestShop } from '../testing/testShop.js'
 import { auditBooks } from './audit.js'
-import { totalsOf } from './entries.js'
+import { sumEntries } from './entries.js'
 
 const shop = await startTestShop()
 after(shop.stop)
@@ -40,7 +40,7 @@ const openTransaction = async ({ isOurs = true } = {}) => {
 		readTotals: async (currency = 'XOF') => {
 			const holdIds = (await listHolds()).map(({ id }) => id)
 			const ledger = await shop.db.selectFrom('ledger').selectAll().where('currency', '=', currency).execute()
-			return totalsOf(ledger.filter(({ paymentId, holdId }) => paymentId === reference || holdIds.includes(holdId)))
+			return sumEntries(ledger.filter(({ paymentId, holdId }) => paymentId === reference || holdIds.includes(holdId)))
 		},
 	}
 }

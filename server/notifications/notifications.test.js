@@ -22,7 +22,8 @@ const bodiesOf = async (buyer, type) =>
 test('both languages word every kind', () => assert.deepEqual(Object.keys(fr), Object.keys(en)))
 
 test('an offer is published once, when it starts, to those who want offers', async (t) => {
-	const [keen, muted] = [await listening(t), await listening(t, { notifyOffers: false })]
+	const keen = await listening(t)
+	const muted = await listening(t, { notifyOffers: false })
 	const crowd = await Promise.all(Array.from({ length: 60 }, () => shop.signIn()))
 	const now = await shop.now()
 	await (

@@ -36,7 +36,7 @@ export const notify = async ({ db, now, announce }, notices) => {
 }
 
 /** A notice about an order, for its buyer. */
-export const noticeOf = (order, kind, details, tag) => ({
+export const orderNotice = (order, kind, details, tag) => ({
 	userId: order.userId,
 	orderId: order.id,
 	kind,

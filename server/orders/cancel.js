@@ -4,7 +4,7 @@ import { releaseStock } from '../catalog/products.js'
 import { transact } from '../db/transaction.js'
 import { Refusal } from '../http/refusal.js'
 import { refundApplied } from '../ledger/refunds.js'
-import { noticeOf, notify } from '../notifications/notify.js'
+import { orderNotice, notify } from '../notifications/notify.js'
 import { lockOrder, saveOrder } from './store.js'
 import { recordAbandonedOrder } from './unpaidLimits.js'
 
@@ -26,7 +26,7 @@ export const cancelLocked = async (tx, order, reason) => {
 	await refundApplied(tx, order.id)
 	await abandonPendingPayments(tx, order.id)
 	// The buyer is paying the new order at this moment, and "Order cancelled" would make them stop.
-	if (reason !== 'replaced') await notify(tx, [noticeOf(order, 'cancelled', { reason, amount: order.paidTotal })])
+	if (reason !== 'replaced') await notify(tx, [orderNotice(order, 'cancelled', { reason, amount: order.paidTotal })])
 	await saveOrder(tx, order, { status: 'cancelled', cancelReason: reason, paidTotal: 0, closedAs: null })
 	await releaseStock(tx.db, order.productId, order.qty)
 }

@@ -5,7 +5,7 @@ import { Refusal } from '../http/refusal.js'
 import { addEntry } from '../ledger/entries.js'
 import { oweRefund } from '../ledger/refunds.js'
 import { markPaidRemindersRead } from '../notifications/inbox.js'
-import { noticeOf, notify } from '../notifications/notify.js'
+import { orderNotice, notify } from '../notifications/notify.js'
 import { abandonPendingPayments } from './cancel.js'
 import { saveOrder } from './store.js'
 
@@ -43,7 +43,7 @@ export const writeOffBalance = async (tx, order, { author }) => {
 	}
 	await close(tx, order, { closedAs: 'written_off', writtenOff: amount })
 	await addEntry(tx, 'written_off', amount, { orderId: order.id, author })
-	await notify(tx, [noticeOf(order, isSmall ? 'written_off' : 'credit_closed', { amount })])
+	await notify(tx, [orderNotice(order, isSmall ? 'written_off' : 'credit_closed', { amount })])
 }
 
 /** Takes a locked order's goods back. `refund` is the part of what was paid that staff will send back by hand. */
@@ -56,6 +56,6 @@ export const takeReturn = async (tx, order, { refund, restock, author }) => {
 	await close(tx, order, { closedAs: 'returned', restocked: restock })
 	await addEntry(tx, 'returned', balanceOf(order), source)
 	if (refund > 0) await oweRefund(tx, 'returned', refund, source)
-	await notify(tx, [noticeOf(order, 'returned', { refund })])
+	await notify(tx, [orderNotice(order, 'returned', { refund })])
 	if (restock) await releaseStock(tx.db, order.productId, order.qty)
 }

@@ -1,6 +1,6 @@
 import { dayOf, nextStatusesOf } from '#rules'
 import { Refusal } from '../http/refusal.js'
-import { noticeOf, notify } from '../notifications/notify.js'
+import { orderNotice, notify } from '../notifications/notify.js'
 import { cancelOrder } from './cancel.js'
 import { refuseClosed } from './closing.js'
 import { scheduleReminders } from './reminders.js'
@@ -14,7 +14,7 @@ export const moveOrder = async (tx, order, status) => {
 	}
 	const moved = await saveOrder(tx, order, { status, deliveredOn: status === 'delivered' ? dayOf(tx.now) : null })
 	await scheduleReminders(tx, moved)
-	await notify(tx, [noticeOf(moved, status, { nextDueOn: moved.nextDueOn })])
+	await notify(tx, [orderNotice(moved, status, { nextDueOn: moved.nextDueOn })])
 }
 
 /** Puts a locked order that was marked delivered by mistake back on the road. Its payments stay. */
@@ -29,5 +29,5 @@ export const undoDelivery = async (tx, order) => {
 		.where('orderId', '=', order.id)
 		.where('kind', 'in', ['reminder', 'late'])
 		.execute()
-	await notify(tx, [noticeOf(order, 'delivery_undone', { hadDates: order.nextDueOn !== null })])
+	await notify(tx, [orderNotice(order, 'delivery_undone', { hadDates: order.nextDueOn !== null })])
 }

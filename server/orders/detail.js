@@ -1,5 +1,5 @@
 import { sql } from 'kysely'
-import { scheduleOf } from '#rules'
+import { buildSchedule } from '#rules'
 import { found } from '../http/refusal.js'
 import { orderQuery } from './store.js'
 import { directPaymentView, orderView, paymentView } from './views.js'
@@ -32,7 +32,7 @@ export const detailView = (
 	isBrief,
 ) => ({
 	...orderView(order, now),
-	installments: isBrief ? undefined : scheduleOf(order, now),
+	installments: isBrief ? undefined : buildSchedule(order, now),
 	payments: payments.map(paymentView),
 	paymentCount,
 	directPayments: directPayments.map(directPaymentView),

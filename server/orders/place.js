@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto'
 import { sql } from 'kysely'
-import { cashTotalOf, creditProblemOf, firstPaymentProblemOf, quoteCredit, totalOf } from '#rules'
+import { cashTotalOf, findCreditProblem, findFirstPaymentProblem, quoteCredit, totalOf } from '#rules'
 import { reserveStock } from '../catalog/products.js'
 import { lockBuyer } from '../db/buyerLock.js'
 import { runOnce } from '../db/idempotency.js'
@@ -59,8 +59,8 @@ const createOrder = async (tx, { id, userId }, request) => {
 	// The terms come from the locked product, so no price change can slip in. A refusal rolls the reservation back.
 	const product = await reserveStock(db, request.productId, request.qty)
 	const terms = priceOrder(product, request)
-	refuseProblem(firstPaymentProblemOf(terms))
-	if (credit) refuseProblem(creditProblemOf(credit, terms))
+	refuseProblem(findFirstPaymentProblem(terms))
+	if (credit) refuseProblem(findCreditProblem(credit, terms))
 	const order = await insertOrder(db, {
 		id,
 		userId,

@@ -1,21 +1,24 @@
 import { sql } from 'kysely'
-import { arrearsOf, dayOf, lastLateDay, nextLateMomentOf, reminderStateOf } from '#rules'
+import { arrearsOf, dayOf, lastLateDay, nextLateMomentOf, findDueReminder } from '#rules'
 import { BATCH, sweep } from '../db/sweep.js'
 import { transact } from '../db/transaction.js'
 import { asJson } from '../db/values.js'
-import { noticeOf, notify } from '../notifications/notify.js'
+import { orderNotice, notify } from '../notifications/notify.js'
 import { queueLateSms } from '../notifications/sms.js'
 
 // The `alarms` table holds the next moment at which each credit may need a reminder or a late notice, so a job reads
 // only the day's dues. A payment does not change it: if nothing is owed, the job only schedules the next one.
 const PLANNERS = {
 	reminder: (order, now) => {
-		const { due, nextAt } = reminderStateOf(order, now)
-		return { nextAt, notice: due && noticeOf(order, 'reminder', { amount: due.owed, dueDate: due.dueDate }, due.tag) }
+		const { due, nextAt } = findDueReminder(order, now)
+		return {
+			nextAt,
+			notice: due && orderNotice(order, 'reminder', { amount: due.owed, dueDate: due.dueDate }, due.tag),
+		}
 	},
 	late: (order, now) => {
 		const details = { amount: arrearsOf(order, now).amount, dueDate: lastLateDay(now) }
-		const notice = details.amount > 0 && noticeOf(order, 'late', details, `late:${order.id}:${dayOf(now)}`)
+		const notice = details.amount > 0 && orderNotice(order, 'late', details, `late:${order.id}:${dayOf(now)}`)
 		return { nextAt: nextLateMomentOf(order, now), notice }
 	},
 }

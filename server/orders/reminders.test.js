@@ -44,7 +44,8 @@ test('a monthly credit is dated at delivery, reminded on the eve, and late at 23
 })
 
 test('reminders skip what is paid and respect their toggle; late notices always come', async () => {
-	const [ahead, muted] = [await shop.deliveredCredit(DAILY), await shop.deliveredCredit(DAILY)]
+	const ahead = await shop.deliveredCredit(DAILY)
+	const muted = await shop.deliveredCredit(DAILY)
 	await ahead.buyer.pay(ahead.order, { amount: 3200 })
 	await muted.buyer.patch('/me', { notifyReminders: false })
 	for (const moment of ['03-03T08:00', '03-03T23:59', '03-04T08:00']) await at(moment)

@@ -1,12 +1,12 @@
 import { sql } from 'kysely'
-import { balanceOf, directPaymentProblemOf, isCancelled, parsePhone, settle } from '#rules'
+import { balanceOf, findDirectPaymentProblem, isCancelled, parsePhone, settle } from '#rules'
 import { insertRow, updateRow } from '../db/rows.js'
 import { asId } from '../db/values.js'
 import { found, Refusal, refuseProblem } from '../http/refusal.js'
 import { addEntry, sourceOfDirectPayment } from '../ledger/entries.js'
 import { bookStatementsAgain, standingDirectPayments } from '../ledger/statements.js'
 import { markPaidRemindersRead } from '../notifications/inbox.js'
-import { noticeOf, notify } from '../notifications/notify.js'
+import { orderNotice, notify } from '../notifications/notify.js'
 import { queueSms } from '../notifications/sms.js'
 import { refuseClosed } from '../orders/closing.js'
 import { scheduleReminders } from '../orders/reminders.js'
@@ -49,7 +49,7 @@ const refuseBuyerPhone = async (db, order, reference) => {
 
 const tellBuyer = async (tx, order, kind, amount) => {
 	const details = { amount, balance: balanceOf(order) }
-	await notify(tx, [noticeOf(order, kind, details)])
+	await notify(tx, [orderNotice(order, kind, details)])
 	await queueSms(tx, { userId: order.userId, kind, details: { ref: order.ref, ...details } })
 }
 
@@ -59,7 +59,7 @@ export const recordDirectPayment = async (tx, orderId, { amount, channel, refere
 	const order = await lockOrder(tx.db, orderId)
 	// First, because a repeat would also fail the other checks, and this is the cause.
 	await refuseUsedReference(tx.db, { channel, reference })
-	refuseProblem(directPaymentProblemOf(order, amount))
+	refuseProblem(findDirectPaymentProblem(order, amount))
 	await refuseBuyerPhone(tx.db, order, reference)
 	checkAmountsSeen(order, { expectedBalance })
 	const fields = { orderId: order.id, amount, channel, reference, recordedBy: author, createdAt: tx.now }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { after, afterEach, test } from 'node:test'
-import { DAY, HOUR, MINUTE, SECOND, timeOf } from '#rules'
+import { DAY, HOUR, MINUTE, SECOND, toEpochMs } from '#rules'
 import { ok } from '../testing/driver.js'
 import { refused, startTestShop } from '../testing/testShop.js'
 import { cancelUnpaidOrders } from './expiry.js'
@@ -60,7 +60,7 @@ test('after 24 hours with no answer the order is cancelled, and money found late
 test('after a stop of days the operator is asked before anything is cancelled, whichever job runs first', async () => {
 	const { start, readStatus } = await placeOrder()
 	await shop.decide((await ok(start())).id, 'success', 0)
-	await shop.parts.clock.set(timeOf(await shop.now()) + 3 * DAY)
+	await shop.parts.clock.set(toEpochMs(await shop.now()) + 3 * DAY)
 	await cancelUnpaidOrders(shop.parts)
 	await shop.skip(SECOND)
 	assert.equal(await readStatus(), 'confirmed')
@@ -87,6 +87,6 @@ test('a page that comes late is shown with its end, and then blocks a second pay
 	await shop.skip(MINUTE)
 	const { actionUrl, actionExpiresAt } = await buyer.get(`/payments/${id}`)
 	assert.match(actionUrl, /\/demo\/operator\//)
-	assert.equal(timeOf(actionExpiresAt) - timeOf(createdAt), 10 * MINUTE)
+	assert.equal(toEpochMs(actionExpiresAt) - toEpochMs(createdAt), 10 * MINUTE)
 	await refused(start(), 409, 'payment_pending')
 })

@@ -4,7 +4,7 @@ import { updateRow } from '../db/rows.js'
 import { transact } from '../db/transaction.js'
 import { asId } from '../db/values.js'
 import { bookStatement, matchesPayment } from '../ledger/statements.js'
-import { noticeOf, notify } from '../notifications/notify.js'
+import { orderNotice, notify } from '../notifications/notify.js'
 import { planNextCheck } from './checkTimes.js'
 import { lockReference } from './direct.js'
 import { reverseSameTransfer } from './sameTransfer.js'
@@ -41,7 +41,7 @@ const lockOrderOfPayment = (db, { id, operator }) =>
 const failPayment = async (tx, order, payment, status, reason) => {
 	if (payment.status !== 'pending') return payment
 	// Send no notice for a payment that was replaced or whose order was cancelled.
-	if (!payment.closeRequested) await notify(tx, [noticeOf(order, 'payment_failed', { reason })])
+	if (!payment.closeRequested) await notify(tx, [orderNotice(order, 'payment_failed', { reason })])
 	const nextCheckAt = planNextCheck({ ...payment, status }, tx.now)
 	return updateRow(tx.db, 'payments', payment.id, { status, failureReason: reason, nextCheckAt })
 }

@@ -1,7 +1,7 @@
 import { isCancelled } from '#rules'
 import { addEntry } from '../ledger/entries.js'
 import { standingDirectPayments } from '../ledger/statements.js'
-import { noticeOf, notify } from '../notifications/notify.js'
+import { orderNotice, notify } from '../notifications/notify.js'
 import { saveOrder } from '../orders/store.js'
 import { bookReversal, lockDirectPayment } from './direct.js'
 
@@ -16,7 +16,7 @@ export const reverseSameTransfer = async (tx, { operator, transactionId }) => {
 	// A refund that someone has taken may already be on its way, so it stands.
 	const isRefunded = Boolean(refund && (refund.status === 'sent' || refund.takenBy))
 	const saved = await bookReversal(tx, { order, direct, refund: isRefunded ? undefined : refund }, { replaced: true })
-	await notify(tx, [noticeOf(order, 'direct_replaced', { amount: direct.amount })])
+	await notify(tx, [orderNotice(order, 'direct_replaced', { amount: direct.amount })])
 	return { order: saved, amount: direct.amount, hasEnded: isRefunded || Boolean(order.closedAs) }
 }
 

@@ -1,4 +1,4 @@
-import { maskWallet, paymentProblemOf, reservationEndOf, retryAtOf } from '#rules'
+import { maskWallet, findPaymentProblem, reservationEndOf, retryAtOf } from '#rules'
 import { runOnce } from '../db/idempotency.js'
 import { insertRow } from '../db/rows.js'
 import { transact } from '../db/transaction.js'
@@ -12,7 +12,7 @@ import { sendToOperator } from './startCall.js'
 import { findPayment } from './store.js'
 
 const checkPayable = ({ now, operators }, order, request, pending) => {
-	refuseProblem(paymentProblemOf(order, request))
+	refuseProblem(findPaymentProblem(order, request))
 	if (order.status === 'awaiting_payment' && reservationEndOf(order) <= now) throw new Refusal(409, 'order_expired')
 	const fresh = pending.find((payment) => retryAtOf(payment) > now)
 	if (fresh) throw new Refusal(409, 'payment_pending', { paymentId: fresh.id })

@@ -2,7 +2,7 @@ import { compose } from 'node:stream'
 import { stringify } from 'csv-stringify'
 import { sql } from 'kysely'
 import { after, DAY } from '#rules'
-import { ACCOUNTS, totalsOf } from '../ledger/entries.js'
+import { ACCOUNTS, sumEntries } from '../ledger/entries.js'
 import en from './messages/en.js'
 import fr from './messages/fr.js'
 
@@ -14,7 +14,7 @@ const MESSAGES = { fr, en }
 const keptAsText = (reference) => (/^\d/.test(reference ?? '') ? `'${reference}` : reference)
 
 const toRow = (entry, { kinds, channels }) => {
-	const totals = totalsOf([entry])
+	const totals = sumEntries([entry])
 	const at = entry.at.toISOString().slice(0, 19).replace('T', ' ')
 	const { seq, kind, ref, operator, currency, author } = entry
 	const isReturn = kind === 'returned'

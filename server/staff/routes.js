@@ -1,7 +1,7 @@
 import Joi from 'joi'
 import { ROLES, textField } from '#rules'
 import { guardRoutes } from '../http/openapi.js'
-import { tokenOf, toNetwork } from '../http/request.js'
+import { readBearerToken, toNetwork } from '../http/request.js'
 import { dateTime, extend, nothing, oneOf, record, routeSchema, text } from '../http/schemas.js'
 import { signOutStaff, authenticateStaff } from './accounts.js'
 import { buyerRoutes } from './buyerRoutes.js'
@@ -26,13 +26,13 @@ const memberReplySchema = record({ username: text, role: oneOf(ROLES), expiresAt
 const guardedRoutes = async (app, { shop }) => {
 	app.decorateRequest('staff', null)
 	guardRoutes(app, 'staff', async (request) => {
-		request.staff = await authenticateStaff(shop, tokenOf(request))
+		request.staff = await authenticateStaff(shop, readBearerToken(request))
 	})
 
 	app.get('/session', routeSchema('Who is signed in', memberReplySchema), async ({ staff }) => staff)
 
 	app.delete('/session', routeSchema('Sign out', nothing, { status: 204 }), (request) =>
-		signOutStaff(shop, tokenOf(request)),
+		signOutStaff(shop, readBearerToken(request)),
 	)
 
 	for (const routes of [

@@ -1,4 +1,4 @@
-import { draftOrderOf } from '@installment-shopping/rules'
+import { buildDraftOrder } from '@installment-shopping/rules'
 import { useI18n } from '../../hooks/useI18n'
 import ScheduleList from '../../ui/ScheduleList'
 import Screen from '../../ui/Screen'
@@ -8,7 +8,7 @@ const PlanSchedule = ({ route }) => {
 	const { t } = useI18n()
 	return (
 		<Screen title={t('orders.schedule.title')} scroll={false}>
-			<ScheduleList order={draftOrderOf(route.params)} />
+			<ScheduleList order={buildDraftOrder(route.params)} />
 		</Screen>
 	)
 }

@@ -1,4 +1,4 @@
-import { draftOrderOf, shownDateOf } from '@installment-shopping/rules'
+import { buildDraftOrder, shownDateOf } from '@installment-shopping/rules'
 import { memo } from 'react'
 import { View } from 'react-native'
 import useLatestCallback from 'use-latest-callback'
@@ -36,7 +36,7 @@ const ScheduleLink = ({ title, onOpen }) => {
 const QuoteCard = ({ plan: { frequency, count }, terms: { cost, creditTotal }, onOpenSchedule }) => {
 	const { t, money } = useI18n()
 	const now = useNow()
-	const estimateDate = (index) => t('checkout.around', { day: shownDateOf(draftOrderOf({ frequency }), index, now) })
+	const estimateDate = (index) => t('checkout.around', { day: shownDateOf(buildDraftOrder({ frequency }), index, now) })
 	return (
 		<Card>
 			<View aria-live="polite">

@@ -1,4 +1,12 @@
-import { DAY, isCancelled, isConfirmed, MINUTE, reservationEndOf, timeOf, totalOf } from '@installment-shopping/rules'
+import {
+	DAY,
+	isCancelled,
+	isConfirmed,
+	MINUTE,
+	reservationEndOf,
+	toEpochMs,
+	totalOf,
+} from '@installment-shopping/rules'
 import { shallowEqual } from 'react-redux'
 import { pendingPaymentOf } from '../../helpers/pendingPayment'
 import { buildOrderTerms } from './purchase'
@@ -11,7 +19,7 @@ const isUnpaid = (order) => order.status === 'awaiting_payment' && !pendingPayme
 const findOutcome = (order, isFromAttempt, now) => {
 	if (order.status === 'awaiting_payment') return pendingPaymentOf(order) ? 'pending' : null
 	if (!isFromAttempt) {
-		const isRecent = now - timeOf(order.createdAt) < DAY
+		const isRecent = now - toEpochMs(order.createdAt) < DAY
 		return isRecent && isConfirmed(order) && order.closedAs !== 'returned' ? 'bought' : null
 	}
 	if (!isCancelled(order)) return 'paid'
@@ -39,7 +47,7 @@ export const goesToAddress = ({ addressSnapshot }, address) =>
 	Object.entries(addressSnapshot).every(([field, value]) => address[field] === value)
 
 /** Whether an unpaid order stays reserved long enough for a new payment to be approved. */
-export const leavesTimeToApprove = (order, now) => timeOf(reservationEndOf(order)) - now >= TIME_TO_APPROVE
+export const leavesTimeToApprove = (order, now) => toEpochMs(reservationEndOf(order)) - now >= TIME_TO_APPROVE
 
 /** Whether an unpaid order is the very purchase on show, so that paying it is better than ordering again. */
 export const canTakeUp = (order, purchase, now) => {

@@ -2,7 +2,7 @@ import {
 	cashTotalOf,
 	countsOf,
 	creditTermsOf,
-	firstPaymentProblemOf,
+	findFirstPaymentProblem,
 	FREQUENCIES,
 	parseAmount,
 	quoteCredit,
@@ -25,10 +25,10 @@ export const choosePlan = (product, wish) => {
 export const pricePurchase = (product, { mode, qty, frequency, count, downPayment }) => {
 	if (mode === 'cash') {
 		const cashTotal = cashTotalOf(product, qty)
-		return { total: cashTotal, firstPayment: cashTotal, problem: firstPaymentProblemOf({ cashTotal }) }
+		return { total: cashTotal, firstPayment: cashTotal, problem: findFirstPaymentProblem({ cashTotal }) }
 	}
 	const quote = quoteCredit(product, { qty, frequency, count, downPayment })
-	const problem = quote.problem ?? firstPaymentProblemOf(quote)
+	const problem = quote.problem ?? findFirstPaymentProblem(quote)
 	return { quote, total: quote.creditTotal, firstPayment: downPayment, problem }
 }
 

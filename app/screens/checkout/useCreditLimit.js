@@ -1,4 +1,4 @@
-import { creditProblemOf } from '@installment-shopping/rules'
+import { findCreditProblem } from '@installment-shopping/rules'
 import { useCreditQuery } from '../../api/purchasesApi'
 
 // The product, the simulator and Checkout follow each other closely, and a refused order refreshes the answer.
@@ -14,5 +14,5 @@ export const useCreditLimit = (unpaidOrder) => {
 	// The new order takes the place of the unpaid one, so that one must not count twice.
 	const freed = credit.unpaid.find(({ orderId }) => orderId === unpaidOrder?.id)?.financed ?? 0
 	const available = Math.max(0, credit.ceiling - credit.owed + freed)
-	return (quote) => creditProblemOf({ ...credit, available }, quote)
+	return (quote) => findCreditProblem({ ...credit, available }, quote)
 }

@@ -1,4 +1,4 @@
-import { after, DAY, dayOf, HOUR, lateMomentOf, MINUTE, timeOf } from '@installment-shopping/rules'
+import { after, DAY, dayOf, HOUR, lateMomentOf, MINUTE, toEpochMs } from '@installment-shopping/rules'
 import { screen } from '@testing-library/react-native'
 import { CREDIT, ok } from '../../../server/testing/driver.js'
 import { baseApi } from '../../api/baseApi'
@@ -33,7 +33,7 @@ test('from a cold start with no network, the amount due turns over at 23:59 and 
 	await moveToDay(shop, order, 1)
 	await openApp({ session: buyer })
 	await seeAmount('3,200')
-	const shopTime = timeOf(await shop.now())
+	const shopTime = toEpochMs(await shop.now())
 	shop.network.cut()
 	const { store } = await restartApp()
 	await see('Buying and paying need a connection.')
@@ -42,7 +42,7 @@ test('from a cold start with no network, the amount due turns over at 23:59 and 
 
 	// The phone's clock stops at the given moment of the shop's.
 	const { clockOffset } = store.getState().settings
-	const stopClockAt = (moment) => jest.spyOn(Date, 'now').mockReturnValue(timeOf(moment) - clockOffset)
+	const stopClockAt = (moment) => jest.spyOn(Date, 'now').mockReturnValue(toEpochMs(moment) - clockOffset)
 	stopClockAt(lateMomentOf(dayOf(shopTime)))
 	await see('late')
 	await seeAmount('3,200')

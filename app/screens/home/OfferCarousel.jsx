@@ -1,4 +1,4 @@
-import { MINUTE, timeOf } from '@installment-shopping/rules'
+import { MINUTE, toEpochMs } from '@installment-shopping/rules'
 import { useState } from 'react'
 import { View } from 'react-native'
 import Pager from '../../device/Pager'
@@ -32,7 +32,7 @@ const Pages = ({ offers, onOpen }) => {
 /** The running offers, a page each. A cached one that has ended is left out. */
 const OfferCarousel = ({ offers = [], onOpen }) => {
 	const now = useNow(MINUTE)
-	const running = offers.filter(({ endsAt }) => timeOf(endsAt) > now)
+	const running = offers.filter(({ endsAt }) => toEpochMs(endsAt) > now)
 	return running.length > 0 ? <Pages key={running.map(({ id }) => id).join()} offers={running} onOpen={onOpen} /> : null
 }
 

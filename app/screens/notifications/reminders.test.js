@@ -1,4 +1,4 @@
-import { after, DAY, LIMITS, MINUTE, reminderMomentOf, SECOND, timeOf } from '@installment-shopping/rules'
+import { after, DAY, LIMITS, MINUTE, reminderMomentOf, SECOND, toEpochMs } from '@installment-shopping/rules'
 import { screen, waitFor } from '@testing-library/react-native'
 import {
 	afterAlerts,
@@ -43,7 +43,7 @@ test('the next 30 reminders wait on the phone without amounts, and follow paymen
 	await untilWaiting(order, 1, 30)
 
 	// The shop's clock is ahead of the phone's, and the alarm allows for it.
-	const waitInShop = timeOf(reminderTime(order, 1)) - (await shop.now())
+	const waitInShop = toEpochMs(reminderTime(order, 1)) - (await shop.now())
 	const timeError = ({ trigger }) => Math.abs(trigger.timestamp - Date.now() - waitInShop)
 	await waitFor(() => expect(timeError(tray.waiting.get(reminderTag(order, 1)))).toBeLessThan(60 * SECOND))
 	expect(tray.waiting.get(reminderTag(order, 1)).notification.body).toMatch(

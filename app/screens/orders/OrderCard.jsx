@@ -1,4 +1,4 @@
-import { DAY, debtOf, isKnownOrder, nextPaymentOf, timeOf, totalOf } from '@installment-shopping/rules'
+import { DAY, debtOf, isKnownOrder, nextPaymentOf, toEpochMs, totalOf } from '@installment-shopping/rules'
 import { StyleSheet } from 'react-native'
 import { chooseOrderBadge, nameStatus } from '../../helpers/orderBadges'
 import { minutesReserved } from '../../helpers/reservation'
@@ -31,7 +31,7 @@ const Remarks = ({ order, now }) => {
 	const { lastPayment: payment, refundOwed, awaitsRefund } = order
 	const isPending = payment?.status === 'pending'
 	const hasJustFailed =
-		['failed', 'expired'].includes(payment?.status) && nextPaymentOf(order) && now - timeOf(payment.createdAt) < DAY
+		['failed', 'expired'].includes(payment?.status) && nextPaymentOf(order) && now - toEpochMs(payment.createdAt) < DAY
 	const unpaidText = t(`orders.unpaid.${unpaidStage}`, { minutes: minutesReserved(order, now) })
 	return (
 		<>

@@ -1,4 +1,4 @@
-import { isCancelled, isKnownOrder, MINUTE, timeOf } from '@installment-shopping/rules'
+import { isCancelled, isKnownOrder, MINUTE, toEpochMs } from '@installment-shopping/rules'
 import { useNavigation } from '@react-navigation/native'
 import { pendingPaymentOf } from '../../helpers/pendingPayment'
 import { minutesReserved } from '../../helpers/reservation'
@@ -13,7 +13,7 @@ const JUST_PAID = 10 * MINUTE
 const findNewPayment = ({ payments = [] }, paidPaymentId, now) =>
 	payments.find(
 		({ id, status, createdAt }) =>
-			status === 'success' && (id === paidPaymentId || now - timeOf(createdAt) < JUST_PAID),
+			status === 'success' && (id === paidPaymentId || now - toEpochMs(createdAt) < JUST_PAID),
 	)
 
 const wasDeliveryUndone = ({ status, timeline }) =>

@@ -1,5 +1,12 @@
-import { debtOf, hasSchedule, isConfirmed, paidThroughOf, shareOf, totalOf } from '@installment-shopping/rules'
-import { useShop } from '../../api/shopApi'
+import {
+	debtOf,
+	hasSchedule,
+	isConfirmed,
+	paidThroughOf,
+	installmentAmountsOf,
+	totalOf,
+} from '@installment-shopping/rules'
+import { useShop } from '../../api/sellerApi'
 import { listSellerLines } from '../../helpers/sellerLines'
 import { useI18n } from '../../hooks/useI18n'
 import { useShare } from '../../hooks/useShare'
@@ -7,8 +14,8 @@ import Button from '../../ui/atoms/Button'
 
 const listCreditLines = (order, now, { t, money, day, moment }) => {
 	const { arrears, dueNow, balance, lastDueOn } = debtOf(order, now)
-	const installment = shareOf(order, 1).amount
-	const last = shareOf(order, order.count).amount
+	const installment = installmentAmountsOf(order, 1).amount
+	const last = installmentAmountsOf(order, order.count).amount
 	const paidThrough = balance > 0 && paidThroughOf(order)
 	const fact = (key, value) => t('common.fact', { label: t(key), value })
 	return [

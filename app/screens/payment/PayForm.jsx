@@ -2,7 +2,7 @@ import {
 	nextPaymentOf,
 	parseAmount,
 	paymentFormSchema,
-	paymentProblemOf,
+	findPaymentProblem,
 	suggestPayment,
 } from '@installment-shopping/rules'
 import { useNavigation } from '@react-navigation/native'
@@ -63,7 +63,7 @@ const PayForm = ({ order, operators, params }) => {
 
 	const { kind } = form.values
 	const { value: amount, problem: unreadable } = parseAmount(form.values.amount)
-	const refusal = paymentProblemOf(order, { kind, amount }) ?? unreadable
+	const refusal = findPaymentProblem(order, { kind, amount }) ?? unreadable
 	const obstacle = useObstacle(order, refusal, now)
 	const amountField = {
 		...form.field('amount'),

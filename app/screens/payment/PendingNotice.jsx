@@ -1,4 +1,4 @@
-import { retryAtOf, timeOf } from '@installment-shopping/rules'
+import { retryAtOf, toEpochMs } from '@installment-shopping/rules'
 import { useNavigation } from '@react-navigation/native'
 import { isAwaitingApproval, isNeedless } from '../../helpers/pendingPayment'
 import { useI18n } from '../../hooks/useI18n'
@@ -17,7 +17,7 @@ const PendingNotice = ({ order, payment, now }) => {
 	if (isAwaitingApproval(payment, now))
 		return <Notice tone="accent" icon="clock" text={t('payment.inProgress', details)} />
 	// A payment whose page never came cannot be approved, so it is no danger to the next one.
-	if (timeOf(retryAtOf(payment)) <= timeOf(payment.createdAt)) {
+	if (toEpochMs(retryAtOf(payment)) <= toEpochMs(payment.createdAt)) {
 		return <Notice tone="accent" text={`${t('payment.stages.unanswered', details)}. ${t('payment.unanswered')}`} />
 	}
 	const open = () => navigation.navigate(ROUTES.PAYMENT, { paymentId: payment.id })

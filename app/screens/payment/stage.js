@@ -1,4 +1,4 @@
-import { isCancelled, OPERATORS, timeOf } from '@installment-shopping/rules'
+import { isCancelled, OPERATORS, toEpochMs } from '@installment-shopping/rules'
 import { approvalTimeLeft, isNeedless } from '../../helpers/pendingPayment'
 import { minutesReserved } from '../../helpers/reservation'
 
@@ -35,7 +35,7 @@ export const chooseAmountShown = ({ stage, payment, order }) =>
 export const hasLivePage = ({ stage, payment: { actionUrl, actionExpiresAt }, now }) =>
 	['approving', 'stillPending'].includes(stage) &&
 	Boolean(actionUrl) &&
-	(!actionExpiresAt || now < timeOf(actionExpiresAt))
+	(!actionExpiresAt || now < toEpochMs(actionExpiresAt))
 
 /**
  * What Payment status shows. A success is `received` until the order has been read again, since only the order

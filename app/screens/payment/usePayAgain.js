@@ -1,4 +1,4 @@
-import { paymentProblemOf } from '@installment-shopping/rules'
+import { findPaymentProblem } from '@installment-shopping/rules'
 import { useNavigation } from '@react-navigation/native'
 import { isAwaitingApproval, pendingPaymentOf } from '../../helpers/pendingPayment'
 import { ROUTES } from '../../routes'
@@ -12,7 +12,7 @@ import { hasLapsed } from './stage'
  */
 export const usePayAgain = ({ payment, order, now }) => {
 	const navigation = useNavigation()
-	if (!order || paymentProblemOf(order, payment) || hasLapsed(order, now) || isAwaitingApproval(payment, now)) {
+	if (!order || findPaymentProblem(order, payment) || hasLapsed(order, now) || isAwaitingApproval(payment, now)) {
 		return null
 	}
 	// Checkout replaces an order that would be cancelled before the buyer can approve.

@@ -1,4 +1,4 @@
-import { creditTermsOf, firstPaymentProblemOf, lowestInstallmentOf } from '@installment-shopping/rules'
+import { creditTermsOf, findFirstPaymentProblem, lowestInstallmentOf } from '@installment-shopping/rules'
 import { useNavigation } from '@react-navigation/native'
 import { View } from 'react-native'
 import { useI18n } from '../../hooks/useI18n'
@@ -47,8 +47,8 @@ const ProductOffer = ({ product, earlier }) => {
 	const terms = creditTermsOf(product, 1)
 	const lowestQuote = terms && { ...terms, downPayment: terms.minDown }
 
-	const cashLimit = firstPaymentProblemOf({ cashTotal: product.cashPrice })
-	const canPayDown = Boolean(terms) && !firstPaymentProblemOf(lowestQuote)
+	const cashLimit = findFirstPaymentProblem({ cashTotal: product.cashPrice })
+	const canPayDown = Boolean(terms) && !findFirstPaymentProblem(lowestQuote)
 	const creditProblem = canPayDown && available > 0 ? checkCredit(lowestQuote) : null
 	// A higher down payment may still fit. The simulator stays open in any case, to compare prices.
 	const isCreditFirst = canPayDown && (!creditProblem || Boolean(creditProblem.downPayment))

@@ -1,7 +1,7 @@
 import { formatTime } from '@installment-shopping/rules'
 import { StyleSheet, View } from 'react-native'
 import { useReceiptQuery } from '../../api/paymentsApi'
-import { useShop } from '../../api/shopApi'
+import { useShop } from '../../api/sellerApi'
 import { listSellerLines } from '../../helpers/sellerLines'
 import { useI18n } from '../../hooks/useI18n'
 import { useOperatorName } from '../../hooks/useOperatorName'

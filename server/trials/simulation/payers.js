@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, OPERATORS, timeOf } from '#rules'
+import { HOUR, MINUTE, OPERATORS, toEpochMs } from '#rules'
 import { Difference, expectEqual } from '../testing/facts.js'
 import { findTrouble } from './operators.js'
 
@@ -43,7 +43,7 @@ export const approve = (world, payment, charge, { late = false } = {}) => {
 	if (isWrong) {
 		world.count('payer: wrong amount')
 		world.misstated.push({ payment, charge })
-	} else if (!late && clock.now() < timeOf(payment.order.createdAt) + 30 * MINUTE) {
+	} else if (!late && clock.now() < toEpochMs(payment.order.createdAt) + 30 * MINUTE) {
 		world.facts.paidInTime.set(payment.order.id, payment.id)
 		if (findTrouble(world, payment.operator)) world.count('payer: in time during trouble')
 	}
@@ -69,7 +69,7 @@ export const decide = async (world, payment, { late = false } = {}) => {
 			: world.mocks[payment.operator].decline(charge)
 	if (!hasActed) return
 	if (late) world.count('payer: late')
-	await sendCallback(world, payment.operator, charge, world.clock.now() - timeOf(payment.createdAt) >= ASKED_ABOUT)
+	await sendCallback(world, payment.operator, charge, world.clock.now() - toEpochMs(payment.createdAt) >= ASKED_ABOUT)
 }
 
 /** One of the latest payments. */

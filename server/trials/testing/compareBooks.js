@@ -1,6 +1,6 @@
-import { HOUR, MINUTE, timeOf } from '#rules'
+import { HOUR, MINUTE, toEpochMs } from '#rules'
 import { auditBooks } from '../../ledger/audit.js'
-import { totalsOf } from '../../ledger/entries.js'
+import { sumEntries } from '../../ledger/entries.js'
 
 const TABLES = ['products', 'orders', 'payments', 'directPayments', 'holds', 'refunds', 'ledger', 'alarms']
 // Written out, and not imported, so that a change to the shop's own figure is noticed.
@@ -34,7 +34,7 @@ const compareTransactions = ({ payments, holds, ledger }, charges) => {
 	const entriesUnder = indexBy(ledger, (entry) => entry.paymentId ?? holdReferences.get(entry.holdId))
 	const references = new Set([...chargesUnder.keys, ...entriesUnder.keys].filter(Boolean))
 	return [...references].flatMap((reference) => {
-		const totals = totalsOf(entriesUnder(reference))
+		const totals = sumEntries(entriesUnder(reference))
 		const facts = chargesUnder(reference)
 		const overstated = sumBy(facts, ({ taken, stated = [taken] }) => Math.max(...stated) - taken)
 		// A transfer that staff recorded is in the books as their direct payment.
@@ -72,9 +72,9 @@ const compareDirectPayments = (books, facts) => {
 /** Whether an order was cancelled as unpaid though it was paid in time, and its operator could have said so. */
 const isWronglyCancelled = (order, { paidInTime, lastSilence }) => {
 	if (order.cancelReason !== 'unpaid' || !paidInTime.has(order.id)) return false
-	const giveUpAt = timeOf(order.createdAt) + LONGEST_WAIT
+	const giveUpAt = toEpochMs(order.createdAt) + LONGEST_WAIT
 	const wasSilent = lastSilence.get(paidInTime.get(order.id)) >= giveUpAt
-	return !wasSilent || timeOf(order.timeline.at(-1).at) < giveUpAt
+	return !wasSilent || toEpochMs(order.timeline.at(-1).at) < giveUpAt
 }
 
 const compareOrder = (order, { charges, directPayments, entries, alarms }, facts) => {
@@ -88,7 +88,7 @@ const compareOrder = (order, { charges, directPayments, entries, alarms }, facts
 	const cameIn = sumBy(charges, takenFrom) + sumBy(standing, ({ amount }) => amount)
 	const wentOut = sumBy(charges, returnedFrom) + (facts.handedBack.get(order.id) ?? 0)
 	// A return leaves the paid total as it was. A shortfall is bounded for each transaction above.
-	const paid = cameIn - wentOut + (closing?.refund ?? 0) + totalsOf(entries).shortfall
+	const paid = cameIn - wentOut + (closing?.refund ?? 0) + sumEntries(entries).shortfall
 	const isDue = order.status === 'delivered' && !closing && paid < total
 	return listUnequal(`Order ${order.ref}`, [
 		['the paid total', order.paidTotal, paid],

@@ -3,7 +3,7 @@ import config from '../config'
 import { baseApi, KEPT } from './baseApi'
 
 /** The seller's details and the oldest app version that the server accepts. They stay on the device. */
-export const shopApi = baseApi.injectEndpoints({
+export const sellerApi = baseApi.injectEndpoints({
 	endpoints: (build) => ({ shop: build.query({ ...KEPT, query: () => '/shop' }) }),
 })
 
@@ -11,7 +11,7 @@ export const shopApi = baseApi.injectEndpoints({
 const OPTIONS = { refetchOnMountOrArgChange: HOUR / SECOND, refetchOnFocus: false, refetchOnReconnect: false }
 
 /** `{ sellerName, sellerPhone, sellerAddress, minAppVersion }`. Any field may be empty, also before the first read. */
-export const useShop = () => shopApi.useShopQuery(undefined, OPTIONS).data ?? {}
+export const useShop = () => sellerApi.useShopQuery(undefined, OPTIONS).data ?? {}
 
 // Part by part, because 0.10.0 is newer than 0.9.0.
 const isOlder = (version, other) => {
@@ -22,6 +22,6 @@ const isOlder = (version, other) => {
 
 /** Whether this version is below the shop's minimum. With `refresh`, the minimum is read again at once. */
 export const useNeedsUpdate = ({ refresh = false } = {}) => {
-	const { data } = shopApi.useShopQuery(undefined, refresh ? { refetchOnFocus: false } : OPTIONS)
+	const { data } = sellerApi.useShopQuery(undefined, refresh ? { refetchOnFocus: false } : OPTIONS)
 	return Boolean(data?.minAppVersion) && isOlder(config.version, data.minAppVersion)
 }
