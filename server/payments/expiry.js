@@ -17,23 +17,25 @@ const selectExpired = (db, moment) =>
 /** A payment that may have been approved in time, for all that the shop knows. */
 const IS_UNCHECKED = sql`payments.status = 'pending' and not payments.expiry_checked`
 
+const selectCancellable = ({ db, now, operators }, condition) =>
+	selectExpired(db, now)
+		.selectAll()
+		.where(condition)
+		.where(
+			sql`not exists (
+				select from payments where payments.order_id = orders.id and ${IS_UNCHECKED}
+					and payments.operator = any (${Object.keys(operators)}::text[]))`,
+		)
+
 /** Cancels the first expired order that fits `condition` and waits for no operator. Gives it, or undefined. */
 const cancelOneExpired = (shop, condition) =>
 	transact(shop, async (tx) => {
-		const order = await selectExpired(tx.db, tx.now)
-			.selectAll()
-			.where(condition)
-			.where(
-				sql`not exists (
-					select from payments where payments.order_id = orders.id and ${IS_UNCHECKED}
-						and payments.operator = any (${Object.keys(shop.operators)}::text[]))`,
-			)
-			.orderBy('seq')
-			.limit(1)
-			.forNoKeyUpdate()
-			.skipLocked()
-			.executeTakeFirst()
-		if (order) await cancelLocked(tx, order, 'unpaid')
+		const candidates = selectCancellable(tx, condition).orderBy('seq').limit(1)
+		const order = await candidates.forNoKeyUpdate().skipLocked().executeTakeFirst()
+		if (!order) return undefined
+		// Asked again under the lock, since a payment may have started at the last instant.
+		const isStillCancellable = await selectCancellable(tx, sql`orders.id = ${order.id}`).executeTakeFirst()
+		if (isStillCancellable) await cancelLocked(tx, order, 'unpaid')
 		return order
 	})
 
