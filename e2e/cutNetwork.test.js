@@ -13,6 +13,7 @@ const BUY_BUTTONS = { cash: /^Buy cash/, credit: /^Buy on credit/ }
 const PAY = /^Pay [\d,]+\sFCFA$/
 // Home and Orders refresh behind the purchase, at the same moments as its own requests.
 const BACKGROUND_REFRESH = /^\w+ \/(orders\?scope|products |notifications)/
+const FIRST_POLL = 'GET /payments/:id #1'
 const SOON = { timeout: 2000 }
 const LOOK_INTERVAL = 100
 const MAX_LOOKS = 600
@@ -35,10 +36,10 @@ const readScreen = (page) =>
 	}))
 
 /** One step of a buyer who wants the product, and keeps buying it until a screen says that it is paid. */
-const followScreen = async ({ page, buyer, product, mode }) => {
+const followScreen = async ({ page, buyer, product, mode, isSlowToApprove }) => {
 	const { text, buttons } = await readScreen(page)
 	if (/Paid in full|24,000 paid of 120,000/.test(text)) return 'done'
-	if (text.includes('Confirm on your phone')) return approveEveryPrompt(buyer)
+	if (text.includes('Confirm on your phone')) return isSlowToApprove() ? undefined : approveEveryPrompt(buyer)
 	if (page.url().endsWith('/app/home') && text.includes('Notifications')) {
 		return page.goto(`${shop.url}/app/products/${product.id}`)
 	}
@@ -77,7 +78,15 @@ const buy = async (mode, cut) => {
 	await buyer.address()
 	const page = await openPhone(browser)
 	const network = await controlNetwork(page)
-	const visit = { page, buyer, product, mode }
+	// An approval is pushed at once, so only a buyer who takes a few seconds makes the app poll.
+	const needsPoll = !cut || cut.request.startsWith('GET /payments')
+	const visit = {
+		page,
+		buyer,
+		product,
+		mode,
+		isSlowToApprove: () => needsPoll && !network.requests.includes(FIRST_POLL),
+	}
 	await openSignedIn(page, shop.url, buyer, `products/${product.id}`)
 	await buyerOn(page).see(product.name)
 	await page.waitForLoadState('networkidle')
@@ -91,7 +100,7 @@ const buy = async (mode, cut) => {
 		network.cutAt(null)
 		network.restore()
 		await page.evaluate(() => dispatchEvent(new Event('online')))
-		await followScreens(visit, () => false)
+		await followScreens({ ...visit, isSlowToApprove: () => false }, () => false)
 	}
 
 	const orders = (await readOrders(buyer)).map(({ status, payments }) => [status, payments.map((paid) => paid.status)])
@@ -105,7 +114,8 @@ describe('a purchase ends with one order and one payment, wherever the network i
 	for (const mode of Object.keys(BUY_BUTTONS)) {
 		test(mode, async (t) => {
 			const { requests } = await buy(mode)
-			for (const write of ['POST /orders?view #1', 'POST /payments #1']) assert.ok(requests.includes(write), write)
+			for (const call of ['POST /orders?view #1', 'POST /payments #1', FIRST_POLL])
+				assert.ok(requests.includes(call), call)
 
 			for (const request of requests.filter((name) => !BACKGROUND_REFRESH.test(name))) {
 				const isRead = request.startsWith('GET')

@@ -26,10 +26,10 @@ const openSignedIn = async (t) => {
 for (const [name, packet] of Object.entries({ plain: signInPacket('x'), 'oddly written': '4 {"token":"x"}' })) {
 	test(`a repeated sign-in packet, ${name}, ends the connection after one query`, async (t) => {
 		const { socket, closed } = await openRaw(t)
-		const select = t.mock.method(shop.db, 'selectFrom')
+		const query = t.mock.method(shop.db.getExecutor(), 'executeQuery')
 		for (let sent = 0; sent < 500; sent++) socket.send(packet)
 		await closed
-		assert.equal(select.mock.callCount(), 1)
+		assert.equal(query.mock.callCount(), 1)
 	})
 }
 

@@ -20,7 +20,7 @@ const useUpCalls = async (ip, left) => {
 test('a network makes 6,000 calls a minute, whatever it says it forwards, and a 401 counts before any query', async (t) => {
 	stopTime(t)
 	await useUpCalls((index) => `2001:db8::${index.toString(16)}`, 2)
-	const select = t.mock.method(shop.db, 'selectFrom')
+	const query = t.mock.method(shop.db.getExecutor(), 'executeQuery')
 	const replies = []
 	for (const url of ['/me', '/staff/session', '/me', '/staff/session', '/operators', '/nowhere']) {
 		replies.push(await callFrom('2001:db8::ffff', url, { authorization: 'Bearer none' }))
@@ -29,7 +29,7 @@ test('a network makes 6,000 calls a minute, whatever it says it forwards, and a 
 		replies.map(({ statusCode }) => statusCode),
 		[401, 401, 429, 429, 429, 429],
 	)
-	assert.equal(select.mock.callCount(), 2)
+	assert.equal(query.mock.callCount(), 2)
 	assert.equal(replies.at(-1).json().error.code, 'too_many_requests')
 	assert.ok(replies.at(-1).headers['retry-after'] > 0)
 	assert.equal((await callFrom('2001:db8::ffff', '/demo/state')).statusCode, 200)
