@@ -5,7 +5,7 @@ import { GiftedChat } from 'react-native-gifted-chat'
 import { useDispatch, useSelector } from 'react-redux'
 import { itemsOf } from '../../api/baseApi'
 import { useLazyOlderMessagesQuery } from '../../api/chatApi'
-import { notificationsApi, useMarkReadMutation } from '../../api/notificationsApi'
+import { notificationsApi, useInboxInfiniteQuery, useMarkReadMutation } from '../../api/notificationsApi'
 import { useIsOnline } from '../../hooks/useIsOnline'
 import { useI18n } from '../../hooks/useI18n'
 import { chatClosed, chatOpened, messageWithdrawn, queueMessage, selectChat } from '../../store/chat'
@@ -45,7 +45,9 @@ const useMarkAsRead = () => {
 	const dispatch = useDispatch()
 	const isFocused = useIsFocused()
 	const [markRead] = useMarkReadMutation()
-	const { data: inbox } = notificationsApi.endpoints.inbox.useInfiniteQueryState()
+	// The inbox costs data, so it is read only if something in it is unread.
+	const { data: count } = notificationsApi.endpoints.unreadCount.useQueryState()
+	const { data: inbox } = useInboxInfiniteQuery(undefined, { skip: !isFocused || !count?.unread })
 	const noticeId = itemsOf(inbox).find((notice) => !notice.read && findTarget(notice) === CHAT_TARGET)?.id
 
 	useEffect(() => {
