@@ -51,6 +51,7 @@ describe('the packed shop', () => {
 		await page.frameLocator('iframe').getByRole('textbox').first().waitFor()
 		await staff.open('/login')
 		await staff.press('Entrer dans la démo')
+		await page.getByRole('menuitem', { name: /^Commandes/ }).click()
 		await staff.row(order.ref).waitFor()
 		assert.deepEqual([page.errors, traffic.complaints], [[], []])
 
@@ -60,6 +61,6 @@ describe('the packed shop', () => {
 
 	test('loads all of `serve` and `staff`, which then ask for what they lack', async () => {
 		assert.match((await spawnCli(['serve'], { cli }).finished).output, /DATABASE_URL is missing/)
-		assert.match((await spawnCli(['staff'], { cli }).finished).output, /add\|reset\|disable/)
+		assert.match((await spawnCli(['staff'], { cli }).finished).output, /staff add NAME/)
 	})
 })
