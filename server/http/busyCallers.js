@@ -6,6 +6,8 @@ import { Refusal } from './refusal.js'
 const FREE_CALLS_PER_MINUTE = 120
 // A slow call is waiting for someone else, such as the SMS gateway, so the next one need not wait for its end.
 const LONGEST_TURN = 50
+// With no pause, quick refusals follow each other without end, and each query of a payment waits behind them.
+const PAUSE_AFTER_TURN = 1
 const MOST_WAITING = 1000
 const CALLERS_KEPT = 10_000
 
@@ -14,7 +16,7 @@ const takeTurn = (reply, startCall) =>
 		const timer = setTimeout(endTurn, LONGEST_TURN)
 		reply.raw.once('close', () => {
 			clearTimeout(timer)
-			endTurn()
+			setTimeout(endTurn, PAUSE_AFTER_TURN)
 		})
 		startCall()
 	})
